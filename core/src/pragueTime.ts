@@ -1,0 +1,46 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+export type Instant = Date | string | number;
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+// dayjs's timezone plugin gives wrong dates on Hermes, so the offset comes from Intl.
+const pragueHour = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/Prague',
+  hour: 'numeric',
+  hour12: false,
+});
+
+/** Since 1891 Prague has been a whole number of hours from UTC, so the hour alone gives the offset. */
+function offsetMs(instantMs: number): number {
+  const instant = new Date(instantMs);
+  const hours = (parseInt(pragueHour.format(instant), 10) - instant.getUTCHours() + 24) % 24;
+  return hours * 60 * MINUTE_MS;
+}
+
+/** What a clock in Prague shows at an instant. For reading and formatting only: it is not that instant. */
+export function pragueClock(instant: Instant): Dayjs {
+  const instantMs = new Date(instant).getTime();
+  return dayjs.utc(instantMs + offsetMs(instantMs));
+}
+
+/** The calendar day in Prague, as YYYY-MM-DD. */
+export function pragueDay(instant: Instant): string {
+  return pragueClock(instant).toISOString().slice(0, 10);
+}
+
+/**
+ * The instant at which a clock in Prague shows `day` (YYYY-MM-DD) and `time` (HH:mm or HH:mm:ss).
+ * A time that occurs twice in autumn is the first; one that spring skips moves an hour on.
+ */
+export function fromPragueClock(day: string, time = '00:00'): Date {
+  const clockMs = Date.parse(`${day}T${time}Z`);
+  const before = clockMs - offsetMs(clockMs - DAY_MS);
+  const after = clockMs - offsetMs(clockMs + DAY_MS);
+  const shows = (instantMs: number): boolean => instantMs + offsetMs(instantMs) === clockMs;
+  return new Date(!shows(before) && shows(after) ? after : before);
+}

@@ -1,0 +1,5 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: { include: ['server/test/**/*.data.test.ts'], testTimeout: 180_000, hookTimeout: 180_000 },
+});
