@@ -1,0 +1,76 @@
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text,
+	"provider" text NOT NULL,
+	"entitlement" text DEFAULT 'free' NOT NULL,
+	"entitlement_expires_at" timestamp (3) with time zone,
+	"sync_counter" bigint DEFAULT 0 NOT NULL,
+	"sync_mark" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "monuments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"osm_id" text,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"condition" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"region" text NOT NULL,
+	"municipality" text NOT NULL,
+	"notable" boolean NOT NULL,
+	"heritage_id" text,
+	"opening_hours" text,
+	"admission" text,
+	"retired" boolean DEFAULT false NOT NULL,
+	"merged_into" text,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" text PRIMARY KEY NOT NULL,
+	"monument_id" text NOT NULL,
+	"origin_url" text NOT NULL,
+	"order" integer NOT NULL,
+	"author" text NOT NULL,
+	"source" text NOT NULL,
+	"licence" text NOT NULL,
+	"source_url" text,
+	"licence_url" text
+);
+--> statement-breakpoint
+CREATE TABLE "text_blocks" (
+	"id" text PRIMARY KEY NOT NULL,
+	"monument_id" text NOT NULL,
+	"language" text NOT NULL,
+	"body" text NOT NULL,
+	"author" text NOT NULL,
+	"source" text NOT NULL,
+	"licence" text NOT NULL,
+	"source_url" text,
+	"licence_url" text
+);
+--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_blocks" ADD CONSTRAINT "text_blocks_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photos_monument_id_order_index" ON "photos" USING btree ("monument_id","order");--> statement-breakpoint
+CREATE INDEX "text_blocks_monument_id_index" ON "text_blocks" USING btree ("monument_id");

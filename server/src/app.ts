@@ -1,0 +1,77 @@
+import { getHealth } from '@castles/core/api/health';
+import fastifySwagger from '@fastify/swagger';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ServerContext } from './context';
+import { type AccountsParts, accountsRoutes } from './features/accounts/routes';
+import { type BillingParts, billingRoutes } from './features/billing/routes';
+import { catalogueRoutes } from './features/catalogue/routes';
+import { eventsRoutes } from './features/events/routes';
+import { guestbookRoutes } from './features/guestbook/routes';
+import { listsRoutes } from './features/lists/routes';
+import { mediaRoutes } from './features/media/routes';
+import { moderationRoutes } from './features/moderation/routes';
+import { monumentRoutes } from './features/monument/routes';
+import { type PhotosParts, photosRoutes } from './features/photos/routes';
+import { syncRoutes } from './features/sync/routes';
+import { answerError } from './http/errors';
+import { guardRoutes } from './http/guard';
+import { servePreview } from './http/preview';
+import { serve } from './http/serve';
+
+/** A route that takes more says so itself. */
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+/** What differs between production, local mode and tests. */
+export interface ServerParts extends ServerContext {
+  accounts: AccountsParts;
+  billing: BillingParts;
+  photos: PhotosParts;
+  fastify?: Pick<FastifyServerOptions, 'logger' | 'trustProxy'>;
+  previewDir?: string;
+  /** Adds hooks and routes ahead of the API's own. */
+  extend?: (api: FastifyInstance) => void;
+}
+
+/** The whole server, not yet listening. */
+export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
+  const app = Fastify({ bodyLimit: BODY_LIMIT_BYTES, frameworkErrors: answerError, ...parts.fastify });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+
+  await app.register(fastifySwagger, {
+    openapi: { info: { title: 'Castle Visit Tracker API', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+
+  await app.register(async (api) => {
+    guardRoutes(api, parts);
+    parts.extend?.(api);
+    serve(api, getHealth, async () => {
+      await parts.db.execute(sql`select 1`);
+      return { status: 'ok' as const };
+    });
+    // Each feature is a plugin of its own, so that its body parsers and hooks stay its own.
+    for (const routes of [
+      accountsRoutes,
+      billingRoutes,
+      catalogueRoutes,
+      eventsRoutes,
+      guestbookRoutes,
+      listsRoutes,
+      mediaRoutes,
+      moderationRoutes,
+      monumentRoutes,
+      photosRoutes,
+      syncRoutes,
+    ]) {
+      await api.register(async (feature) => routes(feature, parts));
+    }
+  });
+
+  await servePreview(app, parts.previewDir);
+  return app;
+}

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../../context';
+
+export async function addCommunitySamples(_context: ServerContext): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../../context';
+
+export async function addMonumentSamples(_context: ServerContext): Promise<void> {}
