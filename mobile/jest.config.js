@@ -1,0 +1,29 @@
+// jest-expo otherwise replaces fetch with a stub, and these tests speak real HTTP.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const SHIPPED_AS_SOURCE = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@formatjs',
+  'nativewind',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  roots: ['<rootDir>/test', '<rootDir>/src'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/support/noStyles.ts',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  testTimeout: 60_000,
+};

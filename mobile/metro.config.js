@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+
+// In a local build `x.local.ts` takes the place of `x.ts`. A release build cannot even resolve those files.
+if (process.env.APP_VARIANT === 'local') config.resolver.sourceExts.unshift('local.ts', 'local.tsx');
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

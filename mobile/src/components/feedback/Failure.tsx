@@ -1,0 +1,44 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { CallFailure } from '../../services/api/failure';
+import { Button } from '../ui/Button';
+import { Banner } from './Banner';
+import { Notice } from './Notice';
+
+interface FailureProps {
+  error: unknown;
+  onRetry?: () => void;
+}
+
+const isOffline = (error: unknown): boolean => error instanceof CallFailure && error.kind === 'unreachable';
+
+/** A failure that leaves nothing else to show. */
+export function FailureNotice({ error, onRetry }: FailureProps): ReactElement {
+  const { t } = useTranslation();
+  const message = useFailureMessage()(error);
+  const title = t(isOffline(error) ? 'offline' : 'couldNotLoad');
+  return (
+    <Notice glyph={isOffline(error) ? CloudOff : CircleAlert} title={title} message={message}>
+      {onRetry && <Button kind="secondary" label={t('retry')} onPress={onRetry} />}
+    </Notice>
+  );
+}
+
+/** A failure beside the form or section that it belongs to. Without an error it shows nothing. */
+export function FailureBanner({ error, onRetry }: FailureProps): ReactElement | null {
+  const { t } = useTranslation();
+  const messageOf = useFailureMessage();
+  if (!error) return null;
+  return (
+    <Banner
+      kind={isOffline(error) ? 'warning' : 'error'}
+      glyph={isOffline(error) ? CloudOff : CircleAlert}
+      message={messageOf(error)}
+    >
+      {onRetry && <Button kind="secondary" label={t('retry')} onPress={onRetry} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Glyph, Icon } from '../ui/Icon';
+import { Heading, Words } from '../ui/Words';
+
+interface NoticeProps {
+  glyph: Glyph;
+  title: string;
+  message?: string;
+  /** Buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+/** Takes the place of content that is empty or cannot be shown. */
+export function Notice({ glyph, title, message, children }: NoticeProps): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-2 px-4 py-8">
+      <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-tint">
+        <Icon glyph={glyph} size={28} color="deep" />
+      </View>
+      <Heading className="max-w-full text-center">{title}</Heading>
+      {message ? (
+        <Words tone="muted" className="max-w-full text-center">
+          {message}
+        </Words>
+      ) : null}
+      {children ? <View className="mt-2 max-w-full gap-2">{children}</View> : null}
+    </View>
+  );
+}

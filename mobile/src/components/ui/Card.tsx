@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+interface CardProps {
+  children: ReactNode;
+  /** Makes the whole card one button, so it must then hold no other. */
+  onPress?: () => void;
+  spokenLabel?: string;
+  isSelected?: boolean;
+  className?: string;
+}
+
+export function Card({
+  children,
+  onPress,
+  spokenLabel,
+  isSelected,
+  className = '',
+}: CardProps): ReactElement {
+  const box = `gap-2 rounded-card border bg-ground p-3 ${isSelected ? 'border-primary' : 'border-line'} ${className}`;
+  if (!onPress) return <View className={box}>{children}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      onPress={() => onPress()}
+      className={`${box} active:bg-well`}
+    >
+      {children}
+    </Pressable>
+  );
+}

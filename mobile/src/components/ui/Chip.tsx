@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { type Glyph, Icon } from './Icon';
+import { Words } from './Words';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** `radio` for one of several, `checkbox` for any of several. */
+  role?: 'button' | 'radio' | 'checkbox';
+  isOn?: boolean;
+  glyph?: Glyph;
+  spokenLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  isOn = false,
+  glyph,
+  spokenLabel,
+}: ChipProps): ReactElement {
+  const tone = isOn ? 'deep' : 'ink';
+  return (
+    <Pressable
+      role={role}
+      aria-label={spokenLabel}
+      aria-checked={role === 'button' ? undefined : isOn}
+      onPress={() => onPress()}
+      className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-control border px-3 py-1 active:opacity-70 ${isOn ? 'border-primary bg-tint' : 'border-line bg-ground'}`}
+    >
+      {glyph && <Icon glyph={glyph} size={16} color={tone} />}
+      <Words kind="label" tone={tone} className="shrink">
+        {label}
+      </Words>
+    </Pressable>
+  );
+}
+
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}
+
+interface ChoiceChipsProps<Value> {
+  label: string;
+  values: readonly Value[];
+  chosen: Value | undefined;
+  labelOf: (value: Value) => string;
+  onChoose: (value: Value) => void;
+}
+
+/** One of several. */
+export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>): ReactElement {
+  const { label, values, chosen, labelOf, onChoose } = props;
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {values.map((value) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={labelOf(value)}
+          isOn={value === chosen}
+          onPress={() => onChoose(value)}
+        />
+      ))}
+    </View>
+  );
+}

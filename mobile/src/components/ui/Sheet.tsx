@@ -1,0 +1,44 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Heading } from './Words';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A panel over the bottom of the screen, open for as long as it is rendered. iOS shows one at a time. */
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isWeb = Platform.OS === 'web';
+  return (
+    <Modal transparent aria-label={title} animationType={isWeb ? 'none' : 'fade'} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior={isWeb ? undefined : 'padding'} style={{ flex: 1 }}>
+        <View className="flex-1 bg-ink/40" style={{ paddingTop: insets.top }}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-11 grow" />
+          <View className="shrink rounded-t-sheet bg-ground" style={{ paddingBottom: insets.bottom }}>
+            <View className="flex-row items-center pl-4 pr-2 pt-2">
+              <Heading className="flex-1">{title}</Heading>
+              <IconButton glyph={X} label={t('close')} onPress={onClose} />
+            </View>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 px-4 pb-4 pt-1"
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function WriteEntryPrompt(_props: { visitId: string; monumentId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ListActions(_props: { monumentId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { OwnedData } from '../../../services/database/ownedData';
+
+export const ownedSavedDetails: OwnedData = { async wipe() {} };

@@ -1,0 +1,3 @@
+import type { OwnedData } from '../../../services/database/ownedData';
+
+export const ownedVisitPhotos: OwnedData = { async wipe() {} };

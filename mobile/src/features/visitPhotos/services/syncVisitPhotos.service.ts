@@ -1,0 +1,3 @@
+import type { SyncRun } from '../../sync/types';
+
+export async function syncVisitPhotos(_run: SyncRun): Promise<void> {}

@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { colors } from '../constants/theme';
+import { useMover } from '../services/navigation/goTo';
+import { linking, mover, navigationRef, TABS_SCREEN } from './movement';
+import { ScreenFrame } from './ScreenFrame';
+import { SCREENS } from './screens';
+import { TabStacks } from './TabStacks';
+
+const Root = createNativeStackNavigator();
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+const MODALS = SCREENS.filter(({ isModal }) => isModal);
+
+/** The five tabs, and the modals that cover them. */
+export function ScreenTree(): ReactElement {
+  const { t, i18n } = useTranslation();
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.setAttribute('lang', i18n.language);
+  }, [i18n.language]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={THEME}
+      documentTitle={{ formatter: () => t('appName') }}
+      onReady={() => useMover.setState({ mover })}
+    >
+      <Root.Navigator screenOptions={{ headerShown: false }}>
+        <Root.Screen name={TABS_SCREEN} component={TabStacks} />
+        <Root.Group
+          screenOptions={{ presentation: 'fullScreenModal' }}
+          screenLayout={({ children }) => <ScreenFrame isModal>{children}</ScreenFrame>}
+        >
+          {MODALS.map(({ name, component }) => (
+            <Root.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+        </Root.Group>
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}
