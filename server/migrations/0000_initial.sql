@@ -66,6 +66,21 @@ CREATE TABLE "text_blocks" (
 	"licence_url" text
 );
 --> statement-breakpoint
+CREATE TABLE "albums" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"removed_ids" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "visit_photos" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "visit_photos_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "surroundings" (
 	"monument_id" text PRIMARY KEY NOT NULL,
 	"pois" json NOT NULL,
@@ -76,8 +91,11 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_blocks" ADD CONSTRAINT "text_blocks_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "albums" ADD CONSTRAINT "albums_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_photos" ADD CONSTRAINT "visit_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "surroundings" ADD CONSTRAINT "surroundings_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_monument_id_order_index" ON "photos" USING btree ("monument_id","order");--> statement-breakpoint
-CREATE INDEX "text_blocks_monument_id_index" ON "text_blocks" USING btree ("monument_id");
+CREATE INDEX "text_blocks_monument_id_index" ON "text_blocks" USING btree ("monument_id");--> statement-breakpoint
+CREATE INDEX "visit_photos_user_id_visit_id_index" ON "visit_photos" USING btree ("user_id","visit_id");
