@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { type Glyph, Icon } from '../ui/Icon';
 import { Heading, Words } from '../ui/Words';
 
@@ -11,10 +11,14 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-/** Takes the place of content that is empty or cannot be shown. */
+/** Takes the place of content that is empty or cannot be shown. It scrolls, since large text can overflow. */
 export function Notice({ glyph, title, message, children }: NoticeProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-8">
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center gap-2 px-4 py-8"
+    >
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-tint">
         <Icon glyph={glyph} size={28} color="deep" />
       </View>
@@ -25,6 +29,6 @@ export function Notice({ glyph, title, message, children }: NoticeProps): ReactE
         </Words>
       ) : null}
       {children ? <View className="mt-2 max-w-full gap-2">{children}</View> : null}
-    </View>
+    </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 const PADDING = { padding: 16 };
@@ -10,7 +10,9 @@ function Gap(): ReactElement {
 }
 
 /** Cards 12 px apart, of which only those in view are mounted. It belongs in a bare Page. */
-export function LongList<Item>(props: FlashListProps<Item>): ReactElement {
+export function LongList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
   return (
     <FlashList
       contentContainerStyle={PADDING}

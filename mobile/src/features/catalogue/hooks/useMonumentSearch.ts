@@ -1,8 +1,9 @@
-import type { Monument } from '@castles/core/models/monument';
-import { fold } from '@castles/core/text';
+import type { SearchResult } from '@castles/core/search/monumentSearch';
+import { useMemo } from 'react';
+import { searchIn } from '../services/search.service';
 import { useCatalogue } from './useCatalogue';
 
-export function useMonumentSearch(query: string): { monuments: readonly Monument[] } {
-  const { monuments } = useCatalogue();
-  return { monuments: query ? monuments.filter(({ name }) => fold(name).includes(fold(query))) : [] };
+export function useMonumentSearch(query: string): SearchResult {
+  const catalogue = useCatalogue();
+  return useMemo(() => searchIn(catalogue)(query), [catalogue, query]);
 }

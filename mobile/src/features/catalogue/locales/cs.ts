@@ -1,1 +1,45 @@
-export const cs = {};
+export const cs = {
+  lists: 'Seznamy',
+  search: {
+    title: 'Hledat',
+    field: 'Název nebo obec',
+    invite: 'Najděte hrad, zámek nebo zříceninu',
+    hint: 'Diakritiku psát nemusíte a signál není potřeba.',
+    nearMisses: 'Přesná shoda není. Nehledáte některou z těchto památek?',
+    none: 'Nic jsme nenašli',
+    tryOther: 'Zkontrolujte překlepy, nebo zkuste nejbližší město.',
+  },
+  nearby: {
+    title: 'V okolí',
+    reason: 'Památky do {{radius}} ukážeme jen s vaší polohou.',
+    within: 'Do {{radius}} vzdušnou čarou',
+    roughly: 'Do {{radius}} od vaší přibližné polohy',
+    none: 'Do {{radius}} žádná památka není',
+    onlyCzechia: 'Katalog pokrývá Českou republiku.',
+    openMap: 'Otevřít mapu',
+    weak: 'Polohu zatím nemáme',
+    stillListening: 'Hledáme dál. Pomůže, když budete pod širým nebem.',
+  },
+  sort: {
+    name: 'Podle názvu',
+    distance: 'Od nejbližší',
+    lacks: {
+      permission: 'Řazeno podle názvu, protože poloha je vypnutá nebo není povolena.',
+      position: 'Než zjistíme polohu, řadíme podle názvu.',
+    },
+  },
+  filter: {
+    open: 'Filtr',
+    title: 'Filtr a řazení',
+    sort: 'Řazení',
+    type: 'Typ',
+    condition: 'Přístupnost',
+    region: 'Kraj',
+    show_one: 'Zobrazit {{count, number}} památku',
+    show_few: 'Zobrazit {{count, number}} památky',
+    show_other: 'Zobrazit {{count, number}} památek',
+    clear: 'Zrušit filtr',
+    none: 'Žádná památka neodpovídá',
+    loosen: 'Zrušte filtr, nebo povolte více typů či krajů.',
+  },
+};

@@ -1,1 +1,44 @@
-export const en = {};
+export const en = {
+  lists: 'Lists',
+  search: {
+    title: 'Search',
+    field: 'Name or municipality',
+    invite: 'Find a castle, chateau or ruin',
+    hint: 'No need for diacritics, and it works without signal.',
+    nearMisses: 'No match. Did you mean one of these?',
+    none: 'Nothing found',
+    tryOther: 'Check the spelling, or try the nearest town.',
+  },
+  nearby: {
+    title: 'Nearby',
+    reason: 'Nearby needs your position to list the monuments within {{radius}}.',
+    within: 'Within {{radius}}, in a straight line',
+    roughly: 'Within {{radius}} of your approximate position',
+    none: 'No monument within {{radius}}',
+    onlyCzechia: 'The catalogue covers the Czech Republic.',
+    openMap: 'Open the map',
+    weak: 'No position yet',
+    stillListening: 'Still listening. It helps to be under open sky.',
+  },
+  sort: {
+    name: 'By name',
+    distance: 'Nearest first',
+    lacks: {
+      permission: 'Sorted by name, because location is off or not allowed.',
+      position: 'Sorted by name until your position is found.',
+    },
+  },
+  filter: {
+    open: 'Filter',
+    title: 'Filter and sort',
+    sort: 'Order',
+    type: 'Type',
+    condition: 'Condition',
+    region: 'Region',
+    show_one: 'Show {{count, number}} monument',
+    show_other: 'Show {{count, number}} monuments',
+    clear: 'Clear the filter',
+    none: 'No monument fits',
+    loosen: 'Clear the filter, or allow more types or regions.',
+  },
+};

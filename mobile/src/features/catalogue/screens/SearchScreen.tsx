@@ -1,7 +1,42 @@
-import type { ReactElement } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '../../../components/feedback/Notice';
 import { Page } from '../../../components/ui/Page';
+import { SearchField } from '../../../components/ui/SearchField';
 import { Route } from '../../../constants/routes';
+import { goTo } from '../../../services/navigation/goTo';
+import { useVisited } from '../../diary/hooks/useVisited';
+import { MonumentRows } from '../components/MonumentRows';
+import { useMonumentSearch } from '../hooks/useMonumentSearch';
 
 export function SearchScreen(): ReactElement {
-  return <Page title={Route.Search}>{null}</Page>;
+  const { t } = useTranslation(['catalogue', 'common']);
+  const [query, setQuery] = useState('');
+  const { monuments, isNearMiss } = useMonumentSearch(query);
+  const rows = useMemo(() => monuments.map((place) => ({ place })), [monuments]);
+  const visited = useVisited();
+
+  return (
+    <Page isBare title={t('search.title')}>
+      <View className="px-4 pt-3">
+        <SearchField autoFocus label={t('search.field')} value={query} onChange={setQuery} />
+      </View>
+      {rows.length > 0 ? (
+        <MonumentRows
+          rows={rows}
+          visited={visited}
+          question={query}
+          caption={isNearMiss ? t('search.nearMisses') : t('common:monuments', { count: rows.length })}
+          onOpen={(id) => goTo(Route.Monument, { id })}
+        />
+      ) : isNearMiss ? (
+        <Notice glyph={SearchX} title={t('search.none')} message={t('search.tryOther')} />
+      ) : (
+        <Notice glyph={Search} title={t('search.invite')} message={t('search.hint')} />
+      )}
+    </Page>
+  );
 }

@@ -1,0 +1,50 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { LongList } from '../../../components/ui/LongList';
+import { MonumentRow } from '../../../components/ui/MonumentRow';
+import { Words } from '../../../components/ui/Words';
+import { useFormats } from '../../../hooks/useFormats';
+import type { ListedMonument } from '../types';
+
+interface MonumentRowsProps {
+  rows: readonly ListedMonument[];
+  visited: ReadonlyMap<string, unknown>;
+  /** A line above the rows that says what they are. */
+  caption: string;
+  hasThumbnails?: boolean;
+  /** The list returns to its top when this changes. */
+  question?: unknown;
+  onOpen: (id: string) => void;
+}
+
+export function MonumentRows(props: MonumentRowsProps): ReactElement {
+  const { rows, visited, caption, hasThumbnails, question, onOpen } = props;
+  const formats = useFormats();
+  const list = useRef<FlashListRef<ListedMonument>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+
+  return (
+    <LongList
+      ref={list}
+      data={rows}
+      keyExtractor={({ place }) => place.id}
+      ListHeaderComponent={
+        <View className="pb-2">
+          <Words role="status" kind="meta" tone="muted">
+            {caption}
+          </Words>
+        </View>
+      }
+      renderItem={({ item: { place, distanceM } }) => (
+        <MonumentRow
+          monument={place}
+          isVisited={visited.has(place.id)}
+          aside={distanceM === undefined ? undefined : formats.distance(distanceM)}
+          hasThumbnail={hasThumbnails}
+          onPress={() => onOpen(place.id)}
+        />
+      )}
+    />
+  );
+}
