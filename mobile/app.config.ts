@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const {
   API_URL,
+  OPERATOR_CONTACT,
   APP_ID = 'cz.castlevisittracker.app',
   GOOGLE_MAPS_ANDROID_KEY,
   GOOGLE_MAPS_IOS_KEY,
@@ -43,6 +44,7 @@ export default {
   web: { output: 'single', favicon: './assets/favicon.png', name: 'Castle Visit Tracker' },
   extra: {
     apiUrl: API_URL,
+    contact: OPERATOR_CONTACT,
     hasMapKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
   },
   plugins: [
