@@ -1,0 +1,111 @@
+import { distanceM } from '../core/src/geo';
+import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../core/test/places';
+import { expect, test } from './support/fixtures';
+import { button, moveTo, openTab, shownText } from './support/phone';
+import { signIn } from './support/signIn';
+
+/** The monument rows in view, from the top. The list recycles rows, so their order in the page means nothing. */
+async function rowLabels(page) {
+  const rows = await page
+    .getByRole('button', { name: /, (castle|chateau|ruin), / })
+    .evaluateAll((all) =>
+      all.map((row) => [row.getBoundingClientRect().top, row.getAttribute('aria-label')]),
+    );
+  return rows.sort(([a], [b]) => a - b).map(([, label]) => label);
+}
+const rowNames = async (page, count) =>
+  (await rowLabels(page)).slice(0, count).map((label) => label.split(/, (?:castle|chateau|ruin), /)[0]);
+
+const nearest = (monuments, from, count) =>
+  [...monuments]
+    .sort((a, b) => distanceM(from, a) - distanceM(from, b))
+    .slice(0, count)
+    .map(({ name }) => name);
+
+test('list, search and nearby work on a first launch that never reaches the server', async ({
+  newPhone,
+  server,
+}) => {
+  await server.api.put('/local/fault', { mode: 'offline' });
+  const page = await newPhone({ path: '/list', position: northOf(KARLSTEJN, 500) });
+  await expect(shownText(page, `${STARTER_MONUMENTS.length.toLocaleString('en')} monuments`)).toBeVisible();
+  const inCzechOrder = STARTER_MONUMENTS.map(({ name }) => name).sort(new Intl.Collator('cs').compare);
+  await expect.poll(() => rowNames(page, 5)).toEqual(inCzechOrder.slice(0, 5));
+
+  await button(page, 'Nearby').click();
+  await expect
+    .poll(() => rowLabels(page))
+    .toContainEqual(expect.stringMatching(/^Karlštejn, castle.*500.m$/));
+
+  await button(page, 'Back').click();
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('karlstejn');
+  await expect.poll(async () => (await rowLabels(page))[0]).toMatch(/^Karlštejn, castle, accessible/);
+  await button(page, /^Karlštejn, castle/).click();
+  await expect(page).toHaveURL(/\/monument\/Q266698$/);
+});
+
+test('search offers near misses, and says when it has none', async ({ newPhone }) => {
+  const page = await newPhone({ path: '/search' });
+  await page.getByRole('searchbox').fill('bozuov');
+  await expect(shownText(page, /Did you mean/)).toBeVisible();
+  await expect.poll(() => rowNames(page, 1)).toEqual(['Bouzov']);
+  await page.getByRole('searchbox').fill('qqqxxx');
+  await expect(shownText(page, 'Nothing found')).toBeVisible();
+});
+
+test('nearby explains a missing permission, follows the user, and is empty abroad', async ({ newPhone }) => {
+  const page = await newPhone({ path: '/nearby' });
+  await expect(shownText(page, /Nearby needs your position/)).toBeVisible();
+
+  await moveTo(page, KARLSTEJN);
+  await button(page, /Allow location|Try again/).click();
+  await expect.poll(() => rowNames(page, 4)).toEqual(nearest(STARTER_MONUMENTS, KARLSTEJN, 4));
+
+  await moveTo(page, { lat: 48.86, lon: 2.35 });
+  await expect(shownText(page, /No monument within 25.km/)).toBeVisible();
+});
+
+test('a change to the catalogue reaches the phone, and is still there offline', async ({ newPhone }) => {
+  const page = await newPhone({ path: null });
+  const asked = [];
+  await page.route('**/monuments?*', (route) => {
+    asked.push(new URL(route.request().url()).searchParams.get('since'));
+    if (asked.includes('next')) return route.abort();
+    return route.fulfill({
+      json: { version: 'next', monuments: [{ ...KARLSTEJN, name: 'Renamed' }], retired: [] },
+    });
+  });
+  for (const open of [() => page.goto('/search'), () => page.reload()]) {
+    await open();
+    await page.getByRole('searchbox').fill('renamed');
+    await expect.poll(() => rowNames(page, 5)).toEqual(['Renamed']);
+  }
+  await expect.poll(() => asked.at(-1)).toBe('next');
+});
+
+test('the filter opens the Paywall for a free user', async ({ newPhone }) => {
+  const page = await newPhone({ path: '/list' });
+  await button(page, 'Filter, needs Premium').click();
+  await expect(page).toHaveURL(/\/premium\?feature=filters/);
+});
+
+test('acceptance check 10: filtered to ruins and sorted by distance, the List shows only ruins, nearest first', async ({
+  newPhone,
+}) => {
+  const page = await newPhone({ position: KARLSTEJN });
+  await signIn(page, { state: 'premium' });
+  await openTab(page, 'List');
+  await button(page, 'Filter').click();
+  await page.getByRole('checkbox', { name: 'Ruin' }).click();
+  await page.getByRole('radio', { name: 'Nearest first' }).click();
+  const ruins = STARTER_MONUMENTS.filter(({ type }) => type === 'ruin');
+  await button(page, `Show ${ruins.length} monuments`).click();
+
+  await expect.poll(() => rowNames(page, 5)).toEqual(nearest(ruins, KARLSTEJN, 5));
+  expect((await rowLabels(page)).filter((label) => !label.includes(', ruin, '))).toEqual([]);
+
+  await expect(shownText(page, 'Nearest first · Ruin')).toBeVisible();
+  await button(page, 'Clear the filter').click();
+  await expect(shownText(page, `${STARTER_MONUMENTS.length.toLocaleString('en')} monuments`)).toBeVisible();
+});
