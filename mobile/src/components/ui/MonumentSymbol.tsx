@@ -1,7 +1,7 @@
 import type { Monument } from '@castles/core/models/monument';
-import Castle from 'lucide-react-native/icons/castle';
 import type { ReactElement } from 'react';
-import { Icon } from './Icon';
+import { symbolNameOf } from './symbolArt';
+import { SymbolDrawing } from './SymbolDrawing';
 
 interface MonumentSymbolProps {
   monument: Pick<Monument, 'type' | 'condition'>;
@@ -9,6 +9,7 @@ interface MonumentSymbolProps {
   size?: number;
 }
 
-export function MonumentSymbol({ size = 36 }: MonumentSymbolProps): ReactElement {
-  return <Icon glyph={Castle} size={size} color="muted" />;
+/** The monument's marker: its shape is the type, its colour the condition. */
+export function MonumentSymbol({ monument, isVisited, size = 36 }: MonumentSymbolProps): ReactElement {
+  return <SymbolDrawing name={symbolNameOf(monument, isVisited)} size={size} />;
 }

@@ -1,0 +1,27 @@
+// Made by `npm run markers`.
+/* eslint-disable @typescript-eslint/no-require-imports */
+export const MARKER_IMAGES = {
+  'castle-accessible': require('./castle-accessible.png'),
+  'castle-accessible-visited': require('./castle-accessible-visited.png'),
+  'castle-limited': require('./castle-limited.png'),
+  'castle-limited-visited': require('./castle-limited-visited.png'),
+  'castle-ruin': require('./castle-ruin.png'),
+  'castle-ruin-visited': require('./castle-ruin-visited.png'),
+  'chateau-accessible': require('./chateau-accessible.png'),
+  'chateau-accessible-visited': require('./chateau-accessible-visited.png'),
+  'chateau-limited': require('./chateau-limited.png'),
+  'chateau-limited-visited': require('./chateau-limited-visited.png'),
+  'chateau-ruin': require('./chateau-ruin.png'),
+  'chateau-ruin-visited': require('./chateau-ruin-visited.png'),
+  'ruin-accessible': require('./ruin-accessible.png'),
+  'ruin-accessible-visited': require('./ruin-accessible-visited.png'),
+  'ruin-limited': require('./ruin-limited.png'),
+  'ruin-limited-visited': require('./ruin-limited-visited.png'),
+  'ruin-ruin': require('./ruin-ruin.png'),
+  'ruin-ruin-visited': require('./ruin-ruin-visited.png'),
+  parking: require('./parking.png'),
+  stop: require('./stop.png'),
+  viewpoint: require('./viewpoint.png'),
+  selection: require('./selection.png'),
+  position: require('./position.png'),
+};
