@@ -36,7 +36,11 @@ CREATE TABLE "monuments" (
 	"notable" boolean NOT NULL,
 	"heritage_id" text,
 	"opening_hours" text,
+	"opening_hours_credit" jsonb,
 	"admission" text,
+	"admission_credit" jsonb,
+	"website" text,
+	"website_credit" jsonb,
 	"retired" boolean DEFAULT false NOT NULL,
 	"merged_into" text,
 	"updated_at" timestamp (3) with time zone NOT NULL

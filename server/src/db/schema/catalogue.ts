@@ -1,6 +1,7 @@
+import type { Credit } from '@castles/core/models/credit';
 import { CONDITIONS, MONUMENT_TYPES, REGIONS } from '@castles/core/models/monument';
 import { LANGUAGES } from '@castles/core/models/primitives';
-import { boolean, doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { creditColumns, instant } from '../columns';
 
 /** Rows are retired, never deleted: visits and lists point at them for life. */
@@ -17,7 +18,11 @@ export const monuments = pgTable('monuments', {
   notable: boolean().notNull(),
   heritageId: text(),
   openingHours: text(),
+  openingHoursCredit: jsonb().$type<Credit>(),
   admission: text(),
+  admissionCredit: jsonb().$type<Credit>(),
+  website: text(),
+  websiteCredit: jsonb().$type<Credit>(),
   retired: boolean().notNull().default(false),
   mergedInto: text(),
   updatedAt: instant().notNull(),

@@ -1,0 +1,23 @@
+import { databaseSettings, openDatabase } from '../db/open';
+import { runCommand } from '../operatorError';
+import { readSettings } from '../settings';
+import { helpText, readCommand } from './commandLine';
+import { runJobs } from './runJobs';
+
+runCommand(async () => {
+  const command = readCommand(process.argv.slice(2));
+  if (!command) return console.log(helpText());
+  const database = await openDatabase(readSettings(databaseSettings));
+  try {
+    const reports = await runJobs(command, {
+      db: database.db,
+      now: () => new Date(),
+      env: process.env,
+      print: console.log,
+      progress: console.error,
+    });
+    if (reports.some((report) => report.failures.length > 0)) process.exitCode = 1;
+  } finally {
+    await database.close();
+  }
+});
