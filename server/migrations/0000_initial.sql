@@ -91,6 +91,33 @@ CREATE TABLE "surroundings" (
 	"surveyed" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sync_marks" (
+	"user_id" uuid NOT NULL,
+	"counter" bigint NOT NULL,
+	"mark" text NOT NULL,
+	CONSTRAINT "sync_marks_user_id_counter_pk" PRIMARY KEY("user_id","counter")
+);
+--> statement-breakpoint
+CREATE TABLE "visits" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"monument_id" text NOT NULL,
+	"visited_at" timestamp (3) with time zone NOT NULL,
+	"method" text NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"accuracy_m" double precision,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted" boolean NOT NULL,
+	"duplicate" boolean DEFAULT false NOT NULL,
+	"day_key" text,
+	"clamped_stamps" text[],
+	"seq" bigint NOT NULL,
+	CONSTRAINT "visits_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -98,8 +125,12 @@ ALTER TABLE "text_blocks" ADD CONSTRAINT "text_blocks_monument_id_monuments_id_f
 ALTER TABLE "albums" ADD CONSTRAINT "albums_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visit_photos" ADD CONSTRAINT "visit_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "surroundings" ADD CONSTRAINT "surroundings_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_monument_id_order_index" ON "photos" USING btree ("monument_id","order");--> statement-breakpoint
 CREATE INDEX "text_blocks_monument_id_index" ON "text_blocks" USING btree ("monument_id");--> statement-breakpoint
-CREATE INDEX "visit_photos_user_id_visit_id_index" ON "visit_photos" USING btree ("user_id","visit_id");
+CREATE INDEX "visit_photos_user_id_visit_id_index" ON "visit_photos" USING btree ("user_id","visit_id");--> statement-breakpoint
+CREATE INDEX "visits_user_id_seq_index" ON "visits" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "visits_day_key_user_id_index" ON "visits" USING btree ("day_key","user_id") WHERE day_key is not null;

@@ -1,3 +1,4 @@
+/** Times are UTC in the form of `toISOString`, so that their text order is their order in time. */
 export const visitTables = `
   CREATE TABLE visits (
     owner TEXT NOT NULL,
@@ -16,4 +17,8 @@ export const visitTables = `
     sync_error TEXT,
     PRIMARY KEY (owner, id)
   );
+  CREATE INDEX visits_by_time ON visits (owner, visited_at, id) WHERE deleted = 0;
+  CREATE INDEX visits_by_monument ON visits (owner, monument_id, visited_at) WHERE deleted = 0;
+  CREATE INDEX visits_unsent ON visits (owner, sync_state, deleted DESC) WHERE sync_state <> 'synced';
+  CREATE TABLE visit_cursors (owner TEXT PRIMARY KEY, cursor TEXT, synced_at TEXT);
 `;

@@ -1,0 +1,57 @@
+import { VISIT_METHODS } from '@castles/core/models/visit';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { userReference } from './accounts';
+
+/** Keyed by user and id, so that no id that another user sends can reach or block a row. Only sync writes here. */
+export const visits = pgTable(
+  'visits',
+  {
+    userId: userReference(),
+    id: uuid().notNull(),
+    /** No foreign key: a tombstone is kept even if it names an unknown monument. */
+    monumentId: text().notNull(),
+    visitedAt: instant().notNull(),
+    method: text({ enum: VISIT_METHODS }).notNull(),
+    lat: doublePrecision(),
+    lon: doublePrecision(),
+    accuracyM: doublePrecision(),
+    note: text(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+    /** True for whatever is in no diary: a tombstone, or a duplicate. */
+    deleted: boolean().notNull(),
+    /** Set aside because the diary has this monument on this day already. */
+    duplicate: boolean().notNull().default(false),
+    /** The monument and Prague day of a GPS visit or duplicate. */
+    dayKey: text(),
+    /** The stamps from the future that were clamped, to know a repeated request by. */
+    clampedStamps: text().array(),
+    /** The user's `syncCounter` at the row's last change. */
+    seq: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index().on(table.userId, table.seq),
+    index()
+      .on(table.dayKey, table.userId)
+      .where(sql`day_key is not null`),
+  ],
+);
+
+/** Each value that a user's `syncCounter` and `syncMark` have had. A restored backup lacks the later ones. */
+export const syncMarks = pgTable(
+  'sync_marks',
+  { userId: userReference(), counter: bigint({ mode: 'number' }).notNull(), mark: text().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.counter] })],
+);
