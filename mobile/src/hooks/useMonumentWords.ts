@@ -2,7 +2,7 @@ import type { Monument } from '@castles/core/models/monument';
 import { useTranslation } from 'react-i18next';
 
 export interface MonumentWords {
-  /** "Castle · Karlštejn": what tells namesakes apart. */
+  /** "Ruin · Dolní Adršpach": what tells namesakes apart. The region stands in where the name is the place. */
   summary(monument: Monument): string;
   /** "Karlštejn, castle, accessible, visited": what a screen reader hears for a symbol. */
   spoken(monument: Monument, isVisited: boolean): string;
@@ -11,7 +11,8 @@ export interface MonumentWords {
 export function useMonumentWords(): MonumentWords {
   const { t } = useTranslation();
   return {
-    summary: ({ type, municipality }) => [t(`type.${type}`), municipality].filter(Boolean).join(' · '),
+    summary: ({ name, type, municipality, region }) =>
+      `${t(`type.${type}`)} · ${municipality && municipality !== name ? municipality : region}`,
     spoken({ name, type, condition }, isVisited) {
       const facts = [t(`type.${type}`), t(`condition.${condition}`), ...(isVisited ? [t('visited')] : [])];
       return `${name}, ${facts.join(', ').toLowerCase()}`;
