@@ -1,9 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Runs a server command as its own process on a free port, and waits for the address that it prints. */
+/** Runs a server command as its own process on a free port, and waits for the address that it prints. It fetches no photo. */
 export async function startServerProcess(nodeArgs, env = {}) {
-  const child = spawn(process.execPath, nodeArgs, { env: { ...process.env, PORT: '0', ...env } });
+  const child = spawn(process.execPath, nodeArgs, {
+    env: { ...process.env, PORT: '0', PHOTO_ORIGINS: 'none', ...env },
+  });
   const exited = once(child, 'exit');
   let output = '';
   const url = await new Promise((resolve, reject) => {
