@@ -1,1 +1,42 @@
-export const en = {};
+export const en = {
+  title: 'Map',
+  label: 'Map of monuments',
+  around: 'Map around {{name}}',
+  search: 'Search monuments',
+  nearby: 'Nearby',
+  offline: 'Offline: map and details need a connection',
+  credit: '© OpenStreetMap contributors',
+  creditWithOutlines: 'Natural Earth · © OpenStreetMap contributors',
+  yourPosition: 'Your position',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  locate: {
+    button: 'Show my position',
+    reason: 'The map needs it to show where you are.',
+    abroad: 'You are outside Czechia, so here is the whole country.',
+    waiting: 'Looking for your position…',
+  },
+  legend: {
+    title: 'Legend',
+    shape: 'The shape tells what it is',
+    colour: 'The colour tells what to expect',
+    others: 'Other marks',
+    visited: 'It is in your diary.',
+    cluster: 'Several monuments',
+    clusterMeaning: 'Tap the number to zoom in.',
+  },
+  card: {
+    details: 'Details',
+    detailsOf: 'Details of {{name}}',
+    away: '{{distance}} away',
+    lastVisit: 'Last visit {{date}}',
+  },
+  chooser_one: '{{count}} monument on this spot',
+  chooser_other: '{{count}} monuments on this spot',
+  noKey: {
+    title: 'This build has no map',
+    message: 'It was made without a Google Maps key. The list, search and recording a visit all work.',
+    openList: 'Open the list',
+  },
+  country: { germany: 'Germany', poland: 'Poland', austria: 'Austria', slovakia: 'Slovakia' },
+};

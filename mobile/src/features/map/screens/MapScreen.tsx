@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
-import { Page } from '../../../components/ui/Page';
-import { Route } from '../../../constants/routes';
+import type { ScreenProps } from '../../../navigation/screenSpec';
+import { MapFrame } from '../components/MapFrame';
+import { useLastViewport } from '../hooks/useLastViewport';
+import { canShowMap } from '../services/mapKey';
+import { MonumentMap } from './MonumentMap';
+import { NoMapPage } from './NoMapPage';
 
-export function MapScreen(): ReactElement {
-  return <Page title={Route.Map}>{null}</Page>;
+export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
+  const last = useLastViewport();
+  if (!canShowMap()) return <NoMapPage />;
+  return (
+    <MapFrame>
+      {(size) => last !== undefined && <MonumentMap size={size} last={last} showId={route.params?.show} />}
+    </MapFrame>
+  );
 }

@@ -1,0 +1,36 @@
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '../../../components/ui/Chip';
+import { IconButton } from '../../../components/ui/IconButton';
+
+interface CameraButtonsProps {
+  hasFix: boolean;
+  /** Spells the button out for someone who has not yet been asked for their position. */
+  isInviting: boolean;
+  onZoom: (steps: number) => void;
+  onLocate: () => void;
+}
+
+export function CameraButtons({ hasFix, isInviting, onZoom, onLocate }: CameraButtonsProps): ReactElement {
+  const { t } = useTranslation('map');
+  const locate = { label: t('locate.button'), glyph: hasFix ? LocateFixed : Locate, onPress: onLocate };
+  return (
+    <View pointerEvents="box-none" className="items-end gap-2">
+      <View className="rounded-control border border-line bg-ground">
+        <IconButton glyph={Plus} label={t('zoomIn')} onPress={() => onZoom(1)} />
+        <View className="mx-2 h-px bg-line" />
+        <IconButton glyph={Minus} label={t('zoomOut')} onPress={() => onZoom(-1)} />
+      </View>
+      {isInviting ? (
+        <Chip isOn {...locate} />
+      ) : (
+        <IconButton isFramed color={hasFix ? 'primary' : 'ink'} {...locate} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Pixel } from '../../services/viewport';
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface TypeStyle {
+  family: string;
+  size: number;
+  color: string;
+  spacing?: number;
+}
+
+export interface Name {
+  lines: { text: string; style: TypeStyle }[];
+  at: Pixel;
+  /** How far it keeps from `at`, where a symbol stands. An area's name has none, and sits on or near its spot. */
+  clearance?: number;
+}
+
+const LINE_HEIGHT = 1.2;
+const MAX_CHARACTERS = 26;
+const AREA_OFFSETS = [0, 24, -24, 48, -48];
+
+export const boxAround = ({ x, y }: Pixel, width: number, height = width): Box => ({
+  left: x - width / 2,
+  top: y - height / 2,
+  width,
+  height,
+});
+
+const overlap = (a: Box, b: Box): boolean =>
+  a.left < b.left + b.width &&
+  b.left < a.left + a.width &&
+  a.top < b.top + b.height &&
+  b.top < a.top + a.height;
+
+const shortened = (text: string): string =>
+  text.length > MAX_CHARACTERS ? `${text.slice(0, MAX_CHARACTERS - 1).trimEnd()}…` : text;
+
+function spotsFor({ at, clearance }: Name, width: number, height: number): Box[] {
+  const moved = (right: number, down: number): Box =>
+    boxAround({ x: at.x + right, y: at.y + down }, width, height);
+  if (clearance === undefined)
+    return AREA_OFFSETS.flatMap((down) => AREA_OFFSETS.map((right) => moved(right, down)));
+  const [across, along] = [clearance + width / 2, clearance + height / 2];
+  return [moved(0, along), moved(across, 0), moved(-across, 0), moved(0, -along)];
+}
+
+function setType(context: CanvasRenderingContext2D, { family, size, color, spacing = 0 }: TypeStyle): void {
+  context.font = `${size}px ${family}`;
+  context.letterSpacing = `${spacing}px`;
+  context.fillStyle = color;
+}
+
+/** Writes each name at the first spot that is free, and leaves out one that has none. Earlier names come first. */
+export function writeNames(
+  context: CanvasRenderingContext2D,
+  names: readonly Name[],
+  symbols: readonly Box[],
+): void {
+  const taken = [...symbols];
+  Object.assign(context, {
+    textAlign: 'center',
+    textBaseline: 'middle',
+    lineWidth: 3,
+    strokeStyle: '#FFFFFFB3',
+  });
+  for (const name of names) {
+    const lines = name.lines.map(({ text, style }) => {
+      setType(context, style);
+      return { text: shortened(text), style, width: context.measureText(shortened(text)).width };
+    });
+    const width = Math.max(...lines.map((line) => line.width)) + 4;
+    const height = lines.reduce((sum, { style }) => sum + style.size * LINE_HEIGHT, 0);
+    const spot = spotsFor(name, width, height).find((box) => !taken.some((other) => overlap(box, other)));
+    if (!spot) continue;
+    taken.push(spot);
+    let top = spot.top;
+    for (const { text, style } of lines) {
+      const middle = [spot.left + width / 2, top + (style.size * LINE_HEIGHT) / 2] as const;
+      setType(context, style);
+      context.strokeText(text, ...middle);
+      context.fillText(text, ...middle);
+      top += style.size * LINE_HEIGHT;
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import type { Monument } from '@castles/core/models/monument';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { RouteParams } from '../../../constants/routes';
+import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
+import { aboveCard, intoCluster, zoomToSingleOut } from '../services/flights';
+import type { OpenedCluster, Size } from '../types';
+import type { Camera } from './useCamera';
+
+export interface Selection {
+  selected: Monument | undefined;
+  /** Monuments on one spot, while the user picks one. */
+  choices: readonly Monument[] | undefined;
+  select(monument: Monument): void;
+  openCluster(cluster: OpenedCluster<Monument>): void;
+  clear(): void;
+}
+
+/** What taps on the map lead to. `showId` is a monument that another screen wants shown. */
+export function useSelection(camera: Camera, size: Size, showId: string | undefined): Selection {
+  const { monuments, byId } = useCatalogue();
+  const navigation = useNavigation<NavigationProp<RouteParams, 'Map'>>();
+  const [selectedId, setSelectedId] = useState<string>();
+  const [choices, setChoices] = useState<readonly Monument[]>();
+
+  function select(monument: Monument, zoom = camera.current().zoom): void {
+    setChoices(undefined);
+    setSelectedId(monument.id);
+    camera.flyTo(aboveCard(monument, zoom, size));
+    AccessibilityInfo.announceForAccessibility(monument.name);
+  }
+
+  // The wish is taken back once it is met, so that the same monument can be asked for again.
+  const wanted = showId === undefined ? undefined : byId(showId);
+  const show = useEffectEvent((monument: Monument) => {
+    select(monument, zoomToSingleOut(monument, monuments));
+    navigation.setParams({ show: undefined });
+  });
+  useEffect(() => void (wanted && show(wanted)), [wanted]);
+
+  return {
+    selected: selectedId === undefined ? undefined : byId(selectedId),
+    choices,
+    select: (monument) => select(monument),
+    openCluster({ members, splitZoom }) {
+      setSelectedId(undefined);
+      if (splitZoom === undefined) setChoices(members);
+      else camera.flyTo(intoCluster(members, splitZoom, size));
+    },
+    clear() {
+      setChoices(undefined);
+      setSelectedId(undefined);
+    },
+  };
+}
