@@ -5,6 +5,9 @@ import { useForeground } from '../services/lifecycle/foreground';
 import type { LocationAccess } from '../services/location/deviceLocation';
 import { locationSource } from '../services/location/locationSource';
 
+/** No event tells of a change, and the quick settings switch location without the app leaving the front. */
+const ACCESS_POLL_MS = 3000;
+
 export interface PositionState {
   /** Undefined until the system has answered. */
   access: LocationAccess | undefined;
@@ -21,9 +24,12 @@ export function usePosition(isWanted = true): PositionState {
   const [fix, setFix] = useState<Fix>();
   const mayWatch = access === 'precise' || access === 'approximate';
 
-  // Read again on each return: the user may come from the settings.
   useEffect(() => {
-    if (isActive) void locationSource.readAccess().then(setAccess);
+    if (!isActive) return;
+    const read = (): void => void locationSource.readAccess().then(setAccess);
+    read();
+    const timer = setInterval(read, ACCESS_POLL_MS);
+    return () => clearInterval(timer);
   }, [isActive]);
 
   useEffect(() => (isActive && mayWatch ? locationSource.watch(setFix) : undefined), [isActive, mayWatch]);

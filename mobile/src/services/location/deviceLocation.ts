@@ -1,5 +1,5 @@
-import type { Fix } from '@castles/core/models/fix';
 import * as Location from 'expo-location';
+import { steadyWatch, type Watch } from './steadyWatch';
 
 export type LocationAccess = 'unasked' | 'denied' | 'off' | 'approximate' | 'precise';
 
@@ -7,8 +7,7 @@ export interface LocationSource {
   readAccess(): Promise<LocationAccess>;
   /** Shows the system's question, where it can still be asked. */
   askForAccess(): Promise<LocationAccess>;
-  /** Returns the way to stop. */
-  watch(onFix: (fix: Fix) => void): () => void;
+  watch: Watch;
 }
 
 async function accessOf(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
@@ -19,25 +18,46 @@ async function accessOf(permission: Location.LocationPermissionResponse): Promis
   return isApproximate ? 'approximate' : 'precise';
 }
 
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  distanceInterval: 0,
+  timeInterval: 1000,
+  // Android would otherwise ask for its network location at every restart of the watch.
+  mayShowUserSettingsDialog: false,
+};
+
+/**
+ * Gives the time of each reading on the phone's clock. Satellite time differs from that of a wrongly set
+ * phone; but two readings that are stamped as far apart as they arrived are live, whatever their stamps say.
+ */
+function phoneTimeOfReadings(): (stamp: number) => number {
+  let last: { stamp: number; lagMs: number } | undefined;
+  return (stamp) => {
+    const lagMs = Date.now() - stamp;
+    const isLive = last && stamp - last.stamp >= 500 && Math.abs(lagMs - last.lagMs) < 250;
+    last = { stamp, lagMs };
+    return isLive ? stamp + lagMs : stamp;
+  };
+}
+
+const watchOnce: Watch = (onFix) => {
+  let isStopped = false;
+  const phoneTimeOf = phoneTimeOfReadings();
+  // A watch that fails to start gives no fix, and is started again like any silent one.
+  const started = Location.watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) => {
+    if (isStopped) return;
+    // Android reports a missing accuracy as 0.
+    const accuracyM = coords.accuracy || null;
+    onFix({ lat: coords.latitude, lon: coords.longitude, accuracyM, takenAt: phoneTimeOf(timestamp) });
+  }).catch(() => undefined);
+  return () => {
+    isStopped = true;
+    void started.then((subscription) => subscription?.remove());
+  };
+};
+
 export const deviceLocation: LocationSource = {
   readAccess: async () => accessOf(await Location.getForegroundPermissionsAsync()),
   askForAccess: async () => accessOf(await Location.requestForegroundPermissionsAsync()),
-  watch(onFix) {
-    let isStopped = false;
-    const options = { accuracy: Location.Accuracy.High, distanceInterval: 0, timeInterval: 1000 };
-    // A watch that fails to start gives no fix, and whoever waits for one times out.
-    const started = Location.watchPositionAsync(options, ({ coords, timestamp }) => {
-      if (!isStopped)
-        onFix({
-          lat: coords.latitude,
-          lon: coords.longitude,
-          accuracyM: coords.accuracy,
-          takenAt: timestamp,
-        });
-    }).catch(() => undefined);
-    return () => {
-      isStopped = true;
-      void started.then((subscription) => subscription?.remove());
-    };
-  },
+  watch: steadyWatch(watchOnce),
 };

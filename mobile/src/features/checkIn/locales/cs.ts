@@ -1,1 +1,43 @@
-export const cs = {};
+export const cs = {
+  record: 'Zapsat návštěvu',
+  addManually: 'Přidat ručně',
+  whyLocation: 'Poloha potvrdí, že jste u památky.',
+  north: 'S',
+  away: '{{distance}} od vás',
+  reading: '{{distance}} od vás · přesnost ±{{accuracy}}',
+  inReach: 'V dosahu',
+  locating: {
+    title: 'Hledáme vaši polohu',
+    message: 'GPS nepotřebuje mobilní signál, jen výhled na oblohu.',
+  },
+  weak: {
+    title: 'Slabý signál GPS, zkuste to znovu',
+    message: 'Poodejděte od zdí a stromů. Bez mobilního signálu může první zaměření trvat i minutu.',
+  },
+  here: { title: 'Jste na místě', message: 'Jedním klepnutím si návštěvu uložíte do deníku.' },
+  tooFar: { title: 'Příliš daleko', message: 'Přibližte se na {{radius}}. Vzdálenost se za chůze obnovuje.' },
+  tooImprecise: {
+    title: 'Polohu nelze potvrdit',
+    message: 'Potřebujeme přesnost aspoň {{accuracy}}. Vyjděte na volné prostranství, měříme dál.',
+  },
+  already: {
+    title: 'Dnes už zapsáno',
+    message: 'Návštěvu z {{time}} máte v deníku. Další si můžete zapsat zítra.',
+    since: 'V deníku od {{time}}',
+    open: 'Otevřít návštěvu',
+  },
+  recorded: {
+    title: 'Návštěva zapsána',
+    newPlace: 'Nový přírůstek',
+    again: 'Vítejte zpátky',
+    places_one: '{{count, number}} místo ve sbírce',
+    places_few: '{{count, number}} místa ve sbírce',
+    places_other: '{{count, number}} míst ve sbírce',
+    addNote: 'Přidat poznámku',
+  },
+  unknown: {
+    title: 'Tato památka v katalogu není',
+    message: 'Odkaz je možná chybný, nebo novější než katalog v tomto telefonu.',
+    action: 'Hledat památky',
+  },
+};

@@ -1,7 +1,112 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FailureBanner } from '../../../components/feedback/Failure';
+import { Loaded } from '../../../components/feedback/Loaded';
+import { Notice } from '../../../components/feedback/Notice';
+import { Button } from '../../../components/ui/Button';
+import { LongList } from '../../../components/ui/LongList';
 import { Page } from '../../../components/ui/Page';
+import { Heading } from '../../../components/ui/Words';
 import { Route } from '../../../constants/routes';
+import { goTo } from '../../../services/navigation/goTo';
+import { useAccess } from '../../billing/hooks/useAccess';
+import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
+import { DiaryTotals } from '../components/DiaryTotals';
+import { GuestHint } from '../components/GuestHint';
+import { VisitRow } from '../components/VisitRow';
+import { useCollection } from '../hooks/useCollection';
+import { type DiaryLine, useDiaryPages } from '../hooks/useDiaryPages';
+import { useIsGuest } from '../hooks/useIsGuest';
+import { openVisit } from './openVisit';
+
+const ENTRIES = [
+  { capability: 'statistics', route: Route.Statistics, glyph: ChartColumn },
+  { capability: 'manualVisits', route: Route.ManualVisit, glyph: Plus },
+] as const;
+
+function DiaryHeader(): ReactElement {
+  const { t } = useTranslation(['diary', 'common']);
+  const collection = useCollection();
+  const { may, unlock } = useAccess();
+  const isGuest = useIsGuest();
+  return (
+    <View className="gap-3 pb-3">
+      <Loaded query={collection} place="section">
+        {(loaded) => <DiaryTotals collection={loaded} />}
+      </Loaded>
+      <View className="flex-row flex-wrap gap-3">
+        {ENTRIES.map(({ capability, route, glyph }) => (
+          <Button
+            key={route}
+            kind="secondary"
+            label={t(capability)}
+            spokenLabel={may(capability) ? undefined : `${t(capability)}, ${t('common:needsPremium')}`}
+            glyph={may(capability) ? glyph : Lock}
+            onPress={() => unlock(capability, () => goTo(route))}
+            className="max-w-full grow"
+          />
+        ))}
+      </View>
+      {isGuest && collection.data?.visitCount ? <GuestHint onSignIn={() => goTo(Route.SignIn)} /> : null}
+    </View>
+  );
+}
+
+function NoVisits(): ReactElement {
+  const { t } = useTranslation('diary');
+  return (
+    <Notice glyph={BookOpen} title={t('empty.title')} message={t('empty.message')}>
+      <Button label={t('empty.action')} onPress={() => goTo(Route.Map)} />
+    </Notice>
+  );
+}
+
+const keyOf = (line: DiaryLine): string => (typeof line === 'string' ? line : line.id);
+const kindOf = (line: DiaryLine): string => typeof line;
 
 export function DiaryScreen(): ReactElement {
-  return <Page title={Route.Diary}>{null}</Page>;
+  const { t } = useTranslation();
+  const pages = useDiaryPages();
+  const { byId } = useCatalogue();
+  const isGuest = useIsGuest();
+
+  const renderLine = ({ item }: { item: DiaryLine }): ReactElement =>
+    typeof item === 'string' ? (
+      <Heading kind="strong" tone="muted" className="pt-1">
+        {item}
+      </Heading>
+    ) : (
+      <VisitRow visit={item} monument={byId(item.monumentId)} isGuest={isGuest} onOpen={openVisit} />
+    );
+
+  // Waits for a running refresh, which it would otherwise cancel and so keep the old rows.
+  const loadMore = async (): Promise<void> => {
+    if (pages.isRefetching) await pages.refetch({ cancelRefetch: false });
+    if (pages.hasNextPage) await pages.fetchNextPage({ cancelRefetch: false });
+  };
+
+  return (
+    <Page title={t('tab.Diary')} isBare>
+      <Loaded query={pages} place="bare">
+        {(lines) => (
+          <LongList
+            data={lines}
+            keyExtractor={keyOf}
+            getItemType={kindOf}
+            renderItem={renderLine}
+            ListHeaderComponent={DiaryHeader}
+            ListEmptyComponent={NoVisits}
+            ListFooterComponent={<FailureBanner error={pages.error} onRetry={() => void loadMore()} />}
+            onEndReached={() => void loadMore()}
+            onEndReachedThreshold={1}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
 }

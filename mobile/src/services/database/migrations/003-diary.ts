@@ -17,9 +17,6 @@ const countOut = `
  * REPLACE skips delete triggers: write visits with UPDATE or an upsert.
  */
 export const diaryTables = `
-  CREATE INDEX diary_by_time ON visits (owner, visited_at, id) WHERE deleted = 0;
-  CREATE INDEX diary_by_monument ON visits (owner, monument_id, visited_at) WHERE deleted = 0;
-
   CREATE TABLE visited_places (
     owner TEXT NOT NULL,
     monument_id TEXT NOT NULL,

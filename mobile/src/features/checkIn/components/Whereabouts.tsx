@@ -1,0 +1,61 @@
+import { CHECK_IN_LIMITS, judgePresence, type UsableFix } from '@castles/core/checkIn';
+import type { Monument } from '@castles/core/models/monument';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { Heading, Words } from '../../../components/ui/Words';
+import { useFormats } from '../../../hooks/useFormats';
+import { RangeDial } from './RangeDial';
+
+interface WhereaboutsProps {
+  monument: Monument;
+  fix: UsableFix | undefined;
+  isWeak: boolean;
+}
+
+/** Where the user stands, and what that means for a check-in. */
+export function Whereabouts({ monument, fix, isWeak }: WhereaboutsProps): ReactElement {
+  const { t } = useTranslation('checkIn');
+  const formats = useFormats();
+  const presence = fix && judgePresence(fix, monument);
+  const state = presence?.verdict ?? (isWeak ? 'weak' : 'locating');
+  const title = t(`${state}.title`);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  // Whatever is over its limit is rounded up, so that "300 m" is never too far.
+  const shown = (metres: number, limit: number): string =>
+    formats.distance(metres > limit ? Math.max(metres, limit + 1) : metres);
+  const limits = {
+    radius: formats.distance(CHECK_IN_LIMITS.radiusM),
+    accuracy: formats.distance(CHECK_IN_LIMITS.accuracyM),
+  };
+
+  return (
+    <View className="grow justify-center gap-5 py-2">
+      <RangeDial
+        monument={monument}
+        fix={fix}
+        isHere={state === 'here'}
+        isListening={state === 'locating' || state === 'tooImprecise'}
+      />
+      <View className="gap-1">
+        <View aria-live="polite">
+          <Heading kind="title" tone={state === 'here' ? 'primary' : 'ink'} className="text-center">
+            {title}
+          </Heading>
+        </View>
+        {presence && (
+          <Words kind="strong" className="text-center">
+            {t('reading', {
+              distance: shown(presence.distanceM, CHECK_IN_LIMITS.radiusM),
+              accuracy: shown(fix.accuracyM, CHECK_IN_LIMITS.accuracyM),
+            })}
+          </Words>
+        )}
+        <Words tone="muted" className="text-center">
+          {t(`${state}.message`, limits)}
+        </Words>
+      </View>
+    </View>
+  );
+}

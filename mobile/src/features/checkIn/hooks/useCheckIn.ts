@@ -1,0 +1,53 @@
+import type { Fix } from '@castles/core/models/fix';
+import type { Monument } from '@castles/core/models/monument';
+import { useFocusEffect } from '@react-navigation/native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useCallback, useRef, useState } from 'react';
+import { Route } from '../../../constants/routes';
+import { goTo } from '../../../services/navigation/goTo';
+import { recordVisit } from '../services/recordVisit.service';
+import type { RecordedVisit } from '../types';
+
+interface Outcome {
+  recorded?: RecordedVisit;
+  error?: unknown;
+}
+
+interface CheckIn extends Outcome {
+  /** Saves at once if it can; otherwise the Record Visit screen says why not. */
+  record: (monument: Monument, fix: Fix | undefined) => void;
+  dismiss: () => void;
+}
+
+/** The one tap, wherever it is offered. Its outcome lasts until the screen is left. */
+export function useCheckIn(): CheckIn {
+  const [outcome, setOutcome] = useState<Outcome>({});
+  // A ref, because the second of two quick taps comes before the next render.
+  const isTaken = useRef(false);
+
+  const dismiss = useCallback(() => {
+    isTaken.current = false;
+    setOutcome({});
+  }, []);
+  useFocusEffect(useCallback(() => dismiss, [dismiss]));
+
+  async function record(monument: Monument, fix: Fix | undefined): Promise<void> {
+    if (isTaken.current) return;
+    isTaken.current = true;
+    try {
+      const recorded = await recordVisit(monument, fix);
+      if (recorded) {
+        setOutcome({ recorded });
+        // A phone without a motor has saved the visit all the same.
+        notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+        return;
+      }
+      goTo(Route.RecordVisit, { id: monument.id });
+    } catch (error) {
+      setOutcome({ error });
+    }
+    isTaken.current = false;
+  }
+
+  return { ...outcome, record: (monument, fix) => void record(monument, fix), dismiss };
+}

@@ -1,0 +1,38 @@
+import type { Fix } from '@castles/core/models/fix';
+
+/** Starts reporting fixes, and returns the way to stop. */
+export type Watch = (onFix: (fix: Fix) => void) => () => void;
+
+/** Short enough for two tries before a fix is too old to check in with. */
+const SILENCE_MS = 10_000;
+
+/** Browsers and iOS may report nothing to someone who stands still, but a new watch always reports. */
+export function steadyWatch(watch: Watch): Watch {
+  return (onFix) => {
+    let timer = setTimeout(restart, SILENCE_MS);
+    let stop = watch(report);
+
+    function expectFix(): void {
+      clearTimeout(timer);
+      timer = setTimeout(restart, SILENCE_MS);
+    }
+
+    function report(fix: Fix): void {
+      expectFix();
+      onFix(fix);
+    }
+
+    function restart(): void {
+      expectFix();
+      // The new one first, so that a receiver which is still finding satellites stays on.
+      const stopSilent = stop;
+      stop = watch(report);
+      stopSilent();
+    }
+
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  };
+}
