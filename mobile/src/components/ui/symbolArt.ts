@@ -133,11 +133,17 @@ export const SYMBOL_ART = Object.fromEntries([
       { d: disc(20, 20, 17.5), fill: colors.ground, stroke: colors.primary, strokeWidth: 1.6 },
     ],
   ],
-  ['position', [...rim(disc(20, 20, 12.5), 9), { d: disc(20, 20, 12.5), fill: colors.primary }]],
+  [
+    'position',
+    [
+      // The glow is wider than a marker, so it shows around the monument at which the user stands.
+      { d: disc(20, 20, 20), fill: colors.primary, opacity: 0.16 },
+      { d: disc(20, 20, 5.6), fill: colors.primary, stroke: colors.ground, strokeWidth: 1.8 },
+    ],
+  ],
 ]) as Record<SymbolName, readonly Layer[]>;
 
 /** The side, in points, at which a symbol stands on a map. A marker is as large as a thumb needs. */
 export function sizeOnMap(name: SymbolName): number {
-  if (name === 'selection') return 64;
-  return name === 'position' ? 24 : 44;
+  return name === 'selection' || name === 'position' ? 64 : 44;
 }

@@ -1,4 +1,4 @@
-import { CONDITIONS, MONUMENT_TYPES } from '@castles/core/models/monument';
+import { type Condition, CONDITIONS, MONUMENT_TYPES } from '@castles/core/models/monument';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,10 @@ import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Heading, Words } from '../../../components/ui/Words';
 import { ClusterBubble } from './ClusterBubble';
+
+const TWELVE_MONUMENTS = CONDITIONS.flatMap((condition) =>
+  Array<{ condition: Condition }>(4).fill({ condition }),
+);
 
 function LegendTitle({ text }: { text: string }): ReactElement {
   return (
@@ -67,7 +71,7 @@ export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement 
         <MonumentSymbol monument={{ type: 'castle', condition: 'accessible' }} isVisited size={40} />
       </LegendRow>
       <LegendRow name={t('legend.cluster')} meaning={t('legend.clusterMeaning')}>
-        <ClusterBubble count={12} isSelected={false} />
+        <ClusterBubble members={TWELVE_MONUMENTS} isSelected={false} />
       </LegendRow>
     </Sheet>
   );

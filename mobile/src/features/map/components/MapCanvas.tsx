@@ -92,7 +92,7 @@ export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>):
         animationEnabled={false}
         renderCluster={(cluster) => {
           const { cluster_id: id, point_count: count } = cluster.properties;
-          const marker = { id, count, ...positionOf(cluster) };
+          const marker = { id, ...positionOf(cluster) };
           return index.current && <ClusterMarker key={`${id}:${count}`} index={index.current} {...marker} />;
         }}
         provider={PROVIDER_GOOGLE}

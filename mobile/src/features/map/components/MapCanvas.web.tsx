@@ -1,5 +1,4 @@
 import 'leaflet/dist/leaflet.css';
-import type { Position } from '@castles/core/geo';
 import type { Map as LeafletMap } from 'leaflet';
 import { type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { SymbolDrawing } from '../../../components/ui/SymbolDrawing';
 import { useFormats } from '../../../hooks/useFormats';
 import {
   ASKED_VIEWS,
+  type Cluster,
   type ClusterIndex,
   CLUSTERING,
   indexZoomOf,
@@ -23,7 +23,7 @@ import { LeafletMarker } from './leaflet/LeafletMarker';
 import { paintGround } from './leaflet/paintGround';
 import { useLeafletMap, viewportOf } from './leaflet/useLeafletMap';
 import { MARKER_LEVEL } from './markerStyle';
-import { type Cluster, useClusterMarker } from './useClusterMarker';
+import { useClusterMarker } from './useClusterMarker';
 
 const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' } as const;
 // Its own stacking context keeps Leaflet's panes beneath the screen's controls.
@@ -41,7 +41,7 @@ function indexOf(points: readonly MapPoint[]): ClusterIndex {
 
 interface Mounted<Point> {
   singles: readonly Point[];
-  clusters: (Cluster & Position)[];
+  clusters: Cluster[];
 }
 
 /** Asks the index just what the phone's clustering library would. */
@@ -60,9 +60,7 @@ function mountedAt<Point>(
       'cluster' in properties ? [] : (points[properties.index] ?? []),
     ),
     clusters: mounted.flatMap(({ properties, geometry }) =>
-      'cluster' in properties
-        ? { index, id: properties.cluster_id, count: properties.point_count, ...positionOf({ geometry }) }
-        : [],
+      'cluster' in properties ? { index, id: properties.cluster_id, ...positionOf({ geometry }) } : [],
     ),
   };
 }
@@ -101,10 +99,10 @@ function PointMarker<Point extends MapPoint>(
 }
 
 function ClusterMarker<Point extends MapPoint>(
-  props: MarkerProps<Point> & { cluster: Cluster & Position },
+  props: MarkerProps<Point> & { cluster: Cluster },
 ): ReactElement {
   const { map, canvas, cluster } = props;
-  const { open, ...spoken } = useClusterMarker(cluster, canvas);
+  const { open, members, ...spoken } = useClusterMarker(cluster, canvas);
   return (
     <LeafletMarker
       map={map}
@@ -114,7 +112,7 @@ function ClusterMarker<Point extends MapPoint>(
       onPress={open}
       {...spoken}
     >
-      <ClusterBubble count={cluster.count} isSelected={spoken.isSelected} />
+      <ClusterBubble members={members} isSelected={spoken.isSelected} />
     </LeafletMarker>
   );
 }

@@ -1,5 +1,4 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Banner } from '../../../components/feedback/Banner';
 import { Chip } from '../../../components/ui/Chip';
 import { Icon } from '../../../components/ui/Icon';
+import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
 import { Words } from '../../../components/ui/Words';
 
 interface MapTopBarProps {
@@ -18,6 +18,12 @@ interface MapTopBarProps {
   onNearby: () => void;
   onLegend: () => void;
 }
+
+const ONE_OF_EACH = [
+  { type: 'castle', condition: 'accessible' },
+  { type: 'chateau', condition: 'limited' },
+  { type: 'ruin', condition: 'ruin' },
+] as const;
 
 export const MapTopBar = memo(function MapTopBar(props: MapTopBarProps): ReactElement {
   const { isOnline, isCompact, onSearch, onNearby, onLegend } = props;
@@ -37,7 +43,18 @@ export const MapTopBar = memo(function MapTopBar(props: MapTopBarProps): ReactEl
       {!isCompact && (
         <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
           <Chip glyph={Navigation} label={t('nearby')} onPress={onNearby} />
-          <Chip glyph={Info} label={t('legend.title')} onPress={onLegend} />
+          <Pressable
+            role="button"
+            onPress={() => onLegend()}
+            className="min-h-11 flex-row items-center rounded-control border border-line bg-ground pl-2 pr-3 active:bg-well"
+          >
+            {ONE_OF_EACH.map((monument) => (
+              <MonumentSymbol key={monument.type} monument={monument} size={28} />
+            ))}
+            <Words kind="label" className="pl-1.5">
+              {t('legend.title')}
+            </Words>
+          </Pressable>
         </View>
       )}
       {!isOnline && <Banner kind="warning" glyph={CloudOff} message={t('offline')} />}

@@ -23,7 +23,7 @@ export const cs = {
     others: 'Další značky',
     visited: 'Máte ji v deníku.',
     cluster: 'Více památek',
-    clusterMeaning: 'Klepnutím na číslo mapu přiblížíte.',
+    clusterMeaning: 'Prstenec ukazuje jejich barvy. Klepnutím mapu přiblížíte.',
   },
   card: {
     details: 'Podrobnosti',

@@ -23,7 +23,7 @@ export const en = {
     others: 'Other marks',
     visited: 'It is in your diary.',
     cluster: 'Several monuments',
-    clusterMeaning: 'Tap the number to zoom in.',
+    clusterMeaning: 'The ring shows their colours. Tap it to zoom in.',
   },
   card: {
     details: 'Details',

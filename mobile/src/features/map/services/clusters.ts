@@ -1,6 +1,6 @@
 import type { Position } from '@castles/core/geo';
 import type Supercluster from 'supercluster';
-import type { Bounds, OpenedCluster, Size, Viewport } from '../types';
+import type { Bounds, Size, Viewport } from '../types';
 import { boundsOf, MAX_ZOOM, project, worldWidth } from './viewport';
 
 /** react-native-map-clustering asks its index for twice the view each way, and so for one zoom less. */
@@ -20,26 +20,46 @@ const MARKER_BUDGET = 120;
 export type ClusterIndex = Supercluster<{ index: number }>;
 export type IndexEntry = Supercluster.PointFeature<{ index: number }> | Supercluster.ClusterFeature<object>;
 
+export interface Cluster extends Position {
+  index: ClusterIndex;
+  id: number;
+}
+
 export function positionOf({ geometry }: Pick<IndexEntry, 'geometry'>): Position {
   const [lon = 0, lat = 0] = geometry.coordinates;
   return { lat, lon };
 }
 
-export function membersOf<Point>(index: ClusterIndex, clusterId: number, points: readonly Point[]): Point[] {
-  return index.getLeaves(clusterId, Infinity).flatMap(({ properties }) => points[properties.index] ?? []);
-}
+const knownMembers = new WeakMap<ClusterIndex, Map<number, unknown[]>>();
 
-export function openCluster<Point>(
+/** Remembered, so that each cluster is opened once for all the zooms above it. */
+export function membersOf<Point>(
   index: ClusterIndex,
   clusterId: number,
   points: readonly Point[],
-): OpenedCluster<Point> {
+): readonly Point[] {
+  const known = knownMembers.get(index) ?? new Map<number, unknown[]>();
+  knownMembers.set(index, known);
+  const members =
+    known.get(clusterId) ??
+    ([] as unknown[]).concat(
+      ...index
+        .getChildren(clusterId)
+        .map(({ properties }) =>
+          'cluster' in properties
+            ? membersOf(index, properties.cluster_id, points)
+            : (points[properties.index] ?? []),
+        ),
+    );
+  known.set(clusterId, members);
+  return members as Point[];
+}
+
+/** The map's zoom from which a cluster falls apart, if there is one. */
+export function splitZoomOf(index: ClusterIndex, clusterId: number): number | undefined {
   const indexZoom = index.getClusterExpansionZoom(clusterId);
-  return {
-    members: membersOf(index, clusterId, points),
-    // A little past the step, which rounding could otherwise miss.
-    splitZoom: indexZoom > CLUSTERING.maxZoom ? undefined : indexZoom + 1.1,
-  };
+  // A little past the step, which rounding could otherwise miss.
+  return indexZoom > CLUSTERING.maxZoom ? undefined : indexZoom + 1.1;
 }
 
 /** The area whose markers are mounted: the whole view, and as much around it as the budget pays for. */

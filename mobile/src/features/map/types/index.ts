@@ -34,7 +34,7 @@ export interface PointLook {
 }
 
 export interface OpenedCluster<Point> {
-  members: Point[];
+  members: readonly Point[];
   /** The zoom from which it falls apart. Members on one spot have none. */
   splitZoom: number | undefined;
 }

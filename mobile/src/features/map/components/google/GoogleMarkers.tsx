@@ -1,14 +1,14 @@
-import type { Position } from '@castles/core/geo';
 import { createContext, type ReactElement, use, useMemo, useState } from 'react';
 import { type ImageRequireSource, Platform, View } from 'react-native';
 import { Circle, type LatLng, type MapMarkerProps, Marker } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../../../assets/markers';
 import type { SymbolName } from '../../../../components/ui/symbolArt';
+import type { Cluster } from '../../services/clusters';
 import { contains } from '../../services/viewport';
 import type { Bounds, MapCanvasProps, MapPoint } from '../../types';
 import { ClusterBubble } from '../ClusterBubble';
 import { ACCURACY_TINT, MARKER_LEVEL } from '../markerStyle';
-import { type Cluster, useClusterMarker } from '../useClusterMarker';
+import { useClusterMarker } from '../useClusterMarker';
 import { coordinateOf } from './regions';
 
 export interface MapState {
@@ -65,16 +65,14 @@ function MountedPoint({ point, coordinate }: PointMarkerProps): ReactElement {
   );
 }
 
-type ClusterMarkerProps = Cluster & Position;
-
-export function ClusterMarker(props: ClusterMarkerProps): ReactElement | null {
+export function ClusterMarker(props: Cluster): ReactElement | null {
   const { area } = use(MapStateContext);
   return area && !contains(area, props) ? null : <MountedCluster {...props} />;
 }
 
-function MountedCluster(cluster: ClusterMarkerProps): ReactElement {
+function MountedCluster(cluster: Cluster): ReactElement {
   const state = use(MapStateContext);
-  const { label, isSelected, open } = useClusterMarker(cluster, state.canvas);
+  const { members, label, isSelected, open } = useClusterMarker(cluster, state.canvas);
   // The map takes a picture of the view. It must watch until that is laid out, and is slow if it goes on.
   const [pictured, setPictured] = useState<boolean>();
   return (
@@ -87,7 +85,7 @@ function MountedCluster(cluster: ClusterMarkerProps): ReactElement {
       {...spokenAs(label, state)}
     >
       <View key={String(isSelected)} collapsable={false} onLayout={() => setPictured(isSelected)}>
-        <ClusterBubble count={cluster.count} isSelected={isSelected} />
+        <ClusterBubble members={members} isSelected={isSelected} />
       </View>
     </Marker>
   );

@@ -132,7 +132,7 @@ function paintSpecks(brush: Brush): void {
 }
 
 function paintNames(brush: Brush): void {
-  const { context, viewport, markers, clusters, selectedId, pixelOf, t } = brush;
+  const { context, size, viewport, markers, clusters, selectedId, pixelOf, t } = brush;
   const { zoom } = viewport;
   const named = (text: string, style: TypeStyle, at: Position, clearance?: number): Name => ({
     lines: text.split('\n').map((line) => ({ text: line, style })),
@@ -157,7 +157,9 @@ function paintNames(brush: Brush): void {
 
   const symbols = [
     ...markers.map(({ point }) => boxAround(pixelOf(point), 2 * reach(point) - 2)),
-    ...clusters.map((cluster) => boxAround(pixelOf(cluster), 38)),
+    ...clusters.map((cluster) => boxAround(pixelOf(cluster), 40)),
+    // The scale's corner.
+    boxAround({ x: 0, y: size.height }, 210, 56),
   ];
   writeNames(context, [...captions, ...cities, ...regions, ...countries], symbols);
 }
