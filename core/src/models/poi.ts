@@ -18,6 +18,8 @@ export const poiFactsSchema = z.object({
   /** The price as its source words it. */
   charge: z.string().optional(),
   capacity: z.int().optional(),
+  /** Only a part of the car park has been counted, so `capacity` is a lower bound. */
+  hasMoreSpaces: z.literal(true).optional(),
   /** `true` where there are some, and nobody counted them. */
   disabledSpaces: z.union([z.int(), z.literal(true)]).optional(),
   customersOnly: z.literal(true).optional(),

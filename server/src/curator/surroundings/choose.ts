@@ -1,0 +1,88 @@
+import { distanceM, type Position } from '@castles/core/geo';
+import { POI_REACH_M, type PoiKind } from '@castles/core/models/poi';
+import { groupPlaces, mergeGroup } from './merge';
+import { type Group, isRailway, type Place } from './place';
+import { indexPlaces, type PlaceIndex } from './placeIndex';
+import { SAME_NAME_M } from './sameStop';
+
+/** Up to `keep` within `usualM`. Where there is none so near, the best few within the kind's reach. */
+const RULES: Record<PoiKind, { usualM: number; keep: number }> = {
+  parking: { usualM: 1000, keep: 4 },
+  stop: { usualM: 1500, keep: 3 },
+  viewpoint: { usualM: 1000, keep: 3 },
+};
+const KEPT_WHEN_REMOTE = 2;
+/** Enough records for the places kept, even beside a bus station that two sources list. */
+const RECORDS_CONSIDERED = 80;
+
+export interface Choice {
+  place: Place;
+  records: Group;
+}
+
+/** How much farther a visitor would walk to avoid this one. */
+function handicapM({ kind, name, layout, capacity, hasMoreSpaces, fee, maxStayMinutes }: Place): number {
+  if (kind !== 'parking') return name ? 0 : 150;
+  // A bare patch with no name, fee or size is often somebody's yard.
+  const isAnonymous = !name && fee === undefined && capacity === undefined;
+  const isTiny = capacity !== undefined && capacity <= 5 && !hasMoreSpaces;
+  const isTooShortForATour = maxStayMinutes !== undefined && maxStayMinutes <= 60;
+  return (
+    (isAnonymous ? 100 : 0) + (layout === 'roadside' ? 100 : 0) + (isTiny ? 200 : 0) + (isTooShortForATour ? 300 : 0)
+  );
+}
+
+const choiceOf = (records: Group): Choice => ({ place: mergeGroup(records), records });
+
+function bestAround(monument: Position, kind: PoiKind, index: PlaceIndex<Place>): Choice[] {
+  const { usualM, keep } = RULES[kind];
+  const isNear = index.nearest(monument, usualM, 1).length > 0;
+  const radiusM = isNear ? usualM : POI_REACH_M[kind];
+  // The margin takes in the far pieces of a place at the edge.
+  const records = index.nearest(monument, radiusM + SAME_NAME_M, RECORDS_CONSIDERED);
+  return groupPlaces(records.map(({ place }) => place))
+    .filter(([first]) => distanceM(monument, first) <= radiusM)
+    .map(choiceOf)
+    .map((choice) => ({ choice, costM: distanceM(monument, choice.place) + handicapM(choice.place) }))
+    .sort((a, b) => a.costM - b.costM)
+    .slice(0, isNear ? keep : KEPT_WHEN_REMOTE)
+    .map(({ choice }) => choice);
+}
+
+/** Indexes the places once, and gives a function that picks a monument's: by kind, best first. */
+export function chooserFor(places: readonly Place[]): (monument: Position) => Choice[] {
+  const indexOf = (isWanted: (place: Place) => unknown): PlaceIndex<Place> => indexPlaces(places.filter(isWanted));
+  const publicParking = indexOf((place) => place.kind === 'parking' && !place.customersOnly);
+  const customerParking = indexOf((place) => place.customersOnly);
+  const stops = indexOf((place) => place.kind === 'stop');
+  const stations = indexOf(isRailway);
+  const viewpoints = indexOf((place) => place.kind === 'viewpoint');
+
+  function carParks(monument: Position): Choice[] {
+    const open = bestAround(monument, 'parking', publicParking);
+    if (open.length === RULES.parking.keep) return open;
+    // Beside a public car park, a shop's is worth listing only if it is a short walk too.
+    const isWorthListing = ({ place }: Choice): boolean =>
+      open.length === 0 || distanceM(monument, place) <= RULES.parking.usualM;
+    const forCustomers = bestAround(monument, 'parking', customerParking).filter(isWorthListing);
+    return [...open, ...forCustomers].slice(0, RULES.parking.keep);
+  }
+
+  function stopsAndStation(monument: Position): Choice[] {
+    const chosen = bestAround(monument, 'stop', stops);
+    const station = stations.nearest(monument, POI_REACH_M.stop, 1)[0]?.place;
+    const isChosen = (place: Place): boolean => chosen.some(({ records }) => records.includes(place));
+    if (!station || isChosen(station)) return chosen;
+    const beside = stops
+      .nearest(station, SAME_NAME_M, RECORDS_CONSIDERED)
+      .map(({ place }) => place)
+      .filter((place) => place !== station && !isChosen(place));
+    return [...chosen, choiceOf(groupPlaces([station, ...beside])[0]!)];
+  }
+
+  return (monument) => [
+    ...carParks(monument),
+    ...stopsAndStation(monument),
+    ...bestAround(monument, 'viewpoint', viewpoints),
+  ];
+}
