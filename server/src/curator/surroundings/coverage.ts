@@ -1,15 +1,12 @@
 import type { Position } from '@castles/core/geo';
 import { POI_KINDS, POI_REACH_M, type PoiKind } from '@castles/core/models/poi';
-import type { Box, Place, PlaceSource } from './place';
-import { boxAround, indexPlaces, type PlaceIndex } from './placeIndex';
+import type { Place, PlaceSource } from './place';
+import { boxAround, holds, indexPlaces, type PlaceIndex } from './placeIndex';
 
 /** A saved reply covers a monument if its places go on all round it, this many reaches out at most. */
 const SURROUNDING_REACHES = 3;
 
 type Covers = (monument: Position, kind: PoiKind) => boolean;
-
-const holds = (outer: Box, inner: Box): boolean =>
-  outer.south <= inner.south && outer.west <= inner.west && outer.north >= inner.north && outer.east >= inner.east;
 
 /** A reply does not say what was asked, so it vouches only for its own kinds, and not at its edges. */
 function coversWherePlacesLie(places: readonly Place[]): Covers {

@@ -4,7 +4,8 @@ import type { Credit } from '@castles/core/models/credit';
 import type { Poi, PoiKind } from '@castles/core/models/poi';
 import { type Choice, chooserFor } from './choose';
 import { surveyorFor } from './coverage';
-import type { Place, PlaceSource } from './place';
+import { type Box, isFromFeed, type Place, type PlaceSource } from './place';
+import { boxAround, holds } from './placeIndex';
 
 export interface Surroundings {
   monumentId: string;
@@ -17,14 +18,18 @@ const idOf = (ref: string): string => createHash('sha256').update(ref).digest('b
 /** Each record once, as the latest source that saw it has it, with that source's credit. */
 function currentPlaces(sources: readonly PlaceSource[]): Map<Place, Credit> {
   const seen = new Set<string>();
+  const mappedSince: Box[] = [];
   const current = new Map<Place, Credit>();
   const latestFirst = [...sources].sort((a, b) => Date.parse(b.asOf) - Date.parse(a.asOf) || (a.id < b.id ? -1 : 1));
-  for (const { places, ruledOut, credit } of latestFirst) {
+  for (const { places, ruledOut, credit, coverage } of latestFirst) {
     for (const place of places) {
-      if (!seen.has(place.ref)) current.set(place, credit);
+      // A later live query would have found it, had it not left the map.
+      const isGone = !isFromFeed(place) && mappedSince.some((box) => holds(box, boxAround(place, 0)));
+      if (!seen.has(place.ref) && !isGone) current.set(place, credit);
       seen.add(place.ref);
     }
     for (const ref of ruledOut) seen.add(ref);
+    if (Array.isArray(coverage)) mappedSince.push(...coverage);
   }
   return current;
 }

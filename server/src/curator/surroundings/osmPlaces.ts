@@ -1,9 +1,9 @@
-import type { Position } from '@castles/core/geo';
 import { type PoiFacts, STOP_MODES, type StopMode } from '@castles/core/models/poi';
 import { fold } from '@castles/core/text';
+import type { OsmElement } from '../clients/overpass';
 import { type Place, tidyName } from './place';
 
-type Tags = Partial<Record<string, string>>;
+type Tags = OsmElement['tags'];
 type Reading = Pick<Place, 'kind' | 'alias'> & PoiFacts;
 
 const valuesOf = (tag: string | undefined): string[] => tag?.split(';').map((value) => value.trim()) ?? [];
@@ -136,11 +136,12 @@ function read(tags: Tags): Reading | undefined {
   if (isOutOfUse(tags)) return undefined;
   if (tags.amenity === 'parking') return readParking(tags);
   if (tags.tourism !== 'viewpoint') return readStop(tags);
-  return accessOf(tags.foot ?? tags.access) === 'barred' ? undefined : { kind: 'viewpoint' };
+  const isAMonument = tags.historic === 'castle' || tags.ruins === 'castle';
+  return isAMonument || accessOf(tags.foot ?? tags.access) === 'barred' ? undefined : { kind: 'viewpoint' };
 }
 
 /** The car park, stop or viewpoint that an OpenStreetMap element is, if a visitor can use it. */
-export function placeFromOsm(ref: string, { lat, lon }: Position, tags: Tags): Place | undefined {
+export function placeFromOsm({ id: ref, lat, lon, tags }: OsmElement): Place | undefined {
   const reading = read(tags);
   if (!reading) return undefined;
   const name = tidyName(tags.name);

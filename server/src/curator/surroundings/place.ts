@@ -38,6 +38,8 @@ export interface PlaceSource {
 /** Records that are one place on the ground. The first stands for it on the map. */
 export type Group = [Place, ...Place[]];
 
+export const isFromFeed = (place: Place): boolean => place.ref.startsWith('gtfs/');
+
 export const isRailway = (place: PoiFacts): boolean => place.modes?.includes('train') ?? false;
 
 /** Timetables write "Lety,,Karlštejnská". A decimal comma, as in "rozcestí (1,0 km)", stays. */

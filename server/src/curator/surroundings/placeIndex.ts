@@ -12,6 +12,9 @@ export function boxAround({ lat, lon }: Position, radiusM: number): Box {
   return { south: lat - latReach, west: lon - lonReach, north: lat + latReach, east: lon + lonReach };
 }
 
+export const holds = (outer: Box, inner: Box): boolean =>
+  outer.south <= inner.south && outer.west <= inner.west && outer.north >= inner.north && outer.east >= inner.east;
+
 export interface PlaceIndex<Item> {
   within(origin: Position, radiusM: number): AtDistance<Item>[];
   /** The `limit` nearest within a radius, nearest first. In a city it looks no farther than it must. */

@@ -1,5 +1,5 @@
 import { fold } from '@castles/core/text';
-import { isRailway, type Place } from './place';
+import { isFromFeed, isRailway, type Place } from './place';
 
 /** A stop's two directions can lie 350 m apart; two villages' stops of one name lie farther. */
 export const SAME_NAME_M = 400;
@@ -38,8 +38,6 @@ function isSimilarSpelling(a: Spelling, b: Spelling): boolean {
     these.every((word, at) => isShortFor(word, those[at]!) || isShortFor(those[at]!, word))
   );
 }
-
-const isFromFeed = (place: Place): boolean => place.ref.startsWith('gtfs/');
 
 export function isSameStop(a: Place, b: Place, apartM: number): boolean {
   if (apartM > SAME_NAME_M) return false;

@@ -1,6 +1,13 @@
 import type { Poi, PoiKind } from '@castles/core/models/poi';
-import { json, pgTable } from 'drizzle-orm/pg-core';
+import { json, pgTable, text } from 'drizzle-orm/pg-core';
+import type { PlaceSource } from '../../curator/surroundings/place';
 import { monumentReference } from './catalogue';
+
+/** Each source as last imported, unmerged, so that importing one again leaves the others' records whole. */
+export const placeSources = pgTable('place_sources', {
+  id: text().primaryKey(),
+  content: json().$type<PlaceSource>().notNull(),
+});
 
 /** What is served for a monument. Each run of the surroundings job makes it anew. */
 export const surroundings = pgTable('surroundings', {
