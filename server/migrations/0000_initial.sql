@@ -85,6 +85,11 @@ CREATE TABLE "visit_photos" (
 	CONSTRAINT "visit_photos_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "place_sources" (
+	"id" text PRIMARY KEY NOT NULL,
+	"content" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "surroundings" (
 	"monument_id" text PRIMARY KEY NOT NULL,
 	"pois" json NOT NULL,

@@ -1,0 +1,26 @@
+import type { Position } from './geo';
+
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+export type CompassPoint = (typeof COMPASS_POINTS)[number];
+
+/** Where `to` lies, seen from `from`. Over a walk's length the ground is flat enough. */
+export function compassPoint(from: Position, to: Position): CompassPoint {
+  const east = (to.lon - from.lon) * Math.cos((from.lat * Math.PI) / 180);
+  const eighths = Math.round(Math.atan2(east, to.lat - from.lat) / (Math.PI / 4));
+  return COMPASS_POINTS[(eighths + 8) % 8]!;
+}
+
+/** A path is about a third longer than the straight line, and is walked at 4 km/h. */
+const DETOUR = 1.3;
+const METRES_PER_MINUTE = 4000 / 60;
+
+/** A rough time on foot for a straight-line distance: beyond ten minutes, in steps of five. */
+export function walkingMinutes(straightM: number): number {
+  const minutes = (straightM * DETOUR) / METRES_PER_MINUTE;
+  return minutes <= 10 ? Math.max(1, Math.round(minutes)) : Math.round(minutes / 5) * 5;
+}
+
+/** As every maps app and satnav reads it, whatever the language: to about a metre. */
+export function coordinatesText({ lat, lon }: Position): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}

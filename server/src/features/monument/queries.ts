@@ -1,0 +1,98 @@
+import { type MonumentDetail, PRACTICAL_FACTS, type PracticalFact } from '@castles/core/api/monument';
+import { type Credit, isLicensed } from '@castles/core/models/credit';
+import type { Monument } from '@castles/core/models/monument';
+import { type Photo, photoPath } from '@castles/core/models/photo';
+import type { Poi, PoiKind } from '@castles/core/models/poi';
+import type { Language } from '@castles/core/models/primitives';
+import type { TextBlock } from '@castles/core/models/textBlock';
+import { eq, sql } from 'drizzle-orm';
+import { type Database, preparedOnce } from '../../db/database';
+import { monuments } from '../../db/schema/catalogue';
+import { surroundings } from '../../db/schema/surroundings';
+
+interface DetailRow {
+  monument: Omit<Monument, 'cover'> & { retired: boolean };
+  facts: Record<PracticalFact, [value: string | null, credit: Credit | null]>;
+  photos: Omit<Photo, 'url'>[] | null;
+  description: TextBlock | null;
+  pois: Poi[] | null;
+  surveyed: PoiKind[] | null;
+}
+
+const CREDIT = sql.raw('author, source, licence, source_url as "sourceUrl", licence_url as "licenceUrl"');
+const HAS_LICENCE = sql.raw(String.raw`licence ~ '\S'`);
+
+// One statement and one column: the round trip, and the driver's work for each column, cost more than the lookups.
+const detailRow = preparedOnce((db) =>
+  db
+    .select({
+      row: sql<DetailRow>`json_build_object(
+        'monument', json_build_object(
+          'id', id, 'osmId', osm_id, 'name', name, 'type', type, 'condition', condition, 'lat', lat, 'lon', lon,
+          'region', region, 'municipality', municipality, 'notable', notable, 'heritageId', heritage_id,
+          'retired', retired, 'updatedAt', to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')),
+        'facts', json_build_object(
+          'openingHours', json_build_array(opening_hours, opening_hours_credit),
+          'admission', json_build_array(admission, admission_credit),
+          'website', json_build_array(website, website_credit)),
+        'photos', (select json_agg(photo order by photo."order", photo.id) from (
+          select id, monument_id as "monumentId", "order", ${CREDIT} from photos
+          where monument_id = monuments.id and ${HAS_LICENCE}) photo),
+        'description', (select row_to_json(block) from (
+          select id, monument_id as "monumentId", language, body, ${CREDIT} from text_blocks
+          where monument_id = monuments.id and ${HAS_LICENCE}
+          order by language <> ${sql.placeholder('language')}, id limit 1) block),
+        'pois', pois,
+        'surveyed', surveyed)`,
+    })
+    .from(monuments)
+    .leftJoin(surroundings, eq(surroundings.monumentId, monuments.id))
+    .where(
+      eq(monuments.id, sql`(select coalesce(merged_into, id) from monuments where id = ${sql.placeholder('id')})`),
+    )
+    .prepare('monument_detail'),
+);
+
+function detailOf(row: DetailRow): MonumentDetail {
+  const photos = (row.photos ?? []).map((photo) => ({ ...photo, url: photoPath(photo.id) }));
+  const [first] = photos;
+  const cover = first ? { id: first.id, author: first.author, source: first.source, licence: first.licence } : null;
+  const monument: MonumentDetail['monument'] = {
+    ...row.monument,
+    cover,
+    openingHours: null,
+    admission: null,
+    website: null,
+  };
+  const credits: MonumentDetail['credits'] = {};
+  for (const fact of PRACTICAL_FACTS) {
+    const [value, credit] = row.facts[fact];
+    if (!value || !credit || !isLicensed(credit)) continue;
+    monument[fact] = value;
+    credits[fact] = credit;
+  }
+  const pois = row.pois ?? [];
+  const poiCounts = { parking: 0, stop: 0, viewpoint: 0 };
+  for (const { kind } of pois) poiCounts[kind]++;
+  return {
+    monument,
+    credits,
+    photos,
+    description: row.description,
+    pois,
+    surveyed: row.surveyed ?? [],
+    available: {
+      photos: photos.length,
+      description: row.description !== null,
+      facts: PRACTICAL_FACTS.filter((fact) => credits[fact]),
+      pois: poiCounts,
+    },
+    isComplete: true,
+  };
+}
+
+/** All that is licensed of a monument, as a subscriber sees it. */
+export async function findDetail(db: Database, id: string, language: Language): Promise<MonumentDetail | undefined> {
+  const [found] = await detailRow(db).execute({ id, language });
+  return found && detailOf(found.row);
+}
