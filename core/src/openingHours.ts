@@ -79,7 +79,8 @@ const weekSpans = ({ days }: HoursRule): Span<number>[] =>
 
 /** A holiday can fall on any day of the week. */
 const overlap = (a: HoursRule, b: HoursRule): boolean =>
-  meet(yearSpans(a), yearSpans(b)) && (namesHolidays(a) || namesHolidays(b) || meet(weekSpans(a), weekSpans(b)));
+  meet(yearSpans(a), yearSpans(b)) &&
+  (namesHolidays(a) || namesHolidays(b) || meet(weekSpans(a), weekSpans(b)));
 
 /** Undefined for free text, and for any grammar that rows of dates, days and times would misstate. */
 export function parseOpeningHours(text: string): OpeningHours | undefined {
@@ -87,7 +88,7 @@ export function parseOpeningHours(text: string): OpeningHours | undefined {
   const rules: HoursRule[] = [];
   let hasOverlap = false;
   let isAddition = false;
-  for (let rest = text.trim().replace(/\s+/g, ' '); rest; ) {
+  for (let rest = text.trim().replace(/\s+/g, ' '); rest;) {
     const [matched, dates, days, times = '', comment, separator] = RULE.exec(rest) ?? [];
     if (!matched) return undefined;
     const rule: HoursRule = {

@@ -28,7 +28,10 @@ function handicapM({ kind, name, layout, capacity, hasMoreSpaces, fee, maxStayMi
   const isTiny = capacity !== undefined && capacity <= 5 && !hasMoreSpaces;
   const isTooShortForATour = maxStayMinutes !== undefined && maxStayMinutes <= 60;
   return (
-    (isAnonymous ? 100 : 0) + (layout === 'roadside' ? 100 : 0) + (isTiny ? 200 : 0) + (isTooShortForATour ? 300 : 0)
+    (isAnonymous ? 100 : 0) +
+    (layout === 'roadside' ? 100 : 0) +
+    (isTiny ? 200 : 0) +
+    (isTooShortForATour ? 300 : 0)
   );
 }
 
@@ -51,7 +54,8 @@ function bestAround(monument: Position, kind: PoiKind, index: PlaceIndex<Place>)
 
 /** Indexes the places once, and gives a function that picks a monument's: by kind, best first. */
 export function chooserFor(places: readonly Place[]): (monument: Position) => Choice[] {
-  const indexOf = (isWanted: (place: Place) => unknown): PlaceIndex<Place> => indexPlaces(places.filter(isWanted));
+  const indexOf = (isWanted: (place: Place) => unknown): PlaceIndex<Place> =>
+    indexPlaces(places.filter(isWanted));
   const publicParking = indexOf((place) => place.kind === 'parking' && !place.customersOnly);
   const customerParking = indexOf((place) => place.customersOnly);
   const stops = indexOf((place) => place.kind === 'stop');

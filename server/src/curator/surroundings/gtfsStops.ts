@@ -48,7 +48,8 @@ export function readGtfsStops(
   const id = `${credit.author}: ${file.name}`;
   const isPrague = PRAGUE_FEED.test(`${id} ${credit.source}`);
   const rows = readWholeSpreadsheet(file, COLUMNS).filter(
-    ({ values }) => (values.type ?? PLATFORM) <= STATION && !(isPrague && PRAGUE_TIMING_POINT.test(values.id)),
+    ({ values }) =>
+      (values.type ?? PLATFORM) <= STATION && !(isPrague && PRAGUE_TIMING_POINT.test(values.id)),
   );
   const stops = new Map<string, Place>();
   for (const { at, values } of rows) {

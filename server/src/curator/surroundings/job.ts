@@ -102,7 +102,8 @@ async function listSources({ db, print }: JobContext): Promise<void> {
 
 function forget(context: JobContext, id: string): Promise<void> {
   return rematch(context, async (tx, sources) => {
-    if (!sources.delete(id)) throw new SourceError(`There is no source "${id}". "surroundings sources" lists them.`);
+    if (!sources.delete(id))
+      throw new SourceError(`There is no source "${id}". "surroundings sources" lists them.`);
     await forgetSource(tx, id);
   });
 }

@@ -20,7 +20,9 @@ function currentPlaces(sources: readonly PlaceSource[]): Map<Place, Credit> {
   const seen = new Set<string>();
   const mappedSince: Box[] = [];
   const current = new Map<Place, Credit>();
-  const latestFirst = [...sources].sort((a, b) => Date.parse(b.asOf) - Date.parse(a.asOf) || (a.id < b.id ? -1 : 1));
+  const latestFirst = [...sources].sort(
+    (a, b) => Date.parse(b.asOf) - Date.parse(a.asOf) || (a.id < b.id ? -1 : 1),
+  );
   for (const { places, ruledOut, credit, coverage } of latestFirst) {
     for (const place of places) {
       // A later live query would have found it, had it not left the map.

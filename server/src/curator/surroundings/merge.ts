@@ -51,7 +51,7 @@ export function groupPlaces(places: readonly Place[]): Group[] {
   for (let [first] = left; first; [first] = left) {
     const group: Group = [first];
     const near = left.filter((place) => place !== first && distanceM(first, place) <= SPREAD_M[first.kind]);
-    for (let size = 0; size < group.length; ) {
+    for (let size = 0; size < group.length;) {
       size = group.length;
       for (const place of near) if (!group.includes(place) && belongsTo(group, place)) group.push(place);
     }
@@ -73,14 +73,17 @@ function totalOf(group: Group, countOf: (piece: Place) => number | undefined): n
 }
 
 function disabledSpacesOf(group: Group): PoiFacts['disabledSpaces'] {
-  const counted = totalOf(group, ({ disabledSpaces }) => (disabledSpaces === true ? undefined : disabledSpaces));
+  const counted = totalOf(group, ({ disabledSpaces }) =>
+    disabledSpaces === true ? undefined : disabledSpaces,
+  );
   if (counted) return counted;
   if (group.some(({ disabledSpaces }) => disabledSpaces === true)) return true;
   return group.every(({ disabledSpaces }) => disabledSpaces === 0) ? 0 : undefined;
 }
 
 function parkingFacts(group: Group): PoiFacts {
-  const first = <Key extends keyof PoiFacts>(key: Key): PoiFacts[Key] => known(group.map((piece) => piece[key]))[0];
+  const first = <Key extends keyof PoiFacts>(key: Key): PoiFacts[Key] =>
+    known(group.map((piece) => piece[key]))[0];
   const capacity = totalOf(group, (piece) => piece.capacity);
   const isPartlyCounted = group.some((piece) => piece.capacity === undefined && !isPoint(piece));
   return {

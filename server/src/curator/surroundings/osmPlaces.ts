@@ -46,14 +46,16 @@ const countOf = (tag: string | undefined): number | undefined =>
 function feeOf(tags: Tags): PoiFacts['fee'] {
   if (tags['fee:conditional']) return 'sometimes';
   if (tags.fee === 'yes' || tags.fee === 'no') return tags.fee;
-  if (tags.fee === 'interval' || /\d:\d\d|\b(Mo|Sa|Su|Apr|May|Jun|Jul)\b/.test(tags.fee ?? '')) return 'sometimes';
+  if (tags.fee === 'interval' || /\d:\d\d|\b(Mo|Sa|Su|Apr|May|Jun|Jul)\b/.test(tags.fee ?? ''))
+    return 'sometimes';
   return tags.charge && tags.fee === undefined && /[1-9]/.test(tags.charge) ? 'yes' : undefined;
 }
 
 const MINUTES_IN: Record<string, number> = { m: 1, h: 60, d: 1440 };
 
 function maxStayOf(tags: Tags): number | undefined {
-  const [, amount, unit] = /^(\d{1,3}(?:\.\d)?) ?(min|minutes?|h|hours?|days?)$/.exec(tags.maxstay ?? '') ?? [];
+  const [, amount, unit] =
+    /^(\d{1,3}(?:\.\d)?) ?(min|minutes?|h|hours?|days?)$/.exec(tags.maxstay ?? '') ?? [];
   if (!amount || !unit || tags['maxstay:conditional']) return undefined;
   return Math.round(Number(amount) * MINUTES_IN[unit.charAt(0)]!);
 }
@@ -71,7 +73,8 @@ const LAYOUTS: Partial<Record<string, PoiFacts['layout']>> = {
 
 function readParking(tags: Tags): Reading | undefined {
   const access =
-    accessOf(tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access) ?? impliedParkingAccess(tags);
+    accessOf(tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access) ??
+    impliedParkingAccess(tags);
   // "access=private, motorcar=yes" says which vehicles fit, far more often than that anyone may come.
   const isBarred = access === 'barred' || ['private', 'permit'].includes(tags.access ?? '');
   const capacity = countOf(tags.capacity);
@@ -114,7 +117,8 @@ function carriesNoVisitors(tags: Tags): boolean {
 }
 
 /** A platform's own number or letter is no part of its stop's name. */
-const PLATFORM_LABEL = /(^|[ ,]+)(\((\d{1,2}|[A-Z])\)|(stanoviště|nástupiště|st\.|nást\.) ?(č\. ?)?\d{1,2})$|^\w{1,2}$/;
+const PLATFORM_LABEL =
+  /(^|[ ,]+)(\((\d{1,2}|[A-Z])\)|(stanoviště|nástupiště|st\.|nást\.) ?(č\. ?)?\d{1,2})$|^\w{1,2}$/;
 
 function readStop(tags: Tags): Reading | undefined {
   const isStop =
@@ -125,10 +129,13 @@ function readStop(tags: Tags): Reading | undefined {
   const isPartOfStop =
     valuesOf(tags.public_transport).some((part) => ['platform', 'stop_position', 'station'].includes(part)) &&
     tags.train !== 'yes' &&
-    !Object.keys(tags).some((key) => /^(disused|abandoned|was|construction|proposed):(highway|railway)$/.test(key));
+    !Object.keys(tags).some((key) =>
+      /^(disused|abandoned|was|construction|proposed):(highway|railway)$/.test(key),
+    );
   const isEntrance = tags.entrance !== undefined || tags.railway?.endsWith('entrance');
   const modes = modesOf(tags);
-  if (!(isStop || isPartOfStop) || isEntrance || modes.length === 0 || carriesNoVisitors(tags)) return undefined;
+  if (!(isStop || isPartOfStop) || isEntrance || modes.length === 0 || carriesNoVisitors(tags))
+    return undefined;
   return { kind: 'stop', modes, alias: tidyName(tags.official_name) || undefined };
 }
 
@@ -145,5 +152,11 @@ export function placeFromOsm({ id: ref, lat, lon, tags }: OsmElement): Place | u
   const reading = read(tags);
   if (!reading) return undefined;
   const name = tidyName(tags.name);
-  return { ref, lat, lon, name: reading.kind === 'stop' ? name.replace(PLATFORM_LABEL, '') : name, ...reading };
+  return {
+    ref,
+    lat,
+    lon,
+    name: reading.kind === 'stop' ? name.replace(PLATFORM_LABEL, '') : name,
+    ...reading,
+  };
 }

@@ -13,7 +13,10 @@ export function boxAround({ lat, lon }: Position, radiusM: number): Box {
 }
 
 export const holds = (outer: Box, inner: Box): boolean =>
-  outer.south <= inner.south && outer.west <= inner.west && outer.north >= inner.north && outer.east >= inner.east;
+  outer.south <= inner.south &&
+  outer.west <= inner.west &&
+  outer.north >= inner.north &&
+  outer.east >= inner.east;
 
 export interface PlaceIndex<Item> {
   within(origin: Position, radiusM: number): AtDistance<Item>[];

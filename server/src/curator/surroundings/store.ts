@@ -47,7 +47,9 @@ const contentOf = ({ pois, surveyed }: Pick<Surroundings, 'pois' | 'surveyed'>):
 
 /** Writes the rows that differ from those stored, and gives them. */
 export async function saveSurroundings(tx: Database, matched: Surroundings[]): Promise<Surroundings[]> {
-  const stored = new Map((await tx.select().from(surroundings)).map((row) => [row.monumentId, contentOf(row)]));
+  const stored = new Map(
+    (await tx.select().from(surroundings)).map((row) => [row.monumentId, contentOf(row)]),
+  );
   const unsurveyed = contentOf({ pois: [], surveyed: [] });
   const changed = matched.filter((row) => contentOf(row) !== (stored.get(row.monumentId) ?? unsurveyed));
   for (let start = 0; start < changed.length; start += ROWS_PER_INSERT) {

@@ -48,7 +48,10 @@ const detailRow = preparedOnce((db) =>
     .from(monuments)
     .leftJoin(surroundings, eq(surroundings.monumentId, monuments.id))
     .where(
-      eq(monuments.id, sql`(select coalesce(merged_into, id) from monuments where id = ${sql.placeholder('id')})`),
+      eq(
+        monuments.id,
+        sql`(select coalesce(merged_into, id) from monuments where id = ${sql.placeholder('id')})`,
+      ),
     )
     .prepare('monument_detail'),
 );
@@ -56,7 +59,9 @@ const detailRow = preparedOnce((db) =>
 function detailOf(row: DetailRow): MonumentDetail {
   const photos = (row.photos ?? []).map((photo) => ({ ...photo, url: photoPath(photo.id) }));
   const [first] = photos;
-  const cover = first ? { id: first.id, author: first.author, source: first.source, licence: first.licence } : null;
+  const cover = first
+    ? { id: first.id, author: first.author, source: first.source, licence: first.licence }
+    : null;
   const monument: MonumentDetail['monument'] = {
     ...row.monument,
     cover,
@@ -92,7 +97,11 @@ function detailOf(row: DetailRow): MonumentDetail {
 }
 
 /** All that is licensed of a monument, as a subscriber sees it. */
-export async function findDetail(db: Database, id: string, language: Language): Promise<MonumentDetail | undefined> {
+export async function findDetail(
+  db: Database,
+  id: string,
+  language: Language,
+): Promise<MonumentDetail | undefined> {
   const [found] = await detailRow(db).execute({ id, language });
   return found && detailOf(found.row);
 }

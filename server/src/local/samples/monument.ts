@@ -42,7 +42,14 @@ const PLACES: Omit<Poi, 'id' | 'monumentId' | 'credits'>[] = [
     capacity: 120,
     disabledSpaces: 4,
   },
-  { kind: 'parking', name: 'Sample inn car park', lat: 49.9376, lon: 14.1903, fee: 'no', customersOnly: true },
+  {
+    kind: 'parking',
+    name: 'Sample inn car park',
+    lat: 49.9376,
+    lon: 14.1903,
+    fee: 'no',
+    customersOnly: true,
+  },
   { kind: 'stop', name: 'Sample bus stop', lat: 49.9361, lon: 14.1868, modes: ['bus'] },
   { kind: 'stop', name: 'Sample crossroads', lat: 49.9449, lon: 14.1951 },
   { kind: 'stop', name: 'Sample station', lat: 49.9325, lon: 14.1761, modes: ['train'] },
@@ -84,7 +91,12 @@ export async function addMonumentSamples({ db }: ServerContext): Promise<void> {
     .where(eq(monuments.id, KARLSTEJN));
   await db.insert(surroundings).values({
     monumentId: KARLSTEJN,
-    pois: PLACES.map((place, at) => ({ ...place, id: `sample-place-${at}`, monumentId: KARLSTEJN, credits: [CREDIT] })),
+    pois: PLACES.map((place, at) => ({
+      ...place,
+      id: `sample-place-${at}`,
+      monumentId: KARLSTEJN,
+      credits: [CREDIT],
+    })),
     surveyed: [...POI_KINDS],
   });
 }
