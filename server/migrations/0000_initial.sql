@@ -23,6 +23,18 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue_versions" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"version" text NOT NULL,
+	CONSTRAINT "catalogue_versions_version_unique" UNIQUE("version")
+);
+--> statement-breakpoint
+CREATE TABLE "curator_memory" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"memory" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "monuments" (
 	"id" text PRIMARY KEY NOT NULL,
 	"osm_id" text,
@@ -35,6 +47,7 @@ CREATE TABLE "monuments" (
 	"municipality" text NOT NULL,
 	"notable" boolean NOT NULL,
 	"heritage_id" text,
+	"cover" json,
 	"opening_hours" text,
 	"opening_hours_credit" jsonb,
 	"admission" text,
@@ -43,7 +56,15 @@ CREATE TABLE "monuments" (
 	"website_credit" jsonb,
 	"retired" boolean DEFAULT false NOT NULL,
 	"merged_into" text,
-	"updated_at" timestamp (3) with time zone NOT NULL
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"changed_in" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photo_files" (
+	"photo_id" text NOT NULL,
+	"width" integer NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "photo_files_photo_id_width_pk" PRIMARY KEY("photo_id","width")
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -125,6 +146,7 @@ CREATE TABLE "visits" (
 --> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_files" ADD CONSTRAINT "photo_files_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_blocks" ADD CONSTRAINT "text_blocks_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "albums" ADD CONSTRAINT "albums_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

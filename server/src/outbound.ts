@@ -1,3 +1,11 @@
+import { z } from 'zod';
+
+/** An e-mail or web address for the User-Agent. */
+export const contactSetting = z
+  .string()
+  .regex(/^[ -~]+$/, 'must be an e-mail or web address in plain ASCII')
+  .optional();
+
 /** How we name ourselves to the open services, which refuse anonymous callers. */
 export function userAgent(contact: string | undefined): string {
   return `CastleVisitTracker/0.1${contact ? ` (${contact})` : ''}`;

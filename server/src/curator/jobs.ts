@@ -1,7 +1,8 @@
 import { eventsJob } from './events/job';
 import type { Job } from './frame/job';
 import { moderationJob } from './moderation/job';
+import { starterJob } from './starter/job';
 import { surroundingsJob } from './surroundings/job';
 
 /** In the order in which they run. */
-export const JOBS: Job[] = [surroundingsJob, eventsJob, moderationJob];
+export const JOBS: Job[] = [surroundingsJob, eventsJob, moderationJob, starterJob];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { databaseSettings } from '../../db/open';
+import { contactSetting } from '../../outbound';
 
 const milliseconds = z.coerce.number().int().min(0);
 
@@ -7,11 +8,7 @@ export const serviceUrl = z.url({ protocol: /^https?$/ });
 
 export const curatorSettings = z.object({
   ...databaseSettings.shape,
-  /** An e-mail or web address for the User-Agent, which the services demand. */
-  CURATOR_CONTACT: z
-    .string()
-    .regex(/^[ -~]+$/, 'must be an e-mail or web address in plain ASCII')
-    .optional(),
+  CURATOR_CONTACT: contactSetting,
   CURATOR_PAUSE_MS: milliseconds.default(350),
   CURATOR_RETRY_MS: milliseconds.default(30_000),
   CURATOR_TIMEOUT_MS: milliseconds.default(60_000),

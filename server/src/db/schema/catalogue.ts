@@ -1,8 +1,18 @@
 import type { Credit } from '@castles/core/models/credit';
-import { CONDITIONS, MONUMENT_TYPES, REGIONS } from '@castles/core/models/monument';
+import { CONDITIONS, type Cover, MONUMENT_TYPES, REGIONS } from '@castles/core/models/monument';
 import { LANGUAGES } from '@castles/core/models/primitives';
-import { boolean, doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
-import { creditColumns, instant } from '../columns';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
+import { bytes, creditColumns, instant } from '../columns';
 
 /** Rows are retired, never deleted: visits and lists point at them for life. */
 export const monuments = pgTable('monuments', {
@@ -17,6 +27,8 @@ export const monuments = pgTable('monuments', {
   municipality: text().notNull(),
   notable: boolean().notNull(),
   heritageId: text(),
+  /** A copy of the first photo's id and credit. */
+  cover: json().$type<Cover>(),
   openingHours: text(),
   openingHoursCredit: jsonb().$type<Credit>(),
   admission: text(),
@@ -24,8 +36,25 @@ export const monuments = pgTable('monuments', {
   website: text(),
   websiteCredit: jsonb().$type<Credit>(),
   retired: boolean().notNull().default(false),
+  /** Never itself merged. */
   mergedInto: text(),
+  /** These two move only when something that `GET /monuments` serves has changed. */
   updatedAt: instant().notNull(),
+  changedIn: integer().notNull().default(0),
+});
+export type MonumentRow = typeof monuments.$inferSelect;
+
+/** Every state of the catalogue that a phone may hold. `changedIn` refers to `number`; the starter is 0. */
+export const catalogueVersions = pgTable('catalogue_versions', {
+  number: integer().primaryKey(),
+  version: text().notNull().unique(),
+});
+
+/** One row: what the sources said when each was last read. `revision` shows that another refresh came between. */
+export const curatorMemory = pgTable('curator_memory', {
+  id: integer().primaryKey(),
+  revision: integer().notNull(),
+  memory: json().notNull(),
 });
 
 export const monumentReference = () =>
@@ -45,6 +74,20 @@ export const photos = pgTable(
   },
   (table) => [index().on(table.monumentId, table.order)],
 );
+export type PhotoRow = typeof photos.$inferSelect;
+
+/** Each photo at the widths that somebody has asked for. */
+export const photoFiles = pgTable(
+  'photo_files',
+  {
+    photoId: text()
+      .notNull()
+      .references(() => photos.id, { onDelete: 'cascade' }),
+    width: integer().notNull(),
+    jpeg: bytes().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.photoId, table.width] })],
+);
 
 export const textBlocks = pgTable(
   'text_blocks',
@@ -57,3 +100,4 @@ export const textBlocks = pgTable(
   },
   (table) => [index().on(table.monumentId)],
 );
+export type TextBlockRow = typeof textBlocks.$inferSelect;
