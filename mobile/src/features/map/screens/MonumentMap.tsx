@@ -1,7 +1,7 @@
 import { distanceM } from '@castles/core/geo';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationNotice } from '../../../components/feedback/LocationNotice';
 import { MonumentRow } from '../../../components/ui/MonumentRow';
@@ -87,7 +87,9 @@ export function MonumentMap({ size, last, showId }: MonumentMapProps): ReactElem
               onLocate={locate.press}
             />
           )}
-          <MapCheckIn fix={fix} preferredId={selected?.id} />
+          <ScrollView className="max-h-[75%] shrink-0 grow-0">
+            <MapCheckIn fix={fix} preferredId={selected?.id} />
+          </ScrollView>
         </View>
       </View>
 

@@ -37,6 +37,13 @@ export function shifted(viewport: Viewport, right: number, down: number): Viewpo
   return { ...unproject({ x: x + right / scale, y: y + down / scale }), zoom: viewport.zoom };
 }
 
+/** Gives the place on screen of a projected position. */
+export function screenOf(viewport: Viewport, { width, height }: Size): (world: Pixel) => Pixel {
+  const middle = project(viewport);
+  const scale = worldWidth(viewport.zoom);
+  return ({ x, y }) => ({ x: (x - middle.x) * scale + width / 2, y: (y - middle.y) * scale + height / 2 });
+}
+
 /** What a map of this size shows, or `times` as much each way. */
 export function boundsOf(viewport: Viewport, { width, height }: Size, times = 1): Bounds {
   const { lat: north, lon: west } = shifted(viewport, (-width * times) / 2, (-height * times) / 2);

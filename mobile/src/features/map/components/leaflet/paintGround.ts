@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 import { CONDITION_PAINTS, sizeOnMap } from '../../../../components/ui/symbolArt';
 import { colors, fonts } from '../../../../constants/theme';
 import type { Formats } from '../../../../services/i18n/formats';
-import { boundsOf, contains, metresPerPoint, type Pixel, project, worldWidth } from '../../services/viewport';
+import { boundsOf, contains, metresPerPoint, type Pixel, project, screenOf } from '../../services/viewport';
 import type { MapPoint, PointLook, Size, Viewport } from '../../types';
 import { ACCURACY_TINT } from '../markerStyle';
 import { boxAround, type Name, type TypeStyle, writeNames } from './lettering';
@@ -183,12 +183,7 @@ export function paintGround(canvas: HTMLCanvasElement, viewport: Viewport, scene
   context.scale(devicePixelRatio, devicePixelRatio);
   context.lineJoin = 'round';
 
-  const middle = project(viewport);
-  const scale = worldWidth(viewport.zoom);
-  const onScreen = ({ x, y }: Pixel): Pixel => ({
-    x: (x - middle.x) * scale + size.width / 2,
-    y: (y - middle.y) * scale + size.height / 2,
-  });
+  const onScreen = screenOf(viewport, size);
   const brush: Brush = { ...scene, context, viewport, onScreen, pixelOf: (at) => onScreen(project(at)) };
 
   paintLand(brush);

@@ -1,0 +1,200 @@
+import './phoneWindow';
+import { distanceM } from '@castles/core/geo';
+import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '@castles/core/test/places';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import Supercluster from 'supercluster';
+import { viewportOf } from '../../src/features/map/components/google/regions';
+import { PinMap } from '../../src/features/map/components/PinMap';
+import { MapScreen } from '../../src/features/map/screens/MapScreen';
+import { boundsOf, contains } from '../../src/features/map/services/viewport';
+import { phoneDatabase } from '../../src/services/database/phoneDatabase';
+import { useForeground } from '../../src/services/lifecycle/foreground';
+import { locationSource } from '../../src/services/location/locationSource';
+import { keepQueriesFresh } from '../../src/services/query/keepQueriesFresh';
+import { renderScreen } from '../support/renderApp';
+import {
+  flights,
+  land,
+  layOutMap,
+  MAP_SIZE,
+  nativeMap,
+  nativeMarkers,
+  PATIENCE,
+  press,
+  settleAt,
+  symbolOf,
+} from './nativeMap';
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { extra: {} } } };
+});
+
+const KARLSTEJN_LABEL = 'Karlštejn, castle, accessible';
+const VIENNA = { lat: 48.208, lon: 16.373 };
+
+const watchers = new Set();
+const walkTo = (position) =>
+  act(async () => watchers.forEach((onFix) => onFix({ ...position, accuracyM: 20, takenAt: Date.now() })));
+const startView = () => viewportOf(nativeMap().props.initialRegion, MAP_SIZE);
+const tap = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+async function openMap(params) {
+  await renderScreen(MapScreen, params);
+  await layOutMap();
+}
+
+beforeAll(keepQueriesFresh);
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  Constants.expoConfig.extra.hasMapKey = { ios: true };
+  locationSource.readAccess = async () => 'precise';
+  locationSource.askForAccess = jest.fn(async () => 'precise');
+  locationSource.watch = (onFix) => {
+    watchers.add(onFix);
+    return () => watchers.delete(onFix);
+  };
+});
+
+describe('the first launch', () => {
+  it('opens on the whole country, and flies to the user once', async () => {
+    await openMap();
+    expect(STARTER_MONUMENTS.every((monument) => contains(boundsOf(startView(), MAP_SIZE), monument))).toBe(
+      true,
+    );
+    await walkTo(KARLSTEJN);
+    await walkTo(northOf(KARLSTEJN, 5000));
+    expect(flights()).toEqual([{ lat: KARLSTEJN.lat, lon: KARLSTEJN.lon, zoom: 11 }]);
+  });
+
+  it('does not fly to someone abroad', async () => {
+    await openMap();
+    await walkTo(VIENNA);
+    expect(flights()).toEqual([]);
+  });
+
+  it('does not fly once the user has begun to pan', async () => {
+    await openMap();
+    await act(async () => nativeMap().props.onRegionChangeStart({ nativeEvent: { isGesture: true } }));
+    await walkTo(KARLSTEJN);
+    expect(flights()).toEqual([]);
+  });
+
+  it('asks for the position only when the user wants it shown', async () => {
+    locationSource.readAccess = async () =>
+      locationSource.askForAccess.mock.lastCall ? 'precise' : 'unasked';
+    await openMap();
+    expect(locationSource.askForAccess).not.toHaveBeenCalled();
+    await tap('Show my position');
+    await walkTo(KARLSTEJN);
+    expect(flights()).toHaveLength(1);
+  });
+});
+
+describe('a later launch', () => {
+  it('opens where the map was left, and stays there', async () => {
+    const left = { lat: 49.2, lon: 16.6, zoom: 9.5 };
+    await openMap();
+    await settleAt(left);
+    screen.unmount();
+    await openMap();
+    await walkTo(KARLSTEJN);
+    expect(distanceM(startView(), left)).toBeLessThan(1);
+    expect(startView().zoom).toBeCloseTo(left.zoom);
+    expect(flights()).toEqual([]);
+  });
+
+  it('does not fly even if the map was never moved', async () => {
+    await openMap();
+    screen.unmount();
+    await openMap();
+    await walkTo(KARLSTEJN);
+    expect(flights()).toEqual([]);
+  });
+
+  it.each(['{"lat":', '{"lat":null,"lon":14,"zoom":9}'])(
+    'opens on the country if it finds %s stored',
+    async (text) => {
+      await AsyncStorage.setItem('map-viewport', text);
+      await openMap();
+      expect(startView().zoom).toBeCloseTo(6.3, 1);
+    },
+  );
+});
+
+it('never rebuilds the cluster index for a pan, a selection, a walk or a visit', async () => {
+  const load = jest.spyOn(Supercluster.prototype, 'load');
+  await openMap();
+  expect(load).toHaveBeenCalledTimes(1);
+
+  await walkTo(northOf(KARLSTEJN, 900));
+  await settleAt({ ...KARLSTEJN, zoom: 13 });
+  await press(screen.getByLabelText(KARLSTEJN_LABEL));
+  await land();
+  await walkTo(northOf(KARLSTEJN, 120));
+  expect(nativeMarkers().map(symbolOf)).toEqual(expect.arrayContaining(['selection', 'position']));
+
+  await tap('Record visit: Karlštejn');
+  expect(symbolOf(await screen.findByLabelText(`${KARLSTEJN_LABEL}, visited`, {}, PATIENCE))).toBe(
+    'castle-accessible-visited',
+  );
+  expect(screen.getByText(/^120\sm away · Last visit/)).toBeTruthy();
+  expect(load).toHaveBeenCalledTimes(1);
+  await phoneDatabase.run('DELETE FROM visits');
+});
+
+it('shows the monument that another screen asks for, and not the user', async () => {
+  await openMap({ show: KARLSTEJN.id });
+  await walkTo({ lat: 49.2, lon: 16.6 });
+  await land();
+  expect(flights()).toHaveLength(1);
+  expect(screen.getByLabelText(KARLSTEJN_LABEL)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Details of Karlštejn' })).toBeTruthy();
+});
+
+it('watches the position only while the app is in front', async () => {
+  await openMap();
+  expect(watchers.size).toBe(1);
+  expect(nativeMap().props.showsUserLocation).toBeUndefined();
+  await act(async () => useForeground.setState({ isInFront: false }));
+  expect(watchers.size).toBe(0);
+  await act(async () => useForeground.setState({ isInFront: true }));
+});
+
+it('explains a refused permission, with the way to the settings', async () => {
+  locationSource.readAccess = async () => 'denied';
+  await openMap();
+  await tap('Show my position');
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy();
+});
+
+it('explains itself without a Google key, and still records a visit', async () => {
+  Constants.expoConfig.extra.hasMapKey = { ios: false, android: true };
+  await renderScreen(MapScreen);
+  await waitFor(() => expect(watchers.size).toBe(1), PATIENCE);
+  expect(screen.getByText('This build has no map')).toBeTruthy();
+  await walkTo(KARLSTEJN);
+  expect(screen.getByRole('button', { name: 'Record visit: Karlštejn' })).toBeTruthy();
+  expect(screen.UNSAFE_queryByType('NativeMap')).toBeNull();
+});
+
+it('fits a map of places to its pins, and clusters none of them', async () => {
+  const pins = [
+    { id: 'p', kind: 'parking', label: 'Car park', ...northOf(KARLSTEJN, -1500) },
+    { id: 's', kind: 'stop', label: 'Stop', ...northOf(KARLSTEJN, -1505) },
+  ];
+  const onSelect = jest.fn();
+  await renderScreen(() => (
+    <PinMap monument={KARLSTEJN} pins={pins} selectedId="p" onSelect={onSelect} isInteractive />
+  ));
+  await layOutMap();
+  expect(nativeMarkers().map(symbolOf)).toEqual(['castle-accessible', 'parking', 'selection', 'stop']);
+  expect([KARLSTEJN, ...pins].every((place) => contains(boundsOf(startView(), MAP_SIZE), place))).toBe(true);
+  expect(startView().zoom).toBeGreaterThan(14);
+  await press(screen.getByLabelText('Stop'));
+  await press(screen.getByLabelText(KARLSTEJN_LABEL));
+  expect(onSelect.mock.calls).toEqual([['s']]);
+});
