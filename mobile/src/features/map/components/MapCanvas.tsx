@@ -14,13 +14,15 @@ import {
 import { boundsOf, FLIGHT_MS, MAX_ZOOM, MIN_ZOOM } from '../services/viewport';
 import type { MapCanvasProps, MapPoint } from '../types';
 import {
+  AreaContext,
   ClusterMarker,
-  type MapState,
-  MapStateContext,
+  FixContext,
+  MarkerContext,
   PointMarker,
   PositionMarker,
 } from './google/GoogleMarkers';
 import { coordinateOf, regionOf, viewportOf } from './google/regions';
+import { useMarkerState } from './markerState';
 
 /** The library's own types lack the entries that it passes on, and the map's handle. */
 const ClusteredMap = ClusteredMapView as unknown as ComponentType<
@@ -61,6 +63,8 @@ export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>):
   const [area, setArea] = useState(() => onOpenCluster && boundsOf(start, size));
   const [isReady, setIsReady] = useState(false);
   const hasScreenReader = useScreenReader();
+  const markerState = useMarkerState(props);
+  const markers = useMemo(() => ({ ...markerState, hasScreenReader }), [markerState, hasScreenReader]);
 
   // The library rebuilds its index for any new `children`, so this one array is all that it gets.
   const children = useMemo(
@@ -81,47 +85,53 @@ export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>):
     );
   }, [flight, isReady]);
 
+  const clusteredMap = (
+    <ClusteredMap
+      ref={map}
+      superClusterRef={index}
+      {...CLUSTERING}
+      clusteringEnabled={Boolean(onOpenCluster)}
+      spiralEnabled={false}
+      animationEnabled={false}
+      renderCluster={(cluster) => {
+        const { cluster_id: id, point_count: count } = cluster.properties;
+        const marker = { id, ...positionOf(cluster) };
+        return index.current && <ClusterMarker key={`${id}:${count}`} index={index.current} {...marker} />;
+      }}
+      provider={PROVIDER_GOOGLE}
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+      customMapStyle={QUIET_STYLE}
+      userInterfaceStyle="light"
+      initialRegion={initialRegion}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      scrollEnabled={!isStill}
+      zoomEnabled={!isStill}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      showsIndoors={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      // A marker's press bubbles up to here.
+      onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPressGround?.()}
+      onRegionChangeStart={(_region, details) => details.isGesture && onGesture?.()}
+      onRegionChangeComplete={(region, _details, entries) => {
+        const viewport = viewportOf(region, size);
+        if (entries) setArea(mountedArea(entries, viewport, size));
+        onSettle?.(viewport);
+      }}
+    >
+      {children}
+    </ClusteredMap>
+  );
+
   return (
-    <MapStateContext value={{ canvas: props, area, hasScreenReader } as unknown as MapState}>
-      <ClusteredMap
-        ref={map}
-        superClusterRef={index}
-        {...CLUSTERING}
-        clusteringEnabled={Boolean(onOpenCluster)}
-        spiralEnabled={false}
-        animationEnabled={false}
-        renderCluster={(cluster) => {
-          const { cluster_id: id, point_count: count } = cluster.properties;
-          const marker = { id, ...positionOf(cluster) };
-          return index.current && <ClusterMarker key={`${id}:${count}`} index={index.current} {...marker} />;
-        }}
-        provider={PROVIDER_GOOGLE}
-        accessibilityLabel={label}
-        style={StyleSheet.absoluteFill}
-        customMapStyle={QUIET_STYLE}
-        userInterfaceStyle="light"
-        initialRegion={initialRegion}
-        minZoomLevel={MIN_ZOOM}
-        maxZoomLevel={MAX_ZOOM}
-        scrollEnabled={!isStill}
-        zoomEnabled={!isStill}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        toolbarEnabled={false}
-        showsIndoors={false}
-        moveOnMarkerPress={false}
-        onMapReady={() => setIsReady(true)}
-        // A marker's press bubbles up to here.
-        onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPressGround?.()}
-        onRegionChangeStart={(_region, details) => details.isGesture && onGesture?.()}
-        onRegionChangeComplete={(region, _details, entries) => {
-          const viewport = viewportOf(region, size);
-          if (entries) setArea(mountedArea(entries, viewport, size));
-          onSettle?.(viewport);
-        }}
-      >
-        {children}
-      </ClusteredMap>
-    </MapStateContext>
+    <MarkerContext value={markers}>
+      <AreaContext value={area}>
+        <FixContext value={props.fix}>{clusteredMap}</FixContext>
+      </AreaContext>
+    </MarkerContext>
   );
 }

@@ -23,7 +23,7 @@ import { LeafletMarker } from './leaflet/LeafletMarker';
 import { paintGround } from './leaflet/paintGround';
 import { useLeafletMap, viewportOf } from './leaflet/useLeafletMap';
 import { MARKER_LEVEL } from './markerStyle';
-import { useClusterMarker } from './useClusterMarker';
+import { type MarkerState, useMarkerState } from './markerState';
 
 const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' } as const;
 // Its own stacking context keeps Leaflet's panes beneath the screen's controls.
@@ -67,14 +67,14 @@ function mountedAt<Point>(
 
 interface MarkerProps<Point extends MapPoint> {
   map: LeafletMap;
-  canvas: MapCanvasProps<Point>;
+  state: MarkerState<Point>;
 }
 
 function PointMarker<Point extends MapPoint>(
   props: MarkerProps<Point> & { point: Point; look: PointLook },
 ): ReactElement {
-  const { map, canvas, point, look } = props;
-  const isSelected = point.id === canvas.selectedId;
+  const { map, state, point, look } = props;
+  const isSelected = point.id === state.selectedId;
   const side = sizeOnMap(look.symbol);
   return (
     <LeafletMarker
@@ -84,7 +84,7 @@ function PointMarker<Point extends MapPoint>(
       level={isSelected ? MARKER_LEVEL.selected : MARKER_LEVEL.point}
       label={look.label}
       isSelected={isSelected}
-      onPress={() => canvas.onSelect(point)}
+      onPress={() => state.select(point)}
     >
       <View className="items-center justify-center">
         {isSelected && (
@@ -101,15 +101,15 @@ function PointMarker<Point extends MapPoint>(
 function ClusterMarker<Point extends MapPoint>(
   props: MarkerProps<Point> & { cluster: Cluster },
 ): ReactElement {
-  const { map, canvas, cluster } = props;
-  const { open, members, ...spoken } = useClusterMarker(cluster, canvas);
+  const { map, state, cluster } = props;
+  const { members, ...spoken } = state.lookOfCluster(cluster);
   return (
     <LeafletMarker
       map={map}
       at={cluster}
       side={CLUSTER_SIDE}
       level={MARKER_LEVEL.point}
-      onPress={open}
+      onPress={() => state.open(cluster)}
       {...spoken}
     >
       <ClusterBubble members={members} isSelected={spoken.isSelected} />
@@ -119,7 +119,9 @@ function ClusterMarker<Point extends MapPoint>(
 
 /** The browser's map: Leaflet, with no tiles, over ground that is painted from the bundled outlines. */
 export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>): ReactElement {
-  const { label, size, points, lookOf, selectedId, fix } = props;
+  const { label, size, points, fix } = props;
+  const state = useMarkerState(props);
+  const { lookOf, selectedId } = state;
   const { t } = useTranslation('map');
   const formats = useFormats();
   const container = useRef<HTMLDivElement>(null);
@@ -151,10 +153,10 @@ export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>):
       {map && (
         <>
           {markers.map((marker) => (
-            <PointMarker key={marker.point.id} map={map} canvas={props} {...marker} />
+            <PointMarker key={marker.point.id} map={map} state={state} {...marker} />
           ))}
           {clusters.map((cluster) => (
-            <ClusterMarker key={cluster.id} map={map} canvas={props} cluster={cluster} />
+            <ClusterMarker key={cluster.id} map={map} state={state} cluster={cluster} />
           ))}
           {fix && (
             <LeafletMarker

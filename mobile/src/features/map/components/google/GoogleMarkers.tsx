@@ -1,25 +1,24 @@
-import { createContext, type ReactElement, use, useMemo, useState } from 'react';
+import type { Fix } from '@castles/core/models/fix';
+import { createContext, memo, type ReactElement, use, useState } from 'react';
 import { type ImageRequireSource, Platform, View } from 'react-native';
 import { Circle, type LatLng, type MapMarkerProps, Marker } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../../../assets/markers';
 import type { SymbolName } from '../../../../components/ui/symbolArt';
 import type { Cluster } from '../../services/clusters';
 import { contains } from '../../services/viewport';
-import type { Bounds, MapCanvasProps, MapPoint } from '../../types';
+import type { Bounds, MapPoint } from '../../types';
 import { ClusterBubble } from '../ClusterBubble';
 import { ACCURACY_TINT, MARKER_LEVEL } from '../markerStyle';
-import { useClusterMarker } from '../useClusterMarker';
+import type { MarkerState } from '../markerState';
 import { coordinateOf } from './regions';
 
-export interface MapState {
-  canvas: MapCanvasProps<MapPoint>;
-  /** Markers outside it are not mounted. An unclustered map mounts them all. */
-  area: Bounds | undefined;
-  hasScreenReader: boolean;
-}
+type GoogleMarkerState = MarkerState<MapPoint> & { hasScreenReader: boolean };
 
-/** Whatever changes reaches the markers this way, since new children would rebuild the cluster index. */
-export const MapStateContext = createContext(undefined as unknown as MapState);
+// Whatever changes reaches the markers through these, since new children would rebuild the cluster index.
+export const MarkerContext = createContext(undefined as unknown as GoogleMarkerState);
+/** Markers outside this area are not mounted. An unclustered map has none, and mounts them all. */
+export const AreaContext = createContext<Bounds | undefined>(undefined);
+export const FixContext = createContext<Fix | undefined>(undefined);
 
 const MIDDLE = { x: 0.5, y: 0.5 };
 const IMAGES: Record<SymbolName, ImageRequireSource> = MARKER_IMAGES;
@@ -31,7 +30,7 @@ function pictureOf(symbol: SymbolName): Partial<MapMarkerProps> {
 }
 
 /** Google's map reads out a marker's title, but also shows it in a bubble, so others get none. */
-function spokenAs(label: string, { hasScreenReader }: MapState): Partial<MapMarkerProps> {
+function spokenAs(label: string, { hasScreenReader }: GoogleMarkerState): Partial<MapMarkerProps> {
   return { accessibilityLabel: label, title: hasScreenReader ? label : undefined };
 }
 
@@ -42,16 +41,15 @@ interface PointMarkerProps {
 }
 
 export function PointMarker(props: PointMarkerProps): ReactElement | null {
-  const { area } = use(MapStateContext);
+  const area = use(AreaContext);
   return area && !contains(area, props.point) ? null : <MountedPoint {...props} />;
 }
 
-function MountedPoint({ point, coordinate }: PointMarkerProps): ReactElement {
-  const state = use(MapStateContext);
-  const { lookOf, selectedId, onSelect } = state.canvas;
-  const { symbol, label } = useMemo(() => lookOf(point), [lookOf, point]);
-  const isSelected = point.id === selectedId;
-  const shared = { coordinate, onPress: () => onSelect(point) };
+const MountedPoint = memo(function MountedPoint({ point, coordinate }: PointMarkerProps): ReactElement {
+  const state = use(MarkerContext);
+  const { symbol, label } = state.lookOf(point);
+  const isSelected = point.id === state.selectedId;
+  const shared = { coordinate, onPress: () => state.select(point) };
   return (
     <>
       <Marker
@@ -63,16 +61,16 @@ function MountedPoint({ point, coordinate }: PointMarkerProps): ReactElement {
       {isSelected && <Marker {...shared} {...pictureOf('selection')} zIndex={MARKER_LEVEL.ring} />}
     </>
   );
-}
+});
 
 export function ClusterMarker(props: Cluster): ReactElement | null {
-  const { area } = use(MapStateContext);
+  const area = use(AreaContext);
   return area && !contains(area, props) ? null : <MountedCluster {...props} />;
 }
 
-function MountedCluster(cluster: Cluster): ReactElement {
-  const state = use(MapStateContext);
-  const { members, label, isSelected, open } = useClusterMarker(cluster, state.canvas);
+const MountedCluster = memo(function MountedCluster(cluster: Cluster): ReactElement {
+  const state = use(MarkerContext);
+  const { members, label, isSelected } = state.lookOfCluster(cluster);
   // The map takes a picture of the view. It must watch until that is laid out, and is slow if it goes on.
   const [pictured, setPictured] = useState<boolean>();
   return (
@@ -81,7 +79,7 @@ function MountedCluster(cluster: Cluster): ReactElement {
       anchor={MIDDLE}
       zIndex={MARKER_LEVEL.point}
       tracksViewChanges={pictured !== isSelected}
-      onPress={open}
+      onPress={() => state.open(cluster)}
       {...spokenAs(label, state)}
     >
       <View key={String(isSelected)} collapsable={false} onLayout={() => setPictured(isSelected)}>
@@ -89,11 +87,11 @@ function MountedCluster(cluster: Cluster): ReactElement {
       </View>
     </Marker>
   );
-}
+});
 
 /** Drawn from the fix that check-in uses. The map's own dot would start a second watch of the position. */
 export function PositionMarker(): ReactElement | null {
-  const { fix } = use(MapStateContext).canvas;
+  const fix = use(FixContext);
   if (!fix) return null;
   const coordinate = coordinateOf(fix);
   return (
