@@ -1,8 +1,8 @@
-import { fromPragueClock, type Instant, pragueClock } from './pragueTime';
+import { fromPragueClock, type Instant, pragueClock, pragueDay } from './pragueTime';
 
 const EARLIEST_MS = fromPragueClock('1900-01-01').getTime();
 
-export type DateProblem = 'future' | 'tooEarly';
+type DateProblem = 'future' | 'tooEarly';
 
 /** A manual visit lies between the start of 1900 in Prague and now. */
 export function manualDateProblem(visitedAt: Instant, now: Instant): DateProblem | null {
@@ -20,7 +20,7 @@ export interface ClockFields {
   minute: string;
 }
 
-export type ClockProblem = DateProblem | 'noSuchDate' | 'shortYear' | 'noSuchTime';
+export type ClockProblem = DateProblem | 'laterToday' | 'noSuchDate' | 'shortYear' | 'noSuchTime';
 
 export function clockFieldsOf(instant: Instant): ClockFields {
   const [day = '', month = '', year = '', hour = '', minute = ''] = pragueClock(instant)
@@ -43,5 +43,6 @@ export function readClockFields(fields: ClockFields, now: Instant): Date | Clock
   const time = `${twoDigits(fields.hour)}:${twoDigits(fields.minute.trim() || '0')}`;
   if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) return 'noSuchTime';
   const visitedAt = fromPragueClock(day, time);
-  return manualDateProblem(visitedAt, now) ?? visitedAt;
+  const problem = manualDateProblem(visitedAt, now);
+  return problem === 'future' && day === pragueDay(now) ? 'laterToday' : (problem ?? visitedAt);
 }

@@ -13,6 +13,12 @@ export const PHOTO_LIMITS = {
 
 const params = z.object({ visitPhotoId: z.uuid() });
 
+/** Any clock that a phone can be set to, and none that PostgreSQL cannot store. */
+const addedAtSchema = instantSchema.refine(
+  (instant) => instant >= '1969' && instant < '9999',
+  'Out of range',
+);
+
 /** Its rule is `backup`, because a photo that was added with Premium is still accepted after a lapse. */
 export const putVisitPhoto = {
   method: 'PUT',
@@ -20,7 +26,7 @@ export const putVisitPhoto = {
   summary: 'Store a JPEG body as a photo of a synced visit; needs Premium now, or at addedAt',
   access: 'backup',
   params,
-  query: z.object({ visitId: z.uuid(), addedAt: instantSchema.optional() }),
+  query: z.object({ visitId: z.uuid(), addedAt: addedAtSchema.optional() }),
   reply: z.object({ remoteKey: z.string() }),
 } satisfies Endpoint;
 

@@ -19,6 +19,6 @@ export const albums = pgTable('albums', {
   userId: userReference().primaryKey(),
   /** Random and not counted, so that a restored backup never reaches the same value again. */
   revision: uuid().notNull().defaultRandom(),
-  /** Lets a phone tell a photo that was deleted from one that the server lost. */
+  /** The latest deletions. They let a phone tell a photo that was deleted from one that the server lost. */
   removedIds: uuid().array().notNull().default([]),
 });

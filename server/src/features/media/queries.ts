@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Album } from '@castles/core/api/media';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { type Album, PHOTO_LIMITS } from '@castles/core/api/media';
+import { and, arrayContains, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { albums, visitPhotos } from '../../db/schema/media';
 
@@ -16,11 +16,14 @@ const ofVisits = (userId: string, visitIds: readonly string[]): SQL | undefined 
 
 /** Tells the user's phones that their photos changed, and which one was deleted if any was. */
 export async function reviseAlbum(tx: Database, userId: string, removedId?: string): Promise<void> {
-  const removed = removedId && { removedIds: sql`array_append(${albums.removedIds}, ${removedId}::uuid)` };
+  const removedIds = sql`(array_prepend(${removedId}::uuid, ${albums.removedIds}))[1:${PHOTO_LIMITS.perAccount}::int]`;
   await tx
     .insert(albums)
     .values({ userId })
-    .onConflictDoUpdate({ target: albums.userId, set: { revision: randomUUID(), ...removed } });
+    .onConflictDoUpdate({
+      target: albums.userId,
+      set: { revision: randomUUID(), ...(removedId && { removedIds }) },
+    });
 }
 
 export async function readRevision(db: Database, userId: string): Promise<string> {
@@ -31,7 +34,13 @@ export async function readRevision(db: Database, userId: string): Promise<string
   return album?.revision ?? NO_ALBUM;
 }
 
-export async function readRemovedIds(db: Database, userId: string): Promise<string[]> {
+export async function wasRemoved(db: Database, userId: string, id: string): Promise<boolean> {
+  return (
+    (await db.$count(albums, and(eq(albums.userId, userId), arrayContains(albums.removedIds, [id])))) > 0
+  );
+}
+
+async function readRemovedIds(db: Database, userId: string): Promise<string[]> {
   const [album] = await db.select({ ids: albums.removedIds }).from(albums).where(eq(albums.userId, userId));
   return album?.ids ?? [];
 }

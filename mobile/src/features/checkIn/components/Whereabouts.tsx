@@ -38,7 +38,8 @@ export function Whereabouts({ monument, fix, isWeak }: WhereaboutsProps): ReactE
         isHere={state === 'here'}
         isListening={state === 'locating' || state === 'tooImprecise'}
       />
-      <View className="gap-1">
+      {/* Tall enough for every state, so that the dial stays where it is. */}
+      <View className="min-h-32 gap-1">
         <View aria-live="polite">
           <Heading kind="title" tone={state === 'here' ? 'primary' : 'ink'} className="text-center">
             {title}

@@ -1,11 +1,9 @@
-import { NOTE_MAX_CHARACTERS, visitSchema } from '@castles/core/models/visit';
+import { NOTE_MAX_CHARACTERS } from '@castles/core/models/visit';
 import { fitsIn } from '@castles/core/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/ui/TextField';
-
-/** The server's own rule, so that a note which saves here also syncs. */
-export const isValidNote = (note: string): boolean => visitSchema.shape.note.safeParse(note).success;
+import { isValidNote } from '../services/note';
 
 export function NoteField({
   note,

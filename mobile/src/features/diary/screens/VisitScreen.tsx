@@ -23,11 +23,12 @@ import { WriteEntryPrompt } from '../../guestbook/screens/WriteEntryPrompt';
 import { useRejectionReason } from '../../sync/hooks/useRejectionReason';
 import type { LocalVisit } from '../../sync/services/visitStore';
 import { VisitPhotosSection } from '../../visitPhotos/screens/VisitPhotosSection';
-import { isValidNote, NoteField } from '../components/NoteField';
+import { NoteField } from '../components/NoteField';
 import { VisitFacts } from '../components/VisitFacts';
 import { VisitGone } from '../components/VisitGone';
 import { useIsGuest } from '../hooks/useIsGuest';
 import { useVisit, useVisitChanges } from '../hooks/useVisit';
+import { isValidNote } from '../services/note';
 
 function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
   const { t } = useTranslation(['diary', 'common']);

@@ -4,6 +4,7 @@ import type { Sql } from '../../../services/database/sqlDatabase';
 import type { Owner } from '../../../services/session/owner';
 import { currentOwner } from '../../../services/session/sessionStore';
 import { deleteVisit, editVisit, retryVisit } from '../../sync/services/visitStore';
+import { storedNote } from './note';
 
 /** Commits a change to the current user's diary; only then do the screens and sync hear of it. */
 export async function writeDiary<Result>(work: (tx: Sql, owner: Owner) => Promise<Result>): Promise<Result> {
@@ -11,8 +12,6 @@ export async function writeDiary<Result>(work: (tx: Sql, owner: Owner) => Promis
   emitAppEvent('visitsChanged', { origin: 'local' });
   return result;
 }
-
-export const storedNote = (typed: string): string | null => typed.trim() || null;
 
 /** False if the visit is gone. */
 export const saveNote = (id: string, note: string): Promise<boolean> =>

@@ -1,1 +1,26 @@
-export const cs = {};
+export const cs = {
+  title: 'Přidat návštěvu',
+  editTitle: 'Upravit návštěvu',
+  monument: {
+    label: 'Památka',
+    search: 'Název nebo obec',
+    change: 'Změnit',
+    more: 'Je jich víc. Pište dál a výběr se zúží.',
+    none: 'Žádná památka neodpovídá. Zkuste část názvu nebo obec.',
+  },
+  date: 'Datum',
+  time: 'Čas v Česku',
+  field: { day: 'Den', month: 'Měsíc', year: 'Rok', hour: 'Hodina', minute: 'Minuta' },
+  problem: {
+    monument: 'Vyhledejte památku a vyberte ji z výsledků.',
+    future: 'Datum nemůže být v budoucnosti.',
+    laterToday: 'Čas nemůže být v budoucnosti.',
+    tooEarly: 'Datum nemůže být dřívější než 1. ledna 1900.',
+    noSuchDate: 'Takové datum neexistuje. Zadejte ho čísly, například 10, 6 a 2005.',
+    shortYear: 'Napište rok čtyřmi číslicemi, například 1965.',
+    noSuchTime: 'Zadejte hodinu od 0 do 23 a minutu od 0 do 59. Stačí odhad.',
+  },
+  notSaved: 'Zatím neuloženo. Zkontrolujte červeně označené údaje.',
+  save: 'Uložit návštěvu',
+  saved: 'Uloženo do deníku',
+};

@@ -1,1 +1,26 @@
-export const en = {};
+export const en = {
+  title: 'Add a visit',
+  editTitle: 'Edit visit',
+  monument: {
+    label: 'Monument',
+    search: 'Name or municipality',
+    change: 'Change',
+    more: 'There are more. Keep typing to narrow them down.',
+    none: 'No monument matches. Try part of the name, or the municipality.',
+  },
+  date: 'Date',
+  time: 'Time in Czechia',
+  field: { day: 'Day', month: 'Month', year: 'Year', hour: 'Hour', minute: 'Minute' },
+  problem: {
+    monument: 'Search for the monument, and choose it from the results.',
+    future: 'The date cannot be in the future.',
+    laterToday: 'The time cannot be in the future.',
+    tooEarly: 'The date cannot be earlier than 1 January 1900.',
+    noSuchDate: 'There is no such date. Enter it in numbers, such as 10, 6 and 2005.',
+    shortYear: 'Write the year in four digits, such as 1965.',
+    noSuchTime: 'Enter an hour from 0 to 23 and a minute from 0 to 59. A guess will do.',
+  },
+  notSaved: 'Not saved yet. Check what is marked in red.',
+  save: 'Save visit',
+  saved: 'Saved to your diary',
+};

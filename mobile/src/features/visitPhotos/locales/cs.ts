@@ -1,1 +1,25 @@
-export const cs = {};
+export const cs = {
+  title: 'Fotky',
+  add: 'Přidat fotky',
+  photo: 'Fotka {{number}}/{{total}}',
+  state: { pending: 'čeká na nahrání', done: 'nahráno', failed: 'nahrání selhalo', notFetched: 'nenačteno' },
+  unreadable_one: 'Jeden soubor nejde otevřít jako fotka, a tak jsme ho vynechali.',
+  unreadable_few: '{{count}} soubory nejdou otevřít jako fotky, a tak jsme je vynechali.',
+  unreadable_other: '{{count}} souborů nejde otevřít jako fotky, a tak jsme je vynechali.',
+  surplus_one: 'K návštěvě se vejde {{max}} fotek, poslední jsme proto vynechali.',
+  surplus_few: 'K návštěvě se vejde {{max}} fotek, poslední {{count}} jsme proto vynechali.',
+  surplus_other: 'K návštěvě se vejde {{max}} fotek, posledních {{count}} jsme proto vynechali.',
+  failed_one: 'Jedna fotka se nenahrála.',
+  failed_few: '{{count}} fotky se nenahrály.',
+  failed_other: '{{count}} fotek se nenahrálo.',
+  reason: {
+    visit_full:
+      'K návštěvě se vejde {{perVisit}} fotek a další přibyly z jiného zařízení. Nejdřív některou smažte.',
+    account_full: 'Do účtu se vejde {{perAccount, number}} fotek. Nejdřív některé smažte.',
+    premium_required: 'Nahrávání vyžaduje Premium.',
+    file_missing: 'Soubor už v telefonu není. Fotku smažte a přidejte znovu.',
+    other: 'Selhalo připojení nebo server. Z telefonu nic nezmizelo.',
+  },
+  retry: 'Nahrát znovu',
+  remove: { action: 'Smazat fotku', question: 'Smazat tuto fotku z návštěvy? Ve vaší galerii zůstane.' },
+};

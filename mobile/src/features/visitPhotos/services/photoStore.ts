@@ -48,7 +48,8 @@ export async function addPhotos(
       `INSERT INTO visit_photos (owner, id, visit_id, added_at, file_name, upload_state)
        SELECT owner, ?, id, ?, ?, 'pending' FROM visits
        WHERE owner = ? AND id = ? AND deleted = 0
-         AND (SELECT count(*) FROM visit_photos WHERE owner = visits.owner AND visit_id = visits.id AND deleted = 0) < ?`,
+         AND (SELECT count(*) FROM visit_photos WHERE owner = visits.owner AND visit_id = visits.id AND deleted = 0) < ?
+       ON CONFLICT DO NOTHING`,
       ...[
         id,
         new Date(now.getTime() + place).toISOString(),

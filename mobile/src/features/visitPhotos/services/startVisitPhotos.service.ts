@@ -1,1 +1,7 @@
-export function startVisitPhotos(): void {}
+import { onAppEvent } from '../../../services/appEvents';
+import { sweepFiles } from './fileKeeping';
+
+export function startVisitPhotos(): void {
+  void sweepFiles();
+  onAppEvent('visitsChanged', () => void sweepFiles());
+}

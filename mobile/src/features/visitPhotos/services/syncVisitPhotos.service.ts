@@ -1,3 +1,5 @@
 import type { SyncRun } from '../../sync/types';
+import { exchangeAlbum } from './exchangeAlbum';
+import { photoFiles } from './photoFiles';
 
-export async function syncVisitPhotos(_run: SyncRun): Promise<void> {}
+export const syncVisitPhotos = (run: SyncRun): Promise<void> => exchangeAlbum(run, photoFiles);

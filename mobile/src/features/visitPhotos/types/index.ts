@@ -19,4 +19,15 @@ export interface PhotoFiles {
   /** An address that an image can show; undefined if the file is gone. */
   uriOf(name: string): Promise<string | undefined>;
   remove(name: string): Promise<void>;
+  /** A temporary file is one that the picker or the resizer left in the cache. */
+  readTemporary(uri: string): Promise<Jpeg>;
+  dropTemporary(uri: string): void;
+}
+
+export interface PickedPhotos {
+  /** Their files are written and held; see `holdFile`. */
+  ids: string[];
+  unreadableCount: number;
+  /** How many were chosen beyond the room that the visit has. */
+  surplusCount: number;
 }
