@@ -1,7 +1,59 @@
+import type { MonumentDetail } from '@castles/core/api/monument';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Loaded } from '../../../components/feedback/Loaded';
+import { Notice } from '../../../components/feedback/Notice';
+import { LongList } from '../../../components/ui/LongList';
 import { Page } from '../../../components/ui/Page';
-import { Route } from '../../../constants/routes';
+import type { ScreenProps } from '../../../navigation/screenSpec';
+import { CreditedPhoto } from '../components/CreditedPhoto';
+import { DetailStatus } from '../components/DetailStatus';
+import { useMonumentDetail } from '../hooks/useMonumentDetail';
+import { GalleryTeaser } from './DetailSections';
+import { MissingMonument } from './MissingMonument';
 
-export function GalleryScreen(): ReactElement {
-  return <Page title={Route.Gallery}>{null}</Page>;
+export function GalleryScreen({ route: { params } }: ScreenProps<'Gallery'>): ReactElement {
+  const { t } = useTranslation('monument');
+  const query = useMonumentDetail(params.id);
+  if (!query.monument) return <MissingMonument query={query} />;
+  const { name } = query.monument;
+
+  function gallery(detail: MonumentDetail): ReactElement {
+    const { photos, available } = detail;
+    if (photos.length === 0) {
+      return <Notice glyph={ImageOff} title={t('photos.none')} message={t('photos.noneMessage')} />;
+    }
+    const askedAt = photos.findIndex(({ id }) => id === params.photo);
+    return (
+      <LongList
+        data={photos}
+        keyExtractor={({ id }) => id}
+        initialScrollIndex={askedAt > 0 ? askedAt : undefined}
+        renderItem={({ item, index }) => (
+          <CreditedPhoto
+            photo={item}
+            width={1280}
+            fit="contain"
+            alt={t('photos.alt', { name, number: index + 1, total: available.photos })}
+          />
+        )}
+        ListFooterComponent={
+          <View className="gap-3 pt-3">
+            <GalleryTeaser detail={detail} />
+            <DetailStatus query={query} />
+          </View>
+        }
+      />
+    );
+  }
+
+  return (
+    <Page isBare title={t('photos.of', { name })}>
+      <Loaded query={query} place="bare">
+        {gallery}
+      </Loaded>
+    </Page>
+  );
 }

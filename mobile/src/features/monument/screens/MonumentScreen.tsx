@@ -1,46 +1,55 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/feedback/Notice';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
+import { Banner } from '../../../components/feedback/Banner';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
-import { FactRow } from '../../../components/ui/FactRow';
 import { Page } from '../../../components/ui/Page';
 import { Route } from '../../../constants/routes';
 import type { ScreenProps } from '../../../navigation/screenSpec';
 import { goTo } from '../../../services/navigation/goTo';
-import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
 import { RecordVisitButton } from '../../checkIn/screens/RecordVisitButton';
+import { useVisited } from '../../diary/hooks/useVisited';
 import { OwnVisitsSection } from '../../diary/screens/OwnVisitsSection';
+import { GettingThereSection } from '../../gettingThere/screens/GettingThereSection';
 import { GuestbookSection } from '../../guestbook/screens/GuestbookSection';
 import { ListActions } from '../../lists/screens/ListActions';
+import { DetailStatus } from '../components/DetailStatus';
+import { MonumentHeader } from '../components/MonumentHeader';
+import { useMonumentDetail } from '../hooks/useMonumentDetail';
+import { AboutSection, PhotosSection, PracticalSection } from './DetailSections';
+import { MissingMonument } from './MissingMonument';
 
 export function MonumentScreen({ route }: ScreenProps<'Monument'>): ReactElement {
-  const { t } = useTranslation(['monument', 'common']);
-  const monument = useCatalogue().byId(route.params.id);
-  if (!monument) {
-    return (
-      <Page title={t('title')}>
-        <Notice glyph={SearchX} title={t('missing.title')} message={t('missing.message')}>
-          <Button kind="secondary" label={t('search')} onPress={() => goTo(Route.Search)} />
-        </Notice>
-      </Page>
-    );
-  }
+  const { t } = useTranslation('monument');
+  const query = useMonumentDetail(route.params.id);
+  const visited = useVisited();
+  const { monument, data: detail } = query;
+  if (!monument) return <MissingMonument query={query} />;
   const { id } = monument;
   return (
-    <Page title={monument.name} footer={<RecordVisitButton monumentId={id} />}>
-      <Card>
-        <FactRow label={t('fact.type')} value={t(`common:type.${monument.type}`)} />
-        <FactRow label={t('fact.region')} value={monument.region} />
-        <FactRow label={t('fact.condition')} value={t(`common:condition.${monument.condition}`)} />
-      </Card>
+    // A link to another monument reuses this screen, and should start at its top.
+    <Page key={id} title={monument.name} footer={<RecordVisitButton monumentId={id} />}>
+      <MonumentHeader
+        monument={monument}
+        photo={detail ? detail.photos[0] : monument.cover}
+        photoCount={detail?.available.photos ?? 1}
+        isVisited={visited.has(id)}
+        onOpenPhoto={() => goTo(Route.Gallery, { id })}
+      />
+      {detail?.monument.retired && <Banner kind="neutral" message={t('retired')} />}
       <ChipRow>
         <Chip glyph={MapIcon} label={t('showOnMap')} onPress={() => goTo(Route.Map, { show: id })} />
         <ListActions monumentId={id} />
       </ChipRow>
+      <DetailStatus query={query} />
+      {detail && (
+        <>
+          <GettingThereSection detail={detail} />
+          <PracticalSection detail={detail} />
+          <AboutSection detail={detail} />
+          <PhotosSection detail={detail} />
+        </>
+      )}
       <OwnVisitsSection monumentId={id} />
       <GuestbookSection monumentId={id} />
     </Page>

@@ -1,3 +1,7 @@
 import type { OwnedData } from '../../../services/database/ownedData';
 
-export const ownedSavedDetails: OwnedData = { async wipe() {} };
+export const ownedSavedDetails: OwnedData = {
+  async wipe(tx, owner) {
+    await tx.run('DELETE FROM saved_details WHERE owner = ?', owner);
+  },
+};

@@ -1,0 +1,92 @@
+import type { Poi } from '@castles/core/models/poi';
+import Copy from 'lucide-react-native/icons/copy';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { FactRow } from '../../../components/ui/FactRow';
+import { IconButton } from '../../../components/ui/IconButton';
+import { PlaceSymbol } from '../../../components/ui/PlaceSymbol';
+import { Words } from '../../../components/ui/Words';
+import { OpeningHoursRows } from '../../monument/components/OpeningHoursRows';
+import type { PlaceWords } from '../hooks/usePlaceWords';
+import { PlaceCredits } from './PlaceCredits';
+
+export interface PlaceCardProps {
+  poi: Poi;
+  words: PlaceWords;
+  /** Says why it leads the section. Such a card is always open. */
+  caption?: string;
+  isSelected: boolean;
+  onSelect: () => void;
+  onOpenInMaps: () => void;
+  onCopy: () => void;
+}
+
+export function PlaceCard(props: PlaceCardProps): ReactElement {
+  const { poi, words, caption, isSelected, onSelect, onOpenInMaps, onCopy } = props;
+  const { t } = useTranslation('gettingThere');
+  const { name } = words;
+  const isOpen = isSelected || caption !== undefined;
+  return (
+    <Card isSelected={isSelected}>
+      <View className="flex-row items-center gap-1">
+        <Pressable
+          role="button"
+          aria-expanded={caption === undefined ? isOpen : undefined}
+          onPress={() => onSelect()}
+          className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"
+        >
+          <PlaceSymbol kind={poi.kind} isSelected={isSelected} />
+          <View className="flex-1">
+            {caption ? (
+              <Words kind="label" tone="deep">
+                {caption}
+              </Words>
+            ) : null}
+            <Words kind={caption ? 'heading' : 'strong'}>{name}</Words>
+            <Words kind="meta" tone="muted">
+              {words.way}
+            </Words>
+            {!isOpen && words.summary ? <Words kind="meta">{words.summary}</Words> : null}
+            {poi.customersOnly && (
+              <Words kind="label" tone="warning">
+                {t('customersOnly')}
+              </Words>
+            )}
+            {words.fromUser ? (
+              <Words kind="label" tone="success">
+                {words.fromUser}
+              </Words>
+            ) : null}
+          </View>
+        </Pressable>
+        {!isOpen && (
+          <IconButton glyph={Navigation} color="primary" label={t('openPlaceInMaps', { name })} onPress={onOpenInMaps} />
+        )}
+      </View>
+      {isOpen && (
+        <>
+          {words.facts.map((fact) => (
+            <FactRow key={fact.label} {...fact} />
+          ))}
+          {poi.openingHours ? <OpeningHoursRows text={poi.openingHours} /> : null}
+          <View className="flex-row items-center gap-2 pt-1">
+            <Button
+              kind="tinted"
+              glyph={Navigation}
+              label={t('openInMaps')}
+              spokenLabel={t('openPlaceInMaps', { name })}
+              onPress={onOpenInMaps}
+              className="flex-1"
+            />
+            <IconButton isFramed glyph={Copy} label={t('copyCoordinates', { name })} onPress={onCopy} />
+          </View>
+          <PlaceCredits pois={[poi]} />
+        </>
+      )}
+    </Card>
+  );
+}

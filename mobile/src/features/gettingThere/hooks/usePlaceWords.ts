@@ -1,0 +1,68 @@
+import { distanceM, type Position } from '@castles/core/geo';
+import type { Fix } from '@castles/core/models/fix';
+import type { Poi } from '@castles/core/models/poi';
+import { compassPoint, walkingMinutes } from '@castles/core/wayfinding';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../hooks/useFormats';
+
+/** A place in the user's language. */
+export interface PlaceWords {
+  name: string;
+  /** "570 m south-west · about 10 min on foot" */
+  way: string;
+  fromUser?: string;
+  /** The facts that decide between places, for a closed card. */
+  summary: string;
+  facts: { label: string; value: string }[];
+}
+
+/** Nearer than this, a direction says more about the fix than about the place. */
+const ARRIVED_M = 25;
+const DOT = ' · ';
+
+export function usePlaceWords(monument: Position): (poi: Poi, fix?: Fix) => PlaceWords {
+  const { t } = useTranslation('gettingThere');
+  const formats = useFormats();
+
+  return useMemo(() => {
+    function wayText(from: Position, to: Position): string {
+      const distance = formats.distance(Math.round(distanceM(from, to) / 5) * 5);
+      return t(`way.${compassPoint(from, to)}`, { distance });
+    }
+
+    function durationText(total: number): string {
+      const [hours, minutes] = [Math.floor(total / 60), total % 60];
+      return [hours && t('hours', { hours }), minutes && t('minutes', { minutes })].filter(Boolean).join(' ');
+    }
+
+    function disabledText(spaces: number | true): string {
+      if (spaces === true) return t('some');
+      return spaces === 0 ? t('none') : formats.number(spaces);
+    }
+
+    return (poi, fix) => {
+      const { capacity, disabledSpaces, maxStayMinutes, layout } = poi;
+      const bounded = (number: string): string => (poi.hasMoreSpaces ? t('atLeast', { number }) : number);
+      const fee = poi.fee && t(`fee.${poi.fee}`);
+      const modes = poi.modes?.map((mode) => t(`mode.${mode}`)).join(DOT);
+      const facts = [
+        ['modes', modes],
+        ['fee', [fee, poi.charge?.replace(/;\s*/g, '; ')].filter(Boolean).join(DOT)],
+        ['capacity', capacity !== undefined && bounded(formats.number(capacity))],
+        ['disabledSpaces', disabledSpaces !== undefined && disabledText(disabledSpaces)],
+        ['maxStay', maxStayMinutes !== undefined && durationText(maxStayMinutes)],
+        ['layout', poi.name && layout && t(`unnamed.${layout}`)],
+      ] as const;
+      const walk = t('walk', { time: durationText(walkingMinutes(distanceM(monument, poi))) });
+      const hasArrived = fix && distanceM(fix, poi) <= ARRIVED_M;
+      return {
+        name: poi.name || t(`unnamed.${layout ?? poi.modes?.[0] ?? poi.kind}`),
+        way: wayText(monument, poi) + DOT + walk,
+        fromUser: hasArrived ? t('youAreHere') : fix && t('fromYou', { way: wayText(fix, poi) }),
+        summary: [modes, fee, capacity && bounded(t('spaces', { count: capacity }))].filter(Boolean).join(DOT),
+        facts: facts.flatMap(([fact, value]) => (value ? { label: t(`fact.${fact}`), value } : [])),
+      };
+    };
+  }, [t, formats, monument]);
+}

@@ -1,0 +1,45 @@
+import type { MonumentDetail } from '@castles/core/api/monument';
+import type { Fix } from '@castles/core/models/fix';
+import type { Poi } from '@castles/core/models/poi';
+import { useMemo, useState } from 'react';
+import type { PlaceCardProps } from '../components/PlaceCard';
+import { useCloseFix } from './useCloseFix';
+import { usePlaceActions } from './usePlaceActions';
+import { usePlaceWords } from './usePlaceWords';
+
+interface Places {
+  selectedId: string | undefined;
+  mapProps: {
+    monument: MonumentDetail['monument'];
+    pins: (Poi & { label: string })[];
+    selectedId: string | undefined;
+    onSelect: (id: string) => void;
+    userFix: Fix | undefined;
+  };
+  cardProps(poi: Poi): PlaceCardProps;
+}
+
+/** A monument's places for a map and for cards, with the one selection that both share. */
+export function usePlaces({ monument, pois }: MonumentDetail, firstSelectedId?: string): Places {
+  const [selectedId, select] = useState(firstSelectedId);
+  const userFix = useCloseFix(monument);
+  const wordsOf = usePlaceWords(monument);
+  const actions = usePlaceActions();
+  const pins = useMemo(() => pois.map((poi) => ({ ...poi, label: wordsOf(poi).name })), [pois, wordsOf]);
+  return {
+    selectedId,
+    mapProps: { monument, pins, selectedId, onSelect: select, userFix },
+    cardProps(poi) {
+      const words = wordsOf(poi, userFix);
+      const isSelected = poi.id === selectedId;
+      return {
+        poi,
+        words,
+        isSelected,
+        onSelect: () => select(isSelected ? undefined : poi.id),
+        onOpenInMaps: () => actions.openInMaps(poi, words.name),
+        onCopy: () => actions.copyCoordinates(poi),
+      };
+    },
+  };
+}
