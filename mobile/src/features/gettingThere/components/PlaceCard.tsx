@@ -64,7 +64,12 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
           </View>
         </Pressable>
         {!isOpen && (
-          <IconButton glyph={Navigation} color="primary" label={t('openPlaceInMaps', { name })} onPress={onOpenInMaps} />
+          <IconButton
+            glyph={Navigation}
+            color="primary"
+            label={t('openPlaceInMaps', { name })}
+            onPress={onOpenInMaps}
+          />
         )}
       </View>
       {isOpen && (

@@ -5,7 +5,9 @@ import { CreditLine } from '../../../components/ui/CreditLine';
 
 /** Each source of these places, once. */
 export function PlaceCredits({ pois }: { pois: readonly Poi[] }): ReactElement {
-  const credits = new Map(pois.flatMap((poi) => poi.credits).map((credit) => [JSON.stringify(credit), credit]));
+  const credits = new Map(
+    pois.flatMap((poi) => poi.credits).map((credit) => [JSON.stringify(credit), credit]),
+  );
   return (
     <View>
       {[...credits].map(([key, credit]) => (

@@ -11,6 +11,7 @@ const OLDEST_MS = 2 * 60_000;
 /** The user's position, once they are close to the monument and it is good enough to walk by. */
 export function useCloseFix(monument: Position): Fix | undefined {
   const { fix } = usePosition();
-  if (!fix || fix.accuracyM === null || fix.accuracyM < 0 || fix.accuracyM > WORST_ACCURACY_M) return undefined;
+  if (!fix || fix.accuracyM === null || fix.accuracyM < 0 || fix.accuracyM > WORST_ACCURACY_M)
+    return undefined;
   return Date.now() - fix.takenAt <= OLDEST_MS && distanceM(fix, monument) <= CLOSE_M ? fix : undefined;
 }

@@ -16,7 +16,8 @@ export function usePlaceActions(): PlaceActions {
   const tell = (outcome: 'copied' | 'notCopied' | 'noMapsApp', place: Position): void =>
     showToast(t(outcome, { coordinates: coordinatesText(place) }));
   return {
-    openInMaps: (place, name) => void Linking.openURL(mapsLink(place, name)).catch(() => tell('noMapsApp', place)),
+    openInMaps: (place, name) =>
+      void Linking.openURL(mapsLink(place, name)).catch(() => tell('noMapsApp', place)),
     copyCoordinates: (place) =>
       void setStringAsync(coordinatesText(place))
         .catch(() => false)

@@ -60,7 +60,9 @@ export function usePlaceWords(monument: Position): (poi: Poi, fix?: Fix) => Plac
         name: poi.name || t(`unnamed.${layout ?? poi.modes?.[0] ?? poi.kind}`),
         way: wayText(monument, poi) + DOT + walk,
         fromUser: hasArrived ? t('youAreHere') : fix && t('fromYou', { way: wayText(fix, poi) }),
-        summary: [modes, fee, capacity && bounded(t('spaces', { count: capacity }))].filter(Boolean).join(DOT),
+        summary: [modes, fee, capacity && bounded(t('spaces', { count: capacity }))]
+          .filter(Boolean)
+          .join(DOT),
         facts: facts.flatMap(([fact, value]) => (value ? { label: t(`fact.${fact}`), value } : [])),
       };
     };

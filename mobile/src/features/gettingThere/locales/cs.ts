@@ -29,7 +29,8 @@ export const cs = {
   walk: 'asi {{time}} pěšky',
   fromYou: 'Od vás: {{way}}',
   youAreHere: 'Jste na místě',
-  straightLine: 'Vzdálenosti jsou od památky vzdušnou čarou. Doba chůze je přibližná a nepočítá se stoupáním.',
+  straightLine:
+    'Vzdálenosti jsou od památky vzdušnou čarou. Doba chůze je přibližná a nepočítá se stoupáním.',
   minutes: '{{minutes}}\u00a0min',
   hours: '{{hours}}\u00a0h',
   fact: {

@@ -67,7 +67,9 @@ function Places({ detail }: SectionProps): ReactElement {
               isFramed
               glyph={Maximize}
               label={t('fullScreen')}
-              onPress={() => goTo(Route.Surroundings, { id: monument.id, ...(selectedId && { place: selectedId }) })}
+              onPress={() =>
+                goTo(Route.Surroundings, { id: monument.id, ...(selectedId && { place: selectedId }) })
+              }
             />
           </View>
         </View>

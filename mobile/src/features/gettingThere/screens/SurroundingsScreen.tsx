@@ -44,7 +44,9 @@ function MapAndList({ detail, firstSelectedId, status }: MapAndListProps): React
           {POI_KINDS.map((kind) => {
             const pois = detail.pois.filter((poi) => poi.kind === kind);
             if (pois.length === 0) {
-              return kind !== 'viewpoint' && <NothingFound key={kind} kind={kind} surveyed={detail.surveyed} />;
+              return (
+                kind !== 'viewpoint' && <NothingFound key={kind} kind={kind} surveyed={detail.surveyed} />
+              );
             }
             return (
               <Fragment key={kind}>

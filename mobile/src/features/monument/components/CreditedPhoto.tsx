@@ -23,7 +23,14 @@ interface CreditedPhotoProps {
 }
 
 /** A photo with its author, source and licence below it. */
-export function CreditedPhoto({ photo, alt, width, fit, onPress, whenFailed }: CreditedPhotoProps): ReactElement {
+export function CreditedPhoto({
+  photo,
+  alt,
+  width,
+  fit,
+  onPress,
+  whenFailed,
+}: CreditedPhotoProps): ReactElement {
   const { t } = useTranslation('monument');
   // A long list recycles this, so the failure is remembered by photo.
   const [failedId, setFailedId] = useState<string>();

@@ -28,7 +28,11 @@ export function Description({ text }: { text: TextBlock }): ReactElement {
       ))}
       <CreditLine credit={text} />
       {foldAt >= 0 && (
-        <Button kind="secondary" label={t(isOpen ? 'about.less' : 'about.more')} onPress={() => setIsOpen(!isOpen)} />
+        <Button
+          kind="secondary"
+          label={t(isOpen ? 'about.less' : 'about.more')}
+          onPress={() => setIsOpen(!isOpen)}
+        />
       )}
     </>
   );

@@ -50,7 +50,9 @@ export function MonumentHeader(props: MonumentHeaderProps): ReactElement {
           </View>
         </View>
         <FactRow label={t('fact.type')} value={t(`common:type.${monument.type}`)} />
-        {monument.municipality ? <FactRow label={t('fact.municipality')} value={monument.municipality} /> : null}
+        {monument.municipality ? (
+          <FactRow label={t('fact.municipality')} value={monument.municipality} />
+        ) : null}
         <FactRow label={t('fact.region')} value={monument.region} />
       </Card>
     </>

@@ -44,7 +44,8 @@ export const cs = {
     locked_other: '{{count}} dalších fotografií',
     teaserDetail: 'Celou galerii uvidíte s Premium',
     none: 'Zatím bez fotografií',
-    noneMessage: 'Ukazujeme jen fotografie, jejichž licence to dovoluje, a k tomuto místu jsme žádnou nenašli.',
+    noneMessage:
+      'Ukazujeme jen fotografie, jejichž licence to dovoluje, a k tomuto místu jsme žádnou nenašli.',
     failed: 'Fotografii se nepodařilo načíst',
   },
 };

@@ -28,7 +28,9 @@ export function PracticalSection({ detail }: SectionProps): ReactElement | null 
   const { may, unlock } = useAccess();
   const { facts } = detail.available;
   if (facts.length === 0 || (may(PRACTICAL) && !detail.isComplete)) return null;
-  const teaser = facts.map((fact) => t(`practical.${fact}`)).map((name, at) => (at ? name.toLowerCase() : name));
+  const teaser = facts
+    .map((fact) => t(`practical.${fact}`))
+    .map((name, at) => (at ? name.toLowerCase() : name));
   return (
     <Section title={t('practical.title')}>
       {may(PRACTICAL) ? (
@@ -68,7 +70,10 @@ export function AboutSection({ detail }: SectionProps): ReactElement | null {
 }
 
 /** Nothing for a subscriber, or where no photo is held back. */
-export function GalleryTeaser({ detail, onUnlocked }: SectionProps & { onUnlocked?: () => void }): ReactElement | null {
+export function GalleryTeaser({
+  detail,
+  onUnlocked,
+}: SectionProps & { onUnlocked?: () => void }): ReactElement | null {
   const { t } = useTranslation('monument');
   const { may, unlock } = useAccess();
   const count = detail.available.photos - detail.photos.length;

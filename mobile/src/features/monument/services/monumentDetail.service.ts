@@ -21,7 +21,11 @@ export async function readSavedDetail(id: string): Promise<SavedDetail | null> {
 }
 
 /** Asks the server, and keeps the answer for when there is no signal. */
-export async function fetchDetail(id: string, language: Language, isEntitled: boolean): Promise<MonumentDetail> {
+export async function fetchDetail(
+  id: string,
+  language: Language,
+  isEntitled: boolean,
+): Promise<MonumentDetail> {
   const owner = currentOwner();
   const detail = await callServer(getMonument, { params: { id }, query: { language } });
   if (owner !== currentOwner()) return detail;
