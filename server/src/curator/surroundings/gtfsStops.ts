@@ -2,6 +2,7 @@ import type { Credit } from '@castles/core/models/credit';
 import type { StopMode } from '@castles/core/models/poi';
 import { decimalCell } from '../frame/cells';
 import type { JobContext } from '../frame/job';
+import { SourceError } from '../frame/sourceError';
 import type { SourceFile } from '../frame/sourceFile';
 import type { SourceFolder } from '../frame/sourceFolder';
 import { column, isSpreadsheetOf, optionalColumn, readWholeSpreadsheet } from '../frame/spreadsheet';
@@ -44,6 +45,9 @@ export function readGtfsStops(
   credit: Credit,
   { report, now }: Pick<JobContext, 'report' | 'now'>,
 ): PlaceSource {
+  if (!isSpreadsheetOf(file, HEADINGS)) {
+    throw new SourceError(`${file.name} has no header row with the columns stop_name, stop_lat, stop_lon`);
+  }
   // Every operator's file is called stops.txt.
   const id = `${credit.author}: ${file.name}`;
   const isPrague = PRAGUE_FEED.test(`${id} ${credit.source}`);
