@@ -4,13 +4,22 @@ import { parseOpeningHours } from '../src/openingHours';
 const month = (from, to = from) => [{ month: from }, { month: to }];
 
 test('seasons, days, times and a comment', () => {
-  expect(parseOpeningHours('Apr,Oct: Sa, Su,PH 09:00-12:00,13:00-16:15 "tours"; May-Sep Tu-Su 9:00-17:00;')).toEqual({
+  expect(
+    parseOpeningHours('Apr,Oct: Sa, Su,PH 09:00-12:00,13:00-16:15 "tours"; May-Sep Tu-Su 9:00-17:00;'),
+  ).toEqual({
     hasOverlap: false,
     rules: [
       {
         dates: [month(4), month(10)],
-        days: [['Sa', 'Sa'], ['Su', 'Su'], ['PH', 'PH']],
-        times: [['9:00', '12:00'], ['13:00', '16:15']],
+        days: [
+          ['Sa', 'Sa'],
+          ['Su', 'Su'],
+          ['PH', 'PH'],
+        ],
+        times: [
+          ['9:00', '12:00'],
+          ['13:00', '16:15'],
+        ],
         comment: 'tours',
       },
       { dates: [month(5, 9)], days: [['Tu', 'Su']], times: [['9:00', '17:00']] },
@@ -22,8 +31,30 @@ test.each([
   ['24/7', { dates: [], days: [], times: [['0:00', '24:00']] }],
   ['closed', { dates: [], days: [], times: [] }],
   ['Nov-Mar 10:00-15:30', { dates: [month(11, 3)], days: [], times: [['10:00', '15:30']] }],
-  ['Dec 28-Jan 01 off', { dates: [[{ month: 12, day: 28 }, { month: 1, day: 1 }]], days: [], times: [] }],
-  ['Dec 19: Su 10:00-16:00', { dates: [[{ month: 12, day: 19 }, { month: 12, day: 19 }]] }],
+  [
+    'Dec 28-Jan 01 off',
+    {
+      dates: [
+        [
+          { month: 12, day: 28 },
+          { month: 1, day: 1 },
+        ],
+      ],
+      days: [],
+      times: [],
+    },
+  ],
+  [
+    'Dec 19: Su 10:00-16:00',
+    {
+      dates: [
+        [
+          { month: 12, day: 19 },
+          { month: 12, day: 19 },
+        ],
+      ],
+    },
+  ],
 ])('%s', (text, rule) => {
   expect(parseOpeningHours(text).rules).toMatchObject([rule]);
 });

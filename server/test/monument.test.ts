@@ -48,25 +48,28 @@ describe('a subscriber', () => {
   });
 });
 
-test.each(['guest', 'free', 'lapsed'])('a %s caller gets 3 photos, counts, and nothing Premium', async (who) => {
-  const caller = who === 'guest' ? server.guest : await server.signIn(who === 'free' ? {} : { state: who });
-  const { body } = await caller.get(KARLSTEJN);
-  expect(monumentDetailSchema.parse(body)).toEqual(body);
-  expect(body).toMatchObject({
-    monument: { openingHours: null, admission: null, website: null },
-    description: null,
-    pois: [],
-    isComplete: false,
-    available: {
-      photos: 6,
-      description: true,
-      facts: ['openingHours', 'admission'],
-      pois: { parking: 2, stop: 3, viewpoint: 1 },
-    },
-  });
-  expect(body.photos.map((photo) => photo.id)).toEqual([1, 2, 3].map((n) => `sample-photo-${n}`));
-  expect(JSON.stringify(body)).not.toMatch(/unlicensed|CZK|09:00|car park|Sample description/);
-});
+test.each(['guest', 'free', 'lapsed'])(
+  'a %s caller gets 3 photos, counts, and nothing Premium',
+  async (who) => {
+    const caller = who === 'guest' ? server.guest : await server.signIn(who === 'free' ? {} : { state: who });
+    const { body } = await caller.get(KARLSTEJN);
+    expect(monumentDetailSchema.parse(body)).toEqual(body);
+    expect(body).toMatchObject({
+      monument: { openingHours: null, admission: null, website: null },
+      description: null,
+      pois: [],
+      isComplete: false,
+      available: {
+        photos: 6,
+        description: true,
+        facts: ['openingHours', 'admission'],
+        pois: { parking: 2, stop: 3, viewpoint: 1 },
+      },
+    });
+    expect(body.photos.map((photo) => photo.id)).toEqual([1, 2, 3].map((n) => `sample-photo-${n}`));
+    expect(JSON.stringify(body)).not.toMatch(/unlicensed|CZK|09:00|car park|Sample description/);
+  },
+);
 
 test('what has no licence is neither served nor counted', async () => {
   await addMonument('unlicensed', {

@@ -52,7 +52,9 @@ describe('from files', () => {
     await importFiles(feed([stopRow('1', 'Náves', 300)]));
     await importFiles(feed([stopRow('1', 'Mlýn', 900)], 'Coaches'));
     expect(await servedNames()).toEqual(['Náves', 'Mlýn']);
-    expect((await curate(server.db, ['surroundings', 'sources'])).output).toContain('"Coaches: stops.txt": 1 places');
+    expect((await curate(server.db, ['surroundings', 'sources'])).output).toContain(
+      '"Coaches: stops.txt": 1 places',
+    );
     await curate(server.db, ['surroundings', 'forget', 'Coaches: stops.txt']);
     expect(await servedNames()).toEqual(['Náves']);
   });
@@ -80,7 +82,8 @@ describe('from files', () => {
   });
 
   test('a feed saved by a Czech spreadsheet gives the same stops', async () => {
-    const text = '\ufeffZastávky 2026;;;\r\n\r\nStop ID;Stop Name;Stop Lat;Stop Lon\r\n1;Lhota, náves;49,94225;14,18793\r\n;;;';
+    const text =
+      '\ufeffZastávky 2026;;;\r\n\r\nStop ID;Stop Name;Stop Lat;Stop Lon\r\n1;Lhota, náves;49,94225;14,18793\r\n;;;';
     await importFiles({ 'zastavky.csv': text }, '--licence', 'CC0', '--author', 'Buses');
     expect(await served()).toMatchObject([{ name: 'Lhota, náves', metres: 300 }]);
   });
@@ -105,7 +108,9 @@ describe('from files', () => {
     expect(await served()).toEqual([]);
     const { progress, output } = await importFiles(files);
     expect(progress.join('\n')).toMatch(/Reading osm.json\n.*Matching \d+ monuments against 1 places/);
-    expect(output).toMatch(/Car parks: [1-9]\d* monuments have some, 0 have none within 3 km, \d+ are not surveyed/);
+    expect(output).toMatch(
+      /Car parks: [1-9]\d* monuments have some, 0 have none within 3 km, \d+ are not surveyed/,
+    );
     expect((await detail()).surveyed).toEqual(['parking']);
     expect((await importFiles(files)).output).toContain('Nothing changed.');
   });
@@ -118,7 +123,11 @@ describe('from files', () => {
     ['a bad cell', feed([...many, '99,X,north,14,,']), /row 22: stop_lat "north" is not a number/],
     ['a feed without positions', { ...feed([]), 'stops.txt': 'stop_id,stop_name\n1,X' }, /stop_lat/],
     ['cut-off JSON', { 'z.json': '{"elements": [{"type"' }, /z.json is not valid JSON/],
-    ['a reply that timed out', { 'z.json': { elements: [], remark: 'runtime error: timed out' } }, /incomplete/],
+    [
+      'a reply that timed out',
+      { 'z.json': { elements: [], remark: 'runtime error: timed out' } },
+      /incomplete/,
+    ],
   ])('%s fails the whole run, and the old data stays', async (_, files, message) => {
     await importFiles(feed(many));
     const before = await served();
@@ -140,7 +149,9 @@ describe('from Overpass', () => {
   const replyFor = (request, elements) => {
     const [south, west, north, east] = /\(([\d.,]+)\)/.exec(request.params.data)[1].split(',').map(Number);
     const inside = elements.filter(({ lat, lon }) => lat > south && lat < north && lon > west && lon < east);
-    return { body: overpassReply([...inside, { ...carPark(0, 0, { access: 'private' }), lat: south, lon: west }]) };
+    return {
+      body: overpassReply([...inside, { ...carPark(0, 0, { access: 'private' }), lat: south, lon: west }]),
+    };
   };
 
   async function importLive(answer) {
@@ -180,7 +191,11 @@ describe('from Overpass', () => {
   });
 
   test.each([
-    ['a runtime error inside a 200', { body: { elements: [], remark: 'runtime error: out of memory' } }, /runtime error/],
+    [
+      'a runtime error inside a 200',
+      { body: { elements: [], remark: 'runtime error: out of memory' } },
+      /runtime error/,
+    ],
     ['an empty area', { body: { elements: [] } }, /nothing at all/],
     ['a lasting 504', { status: 504 }, /504/],
   ])('%s part-way through leaves the old data', async (_, failure, message) => {

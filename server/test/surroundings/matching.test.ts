@@ -38,13 +38,27 @@ describe('car parks', () => {
   );
 
   test.each([
-    [{ fee: 'no', capacity: '40', 'capacity:disabled': '2' }, { fee: 'no', capacity: 40, disabledSpaces: 2 }],
-    [{ fee: 'Mo-Fr 07:00-17:00', 'capacity:disabled': 'yes' }, { fee: 'sometimes', disabledSpaces: true }],
-    [{ fee: 'yes', 'fee:conditional': 'no @ Su', maxstay: '2 hours' }, { fee: 'sometimes', maxStayMinutes: 120 }],
-    [{ charge: '50 CZK', 'capacity:disabled': 'no' }, { fee: 'yes', charge: '50 CZK', disabledSpaces: 0 }],
+    [
+      { fee: 'no', capacity: '40', 'capacity:disabled': '2' },
+      { fee: 'no', capacity: 40, disabledSpaces: 2 },
+    ],
+    [
+      { fee: 'Mo-Fr 07:00-17:00', 'capacity:disabled': 'yes' },
+      { fee: 'sometimes', disabledSpaces: true },
+    ],
+    [
+      { fee: 'yes', 'fee:conditional': 'no @ Su', maxstay: '2 hours' },
+      { fee: 'sometimes', maxStayMinutes: 120 },
+    ],
+    [
+      { charge: '50 CZK', 'capacity:disabled': 'no' },
+      { fee: 'yes', charge: '50 CZK', disabledSpaces: 0 },
+    ],
     [{ fee: 'unknown', capacity: 'about 20', maxstay: 'long' }, {}],
   ])('%o gives %o and no more', (tags, facts) => {
-    const [{ id, monumentId, kind, name, lat, lon, credits, metres, ...known }] = offered(carPark(100, 0, tags));
+    const [{ id, monumentId, kind, name, lat, lon, credits, metres, ...known }] = offered(
+      carPark(100, 0, tags),
+    );
     expect(known).toEqual(facts);
   });
 
@@ -55,7 +69,9 @@ describe('car parks', () => {
       carPark(290, 0, { capacity: '10' }),
       parkingPoint(230, 0, { capacity: '55' }),
     );
-    expect(pois).toMatchObject([{ name: 'Pod hradem', capacity: 60, fee: 'yes', metres: 200, hasMoreSpaces: undefined }]);
+    expect(pois).toMatchObject([
+      { name: 'Pod hradem', capacity: 60, fee: 'yes', metres: 200, hasMoreSpaces: undefined },
+    ]);
   });
 
   test('a partly counted one gives a lower bound', () => {
@@ -117,26 +133,38 @@ describe('stops', () => {
       busStop(350, 0),
       busStop(640, 0, { name: 'Týn nad Vltavou, autobusové nádraží' }),
     );
-    expect(pois).toMatchObject([{ name: 'Týn nad Vltavou, autobusové nádraží', metres: 300, modes: ['bus'] }]);
+    expect(pois).toMatchObject([
+      { name: 'Týn nad Vltavou, autobusové nádraží', metres: 300, modes: ['bus'] },
+    ]);
   });
 
   test('two villages’ stops of one name stay apart', () => {
-    expect(names(offered(busStop(400, 0, { name: 'Náves' }), busStop(1100, 0, { name: 'Náves' })))).toHaveLength(2);
+    expect(
+      names(offered(busStop(400, 0, { name: 'Náves' }), busStop(1100, 0, { name: 'Náves' }))),
+    ).toHaveLength(2);
   });
 
   test('an unnamed platform does not join two stops', () => {
-    const pois = offered(busStop(100, 0, { name: 'Škola' }), busStop(160, 0), busStop(220, 0, { name: 'Pošta' }));
+    const pois = offered(
+      busStop(100, 0, { name: 'Škola' }),
+      busStop(160, 0),
+      busStop(220, 0, { name: 'Pošta' }),
+    );
     expect(names(pois)).toEqual(['Škola', 'Pošta']);
   });
 
   test('a halt and a bus stop of one name merge only when side by side', () => {
     const bus = busStop(300, 0, { name: 'Lhota' });
-    expect(offered(bus, station(380, 0, { name: 'Lhota' }))).toMatchObject([{ modes: ['train', 'bus'], metres: 380 }]);
+    expect(offered(bus, station(380, 0, { name: 'Lhota' }))).toMatchObject([
+      { modes: ['train', 'bus'], metres: 380 },
+    ]);
     expect(offered(bus, station(600, 0, { name: 'Lhota' }))).toHaveLength(2);
   });
 
   test('the nearest station is kept beside nearer buses', () => {
-    const buses = ['A', 'B', 'C', 'D', 'E'].map((letter, at) => busStop(200 * (at + 1), 0, { name: `Stop ${letter}` }));
+    const buses = ['A', 'B', 'C', 'D', 'E'].map((letter, at) =>
+      busStop(200 * (at + 1), 0, { name: `Stop ${letter}` }),
+    );
     const trains = [station(0, 4500, { name: 'Near' }), station(0, -4800, { name: 'Far' })];
     expect(names(offered(...buses, ...trains))).toEqual(['Stop A', 'Stop B', 'Stop C', 'Near']);
   });
@@ -174,7 +202,10 @@ describe('what counts as surveyed', () => {
 test('whatever the map holds, the offer is short, valid, within reach, and not empty without cause', () => {
   const metres = fc.oneof(fc.integer({ min: -400, max: 400 }), fc.integer({ min: -6000, max: 6000 }));
   const tags = fc.record(
-    { name: fc.constantFrom('Náves', 'Škola', 'Lhota, škola'), access: fc.constantFrom('yes', 'customers', 'private') },
+    {
+      name: fc.constantFrom('Náves', 'Škola', 'Lhota, škola'),
+      access: fc.constantFrom('yes', 'customers', 'private'),
+    },
     { requiredKeys: [] },
   );
   const element = fc
@@ -186,8 +217,11 @@ test('whatever the map holds, the offer is short, valid, within reach, and not e
       expect(pois.length).toBeLessThanOrEqual(11);
       expect(new Set(pois.map((poi) => poi.id)).size).toBe(pois.length);
       for (const poi of pois) expect(poi.metres).toBeLessThanOrEqual(POI_REACH_M[poiSchema.parse(poi).kind]);
-      const inReach = osmSource(elements).places.filter((each) => distanceM(CASTLE, each) <= POI_REACH_M[each.kind]);
-      const kindsOf = (places) => new Set(places.flatMap(({ kind, modes }) => (modes?.includes('train') ? [kind, 'train'] : kind)));
+      const inReach = osmSource(elements).places.filter(
+        (each) => distanceM(CASTLE, each) <= POI_REACH_M[each.kind],
+      );
+      const kindsOf = (places) =>
+        new Set(places.flatMap(({ kind, modes }) => (modes?.includes('train') ? [kind, 'train'] : kind)));
       expect(kindsOf(pois)).toEqual(kindsOf(inReach));
     }),
     { seed: 5, numRuns: 200 },

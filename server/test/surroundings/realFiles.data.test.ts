@@ -29,7 +29,9 @@ describe('Liechtenstein, whose castles are not in the catalogue', () => {
 
   test('Schloss Vaduz lists "Vaduz Post" once, and keeps the nearest railway halt', () => {
     expect(elements.filter(({ tags }) => tags.name === 'Vaduz Post').length).toBeGreaterThan(3);
-    expect(vaduz.filter(({ name }) => name === 'Vaduz Post')).toMatchObject([{ metres: 212, modes: ['bus'] }]);
+    expect(vaduz.filter(({ name }) => name === 'Vaduz Post')).toMatchObject([
+      { metres: 212, modes: ['bus'] },
+    ]);
     expect(vaduz.filter(({ modes }) => modes?.includes('train'))).toMatchObject([{ name: 'Schaan-Vaduz' }]);
   });
 
@@ -38,7 +40,9 @@ describe('Liechtenstein, whose castles are not in the catalogue', () => {
     expect(matched).toHaveLength(6);
     for (const { pois } of matched) {
       expect(pois[0]).toMatchObject({ kind: 'parking', customersOnly: undefined });
-      expect(pois.filter((poi) => barred.some(({ lat, lon }) => lat === poi.lat && lon === poi.lon))).toEqual([]);
+      expect(pois.filter((poi) => barred.some(({ lat, lon }) => lat === poi.lat && lon === poi.lon))).toEqual(
+        [],
+      );
     }
   });
 });
@@ -48,7 +52,13 @@ describe('the Czech replies and feeds', () => {
     'sources.csv':
       'file,author,licence\ngtfs-stops-pid.txt,PID,CC BY 4.0\ngtfs-stops-idsjmk.txt,KORDIS JMK,CC BY 4.0',
   });
-  const command = ['surroundings', '--from', join(OUTSIDE, 'czechia'), '--sources', join(credits.path, 'sources.csv')];
+  const command = [
+    'surroundings',
+    '--from',
+    join(OUTSIDE, 'czechia'),
+    '--sources',
+    join(credits.path, 'sources.csv'),
+  ];
   let server;
   let premium;
 

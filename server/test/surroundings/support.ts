@@ -51,4 +51,5 @@ export const withMetres = (pois, from = CASTLE) =>
   pois.map((poi) => ({ ...poi, metres: Math.round(distanceM(from, poi)) }));
 
 /** What the castle is offered from these elements. */
-export const offered = (...elements) => withMetres(matchSurroundings([CASTLE], [osmSource(elements)])[0].pois);
+export const offered = (...elements) =>
+  withMetres(matchSurroundings([CASTLE], [osmSource(elements)])[0].pois);

@@ -15,7 +15,7 @@ import { Route } from '../../../constants/routes';
 import { goTo } from '../../../services/navigation/goTo';
 import { useAccess } from '../../billing/hooks/useAccess';
 import { PinMap } from '../../map/components/PinMap';
-import { NothingFound } from '../components/NothingFound';
+import { NothingFound } from './NothingFound';
 import { PlaceCard } from '../components/PlaceCard';
 import { PlaceCredits } from '../components/PlaceCredits';
 import { usePlaceActions } from '../hooks/usePlaceActions';

@@ -9,7 +9,7 @@ import { LongList } from '../../../components/ui/LongList';
 import { Page } from '../../../components/ui/Page';
 import type { ScreenProps } from '../../../navigation/screenSpec';
 import { CreditedPhoto } from '../components/CreditedPhoto';
-import { DetailStatus } from '../components/DetailStatus';
+import { DetailStatus } from './DetailStatus';
 import { useMonumentDetail } from '../hooks/useMonumentDetail';
 import { GalleryTeaser } from './DetailSections';
 import { MissingMonument } from './MissingMonument';

@@ -13,7 +13,7 @@ import { OwnVisitsSection } from '../../diary/screens/OwnVisitsSection';
 import { GettingThereSection } from '../../gettingThere/screens/GettingThereSection';
 import { GuestbookSection } from '../../guestbook/screens/GuestbookSection';
 import { ListActions } from '../../lists/screens/ListActions';
-import { DetailStatus } from '../components/DetailStatus';
+import { DetailStatus } from './DetailStatus';
 import { MonumentHeader } from '../components/MonumentHeader';
 import { useMonumentDetail } from '../hooks/useMonumentDetail';
 import { AboutSection, PhotosSection, PracticalSection } from './DetailSections';
