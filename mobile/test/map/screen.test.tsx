@@ -4,6 +4,7 @@ import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '@castles/core/test/places
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { BackHandler, Platform } from 'react-native';
 import Supercluster from 'supercluster';
 import { viewportOf } from '../../src/features/map/components/google/regions';
 import { PinMap } from '../../src/features/map/components/PinMap';
@@ -153,6 +154,16 @@ it('shows the monument that another screen asks for, and not the user', async ()
   expect(flights()).toHaveLength(1);
   expect(screen.getByLabelText(KARLSTEJN_LABEL)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Details of Karlštejn' })).toBeTruthy();
+});
+
+it('closes the card on Android’s Back', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  Constants.expoConfig.extra.hasMapKey = { android: true };
+  await openMap({ show: KARLSTEJN.id });
+  await act(async () => listen.mock.lastCall[1]());
+  expect(screen.queryByRole('button', { name: 'Details of Karlštejn' })).toBeNull();
+  platform.restore();
 });
 
 it('watches the position only while the app is in front', async () => {

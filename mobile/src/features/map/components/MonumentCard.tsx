@@ -3,7 +3,7 @@ import type { Monument } from '@castles/core/models/monument';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { CreditLine } from '../../../components/ui/CreditLine';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -34,6 +34,7 @@ export function MonumentCard({
   const { t } = useTranslation(['map', 'common']);
   const words = useMonumentWords();
   const formats = useFormats();
+  const { fontScale } = useWindowDimensions();
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
   const { name, condition, cover } = monument;
   const photo = cover && isLicensed(cover) && !hasPhotoFailed ? cover : null;
@@ -45,7 +46,7 @@ export function MonumentCard({
   return (
     <View role="region" aria-label={name} className="shrink rounded-card border border-line bg-ground">
       <ScrollView className="shrink grow-0" contentContainerClassName="gap-2 p-3">
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-x-3 gap-y-2">
           <MonumentPhoto
             photo={photo}
             width={330}
@@ -53,14 +54,18 @@ export function MonumentCard({
             onError={() => setHasPhotoFailed(true)}
             className={`h-20 rounded-control ${photo ? 'w-24' : 'w-20'}`}
           />
-          <View className="flex-1 justify-center gap-0.5">
+          {/* Large text moves it below the photo. */}
+          <View
+            className="flex-1 justify-center gap-0.5 pr-7 web:min-w-[min(9rem,100%)]"
+            style={fontScale > 1 && { minWidth: Math.min(240, 144 * fontScale) }}
+          >
             <Heading numberOfLines={3}>{name}</Heading>
             <Words kind="meta" tone="muted">
               {words.summary(monument)}
             </Words>
             {facts.length > 0 && <Words kind="label">{facts.join(' · ')}</Words>}
           </View>
-          <View className="-ml-3 -mr-2 -mt-2">
+          <View className="absolute -right-2 -top-2">
             <IconButton glyph={X} color="muted" label={t('common:close')} onPress={onClose} />
           </View>
         </View>

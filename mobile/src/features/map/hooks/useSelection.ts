@@ -1,7 +1,7 @@
 import type { Monument } from '@castles/core/models/monument';
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { type NavigationProp, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import type { RouteParams } from '../../../constants/routes';
 import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
 import { aboveCard, intoCluster, zoomToSingleOut } from '../services/flights';
@@ -38,6 +38,17 @@ export function useSelection(camera: Camera, size: Size, showId: string | undefi
     navigation.setParams({ show: undefined });
   });
   useEffect(() => void (wanted && show(wanted)), [wanted]);
+
+  // Android's Back closes the card before it leaves the app.
+  const isCardInFront = useIsFocused() && selectedId !== undefined;
+  useEffect(() => {
+    if (!isCardInFront || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setSelectedId(undefined);
+      return true;
+    });
+    return () => listener.remove();
+  }, [isCardInFront]);
 
   return {
     selected: selectedId === undefined ? undefined : byId(selectedId),

@@ -87,7 +87,7 @@ export function MonumentMap({ size, last, showId }: MonumentMapProps): ReactElem
               onLocate={locate.press}
             />
           )}
-          <ScrollView className="max-h-[75%] shrink-0 grow-0">
+          <ScrollView className={`grow-0 ${selected ? 'max-h-[65%] shrink-0' : 'shrink'}`}>
             <MapCheckIn fix={fix} preferredId={selected?.id} />
           </ScrollView>
         </View>

@@ -48,7 +48,6 @@ export function RegionMap({ byRegion }: { byRegion: Record<Region, Tally> }): Re
           {paths.map(({ region, d }) => (
             <Path
               key={region}
-              testID={region}
               d={d}
               fill={classes.find(({ to }) => byRegion[region].visits <= to)?.shade}
               fillRule="evenodd"
