@@ -2,19 +2,14 @@ import { type Condition, CONDITIONS } from '@castles/core/models/monument';
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { CONDITION_PAINTS } from '../../../components/ui/symbolArt';
 import { colors } from '../../../constants/theme';
+import { CONDITION_COLORS } from './markerStyle';
 
 /** The side of the square that holds a bubble and takes its taps. */
 export const CLUSTER_SIDE = 48;
 
 const MIDDLE = { cx: CLUSTER_SIDE / 2, cy: CLUSTER_SIDE / 2 };
 const RING_WIDTH = 4.5;
-const RING_COLORS = {
-  accessible: CONDITION_PAINTS.accessible.body,
-  limited: CONDITION_PAINTS.limited.body,
-  ruin: CONDITION_PAINTS.ruin.shade,
-};
 
 interface ClusterBubbleProps {
   members: readonly { condition?: Condition }[];
@@ -61,7 +56,7 @@ export const ClusterBubble = memo(function ClusterBubble({
               {...MIDDLE}
               r={radius}
               fill="none"
-              stroke={RING_COLORS[condition]}
+              stroke={CONDITION_COLORS[condition]}
               strokeWidth={RING_WIDTH}
               strokeDasharray={[length, round - length]}
               strokeDashoffset={offset + round}

@@ -52,7 +52,9 @@ const MountedPoint = memo(function MountedPoint({ point, coordinate }: PointMark
   const shared = { coordinate, onPress: () => state.select(point) };
   return (
     <>
+      {/* Android reads `zIndex` only when it makes a marker, so a new level needs a new one. */}
       <Marker
+        key={String(isSelected)}
         {...shared}
         {...pictureOf(symbol)}
         {...spokenAs(label, state)}

@@ -3,12 +3,12 @@ import type { Fix } from '@castles/core/models/fix';
 import { CONDITIONS, REGIONS } from '@castles/core/models/monument';
 import { BORDER, REGION_OUTLINES, type Ring } from '@castles/core/regionOutlines';
 import type { TFunction } from 'i18next';
-import { CONDITION_PAINTS, sizeOnMap } from '../../../../components/ui/symbolArt';
+import { sizeOnMap } from '../../../../components/ui/symbolArt';
 import { colors, fonts } from '../../../../constants/theme';
 import type { Formats } from '../../../../services/i18n/formats';
 import { boundsOf, contains, metresPerPoint, type Pixel, project, screenOf } from '../../services/viewport';
 import type { MapPoint, PointLook, Size, Viewport } from '../../types';
-import { ACCURACY_TINT } from '../markerStyle';
+import { ACCURACY_TINT, CONDITION_COLORS } from '../markerStyle';
 import { boxAround, type Name, type TypeStyle, writeNames } from './lettering';
 import { CITIES, NEIGHBOURS, REGION_LOOKS } from './placeNames';
 
@@ -34,11 +34,6 @@ interface Brush extends Scene {
 const ABROAD = '#E7ECF1';
 const LAND_TINTS = ['#F8F5E9', '#EBF2DF', '#F6EEDD', '#E5F0E6'] as const;
 const BOUNDARY = '#9BA58F';
-const SPECK_COLORS = {
-  accessible: CONDITION_PAINTS.accessible.body,
-  limited: CONDITION_PAINTS.limited.body,
-  ruin: '#8B93A1',
-};
 
 const TYPE = {
   monument: { family: fonts.strong, size: 12.5, color: colors.ink },
@@ -58,6 +53,9 @@ const LANDS = REGIONS.map((name) => ({
   rings: REGION_OUTLINES[name].map(projected),
   ...REGION_LOOKS[name],
 }));
+
+/** Prague has its name as a city. */
+const NAMED_LANDS = LANDS.filter(({ name }) => name !== 'Hlavní město Praha');
 
 function pathOf(rings: Pixel[][], { onScreen }: Brush): Path2D {
   const path = new Path2D();
@@ -125,7 +123,7 @@ function paintSpecks(brush: Brush): void {
   for (const condition of [...CONDITIONS].reverse()) {
     for (const speck of specks) {
       if (speck.condition === condition && contains(bounds, speck)) {
-        fillDisc(brush, pixelOf(speck), radius, `${SPECK_COLORS[condition]}B3`);
+        fillDisc(brush, pixelOf(speck), radius, `${CONDITION_COLORS[condition]}CC`);
       }
     }
   }
@@ -148,7 +146,7 @@ function paintNames(brush: Brush): void {
     return [{ lines: styled, at: pixelOf(point), clearance: reach(point) }];
   });
   const cities = zoom < FROM_ZOOM.regionNames ? [] : CITIES.map((city) => named(city.name, TYPE.city, city));
-  const regions = (zoom < FROM_ZOOM.regionNames ? [] : LANDS.slice(1)).map((land) =>
+  const regions = (zoom < FROM_ZOOM.regionNames ? [] : NAMED_LANDS).map((land) =>
     named(land.name.toUpperCase().replace(' ', '\n'), TYPE.region, land),
   );
   const countries = NEIGHBOURS.map((land) =>
