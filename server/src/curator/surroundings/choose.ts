@@ -43,13 +43,16 @@ function bestAround(monument: Position, kind: PoiKind, index: PlaceIndex<Place>)
   const radiusM = isNear ? usualM : POI_REACH_M[kind];
   // The margin takes in the far pieces of a place at the edge.
   const records = index.nearest(monument, radiusM + SAME_NAME_M, RECORDS_CONSIDERED);
-  return groupPlaces(records.map(({ place }) => place))
-    .filter(([first]) => distanceM(monument, first) <= radiusM)
-    .map(choiceOf)
-    .map((choice) => ({ choice, costM: distanceM(monument, choice.place) + handicapM(choice.place) }))
-    .sort((a, b) => a.costM - b.costM)
-    .slice(0, isNear ? keep : KEPT_WHEN_REMOTE)
-    .map(({ choice }) => choice);
+  const wanted = isNear ? keep : KEPT_WHEN_REMOTE;
+  const ranked: { choice: Choice; costM: number }[] = [];
+  for (const group of groupPlaces(records.map(({ place }) => place))) {
+    // Groups come nearest first, and none costs less than its distance.
+    if (distanceM(monument, group[0]) > Math.min(radiusM, ranked[wanted - 1]?.costM ?? Infinity)) break;
+    const choice = choiceOf(group);
+    ranked.push({ choice, costM: distanceM(monument, choice.place) + handicapM(choice.place) });
+    ranked.sort((a, b) => a.costM - b.costM);
+  }
+  return ranked.slice(0, wanted).map(({ choice }) => choice);
 }
 
 /** Indexes the places once, and gives a function that picks a monument's: by kind, best first. */
@@ -81,7 +84,8 @@ export function chooserFor(places: readonly Place[]): (monument: Position) => Ch
       .nearest(station, SAME_NAME_M, RECORDS_CONSIDERED)
       .map(({ place }) => place)
       .filter((place) => place !== station && !isChosen(place));
-    return [...chosen, choiceOf(groupPlaces([station, ...beside])[0]!)];
+    const [records] = groupPlaces([station, ...beside]);
+    return [...chosen, choiceOf(records!)];
   }
 
   return (monument) => [

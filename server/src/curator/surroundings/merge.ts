@@ -44,9 +44,8 @@ function belongsTo(group: Group, place: Place): boolean {
   );
 }
 
-/** Groups records of one kind into places. Each group starts with the earliest of its records. */
-export function groupPlaces(places: readonly Place[]): Group[] {
-  const groups: Group[] = [];
+/** Groups records of one kind into places, as they are asked for. Each starts with its earliest record. */
+export function* groupPlaces(places: readonly Place[]): Generator<Group, void> {
   let left = places;
   for (let [first] = left; first; [first] = left) {
     const group: Group = [first];
@@ -55,10 +54,9 @@ export function groupPlaces(places: readonly Place[]): Group[] {
       size = group.length;
       for (const place of near) if (!group.includes(place) && belongsTo(group, place)) group.push(place);
     }
-    groups.push(group);
+    yield group;
     left = left.filter((place) => !group.includes(place));
   }
-  return groups;
 }
 
 const known = <Fact>(facts: (Fact | undefined)[]): Fact[] => facts.filter((fact) => fact !== undefined);
