@@ -10,6 +10,7 @@ const SUBSCRIBERS: readonly Audience[] = ['trial', 'premium'];
 const OPEN_RULES = {
   browse: EVERYONE,
   signIn: EVERYONE,
+  storeNotifications: EVERYONE,
   gpsVisits: EVERYONE,
   favourites: EVERYONE,
   account: SIGNED_IN,
@@ -45,4 +46,9 @@ export function may(audience: Audience, capability: Capability): boolean {
 
 export function isPremiumCapability(capability: string): capability is PremiumCapability {
   return Object.keys(PREMIUM_RULES).includes(capability);
+}
+
+/** Signing in must work for a caller whose old token is dead, and a store sends a bearer token of its own. */
+export function ignoresAccessToken(capability: Capability | undefined): boolean {
+  return capability === 'signIn' || capability === 'storeNotifications';
 }

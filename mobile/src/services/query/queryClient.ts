@@ -11,16 +11,19 @@ function reportRefusal(error: unknown): void {
   }
 }
 
+const hasAnswered = new WeakSet<object>();
+
 export const queryClient = new QueryClient({
   // Offline, a read of SQLite must run and a call must fail so that the screen can say so; neither may pause.
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, staleTime: Infinity },
     mutations: { networkMode: 'always' },
   },
-  // A first load and a mutation are what the user asked for; a refetch is not.
+  // A first load and a mutation are what the user asked for; a refetch is not, even after a reset.
   queryCache: new QueryCache({
-    onError: (error, { state }) => {
-      if (state.data === undefined && state.errorUpdateCount <= 1) reportRefusal(error);
+    onSettled: (_data, error, query) => {
+      if (!hasAnswered.has(query)) reportRefusal(error);
+      hasAnswered.add(query);
     },
   }),
   mutationCache: new MutationCache({ onError: reportRefusal }),

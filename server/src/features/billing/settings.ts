@@ -1,8 +1,120 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
+import { OperatorError } from '../../operatorError';
 import type { BillingParts } from './routes';
+import { appleStore } from './stores/apple';
+import { googleStore } from './stores/google';
 
-export const billingSettings = z.object({ DATA_DIR: z.string().default('.data') });
+/** PEM text, in which `\n` may stand for a line break, as it does in a service account's JSON file. */
+function pem<Value>(expected: string, read: (text: string) => Value | undefined): z.ZodType<Value, string> {
+  return z.string().transform((text, context) => {
+    try {
+      const value = read(text.replaceAll('\\n', '\n'));
+      if (value) return value;
+    } catch {
+      // OpenSSL's own message names no setting; the one below does.
+    }
+    context.addIssue({ code: 'custom', message: `must be ${expected} in PEM form` });
+    return z.NEVER;
+  });
+}
 
-export function billingFromSettings(_settings: z.output<typeof billingSettings>): BillingParts {
-  return {};
+const privateKey = (type: 'ec' | 'rsa') =>
+  pem(`an ${type.toUpperCase()} private key`, (text) => {
+    const key = createPrivateKey(text);
+    return key.asymmetricKeyType === type ? key : undefined;
+  });
+
+const certificates = pem('one or more certificates', (text) =>
+  text
+    .match(/-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g)
+    ?.map((one) => new X509Certificate(one)),
+);
+
+const appStoreSettings = z.object({
+  APP_STORE_BUNDLE_ID: z.string(),
+  APP_STORE_APP_ID: z.coerce.number().int().positive(),
+  APP_STORE_ISSUER_ID: z.string(),
+  APP_STORE_KEY_ID: z.string(),
+  APP_STORE_PRIVATE_KEY: privateKey('ec'),
+  APP_STORE_ROOT_CERTIFICATES: certificates,
+});
+
+const playSettings = z.object({
+  PLAY_PACKAGE_NAME: z.string().regex(/^[\w.]+$/),
+  PLAY_SERVICE_ACCOUNT_EMAIL: z.email(),
+  PLAY_PRIVATE_KEY: privateKey('rsa'),
+  PLAY_PUSH_EMAIL: z.email(),
+  PLAY_PUSH_AUDIENCE: z.string(),
+});
+
+export const billingSettings = z.object({
+  ...appStoreSettings.partial().shape,
+  ...playSettings.partial().shape,
+  ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
+  APP_STORE_API_URL: z.url().default('https://api.storekit.apple.com'),
+  APP_STORE_SANDBOX_API_URL: z.url().default('https://api.storekit-sandbox.apple.com'),
+  PLAY_API_URL: z.url().default('https://androidpublisher.googleapis.com'),
+  PLAY_TOKEN_URL: z.url().default('https://oauth2.googleapis.com/token'),
+  PLAY_PUSH_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
+});
+type BillingSettings = z.output<typeof billingSettings>;
+
+const missingOf = (settings: BillingSettings, group: z.ZodObject): string[] =>
+  Object.keys(group.shape).filter((name) => settings[name as keyof BillingSettings] === undefined);
+
+function hasAll<Group extends z.ZodObject>(
+  settings: BillingSettings,
+  group: Group,
+): settings is BillingSettings & z.output<Group> {
+  return missingOf(settings, group).length === 0;
+}
+
+function refuseHalfConfigured(settings: BillingSettings): void {
+  const lines = Object.entries({ 'the App Store': appStoreSettings, 'Google Play': playSettings }).flatMap(
+    ([store, group]) => {
+      const missing = missingOf(settings, group);
+      if (missing.length === Object.keys(group.shape).length) return [];
+      return missing.map((name) => `  ${name}: missing, though other settings of ${store} are given`);
+    },
+  );
+  if (lines.length > 0) throw new OperatorError(`These settings need attention:\n${lines.join('\n')}`);
+}
+
+/** The real stores. Each is optional, but takes all of its settings or none. */
+export function billingFromSettings(settings: BillingSettings): BillingParts {
+  refuseHalfConfigured(settings);
+  const stores: BillingParts['stores'] = {};
+  if (hasAll(settings, appStoreSettings)) {
+    stores.apple = appleStore({
+      bundleId: settings.APP_STORE_BUNDLE_ID,
+      appId: settings.APP_STORE_APP_ID,
+      issuerId: settings.APP_STORE_ISSUER_ID,
+      keyId: settings.APP_STORE_KEY_ID,
+      privateKey: settings.APP_STORE_PRIVATE_KEY,
+      roots: settings.APP_STORE_ROOT_CERTIFICATES,
+      urls: {
+        Production: settings.APP_STORE_API_URL,
+        Sandbox: settings.ACCEPT_TEST_PURCHASES ? settings.APP_STORE_SANDBOX_API_URL : undefined,
+      },
+    });
+  }
+  if (hasAll(settings, playSettings)) {
+    stores.google = googleStore({
+      packageName: settings.PLAY_PACKAGE_NAME,
+      apiUrl: settings.PLAY_API_URL,
+      serviceAccount: {
+        email: settings.PLAY_SERVICE_ACCOUNT_EMAIL,
+        privateKey: settings.PLAY_PRIVATE_KEY,
+        tokenUrl: settings.PLAY_TOKEN_URL,
+      },
+      pushSender: {
+        email: settings.PLAY_PUSH_EMAIL,
+        audience: settings.PLAY_PUSH_AUDIENCE,
+        keysUrl: settings.PLAY_PUSH_KEYS_URL,
+      },
+      acceptsTestPurchases: settings.ACCEPT_TEST_PURCHASES,
+    });
+  }
+  return { stores };
 }

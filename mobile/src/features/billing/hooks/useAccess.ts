@@ -1,24 +1,22 @@
 import { type Audience, type Capability, may, type PremiumCapability } from '@castles/core/access';
-import { audienceOf } from '@castles/core/entitlement';
-import { Route } from '../../../constants/routes';
-import { goTo } from '../../../services/navigation/goTo';
-import { useSession } from '../../../services/session/sessionStore';
+import { useMemo } from 'react';
+import { audienceIn, usePlanState } from '../services/standing';
+import { unlock } from '../services/unlock.service';
 
 export interface Access {
   audience: Audience;
+  /** A store will charge again unless the user cancels there. */
+  isBilled: boolean;
   may(capability: Capability): boolean;
   /** Runs `action` now if the user may. Otherwise opens the Paywall, and runs it once they have bought. */
   unlock(capability: PremiumCapability, action?: () => void): void;
 }
 
 export function useAccess(): Access {
-  const audience = audienceOf(
-    useSession((session) => session.user),
-    new Date(),
+  const audience = usePlanState(audienceIn);
+  const isBilled = usePlanState(({ cache }) => Boolean(cache?.status.subscription?.willRenew));
+  return useMemo(
+    () => ({ audience, isBilled, may: (capability) => may(audience, capability), unlock }),
+    [audience, isBilled],
   );
-  return {
-    audience,
-    may: (capability) => may(audience, capability),
-    unlock: (feature, action) => (may(audience, feature) ? action?.() : goTo(Route.Paywall, { feature })),
-  };
 }

@@ -1,0 +1,44 @@
+import { mayStartTrial } from '@castles/core/entitlement';
+import type { PlanId } from '@castles/core/models/plan';
+import { currentOwner } from '../../../services/session/sessionStore';
+import type { BillingService, PurchaseOutcome, RestoreOutcome } from '../types';
+import { checkPlan } from './planCache.service';
+import { deliverReceipt, presentReceipt } from './receipts.service';
+import { currentAudience, usePlanState } from './standing';
+import { storeAdapter } from './storeAdapter';
+
+/** The store could not sell. `cause` is its own error. */
+export class StoreFailure extends Error {}
+
+async function fromStore<Result>(answer: Promise<Result> | undefined): Promise<Result | undefined> {
+  return answer?.catch((cause: unknown) => {
+    throw new StoreFailure('The store failed', { cause });
+  });
+}
+
+async function purchase(planId: PlanId): Promise<PurchaseOutcome> {
+  const accountId = currentOwner();
+  const sale = await fromStore(
+    storeAdapter?.buy({ planId, accountId, withTrial: mayStartTrial(currentAudience()) }),
+  );
+  if (!sale || sale.outcome === 'cancelled') return 'cancelled';
+  if (sale.receipt) return deliverReceipt(accountId, sale.receipt);
+  usePlanState.setState({ awaitsApproval: true });
+  return 'pending';
+}
+
+async function restore(): Promise<RestoreOutcome> {
+  const receipts = (await fromStore(storeAdapter?.ownedReceipts(currentOwner()))) ?? [];
+  const outcomes = await Promise.all(receipts.map(presentReceipt));
+  // A purchase from the other platform's store has no receipt here, and is the account's all the same.
+  if ((await checkPlan()).entitlement !== 'free') return 'restored';
+  return (['pending', 'otherAccount'] as const).find((outcome) => outcomes.includes(outcome)) ?? 'nothing';
+}
+
+/** The same in every build; only the store adapter behind it differs. */
+export const billing: BillingService = {
+  getOffers: async () => (await fromStore(storeAdapter?.getOffers())) ?? [],
+  purchase,
+  restore,
+  getEntitlement: checkPlan,
+};

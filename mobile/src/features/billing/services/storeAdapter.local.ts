@@ -1,0 +1,1 @@
+export { pretendStore as storeAdapter } from '../local/pretendStore';

@@ -1,0 +1,50 @@
+import type { PlanId, PlanStatus, Price, Receipt } from '@castles/core/models/plan';
+
+export interface Offer {
+  planId: PlanId;
+  /** What is billed for each period. */
+  price: Price;
+  /** 0 where there is no trial for this buyer. */
+  trialDays: number;
+}
+
+export interface Order {
+  planId: PlanId;
+  /** The user's id, which the store attaches to the purchase. */
+  accountId: string;
+  withTrial: boolean;
+}
+
+export type StoreSale =
+  | { outcome: 'bought'; receipt: Receipt }
+  | { outcome: 'pending'; receipt?: Receipt }
+  | { outcome: 'cancelled' };
+
+/** The store's side of billing. docs/subscriptions.md says what each method must do. */
+export interface StoreAdapter {
+  getOffers(): Promise<Offer[]>;
+  buy(order: Order): Promise<StoreSale>;
+  ownedReceipts(accountId: string): Promise<Receipt[]>;
+  finish?(receipt: Receipt): Promise<void>;
+  watchReceipts?(listener: (receipt: Receipt) => void): () => void;
+  /** For a store that has no web page for managing subscriptions. */
+  openManagement?(): void;
+}
+
+/** What became of a receipt. `unsent` is kept on the phone and sent again. */
+export type ReceiptOutcome = 'granted' | 'pending' | 'inactive' | 'otherAccount' | 'invalid' | 'unsent';
+
+export type PurchaseOutcome = ReceiptOutcome | 'cancelled';
+export type RestoreOutcome = 'restored' | 'pending' | 'nothing' | 'otherAccount';
+
+export interface BillingService {
+  /** Empty where nothing can be bought. */
+  getOffers(): Promise<Offer[]>;
+  purchase(planId: PlanId): Promise<PurchaseOutcome>;
+  restore(): Promise<RestoreOutcome>;
+  /** Asks the server, and renews the phone's cache with its answer. */
+  getEntitlement(): Promise<PlanStatus>;
+}
+
+/** Something to mend or wait for, which buying again would not help. */
+export type PlanProblem = 'unconfirmed' | 'signedOut' | 'unsent' | 'pending' | 'grace' | 'onHold' | 'paused';
