@@ -23,6 +23,30 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "entitlement_periods" (
+	"user_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "entitlement_periods_user_id_starts_at_pk" PRIMARY KEY("user_id","starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"purchase_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan_id" text NOT NULL,
+	"state" text NOT NULL,
+	"is_trial" boolean NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"renewal_price" jsonb,
+	"period_ends_at" timestamp (3) with time zone,
+	"access_until" timestamp (3) with time zone,
+	"is_replaced" boolean DEFAULT false NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	CONSTRAINT "subscriptions_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
 CREATE TABLE "catalogue_versions" (
 	"number" integer PRIMARY KEY NOT NULL,
 	"version" text NOT NULL,
@@ -146,6 +170,8 @@ CREATE TABLE "visits" (
 --> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_files" ADD CONSTRAINT "photo_files_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_blocks" ADD CONSTRAINT "text_blocks_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -156,6 +182,8 @@ ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_user_id_users_id_fk" FOREIGN
 ALTER TABLE "visits" ADD CONSTRAINT "visits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "photos_monument_id_order_index" ON "photos" USING btree ("monument_id","order");--> statement-breakpoint
 CREATE INDEX "text_blocks_monument_id_index" ON "text_blocks" USING btree ("monument_id");--> statement-breakpoint
 CREATE INDEX "visit_photos_user_id_visit_id_index" ON "visit_photos" USING btree ("user_id","visit_id");--> statement-breakpoint
