@@ -13,7 +13,7 @@ const markers = (isVisited: boolean): (readonly Layer[])[] =>
     MONUMENT_TYPES.map((type) => SYMBOL_ART[symbolNameOf({ type, condition }, isVisited)]),
   );
 
-const PLACES = [SYMBOL_ART.parking, SYMBOL_ART.stop, SYMBOL_ART.viewpoint];
+const PLACES = [SYMBOL_ART.parking, SYMBOL_ART.stop, SYMBOL_ART.station, SYMBOL_ART.viewpoint];
 const ALL = [...markers(false), ...markers(true), ...PLACES];
 const OUTLINES = markers(false)
   .slice(0, MONUMENT_TYPES.length)

@@ -21,6 +21,7 @@ export const MARKER_IMAGES = {
   'ruin-ruin-visited': require('./ruin-ruin-visited.png'),
   parking: require('./parking.png'),
   stop: require('./stop.png'),
+  station: require('./station.png'),
   viewpoint: require('./viewpoint.png'),
   selection: require('./selection.png'),
   position: require('./position.png'),

@@ -209,3 +209,17 @@ it('fits a map of places to its pins, and clusters none of them', async () => {
   await press(screen.getByLabelText(KARLSTEJN_LABEL));
   expect(onSelect.mock.calls).toEqual([['s']]);
 });
+
+it('frames only the places that it is told to, and still draws the rest', async () => {
+  const [near, far] = [200, 4000].map((metres) => ({
+    id: `${metres}`,
+    kind: 'station',
+    ...northOf(KARLSTEJN, metres),
+  }));
+  await renderScreen(() => (
+    <PinMap monument={KARLSTEJN} pins={[near, far]} fitTo={[near]} onSelect={jest.fn()} />
+  ));
+  await layOutMap();
+  expect([near, far].map((pin) => contains(boundsOf(startView(), MAP_SIZE), pin))).toEqual([true, false]);
+  expect(nativeMarkers().map(symbolOf)).toEqual(['castle-accessible', 'station', 'station']);
+});

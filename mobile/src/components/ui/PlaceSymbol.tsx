@@ -8,7 +8,7 @@ interface PlaceSymbolProps {
   size?: number;
 }
 
-/** The marker of a car park, a stop or a viewpoint. */
+/** The marker of a car park, a stop, a station or a viewpoint. */
 export function PlaceSymbol({ kind, isSelected, size = 36 }: PlaceSymbolProps): ReactElement {
   return <SymbolDrawing name={kind} size={size} backdrop={isSelected ? 'selection' : undefined} />;
 }

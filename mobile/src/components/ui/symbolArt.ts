@@ -14,7 +14,7 @@ export interface Layer {
   opacity?: number;
 }
 
-export type PlaceKind = 'parking' | 'stop' | 'viewpoint';
+export type PlaceKind = 'parking' | 'stop' | 'station' | 'viewpoint';
 type MonumentSymbolName = `${MonumentType}-${Condition}${'' | '-visited'}`;
 export type SymbolName = MonumentSymbolName | PlaceKind | 'selection' | 'position';
 
@@ -45,6 +45,8 @@ const BUILDINGS: Record<MonumentType, { outline: string; shade: string; openings
   },
 };
 
+const TRANSPORT = { plate: disc(20, 20, 13), color: '#86198F' };
+
 const PLACES: Record<PlaceKind, { plate: string; color: string; sign: string; cutOut: string }> = {
   parking: {
     plate: 'M13 8h14a5 5 0 0 1 5 5v14a5 5 0 0 1-5 5H13a5 5 0 0 1-5-5V13a5 5 0 0 1 5-5z',
@@ -53,10 +55,14 @@ const PLACES: Record<PlaceKind, { plate: string; color: string; sign: string; cu
     cutOut: 'M18.3 15.4h2.7a2.2 2.2 0 0 1 0 4.4h-2.7z',
   },
   stop: {
-    plate: disc(20, 20, 13),
-    color: '#86198F',
+    ...TRANSPORT,
     sign: 'M16 12.3h8a2.6 2.6 0 0 1 2.6 2.6v10.4h-1v2.4h-2.8v-2.4h-5.6v2.4h-2.8v-2.4h-1V14.9a2.6 2.6 0 0 1 2.6-2.6z',
     cutOut: `M15.2 15h9.6v4.6h-9.6z${disc(16.4, 22.4, 1.1)}${disc(23.6, 22.4, 1.1)}`,
+  },
+  station: {
+    ...TRANSPORT,
+    sign: 'M18.5 10.8h3a4.2 4.2 0 0 1 4.2 4.2v7.4a2.6 2.6 0 0 1-2.2 2.6l2.7 3.6h-2.1l-.9-1.3h-6.4l-.9 1.3h-2.1l2.7-3.6a2.6 2.6 0 0 1-2.2-2.6V15a4.2 4.2 0 0 1 4.2-4.2z',
+    cutOut: `M16.1 14.4h3.3v4.2h-3.3zM20.6 14.4h3.3v4.2h-3.3z${disc(20, 21.7, 1.4)}M18.3 25h3.4l.7 1h-4.8z`,
   },
   viewpoint: {
     plate:

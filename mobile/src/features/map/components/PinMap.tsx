@@ -1,3 +1,4 @@
+import type { Position } from '@castles/core/geo';
 import type { Fix } from '@castles/core/models/fix';
 import type { Monument } from '@castles/core/models/monument';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -21,6 +22,8 @@ export interface Pin extends MapPoint {
 interface PinMapProps {
   monument: Monument;
   pins: readonly Pin[];
+  /** What to frame beside the monument, where one far pin would crowd the rest. All pins by default. */
+  fitTo?: readonly Position[];
   selectedId?: string;
   /** Called for a pin, not for the monument. */
   onSelect: (id: string) => void;
@@ -33,12 +36,12 @@ interface PinMapProps {
 const CLOSEST_FIT = 16.5;
 
 function FittedPins(props: PinMapProps & { size: Size }): ReactElement {
-  const { monument, pins, selectedId, onSelect, isInteractive, userFix, size } = props;
+  const { monument, pins, fitTo = pins, selectedId, onSelect, isInteractive, userFix, size } = props;
   const { t } = useTranslation('map');
   const words = useMonumentWords();
   const points = useMemo(() => [monument, ...pins], [monument, pins]);
 
-  const { lat, lon, zoom } = fitted(points, size, CREDIT_STRIP + 8);
+  const { lat, lon, zoom } = fitted([monument, ...fitTo], size, CREDIT_STRIP + 8);
   const fit = useMemo(() => ({ lat, lon, zoom: Math.min(zoom, CLOSEST_FIT) }), [lat, lon, zoom]);
   const [flight, setFlight] = useState<Viewport>();
   const shown = useRef(fit);
@@ -73,7 +76,7 @@ function FittedPins(props: PinMapProps & { size: Size }): ReactElement {
   );
 }
 
-/** A monument and the places around it, all in view. It fills its parent, which must have a height. */
+/** A monument and the places around it. It fills its parent, which must have a height. */
 export function PinMap(props: PinMapProps): ReactElement {
   const { t } = useTranslation('map');
   if (canShowMap()) return <MapFrame>{(size) => <FittedPins {...props} size={size} />}</MapFrame>;
