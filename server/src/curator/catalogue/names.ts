@@ -32,7 +32,7 @@ export function otherThing(name: string): string | undefined {
 const GROUNDS = / se? (parkem|zahradou|areálem|tvrzí|(barokní )?sýpkou|předhradím|terasou).*/;
 /** A label before a proper name, unless that name is an owner's: "zámek Žerotínů". */
 const LEADING_LABEL =
-  /^(?:[Bb]ýval[ýá] |[Ss]tátní |[Zz]anikl[ýá] |[Vv]odní )?(?:[Hh]rad - hrádek|[Hh]rad a zámek|[Hh]rad|[Zz][áa]mek|(?:[Zz]řícenina|[Tt]orzo|[Zz]áklady|[Pp]ozůstatky)(?: hradu| zámku| zámečku)?) (?=\p{Lu})(?!\S+(?:ů|ých)(?: |$))/u;
+  /^(?:[Bb]ýval[ýá] |[Ss]tátní |[Zz]anikl[ýá] |[Vv]odní )?(?:[Hh]rad - hrádek|[Hh]rad a zámek|[Hh]rad|[Zz][áa]mek|[Zz]řícenina|(?:[Zz]řícenina|[Tt]orzo|[Zz]áklady|[Pp]ozůstatky) (?:hradu|zámku|zámečku)) (?=\p{Lu})(?!\S+(?:ů|ých)(?: |$))/u;
 /** These say only what kind of thing it is; the place's name takes their place. */
 const BARE_LABEL = /^(zamek|hrad|zricenina( hradu)?|q\d+)$|^zamek ve? /;
 /** These need the place's name after them. */

@@ -5,7 +5,7 @@ export const COMMONS = 'Wikimedia Commons';
 export const UNKNOWN_AUTHOR = 'Unknown author';
 const LONGEST_AUTHOR = 120;
 
-const htmlAsText = compile({
+const convert = compile({
   wordwrap: false,
   selectors: [
     { selector: 'a', options: { ignoreHref: true } },
@@ -16,6 +16,8 @@ const htmlAsText = compile({
     })),
   ],
 });
+
+export const htmlAsText = (html: string): string => (/[<&]/.test(html) ? convert(html) : html);
 
 /** A name without the wiki's markings round it: "cs:User:Zp (autor:Zp)" is "Zp". */
 export function plainAuthor(text: string): string {

@@ -8,6 +8,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** A title and notes may stand above the header. */
 const HEADER_WITHIN_ROWS = 30;
 const PROBLEMS_SHOWN = 20;
+// eslint-disable-next-line no-control-regex
+const UNREADABLE = /[\ufffd\u0000]/;
+const NOT_UTF8 = 'is not UTF-8 text. Save the file as "CSV UTF-8".';
 
 interface Column<Value> {
   /** The headings that mean it. Case, diacritics and punctuation do not matter. */
@@ -74,18 +77,10 @@ export function isSpreadsheetOf(file: SourceFile, columns: Columns): boolean {
   return findHeader(file, columns) !== undefined;
 }
 
-function refuseUnreadable(file: SourceFile): void {
-  // eslint-disable-next-line no-control-regex
-  const position = file.text().search(/[\ufffd\u0000]/);
-  if (position < 0) return;
-  const line = file.text().slice(0, position).split('\n').length;
-  throw new SourceError(`${file.name}, line ${line}: this is not UTF-8 text. Save the file as "CSV UTF-8".`);
-}
-
 function readTable(file: SourceFile, columns: Columns): { rows: string[][]; headerIndex: number } {
-  refuseUnreadable(file);
   const header = findHeader(file, columns);
   if (!header) {
+    if (UNREADABLE.test(file.text())) throw new SourceError(`${file.name} ${NOT_UTF8}`);
     const required = Object.values(columns).flatMap((each) =>
       each.isRequired ? each.names.slice(0, 1) : [],
     );
@@ -101,6 +96,7 @@ function readTable(file: SourceFile, columns: Columns): { rows: string[][]; head
 
 function readCell({ isRequired, read }: Column<unknown>, heading: string, text: string): unknown {
   if (text === '' && isRequired) throw new CellError(`${heading} is empty`);
+  if (UNREADABLE.test(text)) throw new CellError(`${heading} ${NOT_UTF8}`);
   try {
     return text === '' ? undefined : read(text);
   } catch (error) {
@@ -118,6 +114,9 @@ export function readSpreadsheet<C extends Columns>(
 ): { rows: SheetRow<C>[]; problems: string[]; unknownHeadings: string[] } {
   const table = readTable(file, columns);
   const headings = (table.rows[table.headerIndex] ?? []).map((heading) => heading.trim());
+  if (UNREADABLE.test(headings.join())) {
+    throw new SourceError(`${file.name}, row ${table.headerIndex + 1}: the header ${NOT_UTF8}`);
+  }
   const places = Object.entries(columns).map(([key, each]) => {
     const [index = -1, again] = headings.flatMap((heading, at) => (means(each, heading) ? at : []));
     if (again !== undefined) throw new SourceError(`${file.name} has two columns for ${each.names[0]}`);

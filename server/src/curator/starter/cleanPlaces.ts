@@ -3,15 +3,12 @@ import type { Correction } from '../catalogue/corrections';
 import { PRAGUE, rounded } from '../catalogue/czechia';
 import { capitalised, displayName, otherThing, typeInName } from '../catalogue/names';
 import { NearbyGrid } from '../catalogue/nearbyGrid';
+import { isTwin, TWINS_WITHIN_M } from '../catalogue/sites';
 import type { Report } from '../frame/report';
 import { SourceError } from '../frame/sourceError';
 import type { Place } from './facts';
 
 export type CleanPlace = Omit<Monument, 'osmId' | 'heritageId' | 'cover' | 'updatedAt'>;
-
-/** Namesakes this near are one building. Nearness alone proves nothing: an old and a new chateau stand as near. */
-const SAME_SPOT_M = 15;
-const SAME_GROUNDS_M = 100;
 
 const NO_MUNICIPALITY = /^((Vnitřní )?Město|Předměstí|Zámek|okres .*|správní obvod .*|)$/;
 /** The only municipalities whose official names end in a numeral. */
@@ -63,11 +60,7 @@ export function cleanPlaces(places: Place[], corrections: Correction[], report: 
     const clean = cleaned(place, correction);
     const thing = correction?.name ? undefined : otherThing(clean.name);
     const twin = grid
-      .within(clean, SAME_GROUNDS_M)
-      .find(
-        ({ place: other, distanceM }) =>
-          other.name === clean.name && (other.type === clean.type || distanceM <= SAME_SPOT_M),
-      );
+      .within(clean, TWINS_WITHIN_M).find(({ place: other }) => other.name === clean.name && isTwin(other, clean));
     const item = `${place.id} ${place.label}`;
     if (correction?.mergedInto) merges.push([clean, correction.mergedInto]);
     else if (correction?.retired) report.note(`Dropped: ${correction.note ?? 'by a correction'}`, item);

@@ -1,0 +1,116 @@
+import type { MonumentRow } from '../../db/schema/catalogue';
+import type { Report } from '../frame/report';
+import { SourceError } from '../frame/sourceError';
+import { type Correction, readStarterCorrections } from './corrections';
+import { describeSite, type Entry } from './describeSite';
+import { matchHeritage } from './heritage';
+import { identify } from './identities';
+import type { Memory } from './memory';
+import { findSites, type Site } from './sites';
+import { type Boundaries, locator } from './whereabouts';
+
+export interface Assembled {
+  /** Every monument that there has ever been, and the new ones. */
+  entries: Map<string, Entry>;
+  /** What the sources have of those that are not retired. */
+  sites: Map<string, Site>;
+  memory: Memory;
+}
+
+function correctionsById(memory: Memory): Map<string, Correction[]> {
+  const byId = new Map<string, Correction[]>();
+  for (const correction of memory.corrections.flatMap(([, rows]) => rows)) {
+    byId.set(correction.id, [...(byId.get(correction.id) ?? []), correction]);
+  }
+  return byId;
+}
+
+/** Follows each chain of merges to its end. */
+function flattened(merges: Map<string, string>): Map<string, string> {
+  const ends = [...merges.keys()].map((id): [string, string] => {
+    const chain = [id];
+    for (let next = merges.get(id); next; next = merges.get(next)) {
+      if (chain.includes(next))
+        throw new SourceError(`These merges form a circle: ${[...chain, next].join(' → ')}`);
+      chain.push(next);
+    }
+    return [id, chain.at(-1) ?? id];
+  });
+  return new Map(ends);
+}
+
+function addHeritage(entries: Entry[], sites: Map<string, Site>, memory: Memory, fixed: Set<string>): void {
+  const questions = entries.map((entry) => ({
+    ...entry,
+    reference: sites.get(entry.id)?.elements.find(({ tags }) => tags['ref:npu'])?.tags['ref:npu'],
+  }));
+  const { protected: listed, national } = memory.heritage;
+  const records = matchHeritage(questions, listed ?? []);
+  const nationals = matchHeritage(questions, national ?? []);
+  for (const entry of entries) {
+    entry.heritageId = (records.get(entry.id) ?? nationals.get(entry.id))?.number ?? entry.heritageId;
+    if (nationals.has(entry.id) && !fixed.has(entry.id)) entry.notable = true;
+  }
+}
+
+/** Works the whole catalogue out from the memory. `rows` serve only to keep ids and what has left the sources. */
+export function assemble(
+  memory: Memory,
+  boundaries: Boundaries,
+  rows: Map<string, MonumentRow>,
+  report: Report,
+): Assembled {
+  const corrections = correctionsById(memory);
+  const { sites, mergedInto, links } = identify(
+    findSites(memory, readStarterCorrections(report), report),
+    rows,
+    memory.links,
+  );
+  const merges = new Map<string, string>();
+  for (const { id, mergedInto: earlier } of rows.values()) {
+    const unmapped = sites.has(id) ? sites.get(id)?.starter?.mergedInto : (mergedInto.get(id) ?? earlier);
+    const survivor = corrections.get(id)?.findLast((each) => each.mergedInto)?.mergedInto ?? unmapped;
+    if (survivor) merges.set(id, survivor);
+  }
+  const survivors = flattened(merges);
+  for (const [id, survivorId] of survivors) {
+    const [duplicate, survivor] = [sites.get(id), sites.get(survivorId)];
+    if (!duplicate || !survivor) continue;
+    survivor.elements.push(...duplicate.elements);
+    if (!duplicate.article?.hasVanished) survivor.article ??= duplicate.article;
+  }
+
+  const locate = locator(boundaries, memory);
+  const entries = new Map<string, Entry>();
+  // Each stays as it was, and retired, unless a site describes it below.
+  for (const { cover, updatedAt, changedIn, ...entry } of rows.values()) {
+    entries.set(entry.id, { ...entry, retired: true, mergedInto: survivors.get(entry.id) ?? null });
+  }
+  for (const [id, site] of sites) {
+    if (survivors.has(id)) continue;
+    const before = rows.get(id);
+    const entry = describeSite(
+      { id, site, before, corrections: corrections.get(id) ?? [] },
+      locate,
+      !!memory.osm,
+    );
+    if (typeof entry === 'string') report.note(`Dropped: ${entry}`, `${id} ${site.name}`);
+    else if (!entry.retired) entries.set(id, entry);
+  }
+
+  const current = [...entries.values()].filter((entry) => !entry.retired);
+  const isFixed = (id: string): boolean => !!corrections.get(id)?.some((each) => each.notable !== undefined);
+  addHeritage(current, sites, memory, new Set([...corrections.keys()].filter(isFixed)));
+  const currentSites = new Map([...sites].filter(([id]) => entries.get(id)?.retired === false));
+  for (const [id, { name, elements, article }] of memory.osm || memory.articles ? currentSites : []) {
+    const isConfirmed = elements.length > 0 || article || entries.get(id)?.heritageId;
+    if (!isConfirmed) report.note('Kept from the starter, though no source confirms them', `${id} ${name}`);
+  }
+  // A site that was dropped has no id to keep yet.
+  const kept = Object.entries(links).filter(([, id]) => entries.has(id));
+  return {
+    entries,
+    sites: currentSites,
+    memory: { ...memory, links: Object.fromEntries(kept), whereabouts: locate.answers },
+  };
+}

@@ -1,0 +1,97 @@
+import type { Region } from '@castles/core/models/monument';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { curatorMemory, type MonumentRow, monuments, photos } from '../../db/schema/catalogue';
+import type { HeritageRecord, NpuList } from '../clients/npu';
+import type { OsmElement } from '../clients/overpass';
+import type { Article } from '../clients/wikipedia';
+import type { Correction } from './corrections';
+import { fileNameOf } from './photoRows';
+
+/** A monument as it was seeded, before any source or correction. */
+export type StarterEntry = Pick<
+  MonumentRow,
+  | 'id'
+  | 'osmId'
+  | 'name'
+  | 'type'
+  | 'condition'
+  | 'lat'
+  | 'lon'
+  | 'region'
+  | 'municipality'
+  | 'notable'
+  | 'heritageId'
+  | 'retired'
+  | 'mergedInto'
+>;
+
+/** Where official boundaries put a position. A null region is abroad. */
+export interface Whereabouts {
+  region?: Region | null;
+  municipality?: string;
+}
+
+/**
+ * What each source said when it was last read. The catalogue is worked out anew from all of it at each run,
+ * which is why a failing source keeps its data, a correction outlives a refresh, and a second run changes nothing.
+ */
+export interface Memory {
+  starter: StarterEntry[];
+  /** The file name of each starter monument's photo. */
+  starterCovers: Record<string, string>;
+  osm?: OsmElement[];
+  articles?: Article[];
+  heritage: Partial<Record<NpuList, HeritageRecord[]>>;
+  /** By "lat,lon". */
+  whereabouts: Record<string, Whereabouts>;
+  /** By file name; of two files that correct one thing, the later counts. */
+  corrections: [string, Correction[]][];
+  /** The monument that each map element and article was last taken for. */
+  links: Record<string, string>;
+}
+
+export interface Stored {
+  revision: number;
+  memory: Memory;
+  rows: Map<string, MonumentRow>;
+  /** The file name of each monument's first photo. */
+  covers: Record<string, string>;
+}
+
+function asStarterEntry(row: MonumentRow): StarterEntry {
+  const { id, osmId, name, type, condition, lat, lon, region, municipality, notable, heritageId } = row;
+  const { retired, mergedInto } = row;
+  return {
+    id,
+    osmId,
+    name,
+    type,
+    condition,
+    lat,
+    lon,
+    region,
+    municipality,
+    notable,
+    heritageId,
+    retired,
+    mergedInto,
+  };
+}
+
+export async function readStored(db: Database): Promise<Stored> {
+  // The revision is read first: whatever is written after it makes this run's save fail.
+  const [saved] = await db.select().from(curatorMemory);
+  const rows = (await db.select().from(monuments)).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const firstPhotos = await db.select().from(photos).where(eq(photos.order, 0));
+  const covers = Object.fromEntries(firstPhotos.map((photo) => [photo.monumentId, fileNameOf(photo) ?? '']));
+  const memory = (saved?.memory as Memory | undefined) ?? {
+    starter: rows.map(asStarterEntry),
+    starterCovers: covers,
+    heritage: {},
+    whereabouts: {},
+    corrections: [],
+    links: {},
+  };
+  return { revision: saved?.revision ?? 0, memory, rows: new Map(rows.map((row) => [row.id, row])), covers };
+}
