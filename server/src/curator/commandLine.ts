@@ -10,6 +10,7 @@ const SHARED_OPTIONS = {
   licence: { type: 'string' },
   author: { type: 'string' },
   'dry-run': { type: 'boolean' },
+  fresh: { type: 'boolean' },
   verbose: { type: 'boolean' },
   help: { type: 'boolean', short: 'h' },
 } as const;
@@ -19,6 +20,7 @@ const SHARED_USAGE = {
   '--sources FILE': "A CSV with each file's licence, where DIR has no sources.csv",
   '--licence TEXT --author TEXT': 'The credit of every file that no such CSV names',
   '--dry-run': 'Report what would change, and change nothing',
+  '--fresh': 'Ask again for the replies that a dry or failed run kept',
   '--verbose': 'List every item in the report',
 };
 
@@ -37,6 +39,7 @@ export function helpText(): string {
 export interface Command extends Pick<JobContext, 'args' | 'options' | 'folder' | 'isDryRun'> {
   jobs: Job[];
   isVerbose: boolean;
+  isFresh: boolean;
 }
 
 function chooseJobs(name: string | undefined, folder: SourceFolder | undefined): Job[] {
@@ -71,5 +74,13 @@ export function readCommand(argv: string[]): Command | undefined {
   );
   if (stray)
     throw new OperatorError(`--${stray} is no option of ${jobs.map((job) => job.name).join(' or ')}.`);
-  return { jobs, args, options: values, folder, isDryRun: !!values['dry-run'], isVerbose: !!values.verbose };
+  return {
+    jobs,
+    args,
+    options: values,
+    folder,
+    isDryRun: !!values['dry-run'],
+    isVerbose: !!values.verbose,
+    isFresh: !!values.fresh,
+  };
 }

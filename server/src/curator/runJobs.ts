@@ -28,14 +28,17 @@ function writer(db: Database, isDryRun: boolean): JobContext['write'] {
 }
 
 /** Runs each job and prints its report. A job whose source fails does not stop the next. */
-export async function runJobs({ jobs, isVerbose, ...command }: Command, host: Host): Promise<Report[]> {
+export async function runJobs(
+  { jobs, isVerbose, isFresh, ...command }: Command,
+  host: Host,
+): Promise<Report[]> {
   const settings = readSettings(curatorSettings, host.env);
   const write = writer(host.db, command.isDryRun);
   await seedCatalogue(host.db);
   const reports: Report[] = [];
   for (const job of jobs) {
     const progress = (line: string): void => host.progress(`[${job.name}] ${line}`);
-    const cache = new ReplyCache(join(settings.DATA_DIR, 'curator-cache'));
+    const cache = new ReplyCache(join(settings.DATA_DIR, 'curator-cache'), isFresh ? 0 : undefined);
     const http = new PoliteHttp(settings, cache, progress);
     const overpass = overpassClient(http, settings.OVERPASS_URL);
     const report = new Report();

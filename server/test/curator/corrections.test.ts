@@ -35,7 +35,12 @@ test('a sheet from Czech Excel corrects a monument, outlives refreshes, and is w
   await correct(CZECH_EXCEL);
   expect(await rig.everything()).toEqual(refreshed);
   await correct('ID;Název\r\n');
-  expect(await rig.row(KARLSTEJN.id)).toMatchObject({ ...KARLSTEJN, name: 'Karlštejn', type: 'castle', admission: '300 CZK' });
+  expect(await rig.row(KARLSTEJN.id)).toMatchObject({
+    ...KARLSTEJN,
+    name: 'Karlštejn',
+    type: 'castle',
+    admission: '300 CZK',
+  });
 });
 
 test('a file of any name can be given, and the later file wins only where it speaks', async () => {

@@ -21,14 +21,24 @@ describe('the HTTP layer', () => {
   async function caller(answer, env = {}) {
     const service = await startMockService(answer);
     cleanUps.push(service.close);
-    const settings = curatorSettings.parse({ CURATOR_CONTACT: 'a@example.org', CURATOR_PAUSE_MS: 0, CURATOR_RETRY_MS: 1, ...env });
+    const settings = curatorSettings.parse({
+      CURATOR_CONTACT: 'a@example.org',
+      CURATOR_PAUSE_MS: 0,
+      CURATOR_RETRY_MS: 1,
+      ...env,
+    });
     const http = new PoliteHttp(settings, new ReplyCache(folder()), () => undefined);
-    return { requests: service.requests, get: (path = '') => http.request({ url: `${service.url}/${path}`, parse: String }) };
+    return {
+      requests: service.requests,
+      get: (path = '') => http.request({ url: `${service.url}/${path}`, parse: String }),
+    };
   }
 
   test('waits as long as Retry-After asks', async () => {
     const times = [];
-    const { get } = await caller(() => (times.push(Date.now()) === 1 ? { status: 429, headers: { 'retry-after': '1' } } : { body: 'ok' }));
+    const { get } = await caller(() =>
+      times.push(Date.now()) === 1 ? { status: 429, headers: { 'retry-after': '1' } } : { body: 'ok' },
+    );
     expect(await get()).toBe('ok');
     expect(times[1] - times[0]).toBeGreaterThanOrEqual(990);
   });
@@ -90,7 +100,17 @@ describe('the command line', () => {
       'a/sources.csv': 'file,author,licence\none.txt,Inside,CC0\ntwo.txt,Inside,CC0\nunlicensed.txt,Inside,',
     });
     const sources = `${folder({ 'list.csv': 'file,author,licence\na/two.txt,Beside,CC0' })}/list.csv`;
-    const command = readCommand(['catalogue', '--from', from, '--sources', sources, '--licence', 'CC0', '--author', 'Flag']);
+    const command = readCommand([
+      'catalogue',
+      '--from',
+      from,
+      '--sources',
+      sources,
+      '--licence',
+      'CC0',
+      '--author',
+      'Flag',
+    ]);
     const authors = command.folder.files(/./).map((file) => command.folder.creditOf(file)?.author);
     expect(authors).toEqual(['Inside', 'Beside', undefined, 'Flag']);
   });

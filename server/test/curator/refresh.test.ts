@@ -13,9 +13,12 @@ const rig = catalogueRig();
 const idsOf = (records) => records.map(({ id }) => id).sort();
 const isOf = (source) => (request) => request.url.pathname.startsWith(`/${source}`);
 const failing = (source, reply) => (request) => (isOf(source)(request) ? reply : undefined);
-const removeElement = (id) => (rig.sources.world.elements = rig.sources.world.elements.filter((each) => each.id !== id));
+const removeElement = (id) =>
+  (rig.sources.world.elements = rig.sources.world.elements.filter((each) => each.id !== id));
 const manyCastles = (count) =>
-  Array.from({ length: count }, (_, index) => castle(`node/${1000 + index}`, 49.701, 13.91 + index / 100, { name: `Hrad Číslo${index}` }));
+  Array.from({ length: count }, (_, index) =>
+    castle(`node/${1000 + index}`, 49.701, 13.91 + index / 100, { name: `Hrad Číslo${index}` }),
+  );
 
 describe('a full refresh', () => {
   test('joins all five sources, with a credit on everything', async () => {
@@ -64,7 +67,12 @@ describe('a full refresh', () => {
     expect(new Set(texts.map(({ author, licence }) => `${author}, ${licence}`))).toEqual(
       new Set(['Wikipedia contributors, CC BY-SA 4.0']),
     );
-    expect(lists.Added.toSorted()).toEqual(['Q900000001 Zkušebnice', 'Q900000002 Článkov', 'osm-node-5 Pokusín', 'osm-way-9 Úřednice']);
+    expect(lists.Added.toSorted()).toEqual([
+      'Q900000001 Zkušebnice',
+      'Q900000002 Článkov',
+      'osm-node-5 Pokusín',
+      'osm-way-9 Úřednice',
+    ]);
     expect(lists).toMatchObject({
       Retired: ['Q10712273 Adršpach'],
       'Dropped: no name': ['way/6'],
@@ -77,7 +85,9 @@ describe('a full refresh', () => {
       'Dropped photos: no photograph': ['Půdorys.jpg', 'Video.webm'],
     });
     expect(lists['Kept from the starter, though no source confirms them']).toContain('Q508519 Trosky');
-    expect(rig.sources.requests.every(({ headers }) => headers['user-agent'].includes('tests@example.org'))).toBe(true);
+    expect(
+      rig.sources.requests.every(({ headers }) => headers['user-agent'].includes('tests@example.org')),
+    ).toBe(true);
   });
 
   test('changes nothing the second time, and nothing in a dry run', async () => {
@@ -113,11 +123,29 @@ describe('a full refresh', () => {
   test('takes down a photo that Commons has deleted', async () => {
     await rig.run();
     const { metadataOf } = rig.sources.world.commons;
-    rig.sources.world.commons.metadataOf = (name) => (name === 'Karlštejn z jihu.jpg' ? undefined : metadataOf(name));
+    rig.sources.world.commons.metadataOf = (name) =>
+      name === 'Karlštejn z jihu.jpg' ? undefined : metadataOf(name);
     const [, second] = await rig.photosOf(KARLSTEJN.id);
     await rig.run();
     expect(await rig.photosOf(KARLSTEJN.id)).toEqual([{ ...second, order: 0 }]);
     expect((await rig.row(KARLSTEJN.id)).cover.id).toBe(second.id);
+  });
+
+  test("reads the article that the map names, unless it is the village's", async () => {
+    const { elements, cs } = rig.sources.world;
+    for (const [index, text] of [
+      'Ves0 (německy Dorf) je malá vesnice v okrese.',
+      'Ves1 je pevnost.',
+    ].entries()) {
+      const [name, item] = [`Ves${index}`, `Q90000007${index}`];
+      elements.push(
+        castle(`way/7${index}`, 49.75, 14 + index / 10, { name, wikidata: item, wikipedia: `cs:${name}` }),
+      );
+      cs.articles[name] = { pageid: 70 + index, item, text };
+    }
+    await rig.run();
+    const { texts } = await rig.everything();
+    expect(texts.filter(({ body }) => body.startsWith('Ves'))).toMatchObject([{ monumentId: 'Q900000071' }]);
   });
 
   test('saves nothing if the database fails at its last step', async () => {
@@ -130,9 +158,12 @@ describe('a full refresh', () => {
 
   test('gives way to a run that saved while it was fetching', async () => {
     rig.sources.interfere = async (request) => {
-      if (isOf('overpass')(request)) await rig.runFrom({ 'corrections.csv': `id,name\n${KARLSTEJN.id},Meanwhile` });
+      if (isOf('overpass')(request))
+        await rig.runFrom({ 'corrections.csv': `id,name\n${KARLSTEJN.id},Meanwhile` });
     };
-    expect((await rig.run()).failures).toEqual([expect.stringContaining('Another run changed the catalogue')]);
+    expect((await rig.run()).failures).toEqual([
+      expect.stringContaining('Another run changed the catalogue'),
+    ]);
     expect(await rig.row(KARLSTEJN.id)).toMatchObject({ name: 'Meanwhile', osmId: null });
   });
 });
@@ -172,6 +203,8 @@ describe('a failing source', () => {
     const data = folderWith();
     rig.sources.interfere = failing('commons', { status: 503 });
     await rig.run(['catalogue'], { DATA_DIR: data.path });
+    await rig.run(['catalogue', '--fresh'], { DATA_DIR: data.path });
+    expect(rig.sources.requests.filter(isOf('overpass'))).toHaveLength(2);
     rig.sources.interfere = () => undefined;
     rig.sources.requests.length = 0;
     expect((await rig.run(['catalogue'], { DATA_DIR: data.path })).failures).toEqual([]);
@@ -215,7 +248,9 @@ describe('ids', () => {
   });
 
   test('a starter monument stays when its sources drop it, and what the starter dropped does not return', async () => {
-    rig.sources.world.elements.push(castle('way/30', 50.4335, 13.3233, { name: 'Ahníkov', wikidata: 'Q10721952' }));
+    rig.sources.world.elements.push(
+      castle('way/30', 50.4335, 13.3233, { name: 'Ahníkov', wikidata: 'Q10721952' }),
+    );
     await rig.run();
     removeElement(1);
     removeElement(2);
@@ -232,14 +267,19 @@ describe('losses need --accept-losses', () => {
     await rig.run();
     rig.sources.world.elements = elements;
     const refused = await rig.run();
-    expect(refused.failures).toEqual([expect.stringMatching(/has 9 records where it had 39.*--accept-losses/)]);
+    expect(refused.failures).toEqual([
+      expect.stringMatching(/has 9 records where it had 39.*--accept-losses/),
+    ]);
     expect(refused.lists.Retired).toBeUndefined();
     expect((await rig.run(['catalogue', '--accept-losses'])).lists.Retired.length).toBeGreaterThan(25);
   });
 
   test('when more than 3% would retire', async () => {
     const { cs } = rig.sources.world;
-    for (const [index, { id }] of starter.monuments.filter((each) => each.condition === 'limited').slice(0, 100).entries()) {
+    for (const [index, { id }] of starter.monuments
+      .filter((each) => each.condition === 'limited')
+      .slice(0, 100)
+      .entries()) {
       cs.categories['Kategorie:Zaniklé zámky v Česku'].push(id);
       cs.articles[id] = { pageid: 100 + index, item: id };
     }
@@ -268,7 +308,10 @@ describe('saved files', () => {
     expect(lists['Dropped: no licence']).toEqual([expect.stringMatching(/^obce.geojson/)]);
     expect(await rig.row('Q900000001')).toMatchObject({ region: 'Středočeský kraj', municipality: '' });
     await rig.runFrom(files, ['--licence', 'CC BY 4.0', '--author', 'ČÚZK']);
-    expect(await rig.row('Q900000001')).toMatchObject({ municipality: 'Zkušebnice', heritageId: '1000000002' });
+    expect(await rig.row('Q900000001')).toMatchObject({
+      municipality: 'Zkušebnice',
+      heritageId: '1000000002',
+    });
     expect(rig.sources.requests).toEqual([]);
   });
 
@@ -283,19 +326,32 @@ describe('saved files', () => {
 describe('what is written out', () => {
   test('the export holds what derives from OpenStreetMap, and nothing under another licence', async () => {
     await rig.run();
-    await rig.runFrom({ 'opravy.csv': `id,admission,author,licence\n${KARLSTEJN.id},Secret price,NPÚ,All rights reserved` });
-    const poi = (id, licence) => ({ id, kind: 'stop', name: id, lat: 49.9, lon: 14.1, credits: [{ licence }] });
+    await rig.runFrom({
+      'opravy.csv': `id,admission,author,licence\n${KARLSTEJN.id},Secret price,NPÚ,All rights reserved`,
+    });
+    const poi = (id, licence) => ({
+      id,
+      kind: 'stop',
+      name: id,
+      lat: 49.9,
+      lon: 14.1,
+      credits: [{ licence }],
+    });
     const pois = [poi('mapped', 'ODbL'), poi('timetabled', 'CC BY 4.0')];
     await rig.server.db.insert(surroundings).values({ monumentId: KARLSTEJN.id, pois, surveyed: [] });
     const out = folderWith();
     await rig.run(['export', join(out.path, 'odbl.geojson')]);
-    const { licence, attribution, features } = JSON.parse(readFileSync(join(out.path, 'odbl.geojson'), 'utf8'));
+    const { licence, attribution, features } = JSON.parse(
+      readFileSync(join(out.path, 'odbl.geojson'), 'utf8'),
+    );
     expect(`${licence} ${attribution}`).toMatch(/ODbL.*© OpenStreetMap contributors/);
     expect(features.find(({ properties }) => properties.id === KARLSTEJN.id)).toMatchObject({
       geometry: { type: 'Point', coordinates: [KARLSTEJN.lon, KARLSTEJN.lat] },
       properties: { osmId: 'way/1', openingHours: 'Tu-Su 09:00-17:00', admission: null },
     });
-    expect(features.filter(({ properties }) => properties.kind === 'stop')).toMatchObject([{ properties: { id: 'mapped' } }]);
+    expect(features.filter(({ properties }) => properties.kind === 'stop')).toMatchObject([
+      { properties: { id: 'mapped' } },
+    ]);
     out.remove();
   });
 
@@ -307,7 +363,10 @@ describe('what is written out', () => {
     expect(existsSync(join(out.path, 'starter-catalogue.json'))).toBe(false);
     await rig.run(['starter', '--out', out.path]);
     const [written, served] = [read('starter-catalogue.json'), await rig.changes()];
-    expect(written).toEqual({ ...served, monuments: served.monuments.toSorted((a, b) => (a.id < b.id ? -1 : 1)) });
+    expect(written).toEqual({
+      ...served,
+      monuments: served.monuments.toSorted((a, b) => (a.id < b.id ? -1 : 1)),
+    });
     const covers = [...written.monuments, ...written.retired].flatMap(({ cover }) => cover ?? []);
     expect(idsOf(read('starter-covers.json'))).toEqual(idsOf(covers));
     out.remove();

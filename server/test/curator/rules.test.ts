@@ -30,14 +30,20 @@ test.each([
   [{ Artist: '<a href="//x">cs:User:Jan</a> (<a href="//y">talk</a>)' }, 'Jan'],
   [{ Artist: 'Jan', Attribution: 'I, <b>Jan Novák</b>' }, 'Jan Novák'],
   [{ Artist: 'Unknown author<span style="display: none;">Unknown author</span>' }, 'Unknown author'],
-  [{ Artist: '<ul><li><a>A.jpg</a>: Jan</li><li>derivative work: Eva</li></ul>' }, 'Jan; derivative work: Eva'],
+  [
+    { Artist: '<ul><li><a>A.jpg</a>: Jan</li><li>derivative work: Eva</li></ul>' },
+    'Jan; derivative work: Eva',
+  ],
   [{ Artist: 'Please tell <a title="User:Eva/Licence">me</a> of any use.' }, 'Eva'],
   [{ LicenseShortName: 'Public domain' }, 'Unknown author'],
   [{}, 'no author to credit'],
   [{ Artist: 'Jan', LicenseShortName: ' ' }, 'no licence'],
   [{ Artist: 'Jan', NonFree: 'true' }, 'no licence'],
 ])('the Commons record %j gives "%s"', (fields, expected) => {
-  const entries = Object.entries({ LicenseShortName: 'CC BY 4.0', ...fields }).map(([key, value]) => [key, { value }]);
+  const entries = Object.entries({ LicenseShortName: 'CC BY 4.0', ...fields }).map(([key, value]) => [
+    key,
+    { value },
+  ]);
   const imageinfo = [{ thumburl: 'https://example.org/a.jpg', extmetadata: Object.fromEntries(entries) }];
   const file = commonsFileOf({ title: 'File:A.jpg', imageinfo });
   expect(file.author ?? file.droppedFor).toBe(expected);
@@ -45,12 +51,23 @@ test.each([
 
 test('a heritage record is joined only where the match is clear', () => {
   const monument = (name, type = 'chateau') => ({ id: name, name, type, municipality: 'Město' });
-  const record = (number, name, quarter = 'Město') => ({ number, name, municipalities: ['Město'], quarters: [quarter] });
+  const record = (number, name, quarter = 'Město') => ({
+    number,
+    name,
+    municipalities: ['Město'],
+    quarters: [quarter],
+  });
   const match = (monuments, records) =>
     Object.fromEntries([...matchHeritage(monuments, records)].map(([id, { number }]) => [id, number]));
   expect(
     match(
-      [monument('Město'), monument('Lhota'), monument('Skála', 'ruin'), monument('Nový zámek Město'), monument('Vyšší', 'castle')],
+      [
+        monument('Město'),
+        monument('Lhota'),
+        monument('Skála', 'ruin'),
+        monument('Nový zámek Město'),
+        monument('Vyšší', 'castle'),
+      ],
       [
         record('town', 'Zámek'),
         record('quarter', 'zámek s parkem', 'Lhota'),
@@ -71,13 +88,18 @@ test('the area index agrees with testing every ring', () => {
   const areas = Object.entries(REGION_OUTLINES).map(([name, rings]) => ({ name, rings }));
   const areaAt = indexAreas(areas);
   const agrees = (position) =>
-    areaAt(position) === areas.find(({ rings }) => rings.filter((ring) => isInsideRing(ring, position)).length % 2)?.name;
-  fc.assert(fc.property(fc.record({ lat: degrees(48, 52), lon: degrees(12, 19) }), agrees), { seed: 1, numRuns: 1000 });
+    areaAt(position) ===
+    areas.find(({ rings }) => rings.filter((ring) => isInsideRing(ring, position)).length % 2)?.name;
+  fc.assert(fc.property(fc.record({ lat: degrees(48, 52), lon: degrees(12, 19) }), agrees), {
+    seed: 1,
+    numRuns: 1000,
+  });
 });
 
 test('the grid agrees with measuring every distance', () => {
   const position = fc.record({ lat: degrees(50, 50.125), lon: degrees(14, 14.125) });
   const agrees = (places, origin, radiusM) =>
-    new NearbyGrid(places).within(origin, radiusM).length === places.filter((each) => distanceM(origin, each) <= radiusM).length;
+    new NearbyGrid(places).within(origin, radiusM).length ===
+    places.filter((each) => distanceM(origin, each) <= radiusM).length;
   fc.assert(fc.property(fc.array(position, { minLength: 50 }), position, fc.nat(8000), agrees), { seed: 1 });
 });

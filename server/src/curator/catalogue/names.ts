@@ -65,10 +65,11 @@ const KIND_WORDS = new Set(
 export function tellingWords(name: string): string[] {
   return fold(name)
     .split(' ')
-    .filter((word) => word && !KIND_WORDS.has(word));
+    .filter((word) => word && !KIND_WORDS.has(word))
+    .map((word) => word.replace(/(?<=.{4})sk[ya]$/, ''));
 }
 
-/** Equal for "Hrad Loket" and "Loket". */
+/** Equal for "Hrad Loket" and "Loket", and for "Smilkovský zámek" and "Smilkov". */
 export const nameKey = (name: string): string => tellingWords(name).sort().join(' ');
 
 export function typeInName(name: string): MonumentType | undefined {

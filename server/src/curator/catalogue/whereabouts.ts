@@ -6,9 +6,9 @@ import { SourceError } from '../frame/sourceError';
 import { indexAreas } from './areaIndex';
 import { regionNamed } from './czechia';
 import type { Memory, Whereabouts } from './memory';
-import { NearbyGrid } from './nearbyGrid';
 
-const NEIGHBOUR_WITHIN_M = 15_000;
+/** About 4 km, which the rough outlines may be off. */
+const MARGIN = { lat: 0.036, lon: 0.056 };
 
 export interface Boundaries {
   regions?: Area<Region>[];
@@ -29,7 +29,7 @@ export function asRegions(areas: Area[]): Area<Region>[] {
 export interface Locator {
   /** By the boundaries read in this run, or else by those of an earlier one. */
   official(position: Position): Whereabouts;
-  /** For want of that: the app's rough outlines, where the nearest starter monument agrees. */
+  /** For want of that: the app's rough outlines, well away from their borders. */
   likelyRegion(position: Position): Region | undefined;
   /** The answers given so far, for the next run. */
   answers: Memory['whereabouts'];
@@ -39,7 +39,6 @@ export function locator({ regions, municipalities }: Boundaries, memory: Memory)
   const regionAt = regions && indexAreas(regions);
   const municipalityAt = municipalities && indexAreas(municipalities);
   const roughRegionAt = indexAreas(REGIONS.map((name) => ({ name, rings: REGION_OUTLINES[name] })));
-  const starters = new NearbyGrid(memory.starter);
   const answers: Memory['whereabouts'] = {};
   return {
     answers,
@@ -52,8 +51,13 @@ export function locator({ regions, municipalities }: Boundaries, memory: Memory)
       return { region, municipality };
     },
     likelyRegion(position) {
-      const region = roughRegionAt(position);
-      return starters.within(position, NEIGHBOUR_WITHIN_M)[0]?.place.region === region ? region : undefined;
+      const { lat, lon } = position;
+      const around = [-1, 0, 1].flatMap((north) =>
+        [-1, 0, 1].map((east) =>
+          roughRegionAt({ lat: lat + north * MARGIN.lat, lon: lon + east * MARGIN.lon }),
+        ),
+      );
+      return around.every((region) => region === around[0]) ? around[0] : undefined;
     },
   };
 }

@@ -9,7 +9,8 @@ const convert = compile({
   wordwrap: false,
   selectors: [
     { selector: 'a', options: { ignoreHref: true } },
-    { selector: 'ul', options: { itemPrefix: '' } },
+    { selector: 'ul', format: 'block' },
+    { selector: 'li', format: 'block' },
     ...['img', '[style*="display:none"]', '[style*="display: none"]'].map((selector) => ({
       selector,
       format: 'skip',

@@ -13,6 +13,8 @@ const ROOTS: Record<string, MonumentType> = {
 };
 /** A set of monuments. One monument's own category, such as "Pražský hrad", holds its churches and towers. */
 const SET_OF_MONUMENTS = /^(Hrady|Zámky|Zříceniny)( |$)| (hrady|zámky|zámečky|zříceniny)( |$)/;
+/** A map tag sometimes leads to the village of the same name. */
+const ABOUT_A_VILLAGE = /^.{0,200}? (je|jsou) (\S+ )?(obec|obcí|vesnice|ves|město|městys|část|osada)[ ,.]/;
 const CATEGORY_NAMESPACE = 14;
 /** The most introductions that one reply holds. */
 const BATCH_SIZE = 20;
@@ -117,7 +119,9 @@ export async function readWikipedia(
       ...INTRODUCTION,
     },
   });
-  const distinct = [...new Map([...pages.values()].map((page) => [page.pageid, page])).values()];
+  const distinct = [...new Map([...pages.values()].map((page) => [page.pageid, page])).values()].filter(
+    ({ title, extract = '' }) => marks.has(title) || !ABOUT_A_VILLAGE.test(extract),
+  );
   const englishTitle = (page: WikiPage): string => page.langlinks?.[0]?.title ?? '';
   const english = await new MediaWiki(http, urlOf('en')).pages(distinct.map(englishTitle), {
     batchSize: BATCH_SIZE,

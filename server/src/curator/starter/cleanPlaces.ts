@@ -60,7 +60,8 @@ export function cleanPlaces(places: Place[], corrections: Correction[], report: 
     const clean = cleaned(place, correction);
     const thing = correction?.name ? undefined : otherThing(clean.name);
     const twin = grid
-      .within(clean, TWINS_WITHIN_M).find(({ place: other }) => other.name === clean.name && isTwin(other, clean));
+      .within(clean, TWINS_WITHIN_M)
+      .find(({ place: other }) => other.name === clean.name && isTwin(other, clean));
     const item = `${place.id} ${place.label}`;
     if (correction?.mergedInto) merges.push([clean, correction.mergedInto]);
     else if (correction?.retired) report.note(`Dropped: ${correction.note ?? 'by a correction'}`, item);

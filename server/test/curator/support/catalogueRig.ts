@@ -16,8 +16,19 @@ export function catalogueRig() {
       return rig.run([...argv, '--from', folder.path]).finally(folder.remove);
     },
     rows: () => rig.server.db.select().from(monuments).orderBy(monuments.id),
-    row: async (id) => (await rig.server.db.select().from(monuments).where(sql`id = ${id}`))[0],
-    photosOf: (id) => rig.server.db.select().from(photos).where(sql`monument_id = ${id}`).orderBy(photos.order),
+    row: async (id) =>
+      (
+        await rig.server.db
+          .select()
+          .from(monuments)
+          .where(sql`id = ${id}`)
+      )[0],
+    photosOf: (id) =>
+      rig.server.db
+        .select()
+        .from(photos)
+        .where(sql`monument_id = ${id}`)
+        .orderBy(photos.order),
     changes: async (since = '') => (await rig.server.guest.get(`/monuments?since=${since}`)).body,
     everything: async () => ({
       version: (await rig.changes()).version,

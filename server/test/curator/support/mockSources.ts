@@ -3,7 +3,15 @@ import { sourcesAt, startMockService } from './curate';
 
 export const square = (west, south, east, north) => ({
   type: 'Polygon',
-  coordinates: [[[west, south], [east, south], [east, north], [west, north], [west, south]]],
+  coordinates: [
+    [
+      [west, south],
+      [east, south],
+      [east, north],
+      [west, north],
+      [west, south],
+    ],
+  ],
 });
 export const area = (nazev, geometry) => ({ type: 'Feature', properties: { nazev }, geometry });
 
@@ -11,15 +19,20 @@ export const area = (nazev, geometry) => ({ type: 'Feature', properties: { nazev
 export const boxedRegions = () =>
   REGIONS.map((name, index) => {
     if (name === 'Hlavní město Praha') return area(name, square(14.3, 50, 14.6, 50.15));
-    if (name !== 'Středočeský kraj') return area(name, square(12 + index / 100, 48.5, 12.005 + index / 100, 48.505));
-    const rings = [square(13.9, 49.7, 15, 50.3), square(14.3, 50, 14.6, 50.15)].flatMap((each) => each.coordinates);
+    if (name !== 'Středočeský kraj')
+      return area(name, square(12 + index / 100, 48.5, 12.005 + index / 100, 48.505));
+    const rings = [square(13.9, 49.7, 15, 50.3), square(14.3, 50, 14.6, 50.15)].flatMap(
+      (each) => each.coordinates,
+    );
     return area(name, { type: 'Polygon', coordinates: rings });
   });
 
 export function npuCsv(records) {
   const header = 'katalogové_číslo,název,kategorie,kraj,okres,obec,část_obce,rejstříkové_číslo_ÚSKP,anotace';
   const rows = records.map(({ number, name, region = '', municipality, quarter = '', register = '' }) =>
-    [number, name, 'areál', region, '', municipality, quarter, register, 'Text,\nna dva řádky'].map((cell) => `"${cell}"`),
+    [number, name, 'areál', region, '', municipality, quarter, register, 'Text,\nna dva řádky'].map(
+      (cell) => `"${cell}"`,
+    ),
   );
   return [header, ...rows].join('\r\n');
 }
@@ -30,7 +43,10 @@ const apiError = (code) => ({ error: { code, info: code } });
 function paged(items, params, key, size) {
   const start = Number(params[key] ?? 0);
   const hasMore = start + size < items.length;
-  return { items: items.slice(start, start + size), more: hasMore && { continue: { [key]: start + size, continue: '||' } } };
+  return {
+    items: items.slice(start, start + size),
+    more: hasMore && { continue: { [key]: start + size, continue: '||' } },
+  };
 }
 
 function wikipedia({ categories = {}, articles = {}, redirects = {} }, params, pageSize) {
@@ -54,7 +70,13 @@ function wikipedia({ categories = {}, articles = {}, redirects = {} }, params, p
       pageimage: images[0]?.replaceAll(' ', '_'),
       images: ['Commons-logo.svg', ...images].map((name) => ({ ns: 6, title: `Soubor:${name}` })),
     };
-    return { pageid, ns: 0, title, ...(!params.excontinue && properties), ...(withText.includes(asked) && { extract: text }) };
+    return {
+      pageid,
+      ns: 0,
+      title,
+      ...(!params.excontinue && properties),
+      ...(withText.includes(asked) && { extract: text }),
+    };
   });
   const moved = titles.flatMap((from) => (redirects[from] ? { from, to: redirects[from] } : []));
   return { ...more, query: { redirects: moved, pages: pages.reverse() } };
@@ -83,7 +105,12 @@ function answerFrom(world, { url, params }) {
   if (source === 'commons') return commons(world.commons, params, url);
   if (source === 'wikipedia') return wikipedia(world[part], params, pageSize);
   const layer = { 12: world.municipalities, 17: world.regions }[part];
-  const { items, more } = paged(layer, params, 'resultOffset', Math.min(pageSize, Number(params.resultRecordCount)));
+  const { items, more } = paged(
+    layer,
+    params,
+    'resultOffset',
+    Math.min(pageSize, Number(params.resultRecordCount)),
+  );
   return { type: 'FeatureCollection', features: items, ...(more && { exceededTransferLimit: true }) };
 }
 

@@ -28,11 +28,19 @@ export const smallWorld = () => ({
     castle('node/2', 49.9395, 14.1879, { name: 'Karlštejn', website: 'https://example.org/karlstejn' }),
     castle('way/3', 49.9399, 14.1885, { name: 'Velká věž' }),
     castle('way/4', 49.8, 14.3, { name: 'zámek Zkušebnice', wikidata: 'Q900000001', tourism: 'museum' }),
-    castle('node/5', 49.81, 14.45, { name: 'Zřícenina hradu Pokusín', ruins: 'yes', 'ref:npu': '12345/2-678' }),
+    castle('node/5', 49.81, 14.45, {
+      name: 'Zřícenina hradu Pokusín',
+      ruins: 'yes',
+      'ref:npu': '12345/2-678',
+    }),
     castle('way/6', 49.82, 14.35, {}),
     castle('way/7', 50.9, 13.7, { name: 'Schloss Drüben' }),
     castle('way/8', 50.08, 14.43, { name: 'Vzorový palác', castle_type: 'palace' }),
-    castle('way/9', 49.83, 14.9, { name: 'Zámek Úřednice', amenity: 'townhall', opening_hours: 'Mo,We 08:00-17:00' }),
+    castle('way/9', 49.83, 14.9, {
+      name: 'Zámek Úřednice',
+      amenity: 'townhall',
+      opening_hours: 'Mo,We 08:00-17:00',
+    }),
   ],
   regions: boxedRegions(),
   municipalities: [
@@ -48,11 +56,23 @@ export const smallWorld = () => ({
     { number: '1000000004', name: 'Archeologické stopy', municipality: 'Jinde', register: '12345/2-678' },
     { number: '1000000005', name: 'Zámek', region: 'Zlínský kraj', municipality: 'Zkušebnice' },
   ],
-  national: [{ number: '1000000006', name: 'Zámek Zkušebnice', region: 'Středočeský kraj', municipality: 'Zkušebnice' }],
+  national: [
+    {
+      number: '1000000006',
+      name: 'Zámek Zkušebnice',
+      region: 'Středočeský kraj',
+      municipality: 'Zkušebnice',
+    },
+  ],
   cs: {
     categories: {
       'Kategorie:Hrady v Česku': ['Seznam hradů', 'Kategorie:Karlštejn', 'Kategorie:Hrady v okrese Beroun'],
-      'Kategorie:Hrady v okrese Beroun': ['Kategorie:Hrady v Česku', 'Karlštejn', 'Článkov (hrad)', 'Nikde (hrad)'],
+      'Kategorie:Hrady v okrese Beroun': [
+        'Kategorie:Hrady v Česku',
+        'Karlštejn',
+        'Článkov (hrad)',
+        'Nikde (hrad)',
+      ],
       'Kategorie:Karlštejn': ['Kaple'],
       'Kategorie:Zámky v Česku': ['Zkušebnice (zámek)', 'Kategorie:Zaniklé zámky v Česku'],
       'Kategorie:Zaniklé zámky v Česku': ['Adršpach (zámek)', 'Zatopenice (zámek)'],
@@ -65,11 +85,22 @@ export const smallWorld = () => ({
         english: 'Karlstejn',
         images: ['Karlštejn z jihu.jpg'],
       },
-      'Článkov (hrad)': { pageid: 2, item: 'Q900000002', position: { lat: 50.25, lon: 14.95 }, text: 'Hrad.', english: 'Článkov' },
+      'Článkov (hrad)': {
+        pageid: 2,
+        item: 'Q900000002',
+        position: { lat: 50.25, lon: 14.95 },
+        text: 'Hrad.',
+        english: 'Článkov',
+      },
       'Nikde (hrad)': { pageid: 3, item: 'Q900000003', text: 'Bez polohy.' },
       'Zkušebnice (zámek)': { pageid: 4, item: 'Q900000001', text: 'Zámek.', images: ['Zkušebnice.jpg'] },
       'Adršpach (zámek)': { pageid: 5, item: 'Q10712273', text: 'Zanikl jen v tomto testu.' },
-      'Zatopenice (zámek)': { pageid: 6, item: 'Q900000004', position: { lat: 49.75, lon: 14.95 }, text: 'Zanikl.' },
+      'Zatopenice (zámek)': {
+        pageid: 6,
+        item: 'Q900000004',
+        position: { lat: 49.75, lon: 14.95 },
+        text: 'Zanikl.',
+      },
       Kaple: { pageid: 7, item: 'Q900000005', position: { lat: 49.85, lon: 14.1 }, text: 'Kaple.' },
     },
   },
@@ -82,7 +113,13 @@ export const smallWorld = () => ({
   },
   commons: {
     categories: {
-      'Category:Karlštejn': ['Karlštejn z jihu.jpg', 'Brána.jpg', 'Bez licence.jpg', 'Půdorys.jpg', 'Video.webm'],
+      'Category:Karlštejn': [
+        'Karlštejn z jihu.jpg',
+        'Brána.jpg',
+        'Bez licence.jpg',
+        'Půdorys.jpg',
+        'Video.webm',
+      ],
     },
     metadataOf: (name) => (name === 'Bez licence.jpg' ? { Artist: 'Někdo' } : FREE),
   },
