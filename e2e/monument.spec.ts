@@ -8,7 +8,7 @@ const LEDNICE = '/monument/Q370990';
 const CAR_PARK = { lat: 49.9352, lon: 14.1838 };
 
 const photosOn = (page) => page.getByRole('figure');
-const placeRow = (page, name) => button(page, new RegExp(`${name}.* on foot`));
+const placeRow = (page, name) => button(page, new RegExp(`${name}.* walk`));
 
 async function premiumPhone(newPhone, options = {}) {
   const page = await newPhone({ path: KARLSTEJN, ...options });
@@ -64,7 +64,8 @@ test('a free user is told truthfully what Premium adds, and of nothing that we l
 
 test('a subscriber reads the hours, the description and the whole gallery', async ({ newPhone }) => {
   const { page } = await premiumPhone(newPhone);
-  await expect(shownText(page, 'November–March · Sat, Sun, holidays')).toBeVisible();
+  await expect(shownText(page, 'November–March')).toBeVisible();
+  await expect(shownText(page, 'Sat, Sun, holidays')).toBeVisible();
   await expect(shownText(page, '200 CZK (Sample)')).toBeVisible();
   await expect(shownText(page, /The last paragraph/)).toHaveCount(0);
   await button(page, 'Read more').click();
@@ -78,7 +79,8 @@ test('a subscriber reads the hours, the description and the whole gallery', asyn
 
 test('the same page in Czech', async ({ newPhone }) => {
   const { page } = await premiumPhone(newPhone, { language: 'cs' });
-  await expect(shownText(page, 'Duben–říjen · út–ne')).toBeVisible();
+  await expect(shownText(page, 'Duben–říjen')).toBeVisible();
+  await expect(shownText(page, 'Út–ne')).toBeVisible();
   await expect(shownText(page, /ukázkový popis/)).toBeVisible();
   await expect(shownText(page, '1,2 km na jihozápad · asi 25 min pěšky')).toBeVisible();
 });
@@ -86,7 +88,7 @@ test('the same page in Czech', async ({ newPhone }) => {
 test('Getting there leads with the best car park and stop, and hands them over', async ({ newPhone }) => {
   const { page } = await premiumPhone(newPhone, { permissions: ['clipboard-read', 'clipboard-write'] });
   await expect(placeRow(page, 'Best car park')).toContainText(
-    'Sample car park565 m south-west · about 10 min on foot',
+    'Sample car park565 m south-west · about 10 min walk',
   );
   await expect(placeRow(page, 'Nearest stop')).toContainText('Sample bus stop');
   await expect(shownText(page, 'Paid · 100 CZK (Sample)')).toBeVisible();
@@ -105,8 +107,8 @@ test('Getting there leads with the best car park and stop, and hands them over',
 
 test('a row and its symbol highlight each other, on the small map and full screen', async ({ newPhone }) => {
   const { page } = await premiumPhone(newPhone);
-  await button(page, 'Sample station').click();
-  await expect(placeRow(page, 'Sample station')).toHaveAttribute('aria-expanded', 'true');
+  await button(page, 'Sample crossroads').click();
+  await expect(placeRow(page, 'Sample crossroads')).toHaveAttribute('aria-expanded', 'true');
   await placeRow(page, 'Sample viewpoint').click();
   await expect(button(page, 'Sample viewpoint')).toHaveAttribute('aria-current', 'true');
 

@@ -1,4 +1,5 @@
-import type { Position } from './geo';
+import { distanceM, type Position } from './geo';
+import type { Poi } from './models/poi';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
@@ -23,4 +24,18 @@ export function walkingMinutes(straightM: number): number {
 /** As every maps app and satnav reads it, whatever the language: to about a metre. */
 export function coordinatesText({ lat, lon }: Position): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
+/** The place of a kind that leads "Getting there". */
+export const bestOf = (pois: readonly Poi[], kind: Poi['kind']): Poi | undefined =>
+  pois.find((poi) => poi.kind === kind);
+
+const SMALLEST_FRAME_M = 400;
+
+/** The places that a map should open on. Taking in a far railway station would pile the rest on one spot. */
+export function placesToFrame(monument: Position, pois: readonly Poi[]): Poi[] {
+  const leaders = [bestOf(pois, 'parking'), bestOf(pois, 'stop')].filter((poi) => poi !== undefined);
+  if (leaders.length === 0) return [...pois];
+  const radiusM = Math.max(SMALLEST_FRAME_M, ...leaders.map((poi) => 2 * distanceM(monument, poi)));
+  return pois.filter((poi) => distanceM(monument, poi) <= radiusM);
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { compassPoint, coordinatesText, walkingMinutes } from '../src/wayfinding';
+import { compassPoint, coordinatesText, placesToFrame, walkingMinutes } from '../src/wayfinding';
+import { northOf } from './places';
 
 test.each([
   [0.01, 0, 'N'],
@@ -23,4 +24,16 @@ test('a walk is never under a minute, and is rounded as it grows', () => {
 
 test('coordinates have a decimal point and five places', () => {
   expect(coordinatesText({ lat: 49.9, lon: 14.1879349 })).toBe('49.90000, 14.18793');
+});
+
+test('a map opens on the best places and their neighbours, and not on a far station', () => {
+  const monument = { lat: 50, lon: 14 };
+  const framed = (...places) =>
+    placesToFrame(
+      monument,
+      places.map(([kind, metres]) => ({ kind, metres, ...northOf(monument, metres) })),
+    ).map(({ metres }) => metres);
+  expect(framed(['parking', 150], ['stop', 300], ['stop', 550], ['stop', 3400])).toEqual([150, 300, 550]);
+  expect(framed(['parking', 150], ['stop', 3400])).toEqual([150, 3400]);
+  expect(framed(['viewpoint', 1800])).toEqual([1800]);
 });

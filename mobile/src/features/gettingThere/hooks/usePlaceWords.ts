@@ -9,7 +9,7 @@ import { useFormats } from '../../../hooks/useFormats';
 /** A place in the user's language. */
 export interface PlaceWords {
   name: string;
-  /** "570 m south-west · about 10 min on foot" */
+  /** "570 m south-west · about 10 min walk" */
   way: string;
   fromUser?: string;
   /** The facts that decide between places, for a closed card. */

@@ -1,6 +1,7 @@
 import type { MonumentDetail } from '@castles/core/api/monument';
 import type { Fix } from '@castles/core/models/fix';
 import type { Poi } from '@castles/core/models/poi';
+import { placesToFrame } from '@castles/core/wayfinding';
 import { useMemo, useState } from 'react';
 import type { PlaceCardProps } from '../components/PlaceCard';
 import { useCloseFix } from './useCloseFix';
@@ -25,7 +26,12 @@ export function usePlaces({ monument, pois }: MonumentDetail, firstSelectedId?: 
   const userFix = useCloseFix(monument);
   const wordsOf = usePlaceWords(monument);
   const actions = usePlaceActions();
-  const pins = useMemo(() => pois.map((poi) => ({ ...poi, label: wordsOf(poi).name })), [pois, wordsOf]);
+  const pins = useMemo(() => {
+    const framed = placesToFrame(monument, pois);
+    return pois
+      .filter((poi) => framed.includes(poi) || poi.id === selectedId)
+      .map((poi) => ({ ...poi, label: wordsOf(poi).name }));
+  }, [monument, pois, selectedId, wordsOf]);
   return {
     selectedId,
     mapProps: { monument, pins, selectedId, onSelect: select, userFix },

@@ -77,6 +77,6 @@ export const cs = {
     viewpoint_other: '{{count}} vyhlídek',
     one: '{{first}} v okolí',
     two: '{{first}} a {{second}} v okolí',
-    detail: 'S Premium je uvidíte na mapě i s dobou chůze',
+    detail: 'Na mapě je uvidíte s Premium',
   },
 };

@@ -26,7 +26,7 @@ export const en = {
     W: '{{distance}} west',
     NW: '{{distance}} north-west',
   },
-  walk: 'about {{time}} on foot',
+  walk: 'about {{time}} walk',
   fromYou: 'From you: {{way}}',
   youAreHere: 'You are here',
   straightLine:
@@ -73,6 +73,6 @@ export const en = {
     viewpoint_other: '{{count}} viewpoints',
     one: '{{first}} nearby',
     two: '{{first}} and {{second}} nearby',
-    detail: 'See them on a map, with walking times, in Premium',
+    detail: 'See them on a map with Premium',
   },
 };

@@ -1,5 +1,6 @@
 import type { MonumentDetail } from '@castles/core/api/monument';
 import { POI_KINDS } from '@castles/core/models/poi';
+import { bestOf } from '@castles/core/wayfinding';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Signpost from 'lucide-react-native/icons/signpost';
@@ -47,7 +48,7 @@ function Places({ detail }: SectionProps): ReactElement {
   const { monument, pois, surveyed } = detail;
   const { selectedId, mapProps, cardProps } = usePlaces(detail);
   const { openInMaps } = usePlaceActions();
-  const leaders = LEADING_KINDS.map((kind) => ({ kind, poi: pois.find((poi) => poi.kind === kind) }));
+  const leaders = LEADING_KINDS.map((kind) => ({ kind, poi: bestOf(pois, kind) }));
   const others = pois.filter((poi) => !leaders.some((leader) => leader.poi === poi));
 
   return (

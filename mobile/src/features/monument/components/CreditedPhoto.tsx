@@ -55,7 +55,7 @@ export function CreditedPhoto({
       fit={fit}
       fallback={fallback}
       onError={() => setFailedId(photo.id)}
-      className={`w-full rounded-card ${fit === 'contain' ? 'aspect-[4/3]' : 'aspect-[16/10]'}`}
+      className={`w-full rounded-card ${fit === 'contain' ? 'aspect-[3/2]' : 'aspect-[16/10]'}`}
     />
   );
   return (

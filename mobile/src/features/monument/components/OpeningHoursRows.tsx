@@ -25,10 +25,11 @@ export function OpeningHoursRows({ text }: { text: string }): ReactElement {
       .locale(i18n.language)
       .format(day ? t('hours.datePattern') : 'MMMM');
 
-  function whenText({ dates, days }: HoursRule): string {
-    const parts = [spansText(dates, dateText), spansText(days, (day) => t(`hours.day.${day}`))];
-    return capitalised(parts.filter(Boolean).join(' · ') || t('hours.daily'));
-  }
+  const hasSeasons = hours.rules.some(({ dates }) => dates.length > 0);
+  const seasons = hours.rules.map(({ dates }) => capitalised(spansText(dates, dateText) || t('hours.allYear')));
+
+  const daysText = ({ days }: HoursRule): string =>
+    capitalised(spansText(days, (day) => t(`hours.day.${day}`)) || t('hours.daily'));
 
   function timesText({ times }: HoursRule): string {
     const listed = times.map((ends) => ends.join('–')).join(', ');
@@ -39,7 +40,8 @@ export function OpeningHoursRows({ text }: { text: string }): ReactElement {
     <View className="gap-2">
       {hours.rules.map((rule, at) => (
         <View key={at}>
-          <FactRow label={whenText(rule)} value={timesText(rule)} />
+          {hasSeasons && seasons[at] !== seasons[at - 1] && <Words kind="label">{seasons[at]}</Words>}
+          <FactRow label={daysText(rule)} value={timesText(rule)} />
           {rule.comment ? (
             <Words kind="meta" tone="muted" className="text-right">
               {rule.comment}

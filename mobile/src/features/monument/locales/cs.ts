@@ -27,6 +27,7 @@ export const cs = {
   hours: {
     day: { Mo: 'po', Tu: 'út', We: 'st', Th: 'čt', Fr: 'pá', Sa: 'so', Su: 'ne', PH: 'svátky' },
     datePattern: 'D. M.',
+    allYear: 'Celý rok',
     daily: 'Denně',
     closed: 'Zavřeno',
     allDay: 'Nonstop',

@@ -27,6 +27,7 @@ export const en = {
   hours: {
     day: { Mo: 'Mon', Tu: 'Tue', We: 'Wed', Th: 'Thu', Fr: 'Fri', Sa: 'Sat', Su: 'Sun', PH: 'holidays' },
     datePattern: 'D MMM',
+    allYear: 'All year',
     daily: 'Daily',
     closed: 'Closed',
     allDay: 'Open 24 hours',
