@@ -71,6 +71,21 @@ test.each(['guest', 'free', 'lapsed'])(
   },
 );
 
+test('requests that arrive together each get their own answer', async () => {
+  const asked = [
+    [premium, KARLSTEJN],
+    [server.guest, KARLSTEJN],
+    [premium, `${KARLSTEJN}?language=cs`],
+    [server.guest, '/monuments/Q370990'],
+    [server.guest, '/monuments/Q0'],
+  ];
+  const bodyOf = async ([caller, path]) => (await caller.get(path)).body;
+  const alone = [];
+  for (const each of asked) alone.push(await bodyOf(each));
+  const together = await Promise.all(Array(8).fill(asked).flat().map(bodyOf));
+  expect(together).toEqual(Array(8).fill(alone).flat());
+});
+
 test('what has no licence is neither served nor counted', async () => {
   await addMonument('unlicensed', {
     openingHours: '24/7',

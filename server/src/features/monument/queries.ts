@@ -5,10 +5,9 @@ import { type Photo, photoPath } from '@castles/core/models/photo';
 import type { Poi, PoiKind } from '@castles/core/models/poi';
 import type { Language } from '@castles/core/models/primitives';
 import type { TextBlock } from '@castles/core/models/textBlock';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { batched } from '../../db/batched';
 import { type Database, preparedOnce } from '../../db/database';
-import { monuments } from '../../db/schema/catalogue';
-import { surroundings } from '../../db/schema/surroundings';
 
 interface DetailRow {
   monument: Omit<Monument, 'cover'> & { retired: boolean };
@@ -22,11 +21,12 @@ interface DetailRow {
 const CREDIT = sql.raw('author, source, licence, source_url as "sourceUrl", licence_url as "licenceUrl"');
 const HAS_LICENCE = sql.raw(String.raw`licence ~ '\S'`);
 
-// One statement and one column: the round trip, and the driver's work for each column, cost more than the lookups.
-const detailRow = preparedOnce((db) =>
+// One statement that builds the JSON: a round trip, or the driver's work on many columns, costs more than the lookups.
+const detailRows = preparedOnce((db) =>
   db
     .select({
-      row: sql<DetailRow>`json_build_object(
+      asked: sql<string>`asked`,
+      row: sql<DetailRow | null>`(select json_build_object(
         'monument', json_build_object(
           'id', id, 'osmId', osm_id, 'name', name, 'type', type, 'condition', condition, 'lat', lat, 'lon', lon,
           'region', region, 'municipality', municipality, 'notable', notable, 'heritageId', heritage_id,
@@ -43,17 +43,13 @@ const detailRow = preparedOnce((db) =>
           where monument_id = monuments.id and ${HAS_LICENCE}
           order by language <> ${sql.placeholder('language')}, id limit 1) block),
         'pois', pois,
-        'surveyed', surveyed)`,
+        'surveyed', surveyed)
+        from monuments left join surroundings on monument_id = id
+        where id = (select coalesce(merged_into, id) from monuments where id = asked))`,
     })
-    .from(monuments)
-    .leftJoin(surroundings, eq(surroundings.monumentId, monuments.id))
-    .where(
-      eq(
-        monuments.id,
-        sql`(select coalesce(merged_into, id) from monuments where id = ${sql.placeholder('id')})`,
-      ),
-    )
-    .prepare('monument_detail'),
+    // Unlike an array, JSON hides its length from the planner, which therefore keeps one plan for all batches.
+    .from(sql`json_array_elements_text(${sql.placeholder('ids')}::text::json) as asked`)
+    .prepare('monument_details'),
 );
 
 function detailOf(row: DetailRow): MonumentDetail {
@@ -96,12 +92,13 @@ function detailOf(row: DetailRow): MonumentDetail {
   };
 }
 
-/** All that is licensed of a monument, as a subscriber sees it. */
-export async function findDetail(
+/** Gives a function that finds all that is licensed of a monument, as a subscriber sees it. */
+export function detailFinder(
   db: Database,
-  id: string,
   language: Language,
-): Promise<MonumentDetail | undefined> {
-  const [found] = await detailRow(db).execute({ id, language });
-  return found && detailOf(found.row);
+): (id: string) => Promise<MonumentDetail | undefined> {
+  return batched(async (ids: string[]) => {
+    const found = await detailRows(db).execute({ ids: JSON.stringify(ids), language });
+    return new Map(found.map(({ asked, row }) => [asked, row ? detailOf(row) : undefined]));
+  });
 }

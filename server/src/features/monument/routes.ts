@@ -4,14 +4,15 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../context';
 import { notFound } from '../../http/errors';
 import { serve } from '../../http/serve';
-import { findDetail } from './queries';
+import { detailFinder } from './queries';
 
 export function monumentRoutes(api: FastifyInstance, { db }: ServerContext): void {
+  const findDetail = { en: detailFinder(db, 'en'), cs: detailFinder(db, 'cs') };
   serve(
     api,
     getMonument,
     async ({ params, query, audience }) => {
-      const detail = await findDetail(db, params.id, query.language);
+      const detail = await findDetail[query.language](params.id);
       if (!detail) throw notFound('monument');
       return detailFor(audience, detail);
     },

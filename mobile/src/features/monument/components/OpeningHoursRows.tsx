@@ -26,7 +26,9 @@ export function OpeningHoursRows({ text }: { text: string }): ReactElement {
       .format(day ? t('hours.datePattern') : 'MMMM');
 
   const hasSeasons = hours.rules.some(({ dates }) => dates.length > 0);
-  const seasons = hours.rules.map(({ dates }) => capitalised(spansText(dates, dateText) || t('hours.allYear')));
+  const seasons = hours.rules.map(({ dates }) =>
+    capitalised(spansText(dates, dateText) || t('hours.allYear')),
+  );
 
   const daysText = ({ days }: HoursRule): string =>
     capitalised(spansText(days, (day) => t(`hours.day.${day}`)) || t('hours.daily'));
