@@ -122,7 +122,7 @@ export default defineConfig(
     ['features/*/components/**'],
     SCREENS,
     DATA,
-    ban('Components render props.', '../hooks/*', '../../*/hooks/*'),
+    ban('Components render props.', '../hooks/*', '../../[a-z]*/hooks/*'),
   ),
   appBans(['features/*/hooks/**'], SCREENS),
   appBans(['features/*/services/**'], SCREENS, HOOKS_AND_VIEWS),
