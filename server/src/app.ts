@@ -1,10 +1,10 @@
 import { getHealth } from '@castles/core/api/health';
-import fastifySwagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ServerContext } from './context';
-import { type AccountsParts, accountsRoutes } from './features/accounts/routes';
+import type { AccountsParts } from './features/accounts/parts';
+import { accountsRoutes } from './features/accounts/routes';
 import { type BillingParts, billingRoutes } from './features/billing/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { eventsRoutes } from './features/events/routes';
@@ -17,11 +17,16 @@ import { type PhotosParts, photosRoutes } from './features/photos/routes';
 import { syncRoutes } from './features/sync/routes';
 import { answerError } from './http/errors';
 import { guardRoutes } from './http/guard';
+import { serveOpenApi } from './http/openApi';
 import { servePreview } from './http/preview';
+import { limitWrites } from './http/rateLimits';
+import { addSecurityHeaders } from './http/securityHeaders';
 import { serve } from './http/serve';
 
 /** A route that takes more says so itself. */
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** Enough for a photo on a weak signal. */
+const RECEIVE_LIMIT_MS = 120_000;
 
 /** What differs between production, local mode and tests. */
 export interface ServerParts extends ServerContext {
@@ -36,19 +41,24 @@ export interface ServerParts extends ServerContext {
 
 /** The whole server, not yet listening. */
 export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
-  const app = Fastify({ bodyLimit: BODY_LIMIT_BYTES, frameworkErrors: answerError, ...parts.fastify });
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: RECEIVE_LIMIT_MS,
+    // A request that arrives on an open connection during shutdown is served like any other.
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+    ...parts.fastify,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
 
-  await app.register(fastifySwagger, {
-    openapi: { info: { title: 'Castle Visit Tracker API', version: '1' } },
-    transform: jsonSchemaTransform,
-  });
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  addSecurityHeaders(app);
+  await serveOpenApi(app);
 
   await app.register(async (api) => {
     guardRoutes(api, parts);
+    limitWrites(api, parts, parts.accounts.limits.writes);
     parts.extend?.(api);
     serve(api, getHealth, async () => {
       await parts.db.execute(sql`select 1`);

@@ -1,4 +1,10 @@
-import { type Audience, type Capability, isPremiumCapability, may } from '@castles/core/access';
+import {
+  type Audience,
+  type Capability,
+  ignoresAccessToken,
+  isPremiumCapability,
+  may,
+} from '@castles/core/access';
 import { audienceOf } from '@castles/core/entitlement';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
@@ -17,6 +23,9 @@ declare module 'fastify' {
 }
 
 const signInFirst = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in first');
+
+export const accessTokenOf = (request: FastifyRequest): string =>
+  request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
 
 /** The caller of a route whose rule admits no guests. */
 export function userOf(request: FastifyRequest): UserRow {
@@ -46,9 +55,8 @@ export function guardRoutes(api: FastifyInstance, { db, now }: ServerContext): v
     void reply.header('cache-control', 'no-store');
     const { authorization } = request.headers;
     const { access } = request.routeOptions.config;
-    // Signing in must work for a caller whose old token is dead.
-    if (authorization !== undefined && access !== 'signIn') {
-      request.user = await findUserByToken(db, authorization.replace(/^Bearer /i, ''));
+    if (authorization !== undefined && !(access && ignoresAccessToken(access))) {
+      request.user = await findUserByToken(db, accessTokenOf(request));
       if (!request.user) throw new Refusal(401, 'unauthorized', 'The access token is not valid');
       request.audience = audienceOf(request.user, now());
     }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { openEmbedded } from '../db/embedded';
 import { databaseSettings, openDatabase } from '../db/open';
 import { photosFromSettings, photosSettings } from '../features/photos/settings';
-import { listenUntilStopped } from '../http/listen';
+import { listenUntilStopped, portSetting } from '../http/listen';
 import { privateLogger } from '../http/logging';
 import { runCommand } from '../operatorError';
 import { PREVIEW_DIR } from '../paths';
@@ -14,7 +14,7 @@ import { buildLocalServer } from './server';
 const localSettings = z.object({
   ...databaseSettings.shape,
   ...photosSettings.shape,
-  PORT: z.coerce.number().int().min(0).max(65535).default(8787),
+  PORT: portSetting,
   // Anyone who can reach local mode can sign in as anyone, so it leaves loopback only when told to.
   LOCAL_HOST: z.string().default('127.0.0.1'),
 });

@@ -8,7 +8,9 @@ export interface Session {
   token: string | null;
 }
 
-export const useSession = create<Session>(() => ({ user: null, token: null }));
+export const NO_SESSION: Session = { user: null, token: null };
+
+export const useSession = create<Session>(() => NO_SESSION);
 
 export const ownerOf = (session: Session): Owner => session.user?.id ?? GUEST;
 

@@ -1,5 +1,6 @@
-import { ENTITLEMENTS, PROVIDERS } from '@castles/core/models/user';
-import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { LANGUAGES } from '@castles/core/models/primitives';
+import { BROWSER_PROVIDERS, ENTITLEMENTS, PROVIDERS } from '@castles/core/models/user';
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
 export const users = pgTable('users', {
@@ -13,6 +14,8 @@ export const users = pgTable('users', {
   syncCounter: bigint({ mode: 'number' }).notNull().default(0),
   /** Renewed with the counter, to tell it from the same number reached again after a restored backup. */
   syncMark: text().notNull().default(''),
+  /** The id is made from this and the first identity, so both together can make it again. */
+  recoveryKey: uuid().notNull().defaultRandom(),
   createdAt: instant().notNull(),
 });
 export type UserRow = typeof users.$inferSelect;
@@ -25,8 +28,20 @@ export const userReference = () =>
 
 export const identities = pgTable(
   'identities',
-  { provider: text({ enum: PROVIDERS }).notNull(), subject: text().notNull(), userId: userReference() },
-  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+  {
+    provider: text({ enum: PROVIDERS }).notNull(),
+    subject: text().notNull(),
+    userId: userReference(),
+    /** Set only where the provider can vouch for the address. Nothing else joins two identities. */
+    provedEmail: text(),
+    /** Apple's, kept so that it can be revoked when the account is deleted. */
+    refreshToken: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.provider, table.subject] }),
+    index().on(table.userId),
+    index().on(table.provedEmail),
+  ],
 );
 
 export const sessions = pgTable(
@@ -34,3 +49,45 @@ export const sessions = pgTable(
   { tokenHash: text().primaryKey(), userId: userReference(), createdAt: instant().notNull() },
   (table) => [index().on(table.userId)],
 );
+
+/** Why someone is proving who they are, and for which device. */
+const errandColumns = () => ({
+  purpose: text({ enum: ['signIn', 'deletion'] }).notNull(),
+  /** Null where no device is bound: on the deletion page, and for a local token. */
+  challenge: text(),
+  redirectUri: text(),
+  language: text({ enum: LANGUAGES }).notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** A browser that is away at a provider's page. */
+export const handoffs = pgTable('handoffs', {
+  stateHash: text().primaryKey(),
+  provider: text({ enum: BROWSER_PROVIDERS }).notNull(),
+  nonce: text().notNull(),
+  appState: text(),
+  ...errandColumns(),
+});
+
+/** An identity that whoever holds the code has proved. */
+export const proofs = pgTable('proofs', {
+  codeHash: text().primaryKey(),
+  provider: text({ enum: PROVIDERS }).notNull(),
+  subject: text().notNull(),
+  email: text(),
+  isEmailProved: boolean().notNull(),
+  name: text(),
+  refreshToken: text(),
+  ...errandColumns(),
+});
+export type ProofRow = typeof proofs.$inferSelect;
+
+/** Deleted accounts' tokens that Apple has yet to hear of. */
+export const revocations = pgTable('revocations', { refreshToken: text().primaryKey() });
+
+/** The rate limits' counts, which all instances share. */
+export const rateCounts = pgTable('rate_counts', {
+  keyHash: text().primaryKey(),
+  count: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

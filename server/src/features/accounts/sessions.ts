@@ -1,14 +1,16 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { type Database, preparedOnce } from '../../db/database';
 import { sessions, type UserRow, users } from '../../db/schema/accounts';
-
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
+import { hashOf, newToken } from '../../tokens';
 
 export async function openSession(db: Database, userId: string, now: Date): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db.insert(sessions).values({ tokenHash: hashOf(token), userId, createdAt: now });
   return token;
+}
+
+export async function closeSession(db: Database, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, hashOf(token)));
 }
 
 const userByTokenHash = preparedOnce((db) =>

@@ -1,1 +1,73 @@
-export const cs = {};
+export const cs = {
+  guest: {
+    title: 'Mějte deník v bezpečí',
+    message:
+      'Bezplatný účet zálohuje vaše návštěvy a přenese je do dalších zařízení. Ty z tohoto telefonu si vezmete s sebou.',
+    action: 'Přihlásit se',
+  },
+  refused: {
+    title: 'Přihlášení skončilo',
+    message: 'Deník zůstává v tomto telefonu. Přihlaste se ke stejnému účtu a zálohování bude pokračovat.',
+    action: 'Znovu se přihlásit',
+  },
+  provider: { email: 'E-mailový účet', google: 'Účet Google', apple: 'Účet Apple' },
+  language: 'Jazyk',
+  links: {
+    title: 'Další',
+    blocked: 'Blokovaní uživatelé',
+    sources: 'Zdroje a licence',
+    terms: 'Podmínky užívání',
+    privacy: 'Soukromí',
+  },
+  name: {
+    change: 'Změnit jméno',
+    label: 'Zobrazované jméno',
+    about: 'Ostatní ho uvidí u vašich zápisů v návštěvní knize a u veřejných seznamů.',
+    invalid: 'Použijte nejvýše {{max}} znaků, z toho aspoň jedno písmeno nebo číslici.',
+  },
+  signIn: {
+    title: 'Přihlášení',
+    email: 'E-mailová adresa',
+    emailInvalid: 'Zadejte adresu ve tvaru eva@example.org.',
+    sendLink: 'Poslat odkaz',
+    or: 'nebo',
+    continueWith: { google: 'Pokračovat přes Google', apple: 'Pokračovat přes Apple' },
+    consent: 'Přihlášením přijímáte podmínky užívání.',
+    sentTitle: 'Podívejte se do pošty',
+    sentMessage:
+      'Na adresu {{email}} jsme poslali odkaz. Otevřete ho do {{minutes}} minut v tomto zařízení. Pokud nedorazí, zkuste složku s nevyžádanou poštou.',
+    sendAgain: 'Poslat znovu',
+    otherWay: 'Použít jinou adresu nebo způsob',
+    finishing: 'Přihlašujeme vás…',
+    done: 'Přihlášení proběhlo',
+    failure: {
+      bad_proof: 'Odkaz vypršel, už byl použit, nebo patří jinému zařízení. Nechte si poslat nový.',
+      other_device:
+        'Odkaz funguje jednou a jen v zařízení, které o něj požádalo. Otevřete ho tam, nebo si zde nechte poslat nový.',
+      provider_failed: 'Přihlášení se nepodařilo ověřit. Zkuste to znovu, nebo použijte e-mail.',
+      mail_failed: 'E-mail se nepodařilo odeslat. Zkuste to za chvíli.',
+      mail_refused: 'Tato adresa poštu nepřijímá. Zkontrolujte, zda v ní není překlep.',
+    },
+  },
+  signOut: {
+    action: 'Odhlásit se',
+    unsentTitle_one: '{{count, number}} změna není zálohovaná',
+    unsentTitle_few: '{{count, number}} změny nejsou zálohované',
+    unsentTitle_other: '{{count, number}} změn není zálohováno',
+    unsentMessage:
+      'Co není zálohované, zůstane v tomto telefonu a odešle se, až se tu k tomuto účtu znovu přihlásíte. Pokud aplikaci do té doby odstraníte, přijdete o to.',
+    anyway: 'Přesto se odhlásit',
+    stay: 'Neodhlašovat',
+    done: 'Odhlášení proběhlo',
+  },
+  deletion: {
+    action: 'Smazat účet',
+    title: 'Smazat váš účet?',
+    message:
+      'Vaše návštěvy, fotky, seznamy a zápisy v návštěvní knize ihned odstraníme z našeho serveru i z tohoto telefonu. Nelze to vrátit.',
+    subscription:
+      'Smazáním účtu se předplatné neruší. Obchod vám ho bude účtovat, dokud ho nezrušíte v App Storu nebo na Google Play.',
+    confirm: 'Smazat vše',
+    done: 'Účet je smazán',
+  },
+};

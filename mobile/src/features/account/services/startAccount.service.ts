@@ -1,6 +1,42 @@
-import { preference } from '../../../services/storage/preferences';
-import { type Session, useSession } from '../../../services/session/sessionStore';
+import { onAppEvent } from '../../../services/appEvents';
+import { onForeground } from '../../../services/lifecycle/foreground';
+import { onReconnect } from '../../../services/network/connection';
+import { useSession } from '../../../services/session/sessionStore';
+import { readSession, storeSession } from '../../../services/session/storedSession';
+import { deletionAskedFor, forgetAccount } from './deleteAccount.service';
+import { adoptGuestData } from './ownedData';
+import { refreshProfile } from './profile.service';
+import { requestSignIn } from './requestSignIn.service';
+
+async function handleRefusal(refused: string): Promise<void> {
+  const deleted = await deletionAskedFor.read();
+  const { user, token } = useSession.getState();
+  if (!user || token !== refused) return;
+  if (deleted === user.id) return forgetAccount(user.id);
+  useSession.setState({ token: null });
+  void requestSignIn();
+  await storeSession({ user, token: null });
+}
+
+/** Brings a name that was changed on another device, and settles a deletion that never got its reply. */
+async function checkAccount(): Promise<void> {
+  if (!useSession.getState().token) return;
+  const wasInDoubt = await deletionAskedFor.read();
+  await refreshProfile();
+  if (wasInDoubt) await deletionAskedFor.clear();
+}
+
+// Each of these steps runs again at the next start, so a failure needs no word to the user.
+const quietly = (step: Promise<void>): Promise<void> => step.catch(() => undefined);
 
 export async function startAccount(): Promise<void> {
-  useSession.setState((await preference<Session>('session').read()) ?? {});
+  const session = await readSession();
+  if (session.user) await quietly(adoptGuestData(session.user.id));
+  useSession.setState(session);
+
+  const check = (): void => void quietly(checkAccount());
+  onAppEvent('tokenRefused', ({ token }) => void quietly(handleRefusal(token)));
+  onForeground(check);
+  onReconnect(check);
+  check();
 }

@@ -1,0 +1,33 @@
+import { deleteMe } from '@castles/core/api/accounts';
+import { callServer } from '../../../services/api/callServer';
+import { CallFailure } from '../../../services/api/failure';
+import type { Owner } from '../../../services/session/owner';
+import { currentOwner, NO_SESSION, useSession } from '../../../services/session/sessionStore';
+import { storeSession } from '../../../services/session/storedSession';
+import { preference } from '../../../services/storage/preferences';
+import { wipeData } from './ownedData';
+import { recoveryKey } from './signInKeys';
+
+/** Set while a deletion's outcome is unknown. If its reply was lost, the next 401 means that it went through. */
+export const deletionAskedFor = preference<Owner>('session.deletionAskedFor');
+
+export async function forgetAccount(owner: Owner): Promise<void> {
+  // First, so that a sync under way writes nothing more for this owner.
+  if (currentOwner() === owner) useSession.setState(NO_SESSION);
+  await wipeData(owner);
+  await recoveryKey.clear();
+  await storeSession(useSession.getState());
+  await deletionAskedFor.clear();
+}
+
+/** Deletes the account on the server, and then all that the phone holds of it. */
+export async function deleteAccount(): Promise<void> {
+  const owner = currentOwner();
+  await deletionAskedFor.write(owner);
+  try {
+    await callServer(deleteMe, {});
+  } catch (error) {
+    if (!(error instanceof CallFailure && error.code === 'unauthorized')) throw error;
+  }
+  await forgetAccount(owner);
+}

@@ -1,0 +1,11 @@
+import { getMe, updateMe } from '@castles/core/api/accounts';
+import { callServer } from '../../../services/api/callServer';
+import { updateUser } from '../../../services/session/storedSession';
+
+export async function refreshProfile(): Promise<void> {
+  await updateUser((await callServer(getMe, {})).user);
+}
+
+export async function changeDisplayName(displayName: string): Promise<void> {
+  await updateUser((await callServer(updateMe, { body: { displayName } })).user);
+}

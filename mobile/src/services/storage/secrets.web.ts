@@ -1,0 +1,2 @@
+// A browser has no keychain.
+export { preference as secret } from './preferences';

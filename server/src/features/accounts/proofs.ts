@@ -1,0 +1,67 @@
+import { SIGN_IN_LIFETIME_MINUTES, SIGN_IN_RETURN_PATH } from '@castles/core/api/accounts';
+import { and, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { type ProofRow, proofs } from '../../db/schema/accounts';
+import { Refusal } from '../../http/errors';
+import { hashOf, newToken } from '../../tokens';
+
+const APP_SCHEME = 'castlevisits://';
+
+/** Who someone has shown themselves to be. */
+export type Identity = Pick<ProofRow, 'provider' | 'subject' | 'email' | 'isEmailProved'> &
+  Partial<Pick<ProofRow, 'name' | 'refreshToken'>>;
+
+/** What they are proving it for. */
+export type Errand = Pick<ProofRow, 'purpose' | 'challenge' | 'redirectUri' | 'language'>;
+
+export const expiryFrom = (now: Date): Date => new Date(now.getTime() + SIGN_IN_LIFETIME_MINUTES * 60_000);
+
+/** A code may go to the app or to our own origin, and nowhere else. */
+export function checkRedirect(redirectUri: string, publicUrl: string): string {
+  if ([APP_SCHEME, `${publicUrl}/`].some((base) => redirectUri === base + SIGN_IN_RETURN_PATH))
+    return redirectUri;
+  throw new Refusal(400, 'bad_redirect', `The redirect must be ${APP_SCHEME}${SIGN_IN_RETURN_PATH}`);
+}
+
+/** Gives the code that stands for an identity until it is used or expires. */
+export async function issueProof(
+  { db, now }: ServerContext,
+  identity: Identity,
+  errand: Errand,
+): Promise<string> {
+  const code = newToken();
+  await db
+    .insert(proofs)
+    .values({ ...errand, ...identity, codeHash: hashOf(code), expiresAt: expiryFrom(now()) });
+  return code;
+}
+
+const live = (code: string, purpose: Errand['purpose'], now: Date): SQL | undefined =>
+  and(eq(proofs.codeHash, hashOf(code)), eq(proofs.purpose, purpose), gt(proofs.expiresAt, now));
+
+/** Leaves the proof usable, so that a mail scanner that opens its link spends nothing. */
+export async function readProof(
+  { db, now }: ServerContext,
+  code: string,
+  purpose: Errand['purpose'],
+): Promise<ProofRow | undefined> {
+  const [proof] = await db
+    .select()
+    .from(proofs)
+    .where(live(code, purpose, now()));
+  return proof;
+}
+
+/** Spends a proof on signing in. The wrong verifier leaves it for the device that has the right one. */
+export async function takeProof(
+  { db, now }: ServerContext,
+  code: string,
+  verifier = '',
+): Promise<ProofRow | undefined> {
+  const isForThisDevice = or(isNull(proofs.challenge), eq(proofs.challenge, hashOf(verifier)));
+  const [proof] = await db
+    .delete(proofs)
+    .where(and(live(code, 'signIn', now()), isForThisDevice))
+    .returning();
+  return proof;
+}

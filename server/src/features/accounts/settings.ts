@@ -1,0 +1,79 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
+import { SignJWT } from 'jose';
+import { z } from 'zod';
+import { RATE_LIMITS } from '../../http/rateLimits';
+import { APPLE_ISSUER, identityProvider } from './identityProviders';
+import { smtpMailer } from './mail';
+import type { AccountsParts } from './parts';
+
+const isSafeOrigin = (url: string): boolean =>
+  /^(https:\/\/[^/?#@]+|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?)\/?$/.test(url) && URL.canParse(url);
+
+function appleKeyOf(pem: string, context: z.RefinementCtx): KeyObject {
+  try {
+    // A one-line setting writes its line breaks as \n.
+    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
+    if (key.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key;
+  } catch {
+    // Reported below, without quoting the key.
+  }
+  context.addIssue('must be the text of the .p8 file from Apple');
+  return z.NEVER;
+}
+
+export const accountsSettings = z.object({
+  PUBLIC_URL: z
+    .string()
+    .refine(isSafeOrigin, 'must be an https:// address without a path')
+    .transform((url) => new URL(url).origin),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  GOOGLE_SIGN_IN_CLIENT_ID: z.string(),
+  GOOGLE_SIGN_IN_CLIENT_SECRET: z.string(),
+  GOOGLE_SIGN_IN_AUTHORIZE_URL: z.url().default('https://accounts.google.com/o/oauth2/v2/auth'),
+  GOOGLE_SIGN_IN_TOKEN_URL: z.url().default('https://oauth2.googleapis.com/token'),
+  GOOGLE_SIGN_IN_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
+  APPLE_SIGN_IN_CLIENT_ID: z.string(),
+  APPLE_SIGN_IN_TEAM_ID: z.string(),
+  APPLE_SIGN_IN_KEY_ID: z.string(),
+  APPLE_SIGN_IN_PRIVATE_KEY: z.string().transform(appleKeyOf),
+  APPLE_SIGN_IN_URL: z.url().default(APPLE_ISSUER),
+});
+type AccountsSettings = z.output<typeof accountsSettings>;
+
+function appleClientSecret(settings: AccountsSettings): Promise<string> {
+  return new SignJWT()
+    .setProtectedHeader({ alg: 'ES256', kid: settings.APPLE_SIGN_IN_KEY_ID })
+    .setIssuer(settings.APPLE_SIGN_IN_TEAM_ID)
+    .setSubject(settings.APPLE_SIGN_IN_CLIENT_ID)
+    .setAudience(APPLE_ISSUER)
+    .setIssuedAt()
+    .setExpirationTime('5m')
+    .sign(settings.APPLE_SIGN_IN_PRIVATE_KEY);
+}
+
+export function accountsFromSettings(settings: AccountsSettings): AccountsParts {
+  const atApple = (name: string): string => new URL(`/auth/${name}`, settings.APPLE_SIGN_IN_URL).href;
+  return {
+    publicUrl: () => settings.PUBLIC_URL,
+    sendMail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    limits: RATE_LIMITS,
+    providers: {
+      google: identityProvider('google', {
+        authorizeUrl: settings.GOOGLE_SIGN_IN_AUTHORIZE_URL,
+        tokenUrl: settings.GOOGLE_SIGN_IN_TOKEN_URL,
+        keysUrl: settings.GOOGLE_SIGN_IN_KEYS_URL,
+        clientId: settings.GOOGLE_SIGN_IN_CLIENT_ID,
+        clientSecret: async () => settings.GOOGLE_SIGN_IN_CLIENT_SECRET,
+      }),
+      apple: identityProvider('apple', {
+        authorizeUrl: atApple('authorize'),
+        tokenUrl: atApple('token'),
+        keysUrl: atApple('keys'),
+        revokeUrl: atApple('revoke'),
+        clientId: settings.APPLE_SIGN_IN_CLIENT_ID,
+        clientSecret: () => appleClientSecret(settings),
+      }),
+    },
+  };
+}

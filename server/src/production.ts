@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { buildServer } from './app';
+import { openPostgres } from './db/postgres';
+import { accountsFromSettings, accountsSettings } from './features/accounts/settings';
+import { billingFromSettings, billingSettings } from './features/billing/settings';
+import { seedCatalogue } from './features/catalogue/seed';
+import { photosFromSettings, photosSettings } from './features/photos/settings';
+import { listenUntilStopped, portSetting } from './http/listen';
+import { privateLogger } from './http/logging';
+import { runCommand } from './operatorError';
+import { readSettings } from './settings';
+
+/** The app has given up after 10 s; a connection that is held much longer than that has gone silent. */
+const HOLD_LIMIT_MS = 15_000;
+
+const serverSettings = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: portSetting,
+  // Proxies on this machine or a private network are believed about a client's address; the internet is not.
+  TRUSTED_PROXIES: z.string().default('loopback,linklocal,uniquelocal'),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('warn'),
+});
+
+runCommand(async () => {
+  const settings = readSettings(
+    serverSettings.and(accountsSettings).and(billingSettings).and(photosSettings),
+  );
+  const parts = {
+    accounts: accountsFromSettings(settings),
+    billing: billingFromSettings(settings),
+    photos: photosFromSettings(settings),
+  };
+  const { db, close } = await openPostgres(settings.DATABASE_URL, {
+    size: settings.DATABASE_POOL_SIZE,
+    holdLimitMs: HOLD_LIMIT_MS,
+  });
+  await seedCatalogue(db);
+  const app = await buildServer({
+    ...parts,
+    db,
+    now: () => new Date(),
+    fastify: { logger: privateLogger(settings.LOG_LEVEL), trustProxy: settings.TRUSTED_PROXIES },
+  });
+  app.addHook('onClose', close);
+  console.log(`Castle Visit Tracker is at ${await listenUntilStopped(app, settings.HOST, settings.PORT)}`);
+});
