@@ -1,8 +1,47 @@
+CREATE TABLE "handoffs" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"nonce" text NOT NULL,
+	"app_state" text,
+	"purpose" text NOT NULL,
+	"challenge" text,
+	"redirect_uri" text,
+	"language" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "identities" (
 	"provider" text NOT NULL,
 	"subject" text NOT NULL,
 	"user_id" uuid NOT NULL,
+	"proved_email" text,
+	"refresh_token" text,
 	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "proofs" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"email" text,
+	"is_email_proved" boolean NOT NULL,
+	"name" text,
+	"refresh_token" text,
+	"purpose" text NOT NULL,
+	"challenge" text,
+	"redirect_uri" text,
+	"language" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counts" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "revocations" (
+	"refresh_token" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -20,6 +59,7 @@ CREATE TABLE "users" (
 	"entitlement_expires_at" timestamp (3) with time zone,
 	"sync_counter" bigint DEFAULT 0 NOT NULL,
 	"sync_mark" text DEFAULT '' NOT NULL,
+	"recovery_key" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -181,6 +221,7 @@ ALTER TABLE "surroundings" ADD CONSTRAINT "surroundings_monument_id_monuments_id
 ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "identities_proved_email_index" ON "identities" USING btree ("proved_email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint

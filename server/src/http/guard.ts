@@ -1,10 +1,4 @@
-import {
-  type Audience,
-  type Capability,
-  ignoresAccessToken,
-  isPremiumCapability,
-  may,
-} from '@castles/core/access';
+import { type Audience, type Capability, isPremiumCapability, may } from '@castles/core/access';
 import { audienceOf } from '@castles/core/entitlement';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
@@ -21,6 +15,9 @@ declare module 'fastify' {
     audience: Audience;
   }
 }
+
+export const ignoresAccessToken = (access: string): boolean =>
+  ['signIn', 'storeNotifications'].includes(access);
 
 const signInFirst = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in first');
 

@@ -67,7 +67,11 @@ export function limitWrites(api: FastifyInstance, context: ServerContext, limit:
   const hook = (request: FastifyRequest): Promise<void> => countWrite(request.user?.id ?? clientOf(request));
   api.addHook('onRoute', (route) => {
     // The stores send their notifications in bursts, from few addresses.
-    if (route.method === 'GET' || route.method === 'HEAD' || route.config?.access === 'storeNotifications')
+    if (
+      route.method === 'GET' ||
+      route.method === 'HEAD' ||
+      String(route.config?.access) === 'storeNotifications'
+    )
       return;
     route.onRequest = [hook, route.onRequest ?? []].flat();
   });
