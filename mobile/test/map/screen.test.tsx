@@ -184,6 +184,7 @@ it('explains a refused permission, with the way to the settings', async () => {
 
 it('explains itself without a Google key, and still records a visit', async () => {
   Constants.expoConfig.extra.hasMapKey = { ios: false, android: true };
+  locationSource.readAccess = () => new Promise((resolve) => setTimeout(resolve, 0, 'precise'));
   await renderScreen(MapScreen);
   await waitFor(() => expect(watchers.size).toBe(1), PATIENCE);
   expect(screen.getByText('This build has no map')).toBeTruthy();
