@@ -155,6 +155,47 @@ CREATE TABLE "text_blocks" (
 	"licence_url" text
 );
 --> statement-breakpoint
+CREATE TABLE "events" (
+	"id" text PRIMARY KEY NOT NULL,
+	"origin" text NOT NULL,
+	"monument_id" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"timing" text NOT NULL,
+	"search_text" text NOT NULL,
+	"author" text NOT NULL,
+	"source" text NOT NULL,
+	"licence" text NOT NULL,
+	"source_url" text,
+	"licence_url" text
+);
+--> statement-breakpoint
+CREATE TABLE "guestbook_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"monument_id" text NOT NULL,
+	"text" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "guestbook_entries_userId_visitId_unique" UNIQUE("user_id","visit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lists" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"public_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"content" json NOT NULL,
+	"version" text NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"published_at" timestamp (3) with time zone,
+	"hidden" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "lists_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "lists_publicId_unique" UNIQUE("public_id")
+);
+--> statement-breakpoint
 CREATE TABLE "albums" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -168,6 +209,24 @@ CREATE TABLE "visit_photos" (
 	"added_at" timestamp (3) with time zone NOT NULL,
 	"jpeg" "bytea" NOT NULL,
 	CONSTRAINT "visit_photos_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"reporter_id" uuid NOT NULL,
+	"entry_id" uuid,
+	"list_id" uuid,
+	"reason" text NOT NULL,
+	"handled" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_entryId_reporterId_unique" UNIQUE("entry_id","reporter_id"),
+	CONSTRAINT "reports_listId_reporterId_unique" UNIQUE("list_id","reporter_id")
 );
 --> statement-breakpoint
 CREATE TABLE "place_sources" (
@@ -215,8 +274,17 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "photo_files" ADD CONSTRAINT "photo_files_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_blocks" ADD CONSTRAINT "text_blocks_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guestbook_entries" ADD CONSTRAINT "guestbook_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guestbook_entries" ADD CONSTRAINT "guestbook_entries_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lists" ADD CONSTRAINT "lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "albums" ADD CONSTRAINT "albums_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visit_photos" ADD CONSTRAINT "visit_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_entry_id_guestbook_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."guestbook_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_list_id_lists_public_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."lists"("public_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "surroundings" ADD CONSTRAINT "surroundings_monument_id_monuments_id_fk" FOREIGN KEY ("monument_id") REFERENCES "public"."monuments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -227,6 +295,12 @@ CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user
 CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "photos_monument_id_order_index" ON "photos" USING btree ("monument_id","order");--> statement-breakpoint
 CREATE INDEX "text_blocks_monument_id_index" ON "text_blocks" USING btree ("monument_id");--> statement-breakpoint
+CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "guestbook_entries_monument_id_created_at_id_index" ON "guestbook_entries" USING btree ("monument_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "lists_published_at_public_id_index" ON "lists" USING btree ("published_at","public_id") WHERE published_at is not null;--> statement-breakpoint
 CREATE INDEX "visit_photos_user_id_visit_id_index" ON "visit_photos" USING btree ("user_id","visit_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "visits_user_id_seq_index" ON "visits" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "visits_day_key_user_id_index" ON "visits" USING btree ("day_key","user_id") WHERE day_key is not null;

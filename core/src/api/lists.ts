@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { listIdSchema, ownListSchema, publicListSchema } from '../models/list';
+import type { Endpoint } from './endpoint';
+import { nextPageSchema, pageQuerySchema } from './paging';
+
+/** A digest of the list's content. */
+const versionSchema = z.string();
+
+const storedListSchema = z.object({ version: versionSchema, list: ownListSchema });
+export type StoredList = z.infer<typeof storedListSchema>;
+
+export const getListVersions = {
+  method: 'GET',
+  path: '/me/lists',
+  summary: "The version of each of the caller's lists, so that a device can tell which differ from its own",
+  access: 'backup',
+  reply: z.object({
+    lists: z.array(z.object({ id: listIdSchema, version: versionSchema, deleted: z.boolean() })),
+  }),
+} satisfies Endpoint;
+
+export const getOwnList = {
+  method: 'GET',
+  path: '/me/lists/:id',
+  summary: "One of the caller's lists",
+  access: 'backup',
+  params: z.object({ id: listIdSchema }),
+  reply: storedListSchema,
+} satisfies Endpoint;
+
+export const mergeOwnList = {
+  ...getOwnList,
+  method: 'PUT',
+  summary:
+    "Merge a device's copy into the stored list. Without Premium, a custom list can only be deleted or made private",
+  body: ownListSchema,
+} satisfies Endpoint;
+
+export const getPublicLists = {
+  method: 'GET',
+  path: '/lists/public',
+  summary: "Other users' public lists that hold a monument, latest published first",
+  access: 'publicLists',
+  query: pageQuerySchema,
+  reply: z.object({ lists: z.array(publicListSchema), next: nextPageSchema }),
+} satisfies Endpoint;
+
+export const getPublicList = {
+  method: 'GET',
+  path: '/lists/public/:id',
+  summary: 'One public list',
+  access: 'publicLists',
+  params: z.object({ id: z.uuid() }),
+  reply: z.object({ list: publicListSchema }),
+} satisfies Endpoint;
