@@ -1,4 +1,5 @@
-import type { PlanId, PlanStatus, Price, Receipt } from '@castles/core/models/plan';
+import type { Audience } from '@castles/core/access';
+import type { PlanId, PlanStatus, Price, Receipt, Subscription } from '@castles/core/models/plan';
 
 export interface Offer {
   planId: PlanId;
@@ -48,3 +49,21 @@ export interface BillingService {
 
 /** Something to mend or wait for, which buying again would not help. */
 export type PlanProblem = 'unconfirmed' | 'signedOut' | 'unsent' | 'pending' | 'grace' | 'onHold' | 'paused';
+
+/** The plan as screens show it. */
+export interface PlanSummary {
+  audience: Audience;
+  subscription: Subscription | null;
+  problem: PlanProblem | null;
+  /** By the server's clock, where the phone has heard it. */
+  now: Date;
+  /** When the current period ends, or the last one did. */
+  endsAt: string | null;
+  daysLeft: number;
+}
+
+/** What a purchase, a restore or a check came to, in words. */
+export interface Feedback {
+  kind: 'success' | 'info' | 'neutral' | 'warning' | 'error';
+  message: string;
+}

@@ -1,0 +1,9 @@
+import { useSession } from '../../../services/session/sessionStore';
+import { summarisePlan } from '../services/planSummary';
+import { usePlanState } from '../services/standing';
+import type { PlanSummary } from '../types';
+
+export function usePlan(): PlanSummary {
+  const hasToken = useSession((session) => session.token !== null);
+  return summarisePlan(usePlanState(), hasToken);
+}

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../services/feedback/toasts';
+import { goBack } from '../../../services/navigation/goTo';
+import { takeWantedAction } from '../services/unlock.service';
+
+/**
+ * Closes the Paywall and does what the user had tapped, however Premium came: a purchase, a restore, an approval,
+ * a connection or a sign-in. It waits until nothing covers the Paywall.
+ */
+export function useReturnWhenUnlocked(hasPremium: boolean): void {
+  const { t } = useTranslation('billing');
+  const isFocused = useIsFocused();
+  const [openedWithPremium] = useState(hasPremium);
+  const hasReturned = useRef(false);
+
+  useEffect(() => {
+    if (openedWithPremium || !hasPremium || !isFocused || hasReturned.current) return;
+    hasReturned.current = true;
+    const wanted = takeWantedAction();
+    goBack();
+    showToast(t('unlocked'));
+    wanted?.();
+  }, [openedWithPremium, hasPremium, isFocused, t]);
+
+  // Closing without buying forgets the tap.
+  useEffect(() => () => void takeWantedAction(), []);
+}
