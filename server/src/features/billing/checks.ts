@@ -17,7 +17,7 @@ export interface BillingContext extends ServerContext {
   log: FastifyBaseLogger;
 }
 
-export function storeNamed({ stores }: BillingContext, name: string): Store {
+function storeNamed({ stores }: BillingContext, name: string): Store {
   const store = Object.hasOwn(stores, name) ? stores[name] : undefined;
   if (store) return store;
   // The phone keeps a real store's receipt until this server is set up for it.

@@ -52,13 +52,14 @@ function replaced(row: SubscriptionRow, now: Date): SubscriptionRow {
 export function recordSighting(
   { db, now }: ServerContext,
   store: string,
-  { purchase, at }: Sighting,
+  { purchase, at, isPartial }: Sighting,
   claimantId?: string,
 ): Promise<SubscriptionRow | undefined> {
   const { id: purchaseId, accountId, replacesId, needsAcknowledging, ...terms } = purchase;
   return db.transaction(async (tx) => {
     const known = await lockPurchase(tx, { store, purchaseId });
     if (known && (known.isReplaced || known.checkedAt > at)) return known;
+    if (known && isPartial && Number(terms.periodEndsAt) <= Number(known.periodEndsAt)) return known;
     const earlier = replacesId ? await lockPurchase(tx, { store, purchaseId: replacesId }) : undefined;
     const userId = (await existingUserId(tx, accountId)) ?? known?.userId ?? earlier?.userId ?? claimantId;
     if (!userId) return undefined;

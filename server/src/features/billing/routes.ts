@@ -2,9 +2,10 @@ import { getPlanStatus, notifyOfPurchase, submitReceipt } from '@castles/core/ap
 import { MINUTE_MS } from '@castles/core/durations';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../context';
+import { notFound } from '../../http/errors';
 import { userOf } from '../../http/guard';
 import { serve } from '../../http/serve';
-import { type BillingContext, checkDuePurchases, checkPurchase, redeemReceipt, storeNamed } from './checks';
+import { type BillingContext, checkDuePurchases, checkPurchase, redeemReceipt } from './checks';
 import { readPlanStatus } from './status';
 import type { Stores } from './stores/store';
 
@@ -52,7 +53,9 @@ export function billingRoutes(
 
   // An outage answers 503, and the store then sends the notification again.
   serve(api, notifyOfPurchase, async ({ params: { store }, body, headers }) => {
-    const purchaseId = await storeNamed(context, store).readNotification?.(body, headers.authorization);
+    const sender = context.stores[store];
+    if (!sender?.readNotification) throw notFound('store');
+    const purchaseId = await sender.readNotification(body, headers.authorization);
     if (purchaseId) await checkPurchase(context, { store, purchaseId });
   });
 }

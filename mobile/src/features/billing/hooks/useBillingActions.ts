@@ -32,10 +32,11 @@ export function useCheckout(): BillingAction<Offer> {
     // Once the store has sold, nothing fails any more: the receipt is kept.
     (error) =>
       error instanceof StoreFailure ? t('storeFailed') : t('notCharged', { cause: messageOf(error) }),
-    (outcome) =>
-      outcome === 'trialUsed' || outcome === 'otherAccount' || outcome === 'invalid' || outcome === 'inactive'
-        ? { kind: 'warning', message: t(`outcome.${outcome}`) }
-        : null,
+    (outcome) => {
+      if (outcome === 'unsent') return { kind: 'info', message: t('problem.unsent.line') };
+      if (!outcome || outcome === 'cancelled' || outcome === 'granted' || outcome === 'pending') return null;
+      return { kind: 'warning', message: t(`outcome.${outcome}`) };
+    },
   );
 }
 

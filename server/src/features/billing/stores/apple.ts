@@ -122,7 +122,10 @@ export function appleStore(config: AppleConfig): Store {
       const planId = planOfProduct(transaction.productId);
       if (!planId) throw badReceipt('it is for another product');
       const purchase = purchaseOf(transaction, planId, 'active');
-      return { purchaseId: purchase.id, signed: { purchase, at: new Date(transaction.signedDate) } };
+      return {
+        purchaseId: purchase.id,
+        signed: { purchase, at: new Date(transaction.signedDate), isPartial: true },
+      };
     },
 
     async lookUp(purchaseId) {

@@ -29,6 +29,8 @@ export interface Purchase {
 export interface Sighting {
   purchase: Purchase;
   at: Date;
+  /** It comes from a signed receipt, which knows nothing of grace or renewal, so it may only add time. */
+  isPartial?: boolean;
 }
 
 export interface Store {
