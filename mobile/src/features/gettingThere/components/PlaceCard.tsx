@@ -12,6 +12,7 @@ import { PlaceSymbol } from '../../../components/ui/PlaceSymbol';
 import { Words } from '../../../components/ui/Words';
 import { OpeningHoursRows } from '../../monument/components/OpeningHoursRows';
 import type { PlaceWords } from '../hooks/usePlaceWords';
+import { symbolOf } from '../services/placeSymbol';
 import { PlaceCredits } from './PlaceCredits';
 
 export interface PlaceCardProps {
@@ -39,7 +40,7 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
           onPress={() => onSelect()}
           className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"
         >
-          <PlaceSymbol kind={poi.kind} isSelected={isSelected} />
+          <PlaceSymbol kind={symbolOf(poi)} isSelected={isSelected} />
           <View className="flex-1">
             {caption ? (
               <Words kind="label" tone="deep">

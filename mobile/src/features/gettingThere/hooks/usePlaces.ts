@@ -3,7 +3,9 @@ import type { Fix } from '@castles/core/models/fix';
 import type { Poi } from '@castles/core/models/poi';
 import { placesToFrame } from '@castles/core/wayfinding';
 import { useMemo, useState } from 'react';
+import type { Pin } from '../../map/components/PinMap';
 import type { PlaceCardProps } from '../components/PlaceCard';
+import { symbolOf } from '../services/placeSymbol';
 import { useCloseFix } from './useCloseFix';
 import { usePlaceActions } from './usePlaceActions';
 import { usePlaceWords } from './usePlaceWords';
@@ -12,7 +14,8 @@ interface Places {
   selectedId: string | undefined;
   mapProps: {
     monument: MonumentDetail['monument'];
-    pins: (Poi & { label: string })[];
+    pins: Pin[];
+    fitTo: Poi[];
     selectedId: string | undefined;
     onSelect: (id: string) => void;
     userFix: Fix | undefined;
@@ -26,15 +29,14 @@ export function usePlaces({ monument, pois }: MonumentDetail, firstSelectedId?: 
   const userFix = useCloseFix(monument);
   const wordsOf = usePlaceWords(monument);
   const actions = usePlaceActions();
-  const pins = useMemo(() => {
-    const framed = placesToFrame(monument, pois);
-    return pois
-      .filter((poi) => framed.includes(poi) || poi.id === selectedId)
-      .map((poi) => ({ ...poi, label: wordsOf(poi).name }));
-  }, [monument, pois, selectedId, wordsOf]);
+  const pins = useMemo(
+    () => pois.map((poi) => ({ ...poi, kind: symbolOf(poi), label: wordsOf(poi).name })),
+    [pois, wordsOf],
+  );
+  const fitTo = [...placesToFrame(monument, pois), ...pois.filter(({ id }) => id === selectedId)];
   return {
     selectedId,
-    mapProps: { monument, pins, selectedId, onSelect: select, userFix },
+    mapProps: { monument, pins, fitTo, selectedId, onSelect: select, userFix },
     cardProps(poi) {
       const words = wordsOf(poi, userFix);
       const isSelected = poi.id === selectedId;
