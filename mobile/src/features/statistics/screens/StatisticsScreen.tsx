@@ -1,6 +1,6 @@
 import { MONUMENT_TYPES, REGIONS } from '@castles/core/models/monument';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components/feedback/Loaded';
 import { Notice } from '../../../components/feedback/Notice';
@@ -17,17 +17,16 @@ import { PremiumOnly } from '../../billing/screens/PremiumOnly';
 import { DiaryTotals } from '../../diary/components/DiaryTotals';
 import { Bar } from '../components/Bar';
 import { RegionMap } from '../components/RegionMap';
-import { TallyRow } from '../components/TallyRow';
+import { TallyRow, type TallyRowProps } from '../components/TallyRow';
 import { useStatistics } from '../hooks/useStatistics';
 import { shareOf } from '../services/statistics';
 import type { Statistics } from '../types';
 
-function TallyCard({ rows }: { rows: Omit<ComponentProps<typeof TallyRow>, 'most'>[] }): ReactElement {
-  const most = Math.max(...rows.map(({ tally }) => tally.visits));
+function TallyCard({ rows }: { rows: TallyRowProps[] }): ReactElement {
   return (
     <Card>
       {rows.map((row) => (
-        <TallyRow key={row.name} most={most} {...row} />
+        <TallyRow key={row.name} {...row} />
       ))}
     </Card>
   );
