@@ -49,5 +49,5 @@ export async function lockDirectory(directory: string): Promise<() => Promise<vo
   for (const earlier of await holdersOf(directory)) await rm(join(directory, earlier), { force: true });
   const ownFile = join(directory, HOLDER_PREFIX + process.pid);
   await writeFile(ownFile, '');
-  return () => rm(ownFile, { force: true }).then(unlock);
+  return () => rm(ownFile, { force: true }).then(() => unlock());
 }

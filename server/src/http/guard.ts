@@ -1,4 +1,10 @@
-import { type Audience, type Capability, isPremiumCapability, may } from '@castles/core/access';
+import {
+  type Audience,
+  type Capability,
+  ignoresAccessToken,
+  isPremiumCapability,
+  may,
+} from '@castles/core/access';
 import { audienceOf } from '@castles/core/entitlement';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
@@ -15,9 +21,6 @@ declare module 'fastify' {
     audience: Audience;
   }
 }
-
-export const ignoresAccessToken = (access: string): boolean =>
-  ['signIn', 'storeNotifications'].includes(access);
 
 const signInFirst = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in first');
 
@@ -52,7 +55,7 @@ export function guardRoutes(api: FastifyInstance, { db, now }: ServerContext): v
     void reply.header('cache-control', 'no-store');
     const { authorization } = request.headers;
     const { access } = request.routeOptions.config;
-    if (authorization !== undefined && !(access && ignoresAccessToken(access))) {
+    if (authorization !== undefined && !ignoresAccessToken(access)) {
       request.user = await findUserByToken(db, accessTokenOf(request));
       if (!request.user) throw new Refusal(401, 'unauthorized', 'The access token is not valid');
       request.audience = audienceOf(request.user, now());

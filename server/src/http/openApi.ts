@@ -1,8 +1,7 @@
-import { ACCESS_RULES, type Capability, may } from '@castles/core/access';
+import { ACCESS_RULES, type Capability, ignoresAccessToken, may } from '@castles/core/access';
 import fastifySwagger from '@fastify/swagger';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { ignoresAccessToken } from './guard';
 
 function describeAccess(access: Capability): FastifySchema {
   const bearer = { bearer: [] };

@@ -66,13 +66,9 @@ export function limitWrites(api: FastifyInstance, context: ServerContext, limit:
   const countWrite = rateLimiter(context, 'writes', limit);
   const hook = (request: FastifyRequest): Promise<void> => countWrite(request.user?.id ?? clientOf(request));
   api.addHook('onRoute', (route) => {
+    const isRead = route.method === 'GET' || route.method === 'HEAD';
     // The stores send their notifications in bursts, from few addresses.
-    if (
-      route.method === 'GET' ||
-      route.method === 'HEAD' ||
-      String(route.config?.access) === 'storeNotifications'
-    )
-      return;
+    if (isRead || route.config?.access === 'storeNotifications') return;
     route.onRequest = [hook, route.onRequest ?? []].flat();
   });
 }

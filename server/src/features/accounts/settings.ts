@@ -1,25 +1,13 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { RATE_LIMITS } from '../../http/rateLimits';
+import { privateKeySetting } from '../../settings';
 import { APPLE_ISSUER, identityProvider } from './identityProviders';
 import { smtpMailer } from './mail';
 import type { AccountsParts } from './parts';
 
 const isSafeOrigin = (url: string): boolean =>
   /^(https:\/\/[^/?#@]+|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?)\/?$/.test(url) && URL.canParse(url);
-
-function appleKeyOf(pem: string, context: z.RefinementCtx): KeyObject {
-  try {
-    // A one-line setting writes its line breaks as \n.
-    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
-    if (key.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key;
-  } catch {
-    // Reported below, without quoting the key.
-  }
-  context.addIssue('must be the text of the .p8 file from Apple');
-  return z.NEVER;
-}
 
 export const accountsSettings = z.object({
   PUBLIC_URL: z
@@ -36,7 +24,7 @@ export const accountsSettings = z.object({
   APPLE_SIGN_IN_CLIENT_ID: z.string(),
   APPLE_SIGN_IN_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),
-  APPLE_SIGN_IN_PRIVATE_KEY: z.string().transform(appleKeyOf),
+  APPLE_SIGN_IN_PRIVATE_KEY: privateKeySetting('ec'),
   APPLE_SIGN_IN_URL: z.url().default(APPLE_ISSUER),
 });
 type AccountsSettings = z.output<typeof accountsSettings>;

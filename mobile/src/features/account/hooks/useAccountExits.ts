@@ -32,8 +32,9 @@ export function useSignOut(): Exit {
 
 export function useDeleteAccount(): Exit {
   const { t } = useTranslation('account');
-  const { audience } = useAccess();
-  const isSubscriber = audience === 'trial' || audience === 'premium';
+  const { audience, isBilled } = useAccess();
+  // The phone may not know whether a running plan renews, and a store can still bill for a lapsed one.
+  const isSubscriber = isBilled || audience === 'trial' || audience === 'premium';
   return useMutation({
     async mutationFn() {
       const isSure = await askToConfirm({

@@ -103,7 +103,7 @@ export function AccountScreen(): ReactElement {
         />
         <LocalToolsLink />
       </Section>
-      {user && <Exits canDelete={token !== null} />}
+      {user && <Exits key={token} canDelete={token !== null} />}
       {user && token && isRenaming && (
         <RenameSheet name={user.displayName} onClose={() => setRenaming(false)} />
       )}

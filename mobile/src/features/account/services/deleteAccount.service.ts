@@ -1,6 +1,5 @@
-import { deleteMe } from '@castles/core/api/accounts';
+import { deleteMe, getMe } from '@castles/core/api/accounts';
 import { callServer } from '../../../services/api/callServer';
-import { CallFailure } from '../../../services/api/failure';
 import type { Owner } from '../../../services/session/owner';
 import { currentOwner, NO_SESSION, useSession } from '../../../services/session/sessionStore';
 import { storeSession } from '../../../services/session/storedSession';
@@ -23,11 +22,9 @@ export async function forgetAccount(owner: Owner): Promise<void> {
 /** Deletes the account on the server, and then all that the phone holds of it. */
 export async function deleteAccount(): Promise<void> {
   const owner = currentOwner();
+  // A token that is dead already deletes nothing, and its 401 must not pass for a deletion.
+  await callServer(getMe, {});
   await deletionAskedFor.write(owner);
-  try {
-    await callServer(deleteMe, {});
-  } catch (error) {
-    if (!(error instanceof CallFailure && error.code === 'unauthorized')) throw error;
-  }
+  await callServer(deleteMe, {});
   await forgetAccount(owner);
 }

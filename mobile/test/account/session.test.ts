@@ -1,0 +1,223 @@
+import { createHash, randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import * as WebBrowser from 'expo-web-browser';
+import { deleteAccount } from '../../src/features/account/services/deleteAccount.service';
+import { refreshProfile } from '../../src/features/account/services/profile.service';
+import { reportSignInClosed, requestSignIn } from '../../src/features/account/services/requestSignIn.service';
+import { askProvider, finishSignIn, sendEmailLink } from '../../src/features/account/services/signIn.service';
+import { signOut } from '../../src/features/account/services/signOut.service';
+import { startAccount } from '../../src/features/account/services/startAccount.service';
+import { addVisit } from '../../src/features/sync/services/visitStore';
+import { migrateDatabase } from '../../src/services/database/migrate';
+import { phoneDatabase } from '../../src/services/database/phoneDatabase';
+import { useMover } from '../../src/services/navigation/goTo';
+import { NO_SESSION, useSession } from '../../src/services/session/sessionStore';
+import { readSession, storeSession } from '../../src/services/session/storedSession';
+
+const mockKeychain = new Map();
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
+  setItemAsync: async (key, value) => void mockKeychain.set(key, value),
+  deleteItemAsync: async (key) => void mockKeychain.delete(key),
+}));
+jest.mock('expo-web-browser', () => ({ maybeCompleteAuthSession() {}, openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `castlevisits://${path}` }));
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    getRandomValues: (bytes) => crypto.randomFillSync(bytes),
+    digestStringAsync: async (_, text) => crypto.createHash('sha256').update(text).digest('base64'),
+  };
+});
+jest.mock('../../src/services/api/serverUrl', () => ({ SERVER_URL: 'http://127.0.0.1' }));
+
+const userNamed = (displayName) => ({
+  id: randomUUID(),
+  displayName,
+  email: null,
+  provider: 'google',
+  entitlement: 'free',
+  entitlementExpiresAt: null,
+});
+const EVA = userNamed('Eva');
+const SESSION = { user: EVA, token: 'eva-token' };
+const SIGNED_IN = [200, { accessToken: SESSION.token, user: EVA, recoveryKey: randomUUID() }];
+const REFUSED = [401, { error: { code: 'unauthorized', message: '' } }];
+
+/** Replies by "METHOD /path". A call without one is lost, as without a signal. */
+let replies;
+let calls;
+const goTo = jest.fn();
+const challengeOf = (verifier) => createHash('sha256').update(verifier).digest('base64url');
+const owners = async () => (await phoneDatabase.all('SELECT owner FROM visits')).map(({ owner }) => owner);
+
+function recordVisit(owner) {
+  const now = new Date();
+  const visit = { id: randomUUID(), monumentId: 'Q266698', visitedAt: now.toISOString(), method: 'gps' };
+  return phoneDatabase.transaction((tx) => addVisit(tx, owner, visit, now));
+}
+
+async function restart(session?) {
+  if (session) await storeSession(session);
+  useSession.setState(NO_SESSION);
+  await startAccount();
+}
+
+beforeAll(() => migrateDatabase(phoneDatabase));
+beforeEach(async () => {
+  [replies, calls] = [{}, []];
+  globalThis.fetch = async (url, { method, body }) => {
+    calls.push(body && JSON.parse(body));
+    const [status, json] = replies[`${method} ${new URL(url).pathname}`];
+    return { status, text: async () => JSON.stringify(json) ?? '' };
+  };
+  mockKeychain.clear();
+  goTo.mockClear();
+  useMover.setState({ mover: { goTo } });
+  useSession.setState(NO_SESSION);
+  await AsyncStorage.clear();
+  await phoneDatabase.run('DELETE FROM visits');
+});
+
+describe('the stored session', () => {
+  it('keeps the token in the keychain alone, and survives a restart without a signal', async () => {
+    await restart(SESSION);
+    expect(useSession.getState()).toEqual(SESSION);
+    expect(`${await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())}`).not.toContain(SESSION.token);
+  });
+
+  it('signs nobody in with a token that iOS kept across a reinstall', async () => {
+    await storeSession(SESSION);
+    await AsyncStorage.clear();
+    await restart();
+    expect(useSession.getState()).toEqual(NO_SESSION);
+    expect(mockKeychain.size).toBe(0);
+  });
+
+  it('never pairs one account’s token with another’s data after a crash', async () => {
+    await storeSession(SESSION);
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('The app was ended'));
+    await expect(storeSession({ user: userNamed('Adam'), token: 'adam-token' })).rejects.toThrow();
+    expect(await readSession()).toEqual({ user: EVA, token: null });
+  });
+
+  it('opens the diary even if the keystore will not', async () => {
+    await storeSession(SESSION);
+    SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt'));
+    expect(await readSession()).toEqual({ user: EVA, token: null });
+  });
+});
+
+describe('signing in', () => {
+  const browserReturns = (query) =>
+    WebBrowser.openAuthSessionAsync.mockImplementation(async (url, back) => ({
+      type: 'success',
+      url: `${back}?state=${new URL(url).searchParams.get('state')}&${query}`,
+    }));
+
+  it('accepts the first of two mails after a restart, and adopts the guest’s visits', async () => {
+    replies = { 'POST /auth/email': [204], 'POST /auth/session': SIGNED_IN };
+    await recordVisit('guest');
+    await sendEmailLink('eva@example.org', 'en');
+    await sendEmailLink('eva@example.org', 'en');
+    await restart();
+    await finishSignIn({ provider: 'email', code: 'first' }, 'en');
+    expect(challengeOf(calls[2].verifier)).toBe(calls[0].challenge);
+    expect(await readSession()).toEqual(SESSION);
+    expect(await owners()).toEqual([EVA.id]);
+  });
+
+  it('spends a provider’s code once, though Android delivers it twice', async () => {
+    replies = { 'POST /auth/session': SIGNED_IN };
+    browserReturns('code=once');
+    const returned = await askProvider('google', 'en');
+    await Promise.all([finishSignIn(returned, 'en'), finishSignIn(returned, 'en')]);
+    await finishSignIn(returned, 'en');
+    const opened = new URL(WebBrowser.openAuthSessionAsync.mock.lastCall[0]);
+    expect(opened.searchParams.get('redirect_uri')).toBe('castlevisits://sign-in');
+    expect(calls.map(({ verifier }) => challengeOf(verifier))).toEqual([
+      opened.searchParams.get('code_challenge'),
+    ]);
+  });
+
+  it('tells a cancellation from a failure', async () => {
+    WebBrowser.openAuthSessionAsync.mockResolvedValue({ type: 'cancel' });
+    expect(await askProvider('apple', 'en')).toBeUndefined();
+    browserReturns('error=access_denied');
+    expect(await askProvider('apple', 'en')).toBeUndefined();
+    browserReturns('error=server_error');
+    await expect(askProvider('apple', 'en')).rejects.toMatchObject({ code: 'provider_failed' });
+  });
+
+  it('tells whoever asked for it how it ended', async () => {
+    const declined = requestSignIn();
+    reportSignInClosed();
+    const accepted = requestSignIn();
+    useSession.setState(SESSION);
+    reportSignInClosed();
+    expect([await declined, await accepted]).toEqual([false, true]);
+  });
+});
+
+describe('leaving', () => {
+  beforeEach(async () => {
+    await recordVisit(EVA.id);
+    await restart(SESSION);
+  });
+
+  it('keeps the data on a 401, and opens Sign-in once, when the screens are ready', async () => {
+    useMover.setState({ mover: undefined });
+    replies = { 'GET /me': REFUSED };
+    await Promise.allSettled([refreshProfile(), refreshProfile()]);
+    await waitFor(async () => expect(await readSession()).toEqual({ user: EVA, token: null }));
+    useMover.setState({ mover: { goTo } });
+    expect(goTo.mock.calls).toEqual([['SignIn', undefined]]);
+    expect(await owners()).toEqual([EVA.id]);
+  });
+
+  it('signs out without a signal, and keeps the account’s rows', async () => {
+    await signOut();
+    expect(await readSession()).toEqual(NO_SESSION);
+    expect(await owners()).toEqual([EVA.id]);
+  });
+
+  it('wipes the deleted account’s rows and no other’s', async () => {
+    await recordVisit('someone else');
+    replies = { 'GET /me': [200, { user: EVA }], 'DELETE /me': [204] };
+    await deleteAccount();
+    expect(await readSession()).toEqual(NO_SESSION);
+    expect(await owners()).toEqual(['someone else']);
+  });
+
+  it('claims no deletion, and wipes nothing, when the token is dead already', async () => {
+    replies = { 'GET /me': REFUSED, 'DELETE /me': REFUSED };
+    await expect(deleteAccount()).rejects.toMatchObject({ kind: 'unauthorized' });
+    await waitFor(() => expect(goTo).toHaveBeenCalled());
+    expect(await owners()).toEqual([EVA.id]);
+  });
+
+  it('finishes a deletion whose reply was lost at the next 401', async () => {
+    replies = { 'GET /me': [200, { user: EVA }] };
+    await expect(deleteAccount()).rejects.toMatchObject({ kind: 'unreachable' });
+    expect(await owners()).toEqual([EVA.id]);
+    replies = { 'GET /me': REFUSED };
+    await restart();
+    await waitFor(async () => expect(await readSession()).toEqual(NO_SESSION));
+    expect(await owners()).toEqual([]);
+    expect(goTo).not.toHaveBeenCalled();
+  });
+
+  it('forgets a deletion that never arrived, so that a later 401 keeps the data', async () => {
+    replies = { 'GET /me': [200, { user: EVA }] };
+    await expect(deleteAccount()).rejects.toThrow();
+    await restart();
+    await waitFor(async () => expect(await AsyncStorage.getItem('session.deletionAskedFor')).toBeNull());
+    replies = { 'GET /me': REFUSED };
+    await expect(refreshProfile()).rejects.toThrow();
+    await waitFor(() => expect(goTo).toHaveBeenCalled());
+    expect(await owners()).toEqual([EVA.id]);
+  });
+});
