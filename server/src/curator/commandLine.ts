@@ -49,7 +49,10 @@ function chooseJobs(name: string | undefined, folder: SourceFolder | undefined):
     return [job];
   }
   const jobs = JOBS.filter((job) => job.findsFilesIn && (!folder || job.findsFilesIn(folder)));
-  if (jobs.length === 0) throw new OperatorError('No job finds a file that it reads in that folder.');
+  if (jobs.length === 0)
+    throw new OperatorError(
+      'No job finds a file that it reads in that folder. docs/curating.md lists their names.',
+    );
   return jobs;
 }
 

@@ -52,6 +52,16 @@ test('a file of any name can be given, and the later file wins only where it spe
   folder.remove();
 });
 
+test('a correction may name a monument that the same run adds', async () => {
+  const files = {
+    'castles.json': { elements: rig.sources.world.elements },
+    'corrections.csv': 'id,name\nQ900000001,Renamed at once',
+    'doprava.csv': 'no,corrections',
+  };
+  expect((await rig.runFrom(files, ['catalogue'])).failures).toEqual([]);
+  expect(await rig.row('Q900000001')).toMatchObject({ name: 'Renamed at once' });
+});
+
 test('a correction retires a monument, and brings back one that a source retired', async () => {
   await rig.run();
   const { lists } = await correct(`id,retired\n${KARLSTEJN.id},ano\nQ10712273,ne`);

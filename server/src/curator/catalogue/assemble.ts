@@ -1,10 +1,10 @@
 import type { MonumentRow } from '../../db/schema/catalogue';
-import type { Report } from '../frame/report';
+import { Report } from '../frame/report';
 import { SourceError } from '../frame/sourceError';
 import { type Correction, readStarterCorrections } from './corrections';
 import { describeSite, type Entry } from './describeSite';
 import { matchHeritage } from './heritage';
-import { identify } from './identities';
+import { type Identities, identify } from './identities';
 import type { Memory } from './memory';
 import { findSites, type Site } from './sites';
 import { type Boundaries, locator } from './whereabouts';
@@ -15,6 +15,10 @@ export interface Assembled {
   /** What the sources have of those that are not retired. */
   sites: Map<string, Site>;
   memory: Memory;
+}
+
+function identifySites(memory: Memory, rows: Map<string, MonumentRow>, report: Report): Identities {
+  return identify(findSites(memory, readStarterCorrections(report), report), rows, memory.links);
 }
 
 function correctionsById(memory: Memory): Map<string, Correction[]> {
@@ -53,6 +57,12 @@ function addHeritage(entries: Entry[], sites: Map<string, Site>, memory: Memory,
   }
 }
 
+/** Whether an id is a monument's, or will be once the memory's sources are saved. */
+export function knowsId(memory: Memory, rows: Map<string, MonumentRow>): (id: string) => boolean {
+  let sites: Map<string, Site> | undefined;
+  return (id) => rows.has(id) || (sites ??= identifySites(memory, rows, new Report()).sites).has(id);
+}
+
 /** Works the whole catalogue out from the memory. `rows` serve only to keep ids and what has left the sources. */
 export function assemble(
   memory: Memory,
@@ -61,13 +71,10 @@ export function assemble(
   report: Report,
 ): Assembled {
   const corrections = correctionsById(memory);
-  const { sites, mergedInto, links } = identify(
-    findSites(memory, readStarterCorrections(report), report),
-    rows,
-    memory.links,
-  );
+  const { sites, mergedInto, links } = identifySites(memory, rows, report);
   const merges = new Map<string, string>();
-  for (const { id, mergedInto: earlier } of rows.values()) {
+  for (const id of new Set([...rows.keys(), ...sites.keys()])) {
+    const earlier = rows.get(id)?.mergedInto;
     const unmapped = sites.has(id) ? sites.get(id)?.starter?.mergedInto : (mergedInto.get(id) ?? earlier);
     const survivor = corrections.get(id)?.findLast((each) => each.mergedInto)?.mergedInto ?? unmapped;
     if (survivor) merges.set(id, survivor);
@@ -96,6 +103,10 @@ export function assemble(
     );
     if (typeof entry === 'string') report.note(`Dropped: ${entry}`, `${id} ${site.name}`);
     else if (!entry.retired) entries.set(id, entry);
+  }
+
+  for (const entry of entries.values()) {
+    if (entry.mergedInto && !entries.has(entry.mergedInto)) entry.mergedInto = null;
   }
 
   const current = [...entries.values()].filter((entry) => !entry.retired);

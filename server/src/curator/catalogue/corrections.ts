@@ -10,7 +10,7 @@ import { SERVER_DATA_DIR } from '../../paths';
 import { latCell, lonCell } from './czechia';
 import { oneLine } from './names';
 
-export const CORRECTIONS_FILE = /(correction|oprav)[^/]*\.(csv|tsv|txt)$/i;
+export const CORRECTIONS_FILE = /(?<![a-z])(correction|oprav)[^/]*\.(csv|tsv|txt)$/i;
 
 /** A correction becomes part of a database that is under the ODbL. */
 const CURATORS: Credit = {

@@ -8,7 +8,7 @@ import { Report } from '../frame/report';
 import { SourceError } from '../frame/sourceError';
 import { openSourceFile, type SourceFile } from '../frame/sourceFile';
 import { refuseProblems } from '../frame/spreadsheet';
-import { assemble } from './assemble';
+import { assemble, knowsId } from './assemble';
 import { CORRECTIONS_FILE, readCorrections } from './corrections';
 import { descriptionsOf, fetchGalleries } from './galleries';
 import { type Memory, readStored, type Stored } from './memory';
@@ -33,10 +33,11 @@ function withCorrections(
   { report, folder }: JobContext,
 ): Memory {
   const corrections = readCorrections(file, report, folder?.creditOf(file));
+  const isKnown = knowsId(memory, rows);
   refuseProblems(
     corrections.flatMap(({ at, id, mergedInto }) =>
       [id, mergedInto].flatMap((each) =>
-        each && !rows.has(each) ? `${at}: there is no monument ${each}` : [],
+        each && !isKnown(each) ? `${at}: there is no monument ${each}` : [],
       ),
     ),
   );

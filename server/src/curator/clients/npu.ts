@@ -1,3 +1,4 @@
+import { patternCell } from '../frame/cells';
 import type { PoliteHttp } from '../frame/politeHttp';
 import { SourceError } from '../frame/sourceError';
 import type { SourceFile } from '../frame/sourceFile';
@@ -10,7 +11,7 @@ export type NpuList = keyof typeof NPU_LISTS;
 const several = (text: string): string[] => text.split(';').map((part) => part.trim());
 
 const COLUMNS = {
-  number: column(['katalogové_číslo']),
+  number: column(['katalogové_číslo'], patternCell(/^\d+(_\d+)?$/, 'a number in plain digits')),
   name: column(['název']),
   regions: optionalColumn(['kraj'], several),
   municipalities: column(['obec'], several),

@@ -6,6 +6,14 @@ export class CellError extends Error {}
 /** Turns a cell's trimmed text, never empty, into a value, or throws CellError. */
 export type CellReader<Value> = (text: string) => Value;
 
+/** Text that matches a pattern; `what` finishes the words "is not". */
+export function patternCell(pattern: RegExp, what: string): CellReader<string> {
+  return (text) => {
+    if (!pattern.test(text)) throw new CellError(`is not ${what}`);
+    return text;
+  };
+}
+
 /** A number with a decimal point or a decimal comma. */
 export function decimalCell(min: number, max: number): CellReader<number> {
   return (text) => {

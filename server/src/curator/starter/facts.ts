@@ -1,24 +1,24 @@
 import { isLicensed } from '@castles/core/models/credit';
-import type { MonumentType } from '@castles/core/models/monument';
+import type { MonumentType, Region } from '@castles/core/models/monument';
 import { PHOTO_WIDTHS } from '@castles/core/models/photo';
 import type { PhotoRow } from '../../db/schema/catalogue';
 import { latCell, lonCell, regionNamed } from '../catalogue/czechia';
 import { filePageOf, photoIdOf, wikiPath } from '../catalogue/photoRows';
 import { COMMONS, deedOf, plainAuthor } from '../clients/commonsCredit';
-import { CellError, choiceCell, yesNoCell } from '../frame/cells';
+import { CellError, choiceCell, patternCell, yesNoCell } from '../frame/cells';
 import type { Report } from '../frame/report';
 import { SourceError } from '../frame/sourceError';
 import type { SourceFile } from '../frame/sourceFile';
 import type { SourceFolder } from '../frame/sourceFolder';
 import { column, optionalColumn, readWholeSpreadsheet, type ValuesOf } from '../frame/spreadsheet';
 
-function refuse(cause: string): never {
-  throw new CellError(cause);
+function regionCell(text: string): Region {
+  const region = regionNamed(text);
+  if (!region) throw new CellError('is not a Czech region');
+  return region;
 }
 
-const idColumn = column(['wikidata'], (text) =>
-  /^Q\d+$/i.test(text) ? text.toUpperCase() : refuse('is no Wikidata id'),
-);
+const idColumn = column(['wikidata'], patternCell(/^Q\d+$/, 'a Wikidata id'));
 
 const PLACE_COLUMNS = {
   id: idColumn,
@@ -31,7 +31,7 @@ const PLACE_COLUMNS = {
   lat: column(['lat'], latCell),
   lon: column(['lon'], lonCell),
   locality: optionalColumn(['locality']),
-  region: column(['region'], (text) => regionNamed(text) ?? refuse('is no Czech region')),
+  region: column(['region'], regionCell),
   isTicketed: column(['ticketed'], yesNoCell),
   isRunByNpu: column(['run_by_npu'], yesNoCell),
   isNational: column(['national_monument'], yesNoCell),
