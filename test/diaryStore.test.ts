@@ -69,7 +69,7 @@ it('pages through visits of the same minute without losing or repeating one', as
   const db = await openDatabase();
   for (let index = 0; index < 25; index++) await add(db, 'Q1', `200${index % 3}-01-01T12:00:00Z`, 'manual');
   const seen = [];
-  for (let page; (page = await readDiaryPage(db, 'me', 4, seen.at(-1))).length > 0; ) seen.push(...page);
+  for (let page; (page = await readDiaryPage(db, 'me', 4, seen.at(-1))).length > 0;) seen.push(...page);
   expect(seen).toEqual(await readDiaryPage(db, 'me', 100));
   expect(seen).toHaveLength(25);
   expect(seen[0].visitedAt).toBe('2002-01-01T12:00:00.000Z');
@@ -104,6 +104,8 @@ it('reads a page, a day and a monument through their indexes, never the whole di
   const page = await planOf((sql) => readDiaryPage(sql, 'me', 20, { visitedAt: '', id: '' }));
   expect(page).toContain('visits_by_time (owner=? AND (visited_at,id)<(?,?))');
   expect(page).toContain('photos_by_visit (owner=? AND visit_id=?)');
-  expect(await planOf((sql) => readCheckInsOfDay(sql, 'me', new Date()))).toContain('visited_at>? AND visited_at<?');
+  expect(await planOf((sql) => readCheckInsOfDay(sql, 'me', new Date()))).toContain(
+    'visited_at>? AND visited_at<?',
+  );
   expect(await planOf((sql) => readVisitsTo(sql, 'me', ['Q1'], 3))).toContain('(owner=? AND monument_id=?)');
 });

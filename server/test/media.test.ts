@@ -29,7 +29,8 @@ async function visitor() {
   return {
     ...client,
     visit,
-    upload: (id = randomUUID(), body = jpeg, query = '') => client.put(`/media/${id}?visitId=${visit.id}${query}`, body),
+    upload: (id = randomUUID(), body = jpeg, query = '') =>
+      client.put(`/media/${id}?visitId=${visit.id}${query}`, body),
     deleteVisit: () => send({ deleted: true, updatedAt: new Date(Date.parse(stamp) + 1).toISOString() }),
     storedCount: () => server.db.$count(visitPhotos, eq(visitPhotos.userId, client.user.id)),
   };
@@ -42,7 +43,10 @@ describe('a photo', () => {
     const owner = await visitor();
     const id = randomUUID();
     const original = await picture(4000, 3000)
-      .withExif({ IFD0: { Artist: 'Secret Name' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '49/1 56/1 0/1' } })
+      .withExif({
+        IFD0: { Artist: 'Secret Name' },
+        IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '49/1 56/1 0/1' },
+      })
       .withMetadata({ orientation: 6 })
       .jpeg()
       .toBuffer();
@@ -88,7 +92,12 @@ describe('an upload is refused', () => {
     ['text', async () => Buffer.from('not a picture'), 400, 'not_a_jpeg'],
     ['nothing', async () => Buffer.alloc(0), 400, 'not_a_jpeg'],
     ['a PNG', () => picture().png().toBuffer(), 400, 'not_a_jpeg'],
-    ['half a JPEG', async () => (await picture(900, 900).jpeg().toBuffer()).subarray(0, 2000), 400, 'not_a_jpeg'],
+    [
+      'half a JPEG',
+      async () => (await picture(900, 900).jpeg().toBuffer()).subarray(0, 2000),
+      400,
+      'not_a_jpeg',
+    ],
     ['JSON', async () => ({ photo: true }), 400, 'not_a_jpeg'],
     ['too many pixels', () => picture(5001, 5000).jpeg().toBuffer(), 413, 'too_large'],
   ])('if it is %s', async (_, body, status, code) => {
@@ -117,7 +126,9 @@ describe('an upload is refused', () => {
   it('beyond five to a visit, even if they come at once', async () => {
     const owner = await visitor();
     const replies = await Promise.all(Array.from({ length: 8 }, () => owner.upload()));
-    expect(replies.map(outcome).filter(([status]) => status !== 200)).toEqual(Array(3).fill([409, 'visit_full']));
+    expect(replies.map(outcome).filter(([status]) => status !== 200)).toEqual(
+      Array(3).fill([409, 'visit_full']),
+    );
     expect(await owner.storedCount()).toBe(5);
   });
 

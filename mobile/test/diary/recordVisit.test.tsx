@@ -62,7 +62,12 @@ describe.each([
   ['denied', { status: 'denied', granted: false }, true, 'Location is not allowed'],
   ['switched off', GRANTED, false, 'Location is switched off'],
   ['approximate on iOS', { ...GRANTED, ios: { accuracy: 'reduced' } }, true, 'Precise location is off'],
-  ['approximate on Android', { ...GRANTED, android: { accuracy: 'coarse' } }, true, 'Precise location is off'],
+  [
+    'approximate on Android',
+    { ...GRANTED, android: { accuracy: 'coarse' } },
+    true,
+    'Precise location is off',
+  ],
 ])('with location %s', (_, permission, isSwitchedOn, title) => {
   it('explains, leads to the settings, and carries on once that is changed', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();

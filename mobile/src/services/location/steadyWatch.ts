@@ -24,10 +24,9 @@ export function steadyWatch(watch: Watch): Watch {
 
     function restart(): void {
       expectFix();
-      // The new one first, so that a receiver which is still finding satellites stays on.
-      const stopSilent = stop;
+      // In this order: Chromium tells a new watch nothing while a silent one is still running.
+      stop();
       stop = watch(report);
-      stopSilent();
     }
 
     return () => {
