@@ -1,1 +1,22 @@
-export const cs = {};
+export const cs = {
+  title: 'Akce',
+  event: 'Akce',
+  calendar: 'Kalendář',
+  search: 'Hledat akce',
+  showMore: 'Zobrazit další akce',
+  none: 'Žádné nadcházející akce',
+  noneHint: 'Nové přibývají během roku. Podívejte se později.',
+  noMatch: 'Nenašla se žádná akce',
+  noMatchHint: 'Zkuste slovo z jejího názvu nebo název památky.',
+  noneThatDay: 'V tento den se nic nekoná',
+  noneThatDayHint: 'Dny s akcemi mají tečku.',
+  more: 'Všechny akce i s podrobnostmi',
+  moreHint: 'Premium přidá kalendář, popisy a vyhledávání.',
+  when: 'Kdy',
+  previousMonth: 'Předchozí měsíc',
+  nextMonth: 'Další měsíc',
+  weekdays: 'Po Út St Čt Pá So Ne',
+  count_one: '{{count, number}} akce',
+  count_few: '{{count, number}} akce',
+  count_other: '{{count, number}} akcí',
+};

@@ -1,1 +1,21 @@
-export const en = {};
+export const en = {
+  title: 'Events',
+  event: 'Event',
+  calendar: 'Calendar',
+  search: 'Search events',
+  showMore: 'Show more events',
+  none: 'No upcoming events',
+  noneHint: 'New ones are added through the year. Look again later.',
+  noMatch: 'No event matches',
+  noMatchHint: 'Try a word of its title, or the name of a monument.',
+  noneThatDay: 'No events on this day',
+  noneThatDayHint: 'Days with events have a dot.',
+  more: 'Every event, with details',
+  moreHint: 'Premium adds the calendar, descriptions and search.',
+  when: 'When',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  weekdays: 'Mo Tu We Th Fr Sa Su',
+  count_one: '{{count, number}} event',
+  count_other: '{{count, number}} events',
+};

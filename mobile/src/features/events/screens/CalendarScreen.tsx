@@ -1,7 +1,46 @@
-import type { ReactElement } from 'react';
+import { monthOf } from '@castles/core/calendar';
+import { pragueDay } from '@castles/core/pragueTime';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FailureBanner } from '../../../components/feedback/Failure';
+import { Notice } from '../../../components/feedback/Notice';
 import { Page } from '../../../components/ui/Page';
-import { Route } from '../../../constants/routes';
+import { PagedList } from '../../../components/ui/PagedList';
+import { PremiumOnly } from '../../billing/screens/PremiumOnly';
+import { MonthGrid } from '../components/MonthGrid';
+import { useEventCounts, useEventPages } from '../hooks/useEvents';
+import { EventRow } from './EventRow';
+
+function Calendar(): ReactElement {
+  const { t } = useTranslation('events');
+  const today = pragueDay(new Date());
+  const [day, setDay] = useState(today);
+  const counts = useEventCounts(monthOf(day));
+  const pages = useEventPages({ day });
+  return (
+    <PagedList
+      pages={pages}
+      header={
+        <>
+          <MonthGrid chosen={day} today={today} counts={counts.data} onChoose={setDay} />
+          {!pages.error && <FailureBanner error={counts.error} onRetry={() => void counts.refetch()} />}
+        </>
+      }
+      row={(event) => <EventRow event={event} />}
+      moreLabel={t('showMore')}
+      empty={<Notice glyph={CalendarDays} title={t('noneThatDay')} message={t('noneThatDayHint')} />}
+    />
+  );
+}
 
 export function CalendarScreen(): ReactElement {
-  return <Page title={Route.Calendar}>{null}</Page>;
+  const { t } = useTranslation('events');
+  return (
+    <Page isBare title={t('calendar')}>
+      <PremiumOnly feature="eventCalendar">
+        <Calendar />
+      </PremiumOnly>
+    </Page>
+  );
 }

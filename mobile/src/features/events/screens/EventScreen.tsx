@@ -1,7 +1,58 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../../../components/feedback/Loaded';
+import { Card } from '../../../components/ui/Card';
+import { CreditLine } from '../../../components/ui/CreditLine';
+import { FactRow } from '../../../components/ui/FactRow';
+import { MonumentRow } from '../../../components/ui/MonumentRow';
 import { Page } from '../../../components/ui/Page';
+import { Heading, Words } from '../../../components/ui/Words';
 import { Route } from '../../../constants/routes';
+import { useFormats } from '../../../hooks/useFormats';
+import type { ScreenProps } from '../../../navigation/screenSpec';
+import { goTo } from '../../../services/navigation/goTo';
+import { PremiumOnly } from '../../billing/screens/PremiumOnly';
+import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
+import { useVisited } from '../../diary/hooks/useVisited';
+import { useEvent } from '../hooks/useEvents';
+import { describeEventTime } from '../services/eventTime';
 
-export function EventScreen(): ReactElement {
-  return <Page title={Route.Event}>{null}</Page>;
+function EventFacts({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('events');
+  const formats = useFormats();
+  const visited = useVisited();
+  const query = useEvent(id);
+  const monument = useCatalogue().byId(query.data?.monumentId ?? '');
+  return (
+    <Loaded query={query}>
+      {(event) => (
+        <>
+          <Heading kind="title">{event.title}</Heading>
+          <Card>
+            <FactRow label={t('when')} value={describeEventTime(event, formats)} />
+          </Card>
+          {monument && (
+            <MonumentRow
+              monument={monument}
+              isVisited={visited.has(monument.id)}
+              onPress={() => goTo(Route.Monument, { id: monument.id })}
+            />
+          )}
+          {event.description ? <Words selectable>{event.description}</Words> : null}
+          <CreditLine credit={event} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+export function EventScreen({ route }: ScreenProps<'Event'>): ReactElement {
+  const { t } = useTranslation('events');
+  return (
+    <Page title={t('event')}>
+      <PremiumOnly feature="eventCalendar">
+        <EventFacts id={route.params.id} />
+      </PremiumOnly>
+    </Page>
+  );
 }

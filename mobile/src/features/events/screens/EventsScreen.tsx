@@ -1,7 +1,64 @@
-import type { ReactElement } from 'react';
+import { FREE_CAPS } from '@castles/core/access';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '../../../components/feedback/Notice';
+import { Chip, ChipRow } from '../../../components/ui/Chip';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { Page } from '../../../components/ui/Page';
+import { PagedList } from '../../../components/ui/PagedList';
+import { SearchField } from '../../../components/ui/SearchField';
 import { Route } from '../../../constants/routes';
+import { goTo } from '../../../services/navigation/goTo';
+import { useAccess } from '../../billing/hooks/useAccess';
+import { useEventPages, useSettledQuery } from '../hooks/useEvents';
+import { EventRow } from './EventRow';
 
 export function EventsScreen(): ReactElement {
-  return <Page title={Route.Events}>{null}</Page>;
+  const { t } = useTranslation('events');
+  const { may, unlock } = useAccess();
+  const isFull = may('eventCalendar');
+  const [typed, setTyped] = useState('');
+  const q = useSettledQuery(isFull ? typed : '');
+  const pages = useEventPages({ q });
+  const offerPremium = (): void => unlock('eventCalendar');
+
+  return (
+    <Page isBare title={t('title')}>
+      <View className="gap-2 px-4">
+        {isFull && <SearchField label={t('search')} value={typed} onChange={setTyped} />}
+        <ChipRow>
+          <Chip
+            glyph={CalendarDays}
+            label={t('calendar')}
+            onPress={() => unlock('eventCalendar', () => goTo(Route.Calendar))}
+          />
+          {!isFull && <Chip glyph={Search} label={t('search')} onPress={offerPremium} />}
+        </ChipRow>
+      </View>
+      <PagedList
+        key={q}
+        pages={
+          isFull ? pages : { ...pages, data: pages.data?.slice(0, FREE_CAPS.events), loadMore: undefined }
+        }
+        row={(event) => <EventRow event={event} />}
+        moreLabel={t('showMore')}
+        empty={
+          q ? (
+            <Notice glyph={Search} title={t('noMatch')} message={t('noMatchHint')} />
+          ) : (
+            <Notice glyph={CalendarDays} title={t('none')} message={t('noneHint')} />
+          )
+        }
+        footer={
+          !isFull &&
+          Boolean(pages.data?.length) && (
+            <LinkRow isLocked title={t('more')} detail={t('moreHint')} onPress={offerPremium} />
+          )
+        }
+      />
+    </Page>
+  );
 }

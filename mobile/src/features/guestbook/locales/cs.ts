@@ -1,1 +1,21 @@
-export const cs = {};
+export const cs = {
+  title: 'Návštěvní kniha',
+  empty: 'Zatím žádné zápisy',
+  emptyHint: 'Zaznamenejte tu návštěvu a můžete napsat první.',
+  readAll: 'Číst celou knihu',
+  showMore: 'Zobrazit starší zápisy',
+  write: 'Napsat zápis',
+  signInToWrite: 'Přihlásit se a napsat zápis',
+  notBackedUp: 'Zápis můžete napsat, jakmile se tato návštěva zálohuje.',
+  noSuchVisit: 'Tato návštěva ještě není zálohovaná. Zkuste to, až bude.',
+  field: 'Váš zápis',
+  blank: 'Nejdřív napište pár slov.',
+  publicHint: 'Uvidí ho kdokoli, s dnešním datem a vaším zobrazovaným jménem: {{name}}.',
+  publish: 'Zveřejnit',
+  published: 'Váš zápis je v knize',
+  alreadyWritten: 'Tato návštěva už má zápis z jiného zařízení.',
+  hidden: 'Moderátor tento zápis ostatním skryl.',
+  delete: 'Smazat svůj zápis',
+  deleteQuestion: 'Smazat váš zápis?',
+  deleted: 'Zápis byl smazán',
+};

@@ -1,1 +1,21 @@
-export const en = {};
+export const en = {
+  title: 'Visitors’ book',
+  empty: 'No entries yet',
+  emptyHint: 'Record a visit here, and you can write the first.',
+  readAll: 'Read the whole book',
+  showMore: 'Show older entries',
+  write: 'Write an entry',
+  signInToWrite: 'Sign in to write an entry',
+  notBackedUp: 'You can write an entry once this visit is backed up.',
+  noSuchVisit: 'This visit is not backed up yet. Try again once it is.',
+  field: 'Your entry',
+  blank: 'Write a few words first.',
+  publicHint: 'Anyone can read it, with today’s date and your display name: {{name}}.',
+  publish: 'Publish',
+  published: 'Your entry is in the book',
+  alreadyWritten: 'This visit has an entry already, written on another device.',
+  hidden: 'A moderator has hidden this entry from others.',
+  delete: 'Delete your entry',
+  deleteQuestion: 'Delete your entry?',
+  deleted: 'Entry deleted',
+};

@@ -1,7 +1,118 @@
-import type { ReactElement } from 'react';
+import { FAVOURITES_ID, NOTABLE_ID } from '@castles/core/models/list';
+import Globe from 'lucide-react-native/icons/globe';
+import Heart from 'lucide-react-native/icons/heart';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/feedback/Banner';
+import { Loaded } from '../../../components/feedback/Loaded';
+import { Button } from '../../../components/ui/Button';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { Page } from '../../../components/ui/Page';
+import { Section } from '../../../components/ui/Section';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Words } from '../../../components/ui/Words';
 import { Route } from '../../../constants/routes';
+import { goTo } from '../../../services/navigation/goTo';
+import { useAccess } from '../../billing/hooks/useAccess';
+import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
+import { ArrangeRow } from '../components/ArrangeRow';
+import { type CustomList, useListEditing, useOwnLists } from '../hooks/useLists';
+import { ListNameForm } from './ListNameForm';
+
+const opening = (id: string) => (): void => goTo(Route.MonumentList, { id });
+
+function CustomLists({ custom }: { custom: CustomList[] }): ReactElement {
+  const { t } = useTranslation(['lists', 'common']);
+  const mayEdit = useAccess().may('customLists');
+  const { apply, problem } = useListEditing();
+  const [isArranging, setArranging] = useState(false);
+  const mayArrange = mayEdit && custom.length > 1;
+  return (
+    <Section title={t('own')}>
+      {custom.length === 0 && <Words tone="muted">{t('ownHint')}</Words>}
+      {custom.length > 0 && !mayEdit && <Banner kind="neutral" message={t('lapsedHint')} />}
+      {problem && <Banner kind="error" message={problem} />}
+      {custom.map(({ id, name, isPublic, monuments }, index) =>
+        mayArrange && isArranging ? (
+          <ArrangeRow
+            key={id}
+            name={name}
+            index={index}
+            count={custom.length}
+            onMove={(step) => apply((lists) => lists.move(id, step))}
+          />
+        ) : (
+          <LinkRow
+            key={id}
+            glyph={List}
+            title={name}
+            detail={`${t('common:monuments', { count: monuments.length })} · ${t(isPublic ? 'public' : 'private')}`}
+            onPress={opening(id)}
+          />
+        ),
+      )}
+      {mayArrange && (
+        <Button
+          kind="plain"
+          label={t(isArranging ? 'common:done' : 'reorder')}
+          onPress={() => setArranging(!isArranging)}
+        />
+      )}
+    </Section>
+  );
+}
 
 export function ListsScreen(): ReactElement {
-  return <Page title={Route.Lists}>{null}</Page>;
+  const { t } = useTranslation(['lists', 'common']);
+  const { may, unlock } = useAccess();
+  const notableCount = useCatalogue().monuments.filter(({ notable }) => notable).length;
+  const [isNaming, setNaming] = useState(false);
+  const stopNaming = (): void => setNaming(false);
+  return (
+    <Page
+      title={t('title')}
+      footer={
+        <Button
+          glyph={Plus}
+          label={t('create')}
+          onPress={() => unlock('customLists', () => setNaming(true))}
+        />
+      }
+    >
+      <Loaded query={useOwnLists()}>
+        {({ favourites, custom }) => (
+          <>
+            <LinkRow
+              glyph={Heart}
+              title={t('favourites')}
+              detail={t('common:monuments', { count: favourites.length })}
+              onPress={opening(FAVOURITES_ID)}
+            />
+            <LinkRow
+              glyph={Star}
+              title={t('notable')}
+              detail={t('common:monuments', { count: notableCount })}
+              onPress={opening(NOTABLE_ID)}
+            />
+            <LinkRow
+              glyph={Globe}
+              title={t('shared')}
+              detail={t('sharedHint')}
+              isLocked={!may('publicLists')}
+              onPress={() => unlock('publicLists', () => goTo(Route.PublicLists))}
+            />
+            <CustomLists custom={custom} />
+          </>
+        )}
+      </Loaded>
+      {isNaming && (
+        <Sheet title={t('create')} onClose={stopNaming}>
+          <ListNameForm onDone={stopNaming} />
+        </Sheet>
+      )}
+    </Page>
+  );
 }

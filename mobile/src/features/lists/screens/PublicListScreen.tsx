@@ -1,7 +1,52 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Loaded } from '../../../components/feedback/Loaded';
 import { Page } from '../../../components/ui/Page';
-import { Route } from '../../../constants/routes';
+import { Heading } from '../../../components/ui/Words';
+import type { ScreenProps } from '../../../navigation/screenSpec';
+import { goBack } from '../../../services/navigation/goTo';
+import { PremiumOnly } from '../../billing/screens/PremiumOnly';
+import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
+import { ReportButton } from '../../moderation/screens/ReportButton';
+import { monumentsOf } from '../hooks/useLists';
+import { usePublicList } from '../hooks/usePublicLists';
+import { ListedMonuments } from './ListedMonuments';
 
-export function PublicListScreen(): ReactElement {
-  return <Page title={Route.PublicList}>{null}</Page>;
+function SharedList({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('lists');
+  const catalogue = useCatalogue();
+  return (
+    <Loaded place="bare" query={usePublicList(id)}>
+      {({ name, ownerId, ownerName, monumentIds }) => (
+        <ListedMonuments
+          monuments={monumentsOf(monumentIds, catalogue)}
+          caption={t('by', { name: ownerName })}
+        >
+          <View className="flex-row items-center">
+            <Heading kind="title" className="flex-1">
+              {name}
+            </Heading>
+            <ReportButton
+              kind="list"
+              id={id}
+              author={{ id: ownerId, displayName: ownerName }}
+              onGone={goBack}
+            />
+          </View>
+        </ListedMonuments>
+      )}
+    </Loaded>
+  );
+}
+
+export function PublicListScreen({ route }: ScreenProps<'PublicList'>): ReactElement {
+  const { t } = useTranslation('lists');
+  return (
+    <Page isBare title={t('sharedList')}>
+      <PremiumOnly feature="publicLists">
+        <SharedList id={route.params.id} />
+      </PremiumOnly>
+    </Page>
+  );
 }

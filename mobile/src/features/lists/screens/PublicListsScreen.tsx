@@ -1,7 +1,40 @@
+import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/feedback/Notice';
+import { LinkRow } from '../../../components/ui/LinkRow';
 import { Page } from '../../../components/ui/Page';
+import { PagedList } from '../../../components/ui/PagedList';
 import { Route } from '../../../constants/routes';
+import { goTo } from '../../../services/navigation/goTo';
+import { PremiumOnly } from '../../billing/screens/PremiumOnly';
+import { usePublicLists } from '../hooks/usePublicLists';
+
+function PublicListRows(): ReactElement {
+  const { t } = useTranslation(['lists', 'common']);
+  return (
+    <PagedList
+      pages={usePublicLists()}
+      row={({ id, name, ownerName, monumentIds }) => (
+        <LinkRow
+          title={name}
+          detail={`${t('common:monuments', { count: monumentIds.length })} · ${t('by', { name: ownerName })}`}
+          onPress={() => goTo(Route.PublicList, { id })}
+        />
+      )}
+      moreLabel={t('showMore')}
+      empty={<Notice glyph={Globe} title={t('noShared')} message={t('noSharedHint')} />}
+    />
+  );
+}
 
 export function PublicListsScreen(): ReactElement {
-  return <Page title={Route.PublicLists}>{null}</Page>;
+  const { t } = useTranslation('lists');
+  return (
+    <Page isBare title={t('shared')}>
+      <PremiumOnly feature="publicLists">
+        <PublicListRows />
+      </PremiumOnly>
+    </Page>
+  );
 }

@@ -1,1 +1,18 @@
-export const cs = {};
+export const cs = {
+  open: 'Nahlásit nebo zablokovat: {{name}}',
+  title: 'Nahlásit nebo zablokovat',
+  why: 'Co je špatně?',
+  reason: { offensive: 'Urážlivý obsah', spam: 'Spam', personal: 'Osobní údaje', other: 'Něco jiného' },
+  send: 'Odeslat nahlášení',
+  reported: 'Nahlášeno. Už se vám to nezobrazí.',
+  block: 'Zablokovat: {{name}}',
+  blockHint: 'Neuvidíte zápisy ani seznamy této osoby. Nedozví se to a v Účtu to můžete vrátit.',
+  blocked: 'Zablokováno: {{name}}',
+  blockedPeople: 'Zablokovaní lidé',
+  nobody: 'Nikoho neblokujete',
+  nobodyHint: 'Někoho zablokujete klepnutím na vlaječku u zápisu nebo veřejného seznamu.',
+  unblock: 'Odblokovat',
+  unblockName: 'Odblokovat: {{name}}',
+  needsAccount: 'K blokování je potřeba účet',
+  signIn: 'Přihlásit se',
+};

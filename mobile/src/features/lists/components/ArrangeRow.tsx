@@ -1,0 +1,45 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Words } from '../../../components/ui/Words';
+import type { Step } from '../services/changeLists.service';
+
+interface ArrangeRowProps {
+  name: string;
+  index: number;
+  count: number;
+  onMove: (step: Step) => void;
+  onRemove?: () => void;
+}
+
+/** Buttons rather than dragging, so that it works with a screen reader too. */
+export function ArrangeRow({ name, index, count, onMove, onRemove }: ArrangeRowProps): ReactElement {
+  const { t } = useTranslation('lists');
+  return (
+    <Card className="flex-row flex-wrap items-center justify-end">
+      <Words kind="strong" className="max-w-full grow">
+        {name}
+      </Words>
+      <View className="flex-row">
+        <IconButton
+          glyph={ArrowUp}
+          label={t('moveUp', { name })}
+          isDisabled={index === 0}
+          onPress={() => onMove(-1)}
+        />
+        <IconButton
+          glyph={ArrowDown}
+          label={t('moveDown', { name })}
+          isDisabled={index === count - 1}
+          onPress={() => onMove(1)}
+        />
+        {onRemove && <IconButton glyph={X} color="danger" label={t('remove', { name })} onPress={onRemove} />}
+      </View>
+    </Card>
+  );
+}
