@@ -175,7 +175,7 @@ test('deleting the account warns a subscriber, and empties the server and the ph
   await expect.poll(() => visitsOf(client)).toHaveLength(1);
   await openTab(page, 'Account');
   await button(page, 'Delete account').click();
-  await expect(shownText(page, /The store goes on billing you/)).toBeVisible();
+  await expect(shownText(page, /the store goes on billing you/)).toBeVisible();
   await button(page, 'Delete everything').click();
   await expect(shownText(page, 'Your account is deleted')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeVisible();

@@ -13,13 +13,23 @@ import { readSettings } from './settings';
 /** The app has given up after 10 s; a connection that is held much longer than that has gone silent. */
 const HOLD_LIMIT_MS = 15_000;
 
+const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+const proxySchema = z.union([z.enum(PRIVATE_RANGES), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const serverSettings = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting,
   // Proxies on this machine or a private network are believed about a client's address; the internet is not.
-  TRUSTED_PROXIES: z.string().default('loopback,linklocal,uniquelocal'),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .refine(
+      (list) => list.every((entry) => proxySchema.safeParse(entry).success),
+      'must list addresses or ranges',
+    )
+    .default(PRIVATE_RANGES),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('warn'),
 });
 

@@ -18,6 +18,7 @@ it('refuses to start, and names every setting that is missing or wrong at once',
     PUBLIC_URL: 'http://castles.example',
     APPLE_SIGN_IN_PRIVATE_KEY: 'hush',
     PLAY_PUSH_EMAIL: 'x',
+    TRUSTED_PROXIES: '10.0.0.0/8, true',
   };
   const { message } = await startServerProcess(PRODUCTION, env).catch((error) => error);
   for (const name of [
@@ -32,6 +33,7 @@ it('refuses to start, and names every setting that is missing or wrong at once',
   expect(message).toContain('PUBLIC_URL: must be an https://');
   expect(message).toContain('APPLE_SIGN_IN_PRIVATE_KEY: must be');
   expect(message).toContain('PLAY_PUSH_EMAIL');
+  expect(message).toContain('TRUSTED_PROXIES: must list');
   expect(message).not.toMatch(/hush|\n\s+at /);
 });
 

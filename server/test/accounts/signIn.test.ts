@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { generateKeyPair } from 'jose';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { users } from '../../src/db/schema/accounts';
+import { smtpMailer } from '../../src/features/accounts/mail';
 import { apiClient } from '../support/apiClient';
 import { APP_RETURN, newDevice, startAccountsServer } from './support/accountsServer';
 import { tablesHolding } from './support/everyRow';
@@ -80,6 +81,13 @@ describe('an e-mail link', () => {
     server.mailbox.isDown = true;
     expect(outcomeOf(await server.askForLink(newAddress(), newDevice()))).toEqual([503, 'mail_failed']);
     server.mailbox.isDown = false;
+  });
+
+  it('goes to a relay that is not known to be on this machine only over TLS', async () => {
+    // The mock offers no TLS. This other spelling of its address is not on the mailer's list of local names.
+    const url = server.settings.SMTP_URL.replace('127.0.0.1', '[::ffff:127.0.0.1]');
+    const mail = { to: newAddress(), subject: 'Link', text: `${PUBLIC_URL}/auth/link?code=x` };
+    await expect(smtpMailer(url, 'hello@castles.example')(mail)).rejects.toMatchObject({ code: 'ETLS' });
   });
 
   it('is stored only as a hash, as is the access token', async () => {

@@ -42,7 +42,7 @@ const en = {
     sent: { title: 'Check your mail', message: `We sent you a link. It works for ${MINUTES} minutes.` },
     question: 'Delete this account?',
     subscription:
-      'Deleting the account does not cancel a subscription. The store goes on billing you until you cancel it in the App Store or Google Play.',
+      'Deleting the account does not cancel a subscription. Unless you have cancelled it in the App Store or Google Play, the store goes on billing you.',
     confirm: 'Delete everything',
     done: { title: 'Your account is deleted', message: 'Its data is gone from our server.' },
   },
@@ -88,7 +88,7 @@ const cs: typeof en = {
     sent: { title: 'Podívejte se do pošty', message: `Poslali jsme vám odkaz. Platí ${MINUTES} minut.` },
     question: 'Smazat tento účet?',
     subscription:
-      'Smazáním účtu se předplatné neruší. Obchod vám ho bude účtovat, dokud ho nezrušíte v App Storu nebo na Google Play.',
+      'Smazáním účtu se předplatné neruší. Pokud není zrušené v App Storu nebo na Google Play, obchod vám ho bude dál účtovat.',
     confirm: 'Smazat vše',
     done: { title: 'Účet je smazán', message: 'Jeho data už na našem serveru nejsou.' },
   },

@@ -18,7 +18,7 @@ export function ProfileCard({ user, onRename }: { user: User; onRename?: () => v
       </View>
       <View className="flex-1 pl-1">
         <Heading>{user.displayName}</Heading>
-        {user.email ? <Words tone="muted">{user.email}</Words> : null}
+        {user.email ? <Words kind="meta">{user.email}</Words> : null}
         <Words kind="meta" tone="muted">
           {t(`provider.${user.provider}`)}
         </Words>

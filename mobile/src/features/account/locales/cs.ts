@@ -66,7 +66,7 @@ export const cs = {
     message:
       'Vaše návštěvy, fotky, seznamy a zápisy v návštěvní knize ihned odstraníme z našeho serveru i z tohoto telefonu. Nelze to vrátit.',
     subscription:
-      'Smazáním účtu se předplatné neruší. Obchod vám ho bude účtovat, dokud ho nezrušíte v App Storu nebo na Google Play.',
+      'Smazáním účtu se předplatné neruší. Pokud není zrušené v App Storu nebo na Google Play, obchod vám ho bude dál účtovat.',
     confirm: 'Smazat vše',
     done: 'Účet je smazán',
   },

@@ -65,7 +65,7 @@ export const en = {
     message:
       'Your visits, photos, lists and visitors’ book entries are removed at once, from our server and from this phone. This cannot be undone.',
     subscription:
-      'Deleting the account does not cancel your subscription. The store goes on billing you until you cancel it in the App Store or Google Play.',
+      'Deleting the account does not cancel your subscription. Unless you have cancelled it in the App Store or Google Play, the store goes on billing you.',
     confirm: 'Delete everything',
     done: 'Your account is deleted',
   },
