@@ -1,0 +1,64 @@
+import axe from 'axe-core';
+import { KARLSTEJN, northOf } from '../core/test/places';
+import { signedInClient } from '../server/test/support/apiClient';
+import { furnish } from '../server/test/support/furnishedAccount';
+import { everyScreen } from './support/everyScreen';
+import { expect, test } from './support/fixtures';
+import { signIn } from './support/signIn';
+
+const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+async function axeFindings(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate((runOnly) => window.axe.run({ runOnly }), STANDARDS);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/** Text that reaches past the side of the screen. A map and a strip that scrolls sideways may hold such text. */
+function overflowingText() {
+  const scrollsSideways = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir=auto], input')]
+    .filter(
+      (text) => text.checkVisibility({ visibilityProperty: true }) && !text.closest('.leaflet-container'),
+    )
+    .filter(
+      (text) => text.getBoundingClientRect().right > innerWidth + 1 || text.getBoundingClientRect().left < -1,
+    )
+    .filter((text) => !scrollsSideways(text))
+    .map((text) => `overflows: ${text.textContent}`);
+}
+
+for (const language of ['en', 'cs']) {
+  for (const isPremium of [true, false]) {
+    test(`every screen passes axe and fits 320 px with text at 200%: ${language}, ${isPremium ? 'Premium' : 'guest'}`, async ({
+      newPhone,
+      server,
+    }) => {
+      test.setTimeout(400_000);
+      const owner = await signedInClient(server.url, { state: 'premium' });
+      const screens = everyScreen(await furnish(owner, 12));
+      expect(screens.length).toBeGreaterThan(25);
+      const page = await newPhone({ language, position: northOf(KARLSTEJN, 120) });
+      if (isPremium) await signIn(page, { subject: owner.subject });
+
+      const findings = [];
+      for (const [name, address] of screens) {
+        await page.setViewportSize({ width: 390, height: 844 });
+        await page.goto(address);
+        await page.locator('[role=tablist]').waitFor({ state: 'attached' });
+        await expect(page.getByRole('progressbar')).toHaveCount(0);
+        const found = await axeFindings(page);
+        await page.setViewportSize({ width: 320, height: 568 });
+        await page.addStyleTag({ content: 'html { font-size: 200% }' });
+        // Lists lay their rows out again after a resize.
+        await expect
+          .configure({ soft: true })
+          .poll(() => page.evaluate(overflowingText), { message: name, timeout: 5000 })
+          .toEqual([]);
+        findings.push(...found.map((finding) => `${name}: ${finding}`));
+      }
+      expect(findings).toEqual([]);
+    });
+  }
+}
