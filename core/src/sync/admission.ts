@@ -1,0 +1,68 @@
+import { type RejectionCode, type SentVisit, sentVisitSchema } from '../api/sync';
+import { CHECK_IN_LIMITS } from '../checkIn';
+import { distanceM, type Position } from '../geo';
+import { manualDateProblem } from '../manualVisit';
+import type { Visit } from '../models/visit';
+import { utcStamp } from './versions';
+
+/** Wider than the check-in radius, since a monument's position can be corrected while a visit waits. */
+const FIX_SLACK_M = 1000;
+
+/** A clock this far ahead is still believed. */
+const CLOCK_SLACK_MS = 5 * 60_000;
+
+export const latestBelievable = (now: Date): Date => new Date(now.getTime() + CLOCK_SLACK_MS);
+
+/** The years that both databases store and sort. */
+const STORABLE_YEAR = /^(?!0000)\d{4}-/;
+
+const UTC_STAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
+
+// Most times arrive in the stored form, and converting one costs more than checking a whole visit.
+const stored = (time: string): string =>
+  time.length === UTC_STAMP_LENGTH && time.endsWith('Z') ? time : utcStamp(time);
+
+/** What a caller sent, with its id and times in their stored form; null if it is no visit. */
+export function readSentVisit(sent: unknown): SentVisit | null {
+  const visit = sentVisitSchema.safeParse(sent).data;
+  if (!visit) return null;
+  visit.id = visit.id.toLowerCase();
+  for (const field of ['visitedAt', 'createdAt', 'updatedAt'] as const) {
+    visit[field] = stored(visit[field]);
+    if (!STORABLE_YEAR.test(visit[field])) return null;
+  }
+  return visit;
+}
+
+export interface AdmissionFacts {
+  now: Date;
+  monuments: ReadonlyMap<string, Position>;
+  wasEntitled(instant: Date): boolean;
+}
+
+function fixProblem({ lat, lon, accuracyM }: Visit, monument: Position): RejectionCode | null {
+  if (lat == null || lon == null || (accuracyM ?? 0) > CHECK_IN_LIMITS.accuracyM) return 'missing_fix';
+  return distanceM({ lat, lon }, monument) > FIX_SLACK_M ? 'too_far' : null;
+}
+
+function manualProblem(visit: Visit, isNew: boolean, facts: AdmissionFacts): RejectionCode | null {
+  // Being entitled now is enough, whatever the phone's clock said when the visit was made.
+  const moments = [facts.now, visit.updatedAt, ...(isNew ? [visit.createdAt] : [])];
+  if (!moments.some((moment) => facts.wasEntitled(new Date(moment)))) return 'premium_required';
+  const problem = manualDateProblem(visit.visitedAt, latestBelievable(facts.now));
+  return problem && (problem === 'future' ? 'future_date' : 'too_early');
+}
+
+/** Why a version may not replace `held`, if it may not. A deletion is always admitted. */
+export function refusalOf(
+  visit: Visit,
+  held: Visit | undefined,
+  facts: AdmissionFacts,
+): RejectionCode | null {
+  if (visit.deleted) return null;
+  // A fix is checked once, so that a note can still be edited after the monument has moved.
+  if (visit.method === 'gps' && held?.lat != null) return null;
+  const monument = facts.monuments.get(visit.monumentId);
+  if (!monument) return 'unknown_monument';
+  return visit.method === 'gps' ? fixProblem(visit, monument) : manualProblem(visit, !held, facts);
+}

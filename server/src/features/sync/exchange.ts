@@ -1,0 +1,94 @@
+import {
+  MAX_VISITS_PER_CALL,
+  type SentVisit,
+  type SyncReply,
+  type SyncRequest,
+} from '@castles/core/api/sync';
+import { readSentVisit } from '@castles/core/sync/admission';
+import { pulledVisit, type StoredVisit } from '@castles/core/sync/storedVisit';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
+import type { UserRow } from '../../db/schema/accounts';
+import { type Head, readCursor, writeCursor } from './cursor';
+import { pushVisits } from './push';
+import { isPastHead, readChanges } from './queries';
+
+/** How far a cursor has pulled, or null for one that this database never gave to this user. */
+async function seqOf(db: Database, userId: string, current: Head, text: string): Promise<number | null> {
+  const cursor = readCursor(text);
+  if (!cursor) return null;
+  const isCurrent = cursor.head.counter === current.counter && cursor.head.mark === current.mark;
+  return isCurrent || (await isPastHead(db, userId, cursor.head)) ? cursor.seq : null;
+}
+
+function readBatch(sent: readonly unknown[]): { batch: SentVisit[]; malformed: SyncReply['rejected'] } {
+  const batch: SentVisit[] = [];
+  const malformed: SyncReply['rejected'] = [];
+  for (const item of sent) {
+    const visit = readSentVisit(item);
+    const id = (item as { id?: unknown } | null)?.id;
+    if (visit) batch.push(visit);
+    else malformed.push({ id: typeof id === 'string' ? id : null, code: 'invalid' });
+  }
+  return { batch, malformed };
+}
+
+/** Up to `limit` changes from spans of the counter, and the value up to which none is left out. */
+async function readPage(
+  db: Database,
+  userId: string,
+  spans: [afterSeq: number, lastSeq: number][],
+  limit: number,
+): Promise<{ page: StoredVisit[]; seq: number }> {
+  const page: StoredVisit[] = [];
+  let seq = 0;
+  for (const [afterSeq, lastSeq] of spans) {
+    if (afterSeq < lastSeq) {
+      page.push(...(await readChanges(db, userId, afterSeq, lastSeq, limit - page.length + 1)));
+    }
+    const firstLeftOut = page[limit];
+    if (firstLeftOut) return { page: page.slice(0, limit), seq: firstLeftOut.seq - 1 };
+    seq = lastSeq;
+  }
+  return { page, seq };
+}
+
+/** One call of `POST /sync`. With nothing sent and nothing new, it makes no query. */
+export async function exchangeVisits(
+  context: ServerContext,
+  user: UserRow,
+  { cursor, visits, limit = MAX_VISITS_PER_CALL, replica }: SyncRequest,
+): Promise<SyncReply> {
+  const current = { counter: user.syncCounter, mark: user.syncMark };
+  const knownSeq = cursor == null ? 0 : await seqOf(context.db, user.id, current, String(cursor));
+  const reset = knownSeq === null ? { reset: true } : undefined;
+  const seenSeq = knownSeq ?? 0;
+  // The deletions that a backup lacks must arrive first, or a new visit could pass for a duplicate of a deleted one.
+  if (reset && replica) {
+    return { cursor: writeCursor({ seq: 0, head: current }), more: true, visits: [], rejected: [], ...reset };
+  }
+
+  const { batch, malformed } = readBatch(visits);
+  const pushed = batch.length > 0 ? await pushVisits(context, user.id, batch, seenSeq) : undefined;
+  const { head = current, upheld = [], rejected = [] } = pushed ?? {};
+  const own = replica ? pushed?.own : undefined;
+  const { page, seq } = await readPage(
+    context.db,
+    user.id,
+    own
+      ? [
+          [seenSeq, own.afterSeq],
+          [own.lastSeq, head.counter],
+        ]
+      : [[seenSeq, head.counter]],
+    Math.min(limit, MAX_VISITS_PER_CALL - upheld.length),
+  );
+  const onPage = new Set(page.map(({ id }) => id));
+  return {
+    cursor: writeCursor({ seq, head }),
+    more: seq < head.counter,
+    visits: [...upheld.filter(({ id }) => !onPage.has(id)), ...page].map(pulledVisit),
+    rejected: [...malformed, ...rejected],
+    ...reset,
+  };
+}
