@@ -38,13 +38,13 @@ function parseJson(text: string): unknown {
   }
 }
 
-function readReply(endpoint: Endpoint, status: number, text: string): unknown {
+function readReply(endpoint: Endpoint, status: number, content: unknown): unknown {
   if (status === 204 && !endpoint.reply) return undefined;
   if (status === 200) {
-    const reply = endpoint.reply?.safeParse(parseJson(text));
+    const reply = endpoint.reply?.safeParse(content);
     if (reply?.success) return reply.data;
   }
-  const error = errorReplySchema.safeParse(parseJson(text)).data?.error;
+  const error = errorReplySchema.safeParse(content).data?.error;
   if (status >= 500) throw new CallFailure('server', error);
   // A portal's 401 or 403 must not sign anyone out or open the Paywall.
   if (!error) throw new CallFailure('badReply');
@@ -61,7 +61,7 @@ export function createCall(baseUrl: string, send: typeof fetch = (...args) => fe
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
-    let answer: { status: number; text: string };
+    let answer: { status: number; content: unknown };
     try {
       const response = await send(baseUrl + pathOf(endpoint, request as object), {
         method: endpoint.method,
@@ -73,13 +73,17 @@ export function createCall(baseUrl: string, send: typeof fetch = (...args) => fe
         body: jpeg ?? JSON.stringify(body),
         signal: attempt.signal,
       });
-      answer = { status: response.status, text: await response.text() };
+      const isJpeg = response.headers.get('content-type') === 'image/jpeg';
+      const content = isJpeg
+        ? new Uint8Array(await response.arrayBuffer())
+        : parseJson(await response.text());
+      answer = { status: response.status, content };
     } catch {
       throw new CallFailure(attempt.signal.aborted ? 'timeout' : 'unreachable');
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);
     }
-    return readReply(endpoint, answer.status, answer.text) as ReplyOf<E>;
+    return readReply(endpoint, answer.status, answer.content) as ReplyOf<E>;
   };
 }

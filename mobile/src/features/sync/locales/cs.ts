@@ -14,10 +14,8 @@ export const cs = {
   changes_one: '{{count, number}} změna',
   changes_few: '{{count, number}} změny',
   changes_other: '{{count, number}} změn',
-  guest: 'Návštěvy máte jen v tomto telefonu. Po přihlášení se budou zdarma zálohovat.',
   safe: 'Návštěvy zůstávají uložené v telefonu.',
   obstacle: {
-    signIn: 'Aby zálohování pokračovalo, přihlaste se znovu.',
     unreachable: 'Není připojení. Jakmile se obnoví, zálohování bude pokračovat.',
     timeout: 'Připojení je příliš pomalé. Aplikace to zkouší dál.',
     badReply: 'Tato síť aplikaci nepustila dál. Do Wi-Fi se možná musíte nejdřív přihlásit.',

@@ -13,10 +13,8 @@ export const en = {
   waiting: 'Waiting to be sent',
   changes_one: '{{count, number}} change',
   changes_other: '{{count, number}} changes',
-  guest: 'Your visits are on this phone only. Sign in to back them up for free.',
   safe: 'Your visits are safe on this phone.',
   obstacle: {
-    signIn: 'Sign in again to continue the backup.',
     unreachable: 'There is no connection. The backup continues when it returns.',
     timeout: 'The connection is too slow. The app keeps trying.',
     badReply: 'This network does not let the app through. On Wi-Fi, you may need to sign in to it first.',
