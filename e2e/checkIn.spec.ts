@@ -107,7 +107,10 @@ test('on the map, in airplane mode, the user picks among several and the badge a
   await expect(page.getByRole('button', { name: `${neighbour.name}, ` }).first()).toHaveAccessibleName(
     /visited/,
   );
-  await button(page, 'Done').click();
+
+  await moveTo(page, AT_THE_GATE);
+  await expect(button(page, `Record visit: ${KARLSTEJN.name}`)).toBeVisible();
+  await moveTo(page, here);
   await expect(shownText(page, 'Already recorded today')).toBeVisible();
 });
 

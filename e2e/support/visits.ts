@@ -4,7 +4,7 @@ import { button, moveTo, openTab, shownText } from './phone';
 
 /** Opens an address inside the running app, which unlike `page.goto` also works in airplane mode. */
 export async function openInApp(page, path) {
-  await page.getByRole('tablist').waitFor({ state: 'attached' });
+  await page.getByRole('tablist', { includeHidden: true }).waitFor({ state: 'attached' });
   await page.evaluate((address) => {
     history.pushState(null, '', address);
     dispatchEvent(new PopStateEvent('popstate'));

@@ -1,10 +1,8 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { IconButton } from '../../../components/ui/IconButton';
 import { Heading, Words } from '../../../components/ui/Words';
 import type { RecordedVisit } from '../types';
 import { Stamp } from './Stamp';
@@ -38,40 +36,25 @@ function useNews({ isNewPlace, placeCount }: RecordedVisit): { title: string; ne
 }
 
 /** Takes the place of the button that was tapped. */
-export function RecordedCard({ recorded, onOpenVisit, onClose }: RecordedProps): ReactElement {
-  const { t } = useTranslation(['checkIn', 'common']);
-  const { title, count } = useNews(recorded);
-  const isSettled = useIsSettled();
+export function RecordedCard(props: RecordedProps): ReactElement {
+  const { monument } = props.recorded;
+  const { title, count } = useNews(props.recorded);
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <Stamp monument={recorded.monument} size={72} />
-        <View role="alert" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Stamp monument={monument} size={72} />
+        {/* In rem, so that large text moves below the stamp. */}
+        <View role="alert" className="min-w-[7rem] flex-1">
           <Words kind="heading">{title}</Words>
-          <Words tone="muted" numberOfLines={2}>
-            {recorded.monument.name}
+          <Words tone="muted" numberOfLines={1}>
+            {monument.name}
           </Words>
           <Words kind="strong" tone="primary">
             {count}
           </Words>
         </View>
-        <View className="self-start">
-          <IconButton
-            glyph={X}
-            color="muted"
-            label={t('common:done')}
-            isDisabled={!isSettled}
-            onPress={onClose}
-          />
-        </View>
       </View>
-      <Button
-        kind="tinted"
-        glyph={NotebookPen}
-        label={t('recorded.addNote')}
-        isDisabled={!isSettled}
-        onPress={() => onOpenVisit(recorded.id)}
-      />
+      <RecordedActions {...props} />
     </View>
   );
 }
@@ -104,17 +87,17 @@ export function RecordedScene({ recorded }: Pick<RecordedProps, 'recorded'>): Re
 
 export function RecordedActions({ recorded, onOpenVisit, onClose }: RecordedProps): ReactElement {
   const { t } = useTranslation(['checkIn', 'common']);
-  const isDisabled = !useIsSettled();
+  const shared = { isDisabled: !useIsSettled(), className: 'max-w-full grow' };
   return (
-    <>
+    <View className="flex-row flex-wrap gap-2">
       <Button
+        {...shared}
         kind="secondary"
         glyph={NotebookPen}
         label={t('recorded.addNote')}
-        isDisabled={isDisabled}
         onPress={() => onOpenVisit(recorded.id)}
       />
-      <Button label={t('common:done')} isDisabled={isDisabled} onPress={onClose} />
-    </>
+      <Button {...shared} label={t('common:done')} onPress={onClose} />
+    </View>
   );
 }

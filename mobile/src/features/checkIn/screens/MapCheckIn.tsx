@@ -1,7 +1,7 @@
 import { distanceM } from '@castles/core/geo';
 import type { Fix } from '@castles/core/models/fix';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FailureBanner } from '../../../components/feedback/Failure';
@@ -44,6 +44,12 @@ export function MapCheckIn({ fix: latest, preferredId }: MapCheckInProps): React
     inReach.find((place) => !todaysCheckIn(place)) ??
     inReach[0];
   if (monument?.id !== offer.id) setOffer({ id: monument?.id });
+
+  // Someone who pocketed the phone after the tap must find the next monument's offer, not old news.
+  const hasMovedOn = Boolean(recorded && fix && !find(recorded.monument.id));
+  useEffect(() => {
+    if (hasMovedOn) dismiss();
+  }, [hasMovedOn, dismiss]);
 
   if (recorded) {
     const close = (): void => {
