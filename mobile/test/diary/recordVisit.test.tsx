@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { RecordVisitScreen } from '../../src/features/checkIn/screens/RecordVisitScreen';
 import { phoneDatabase } from '../../src/services/database/phoneDatabase';
 import { useForeground } from '../../src/services/lifecycle/foreground';
+import { deviceLocation } from '../../src/services/location/deviceLocation';
 import { renderScreen } from '../support/renderApp';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
@@ -134,6 +135,17 @@ it('starts a silent watch again, and never leaves two running', async () => {
   await report(50);
   await pass(25_000);
   expect(Location.watchPositionAsync).toHaveBeenCalledTimes(3);
+  expect(watchers.size).toBe(1);
+});
+
+it('shares its watch with a second listener, which gets the latest fix at once', async () => {
+  await open();
+  await report(50);
+  const onFix = jest.fn();
+  deviceLocation.watch(onFix)();
+  await pass(0);
+  expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ accuracyM: 20 }));
+  expect(Location.watchPositionAsync).toHaveBeenCalledTimes(1);
   expect(watchers.size).toBe(1);
 });
 

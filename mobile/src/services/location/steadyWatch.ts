@@ -6,32 +6,43 @@ export type Watch = (onFix: (fix: Fix) => void) => () => void;
 /** Short enough for two tries before a fix is too old to check in with. */
 const SILENCE_MS = 10_000;
 
-/** Browsers and iOS may report nothing to someone who stands still, but a new watch always reports. */
+/**
+ * Browsers and iOS may report nothing to someone who stands still, but a new watch always reports, so a silent
+ * one is started again. Only one runs at a time, for all listeners: Chromium tells a second one nothing.
+ */
 export function steadyWatch(watch: Watch): Watch {
+  const listeners = new Set<{ onFix: (fix: Fix) => void }>();
+  let latest: Fix | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let stop: (() => void) | undefined;
+
+  function expectFix(): void {
+    clearTimeout(timer);
+    timer = setTimeout(start, SILENCE_MS);
+  }
+
+  function start(): void {
+    stop?.();
+    expectFix();
+    stop = watch((fix) => {
+      latest = fix;
+      expectFix();
+      for (const { onFix } of listeners) onFix(fix);
+    });
+  }
+
   return (onFix) => {
-    let timer = setTimeout(restart, SILENCE_MS);
-    let stop = watch(report);
-
-    function expectFix(): void {
-      clearTimeout(timer);
-      timer = setTimeout(restart, SILENCE_MS);
-    }
-
-    function report(fix: Fix): void {
-      expectFix();
-      onFix(fix);
-    }
-
-    function restart(): void {
-      expectFix();
-      // In this order: Chromium tells a new watch nothing while a silent one is still running.
-      stop();
-      stop = watch(report);
-    }
+    const listener = { onFix };
+    listeners.add(listener);
+    if (!stop) start();
+    else if (latest) onFix(latest);
 
     return () => {
+      listeners.delete(listener);
+      if (listeners.size > 0) return;
       clearTimeout(timer);
-      stop();
+      stop?.();
+      stop = latest = undefined;
     };
   };
 }

@@ -2,10 +2,12 @@ import { CHECK_IN_LIMITS, judgePresence, type UsableFix } from '@castles/core/ch
 import type { Monument } from '@castles/core/models/monument';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { Heading, Words } from '../../../components/ui/Words';
 import { useFormats } from '../../../hooks/useFormats';
 import { RangeDial } from './RangeDial';
+
+const ROOM_FOR_BOTH = 660;
 
 interface WhereaboutsProps {
   monument: Monument;
@@ -30,8 +32,12 @@ export function Whereabouts({ monument, fix, isWeak }: WhereaboutsProps): ReactE
     accuracy: formats.distance(CHECK_IN_LIMITS.accuracyM),
   };
 
+  // Where both do not fit, the answer comes before the picture.
+  const { height, fontScale } = useWindowDimensions();
+  const order = height / fontScale < ROOM_FOR_BOTH ? 'flex-col-reverse' : 'flex-col';
+
   return (
-    <View className="grow justify-center gap-5 py-2">
+    <View className={`grow justify-center gap-5 py-2 ${order}`}>
       <RangeDial
         monument={monument}
         fix={fix}

@@ -12,7 +12,10 @@ export const en = {
     message: 'Step away from walls and trees. Without signal, the first position can take a minute.',
   },
   here: { title: 'You are here', message: 'One tap saves this visit to your diary.' },
-  tooFar: { title: 'Too far', message: 'Come within {{radius}}. The distance updates as you walk.' },
+  tooFar: {
+    title: 'Too far',
+    message: 'Come within {{radius}} of the monument. The distance updates as you walk.',
+  },
   tooImprecise: {
     title: 'Too far to confirm',
     message: 'Your position must be accurate to {{accuracy}}. Step into the open while we keep listening.',

@@ -20,7 +20,7 @@ export const cs = {
     shortYear: 'Napište rok čtyřmi číslicemi, například 1965.',
     noSuchTime: 'Zadejte hodinu od 0 do 23 a minutu od 0 do 59. Stačí odhad.',
   },
-  notSaved: 'Zatím neuloženo. Zkontrolujte červeně označené údaje.',
+  notSaved: 'Zatím neuloženo. Opravte označené údaje.',
   save: 'Uložit návštěvu',
   saved: 'Uloženo do deníku',
 };

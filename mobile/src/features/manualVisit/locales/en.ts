@@ -20,7 +20,7 @@ export const en = {
     shortYear: 'Write the year in four digits, such as 1965.',
     noSuchTime: 'Enter an hour from 0 to 23 and a minute from 0 to 59. A guess will do.',
   },
-  notSaved: 'Not saved yet. Check what is marked in red.',
+  notSaved: 'Not saved yet. Correct the marked fields.',
   save: 'Save visit',
   saved: 'Saved to your diary',
 };
