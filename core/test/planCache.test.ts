@@ -8,7 +8,12 @@ const CHECKED = Date.parse('2027-05-01T10:00:00Z');
 const PREMIUM = { audience: 'premium', isUnconfirmed: false };
 const UNCONFIRMED = { audience: 'lapsed', isUnconfirmed: true };
 
-function cached({ lastsMs = 30 * DAY_MS, willRenew = true, clockMs = CHECKED, entitlement = 'premium' } = {}) {
+function cached({
+  lastsMs = 30 * DAY_MS,
+  willRenew = true,
+  clockMs = CHECKED,
+  entitlement = 'premium',
+} = {}) {
   const entitlementExpiresAt = new Date(CHECKED + lastsMs).toISOString();
   const checkedAt = new Date(CHECKED).toISOString();
   return cacheStatus({ entitlement, entitlementExpiresAt, checkedAt, subscription: { willRenew } }, clockMs);
@@ -65,7 +70,9 @@ describe('the access table', () => {
 
   it('gives Premium to a trial and a subscriber alone', () => {
     const premium = Object.keys(ACCESS_RULES).filter(isPremiumCapability);
-    expect(new Set(premium.map((capability) => allowed(capability).join()))).toEqual(new Set(['trial,premium']));
+    expect(new Set(premium.map((capability) => allowed(capability).join()))).toEqual(
+      new Set(['trial,premium']),
+    );
   });
 
   it('leaves a lapsed user all that a free one has', () => {

@@ -1,31 +1,11 @@
-import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-import { OperatorError } from '../../operatorError';
+import { pemSetting, privateKeySetting } from '../../settings';
 import type { BillingParts } from './routes';
 import { appleStore } from './stores/apple';
 import { googleStore } from './stores/google';
 
-/** PEM text, in which `\n` may stand for a line break, as it does in a service account's JSON file. */
-function pem<Value>(expected: string, read: (text: string) => Value | undefined): z.ZodType<Value, string> {
-  return z.string().transform((text, context) => {
-    try {
-      const value = read(text.replaceAll('\\n', '\n'));
-      if (value) return value;
-    } catch {
-      // OpenSSL's own message names no setting; the one below does.
-    }
-    context.addIssue({ code: 'custom', message: `must be ${expected} in PEM form` });
-    return z.NEVER;
-  });
-}
-
-const privateKey = (type: 'ec' | 'rsa') =>
-  pem(`an ${type.toUpperCase()} private key`, (text) => {
-    const key = createPrivateKey(text);
-    return key.asymmetricKeyType === type ? key : undefined;
-  });
-
-const certificates = pem('one or more certificates', (text) =>
+const certificates = pemSetting('one or more certificates', (text) =>
   text
     .match(/-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g)
     ?.map((one) => new X509Certificate(one)),
@@ -36,19 +16,19 @@ const appStoreSettings = z.object({
   APP_STORE_APP_ID: z.coerce.number().int().positive(),
   APP_STORE_ISSUER_ID: z.string(),
   APP_STORE_KEY_ID: z.string(),
-  APP_STORE_PRIVATE_KEY: privateKey('ec'),
+  APP_STORE_PRIVATE_KEY: privateKeySetting('ec'),
   APP_STORE_ROOT_CERTIFICATES: certificates,
 });
 
 const playSettings = z.object({
   PLAY_PACKAGE_NAME: z.string().regex(/^[\w.]+$/),
   PLAY_SERVICE_ACCOUNT_EMAIL: z.email(),
-  PLAY_PRIVATE_KEY: privateKey('rsa'),
+  PLAY_PRIVATE_KEY: privateKeySetting('rsa'),
   PLAY_PUSH_EMAIL: z.email(),
   PLAY_PUSH_AUDIENCE: z.string(),
 });
 
-export const billingSettings = z.object({
+const allSettings = z.object({
   ...appStoreSettings.partial().shape,
   ...playSettings.partial().shape,
   ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
@@ -58,7 +38,7 @@ export const billingSettings = z.object({
   PLAY_TOKEN_URL: z.url().default('https://oauth2.googleapis.com/token'),
   PLAY_PUSH_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
 });
-type BillingSettings = z.output<typeof billingSettings>;
+type BillingSettings = z.output<typeof allSettings>;
 
 const missingOf = (settings: BillingSettings, group: z.ZodObject): string[] =>
   Object.keys(group.shape).filter((name) => settings[name as keyof BillingSettings] === undefined);
@@ -70,20 +50,22 @@ function hasAll<Group extends z.ZodObject>(
   return missingOf(settings, group).length === 0;
 }
 
-function refuseHalfConfigured(settings: BillingSettings): void {
-  const lines = Object.entries({ 'the App Store': appStoreSettings, 'Google Play': playSettings }).flatMap(
-    ([store, group]) => {
-      const missing = missingOf(settings, group);
-      if (missing.length === Object.keys(group.shape).length) return [];
-      return missing.map((name) => `  ${name}: missing, though other settings of ${store} are given`);
-    },
-  );
-  if (lines.length > 0) throw new OperatorError(`These settings need attention:\n${lines.join('\n')}`);
+function nameHalfConfigured(settings: BillingSettings, context: z.RefinementCtx): void {
+  for (const [store, group] of Object.entries({
+    'the App Store': appStoreSettings,
+    'Google Play': playSettings,
+  })) {
+    const missing = missingOf(settings, group);
+    if (missing.length === Object.keys(group.shape).length) continue;
+    const message = `missing, though other settings of ${store} are given`;
+    for (const name of missing) context.addIssue({ code: 'custom', path: [name], message });
+  }
 }
 
-/** The real stores. Each is optional, but takes all of its settings or none. */
+/** Each store is optional, but takes all of its settings or none. */
+export const billingSettings = allSettings.superRefine(nameHalfConfigured, { when: () => true });
+
 export function billingFromSettings(settings: BillingSettings): BillingParts {
-  refuseHalfConfigured(settings);
   const stores: BillingParts['stores'] = {};
   if (hasAll(settings, appStoreSettings)) {
     stores.apple = appleStore({
