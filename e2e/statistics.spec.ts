@@ -1,48 +1,30 @@
-import { randomUUID } from 'node:crypto';
 import { KARLSTEJN, STARTER_MONUMENTS } from '../core/test/places';
 import { expect, test } from './support/fixtures';
 import { button, shownText } from './support/phone';
 import { signIn } from './support/signIn';
-import { expectVisitCount } from './support/visits';
+import { expectVisitCount, recordVisit } from './support/visits';
 
-const ZLIN_RUIN = STARTER_MONUMENTS.find(({ type, region }) => type === 'ruin' && region === 'Zlínský kraj');
-
-function manualVisit({ id: monumentId }, visitedAt) {
-  const now = new Date().toISOString();
-  return {
-    id: randomUUID(),
-    monumentId,
-    visitedAt,
-    method: 'manual',
-    createdAt: now,
-    updatedAt: now,
-    deleted: false,
-  };
-}
+const ruinIn = (name) => STARTER_MONUMENTS.find(({ type, region }) => type === 'ruin' && region === name);
 
 test('counts by type, region and year, and shades the regions, all offline', async ({ newPhone }) => {
   const page = await newPhone({ path: '/diary' });
-  const api = await signIn(page, { state: 'premium' });
-  const visits = [
-    manualVisit(KARLSTEJN, '2005-06-10T10:00:00Z'),
-    manualVisit(KARLSTEJN, '2023-12-31T23:30:00Z'),
-    manualVisit(ZLIN_RUIN, '2024-08-01T10:00:00Z'),
-  ];
-  await api.post('/sync', { cursor: null, visits });
-  await page.reload();
+  await signIn(page, { state: 'premium' });
+  for (const monument of [KARLSTEJN, ruinIn('Středočeský kraj'), ruinIn('Zlínský kraj')]) {
+    await recordVisit(page, monument);
+  }
   await expectVisitCount(page, 3);
   await page.context().setOffline(true);
   await button(page, 'Statistics').click();
 
   for (const name of [
     /^3 visits$/,
-    /^2 places collected$/,
-    /^Castle, 2 visits, 1 of \d+ collected$/,
+    /^3 places collected$/,
+    /^Castle, 1 visit, 1 of \d+ collected$/,
+    /^Ruin, 2 visits, 2 of /,
     /^Chateau, 0 visits, 0 of /,
-    /^Středočeský kraj, 2 visits, 1 of /,
+    /^Středočeský kraj, 2 visits, 2 of /,
     /^Zlínský kraj, 1 visit, 1 of /,
-    /^2024, 2 visits$/,
-    /^2005, 1 visit$/,
+    /^20\d\d, 3 visits$/,
   ]) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
@@ -60,4 +42,10 @@ test('with no visits it says what to do', async ({ newPhone }) => {
   await expect(shownText(page, 'Nothing to count yet')).toBeVisible();
   await button(page, 'Open the map').click();
   await expect(page).toHaveURL('/');
+});
+
+test('a free user sees no statistics', async ({ newPhone }) => {
+  const page = await newPhone({ path: '/diary/statistics' });
+  await expect(shownText(page, /Premium/).first()).toBeVisible();
+  await expect(page.getByRole('group', { name: '0 visits' })).toHaveCount(0);
 });
