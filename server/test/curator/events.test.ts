@@ -126,6 +126,14 @@ describe('iCalendar', () => {
     expect((await rows())[1].description).toBe('Sample text, folded over two lines');
   });
 
+  it('reads old line ends and stray space after a line', async () => {
+    await importFiles({ 'events.ics': fixture('events.ics') });
+    const untidy = fixture('events.ics').replace(/\n(?! )/g, '  \r');
+    expect((await importFiles({ 'events.ics': untidy })).lists).toEqual({
+      Dropped: [expect.stringMatching(/cancelled/)],
+    });
+  });
+
   it('bounds every repeat, and drops a bad event alone', async () => {
     const { lists } = await importFiles({
       'Q940492.ics': calendarOf(

@@ -14,11 +14,19 @@ export const isCalendar = (text: string): boolean => /^\s*BEGIN:VCALENDAR/i.test
 const textOf = (event: Component | undefined, name: string): string | undefined =>
   event?.getFirstPropertyValue(name)?.toString();
 
+/** Space at a line's end belongs to the text only if the next line continues it. */
+function tidyLines(text: string): string {
+  const lines = text.trim().split(/\r\n?|\n/);
+  return lines
+    .map((line, index) => (/^[ \t]+\S/.test(lines[index + 1] ?? '') ? line : line.trimEnd()))
+    .join('\n');
+}
+
 function eventsIn(file: SourceFile): Component[] {
   if (!isCalendar(file.text())) throw new SourceError(`${file.name} does not start with BEGIN:VCALENDAR`);
   if (file.text().includes('\ufffd')) throw new SourceError(`${file.name} is not UTF-8 text`);
   try {
-    const parsed = ICAL.parse(file.text().trim()) as unknown[];
+    const parsed = ICAL.parse(tidyLines(file.text())) as unknown[];
     return (typeof parsed[0] === 'string' ? [parsed] : parsed).flatMap((data) => {
       const calendar = new ICAL.Component(data as unknown[]);
       defineMissingZones(calendar);

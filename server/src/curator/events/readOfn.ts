@@ -23,7 +23,10 @@ const periodSchema = z.object({
   časový_okamžik: some(momentSchema),
 });
 
-const pointSchema = z.object({ coordinates: z.tuple([lonSchema, latSchema], z.number()) });
+const degreesSchema = z.union([z.number(), z.string().min(1).transform(Number)]);
+const pointSchema = z.object({
+  coordinates: z.tuple([degreesSchema.pipe(lonSchema), degreesSchema.pipe(latSchema)], z.unknown()),
+});
 
 const eventSchema = z.object({
   název: textSchema,
