@@ -12,8 +12,9 @@ const placeRow = (page, name) => button(page, new RegExp(`${name}.* walk`));
 
 async function premiumPhone(newPhone, options = {}) {
   const page = await newPhone({ path: KARLSTEJN, ...options });
-  const account = await signIn(page, { state: 'premium' });
-  return { page, account };
+  await page.getByRole('tablist').waitFor();
+  await signIn(page, { state: 'premium' });
+  return page;
 }
 
 /** Changes what the server says of each monument. */
@@ -27,6 +28,7 @@ test('acceptance check 8: the description is locked with a teaser, and every pho
   newPhone,
 }) => {
   const page = await newPhone({ path: KARLSTEJN });
+  await page.getByRole('tablist').waitFor();
   await signIn(page);
   const teaser = button(page, /^Description, .*needs Premium$/);
   await expect(teaser).toBeVisible();
@@ -63,7 +65,7 @@ test('a free user is told truthfully what Premium adds, and of nothing that we l
 });
 
 test('a subscriber reads the hours, the description and the whole gallery', async ({ newPhone }) => {
-  const { page } = await premiumPhone(newPhone);
+  const page = await premiumPhone(newPhone);
   await expect(shownText(page, 'November–March')).toBeVisible();
   await expect(shownText(page, 'Sat, Sun, holidays')).toBeVisible();
   await expect(shownText(page, '200 CZK (Sample)')).toBeVisible();
@@ -78,7 +80,7 @@ test('a subscriber reads the hours, the description and the whole gallery', asyn
 });
 
 test('the same page in Czech', async ({ newPhone }) => {
-  const { page } = await premiumPhone(newPhone, { language: 'cs' });
+  const page = await premiumPhone(newPhone, { language: 'cs' });
   await expect(shownText(page, 'Duben–říjen')).toBeVisible();
   await expect(shownText(page, 'Út–ne')).toBeVisible();
   await expect(shownText(page, /ukázkový popis/)).toBeVisible();
@@ -86,7 +88,7 @@ test('the same page in Czech', async ({ newPhone }) => {
 });
 
 test('Getting there leads with the best car park and stop, and hands them over', async ({ newPhone }) => {
-  const { page } = await premiumPhone(newPhone, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const page = await premiumPhone(newPhone, { permissions: ['clipboard-read', 'clipboard-write'] });
   await expect(placeRow(page, 'Best car park')).toContainText(
     'Sample car park565 m south-west · about 10 min walk',
   );
@@ -106,9 +108,12 @@ test('Getting there leads with the best car park and stop, and hands them over',
 });
 
 test('a row and its symbol highlight each other, on the small map and full screen', async ({ newPhone }) => {
-  const { page } = await premiumPhone(newPhone);
+  const page = await premiumPhone(newPhone);
   await button(page, 'Sample crossroads').click();
   await expect(placeRow(page, 'Sample crossroads')).toHaveAttribute('aria-expanded', 'true');
+  await expect(button(page, 'Sample station')).toHaveCount(0);
+  await placeRow(page, 'Sample station').click();
+  await expect(button(page, 'Sample station')).toHaveAttribute('aria-current', 'true');
   await placeRow(page, 'Sample viewpoint').click();
   await expect(button(page, 'Sample viewpoint')).toHaveAttribute('aria-current', 'true');
 
@@ -121,17 +126,19 @@ test('a row and its symbol highlight each other, on the small map and full scree
 });
 
 test('the distance from the user appears once they are close', async ({ newPhone }) => {
-  const { page } = await premiumPhone(newPhone, { position: { lat: 50.08, lon: 14.42 } });
+  const page = await premiumPhone(newPhone, { position: { lat: 50.08, lon: 14.42 } });
   await expect(placeRow(page, 'Best car park')).toBeVisible();
   await expect(shownText(page, /From you/)).toHaveCount(0);
   await moveTo(page, { lat: CAR_PARK.lat + 0.0018, lon: CAR_PARK.lon });
   await expect(placeRow(page, 'Best car park')).toContainText('From you: 200 m south');
   await moveTo(page, CAR_PARK);
   await expect(placeRow(page, 'Best car park')).toContainText('You are here');
+  await page.reload();
+  await expect(placeRow(page, 'Best car park')).toContainText('You are here');
 });
 
 test('"none within 3 km" and "not surveyed yet" are told apart', async ({ newPhone }) => {
-  const { page } = await premiumPhone(newPhone);
+  const page = await premiumPhone(newPhone);
   await editDetail(page, () => ({ surveyed: ['parking'] }));
   await page.goto(LEDNICE);
   await expect(shownText(page, 'Car parks: none within 3 km.')).toBeVisible();
@@ -143,7 +150,7 @@ test('what was opened stays readable without the server, for as long as the enti
   newPhone,
   server,
 }) => {
-  const { page } = await premiumPhone(newPhone);
+  const page = await premiumPhone(newPhone);
   await expect(placeRow(page, 'Best car park')).toBeVisible();
   await server.api.put('/local/fault', { mode: 'offline' });
   await page.reload();
@@ -159,7 +166,7 @@ test('what was opened stays readable without the server, for as long as the enti
 });
 
 test('a slow server does not hold back the saved copy', async ({ newPhone }) => {
-  const { page } = await premiumPhone(newPhone);
+  const page = await premiumPhone(newPhone);
   await expect(placeRow(page, 'Best car park')).toBeVisible();
   await page.route('**/monuments/Q*', () => undefined);
   await page.reload();

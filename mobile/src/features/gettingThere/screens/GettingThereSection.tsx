@@ -49,6 +49,8 @@ function Places({ detail }: SectionProps): ReactElement {
   const { selectedId, mapProps, cardProps } = usePlaces(detail);
   const { openInMaps } = usePlaceActions();
   const leaders = LEADING_KINDS.map((kind) => ({ kind, poi: bestOf(pois, kind) }));
+  // This map cannot be moved, so a pin outside its frame would at best peep in at the edge.
+  const framedPins = mapProps.pins.filter((pin) => mapProps.fitTo.some(({ id }) => id === pin.id));
   const others = pois.filter((poi) => !leaders.some((leader) => leader.poi === poi));
 
   return (
@@ -62,7 +64,7 @@ function Places({ detail }: SectionProps): ReactElement {
       )}
       {pois.length > 0 && (
         <View className="h-56 overflow-hidden rounded-card border border-line">
-          <PinMap {...mapProps} isInteractive={false} />
+          <PinMap {...mapProps} pins={framedPins} isInteractive={false} />
           <View className="absolute right-2 top-2">
             <IconButton
               isFramed
