@@ -132,9 +132,9 @@ test('the distance from the user appears once they are close', async ({ newPhone
   await moveTo(page, { lat: CAR_PARK.lat + 0.0018, lon: CAR_PARK.lon });
   await expect(placeRow(page, 'Best car park')).toContainText('From you: 200 m south');
   await moveTo(page, CAR_PARK);
-  await expect(placeRow(page, 'Best car park')).toContainText('You are here');
+  await expect(placeRow(page, 'Best car park')).toContainText('You are at this spot');
   await page.reload();
-  await expect(placeRow(page, 'Best car park')).toContainText('You are here');
+  await expect(placeRow(page, 'Best car park')).toContainText('You are at this spot');
 });
 
 test('"none within 3 km" and "not surveyed yet" are told apart', async ({ newPhone }) => {

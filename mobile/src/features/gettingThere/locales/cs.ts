@@ -28,7 +28,7 @@ export const cs = {
   },
   walk: 'asi {{time}} pěšky',
   fromYou: 'Od vás: {{way}}',
-  youAreHere: 'Jste na místě',
+  youAreHere: 'Jste přímo zde',
   straightLine:
     'Vzdálenosti jsou od památky vzdušnou čarou. Doba chůze je přibližná a nepočítá se stoupáním.',
   minutes: '{{minutes}}\u00a0min',

@@ -28,7 +28,7 @@ export const en = {
   },
   walk: 'about {{time}} walk',
   fromYou: 'From you: {{way}}',
-  youAreHere: 'You are here',
+  youAreHere: 'You are at this spot',
   straightLine:
     'Distances are from the monument in a straight line. Walking times are rough and leave out the climb.',
   minutes: '{{minutes}}\u00a0min',
