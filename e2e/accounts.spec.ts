@@ -41,6 +41,7 @@ async function askForLink(page, server, email) {
 async function followLink(page, link) {
   await page.goto(link);
   await page.getByRole('link', { name: 'Open the app' }).click();
+  await page.locator('[role=tablist]').waitFor({ state: 'attached', timeout: 60_000 });
 }
 
 test('acceptance check 9: a guest’s 3 visits go to a Google account, and return after a reinstall', async ({

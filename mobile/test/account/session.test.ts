@@ -72,7 +72,7 @@ beforeEach(async () => {
   globalThis.fetch = async (url, { method, body }) => {
     calls.push(body && JSON.parse(body));
     const [status, json] = replies[`${method} ${new URL(url).pathname}`];
-    return { status, text: async () => JSON.stringify(json) ?? '' };
+    return new Response(JSON.stringify(json), { status });
   };
   mockKeychain.clear();
   goTo.mockClear();

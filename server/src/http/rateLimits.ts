@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@castles/core/durations';
 import { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -26,7 +27,7 @@ const SHARED_STEPS = 60;
 export type Limiter = (key: string) => Promise<void>;
 
 export function rateLimiter({ db, now }: ServerContext, name: string, { max, minutes }: RateLimit): Limiter {
-  const windowMs = minutes * 60_000;
+  const windowMs = minutes * MINUTE_MS;
   const step = Math.ceil(max / SHARED_STEPS);
   /** This instance's calls in the window; Infinity once all instances together are over the limit. */
   let counts = new Map<string, number>();

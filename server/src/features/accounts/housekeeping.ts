@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@castles/core/durations';
 import { lte } from 'drizzle-orm';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { handoffs, proofs, rateCounts, revocations } from '../../db/schema/accounts';
 import { revokeTokens } from './deletion';
 import type { AccountsContext } from './parts';
 
-const EVERY_MS = 10 * 60_000;
+const EVERY_MS = 10 * MINUTE_MS;
 
 /** Drops what has expired, and tries Apple again. Several instances may run it at once. */
 export async function tidyAccounts(context: AccountsContext, log: FastifyBaseLogger): Promise<void> {

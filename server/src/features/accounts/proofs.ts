@@ -1,4 +1,5 @@
 import { SIGN_IN_LIFETIME_MINUTES, SIGN_IN_RETURN_PATH } from '@castles/core/api/accounts';
+import { MINUTE_MS } from '@castles/core/durations';
 import { and, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { type ProofRow, proofs } from '../../db/schema/accounts';
@@ -14,7 +15,7 @@ export type Identity = Pick<ProofRow, 'provider' | 'subject' | 'email' | 'isEmai
 /** What they are proving it for. */
 export type Errand = Pick<ProofRow, 'purpose' | 'challenge' | 'redirectUri' | 'language'>;
 
-export const expiryFrom = (now: Date): Date => new Date(now.getTime() + SIGN_IN_LIFETIME_MINUTES * 60_000);
+export const expiryFrom = (now: Date): Date => new Date(now.getTime() + SIGN_IN_LIFETIME_MINUTES * MINUTE_MS);
 
 /** A code may go to the app or to our own origin, and nowhere else. */
 export function checkRedirect(redirectUri: string, publicUrl: string): string {
