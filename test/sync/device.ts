@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { exchangeVisits } from '../../mobile/src/features/sync/services/exchangeVisits.service';
+import { ownedVisits } from '../../mobile/src/features/sync/services/ownedVisits';
+import {
+  addVisit,
+  deleteVisit,
+  editVisit,
+  readVisits,
+} from '../../mobile/src/features/sync/services/visitStore';
+import { createCall } from '../../mobile/src/services/api/transport';
+import { migrateDatabase } from '../../mobile/src/services/database/migrate';
+import { sqlDatabase } from '../../mobile/src/services/database/sqlDatabase';
+import { GUEST } from '../../mobile/src/services/session/owner';
+import { sqliteDriver } from '../../mobile/test/support/sqliteDriver';
+
+/** The app's own storage and sync code on real SQLite, with a clock, a network and a disk that a test can spoil. */
+export async function openDevice(url, { file, now = () => new Date() } = {}) {
+  const sqlite = sqliteDriver(file);
+  let statementsLeft = Infinity;
+  const crashing = (run) => (source, params) => {
+    // What a dead process leaves unfinished, SQLite rolls back.
+    if (source !== 'ROLLBACK' && statementsLeft-- <= 0) throw new Error('crash');
+    return run(source, params);
+  };
+  const driver = Object.fromEntries(Object.entries(sqlite).map(([name, run]) => [name, crashing(run)]));
+  const db = sqlDatabase(async () => driver);
+  await migrateDatabase(db);
+
+  let session = { owner: GUEST, token: null, ended: new AbortController() };
+  const write = (change) => db.transaction((tx) => change(tx, session.owner));
+
+  function switchTo(owner, token) {
+    session.ended.abort();
+    session = { owner, token, ended: new AbortController() };
+  }
+
+  return {
+    db,
+    now,
+    owner: () => session.owner,
+    close: sqlite.closeAsync,
+    crashAfter: (statements) => void (statementsLeft = statements),
+    signOut: () => switchTo(GUEST, null),
+    async signIn({ user, token }) {
+      await db.transaction((tx) => ownedVisits.adoptGuest(tx, user.id));
+      switchTo(user.id, token);
+    },
+
+    async record({ id: monumentId, lat, lon }, more = {}) {
+      const visit = { id: randomUUID(), monumentId, method: 'gps', lat, lon, accuracyM: 20, ...more };
+      await write((tx, owner) => addVisit(tx, owner, { visitedAt: now().toISOString(), ...visit }, now()));
+      return visit.id;
+    },
+    edit: (id, note) => write((tx, owner) => editVisit(tx, owner, id, { note }, now())),
+    remove: (id) => write((tx, owner) => deleteVisit(tx, owner, id, now())),
+    diary: (owner = session.owner) => readVisits(db, owner, 'ORDER BY id'),
+
+    /** `send` takes the place of `fetch`. */
+    sync({ send = fetch, pageSize } = {}) {
+      const { owner, token, ended } = session;
+      const call = (endpoint, request) => createCall(url, send)(endpoint, { ...request, token });
+      return exchangeVisits({ db, owner, call, signal: ended.signal }, { pageSize });
+    },
+  };
+}
+
+/** A network on which `meanwhile` happens after the server has committed and before the phone hears of it. */
+export const inFlight = (meanwhile) => async (url, request) => {
+  const response = await fetch(url, request);
+  const text = await response.text();
+  await meanwhile();
+  return new Response(text, response);
+};
+
+export const LOSING_REPLIES = inFlight(() => Promise.reject(new Error('The reply was lost')));
+
+/** The account's diary as the server has it. */
+export async function serverDiary(account) {
+  const visits = [];
+  for (let reply = { more: true, cursor: null }; reply.more; visits.push(...reply.visits)) {
+    reply = (await account.post('/sync', { cursor: reply.cursor })).body;
+  }
+  return visits.filter(({ deleted }) => !deleted).sort((a, b) => (a.id < b.id ? -1 : 1));
+}
