@@ -36,3 +36,17 @@ test('a second tab says why it cannot open the diary', async ({ browser, server 
   await expect(shownText(second, /open in another tab/)).toBeVisible();
   await first.context().close();
 });
+
+test('a first launch that was cut off while its storage was being made does not lock the app', async ({
+  newPhone,
+}) => {
+  const page = await newPhone({ path: '/health' });
+  await page.evaluate(async () => {
+    const pool = await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('the-only-one', { create: true });
+  });
+  await page.goto('/diary');
+  await expect(shownText(page, 'No visits yet')).toBeVisible();
+});

@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { KARLSTEJN, northOf } from '../../core/test/places';
+import { pastVisits } from './support/furnishedAccount';
+import { startTestServer } from './support/testServer';
+
+const HOUR_MS = 3_600_000;
+
+let server;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const ago = (ms) => new Date(server.now() - ms).toISOString();
+const visit = (more = {}) => ({ ...pastVisits(1)[0], note: null, ...more });
+const manual = (more) =>
+  visit({
+    method: 'manual',
+    visitedAt: '2005-06-10T10:00:00Z',
+    createdAt: ago(0),
+    updatedAt: ago(0),
+    ...more,
+  });
+const sync = async (user, visits = [], cursor = null) => (await user.post('/sync', { cursor, visits })).body;
+const diaryOf = async (user) => (await sync(user)).visits.filter(({ deleted }) => !deleted);
+
+describe('POST /sync', () => {
+  it('changes nothing when a request is repeated, even with a stamp from the future', async () => {
+    const user = await server.signIn();
+    const batch = [visit({ updatedAt: '2099-01-01T00:00:00Z' })];
+    const first = await sync(user, batch);
+    expect(Date.parse(first.visits[0].updatedAt)).toBeLessThanOrEqual(+server.now());
+    expect(await sync(user, batch)).toEqual(first);
+    expect(await sync(user, [], first.cursor)).toEqual({
+      cursor: first.cursor,
+      more: false,
+      visits: [],
+      rejected: [],
+    });
+  });
+
+  it.each([
+    [
+      'the later edit',
+      { note: 'Old' },
+      { note: 'New', updatedAt: '2026-02-01T00:00:00.000Z' },
+      { note: 'New' },
+    ],
+    [
+      'a deletion, in a tie',
+      { note: 'Kept?' },
+      { deleted: true },
+      { deleted: true, note: null, lat: null, accuracyM: null },
+    ],
+    ['the same text, in a tie', { note: 'A' }, { note: 'B' }, { note: 'B' }],
+  ])('lets %s win in either order', async (_, one, other, expected) => {
+    for (const order of [
+      [one, other],
+      [other, one],
+    ]) {
+      const user = await server.signIn();
+      const base = visit({ updatedAt: '2026-01-01T00:00:00.000Z' });
+      for (const change of order) await sync(user, [{ ...base, ...change }]);
+      expect((await sync(user)).visits).toMatchObject([expected]);
+    }
+  });
+
+  it('changes only the note of a GPS visit', async () => {
+    const user = await server.signIn();
+    const made = visit();
+    await sync(user, [made]);
+    const moved = { monumentId: 'Q940492', visitedAt: ago(0), lat: 1, method: 'manual' };
+    await sync(user, [{ ...made, ...moved, note: 'Edited', updatedAt: ago(0) }]);
+    expect(await diaryOf(user)).toMatchObject([{ ...made, note: 'Edited', updatedAt: expect.any(String) }]);
+  });
+
+  it('rejects each bad visit with its cause, and takes the good ones beside it', async () => {
+    const user = await server.signIn();
+    const bad = [
+      [visit({ note: 'x'.repeat(501) }), 'invalid'],
+      [visit({ note: 'a\u0000' }), 'invalid'],
+      [visit({ visitedAt: '0000-01-01T00:00:00Z' }), 'invalid'],
+      [null, 'invalid'],
+      [visit({ monumentId: 'Q0' }), 'unknown_monument'],
+      [visit({ lat: null }), 'missing_fix'],
+      [visit(northOf(KARLSTEJN, 1100)), 'too_far'],
+      [manual(), 'premium_required'],
+    ];
+    const good = visit({ ...northOf(KARLSTEJN, 900), note: '👨‍👩‍👧'.repeat(500) });
+    const { visits, rejected } = await sync(user, [...bad.map(([sent]) => sent), good]);
+    expect(rejected).toEqual(bad.map(([sent, code]) => ({ id: sent?.id ?? null, code })));
+    expect(visits).toEqual([good]);
+  });
+
+  it('takes manual visits from 1900 to now', async () => {
+    const user = await server.signIn({ state: 'premium' });
+    const dates = ['1899-12-31T22:59:00Z', '1899-12-31T23:00:00Z', ago(0), ago(-24 * HOUR_MS)];
+    const { rejected } = await sync(
+      user,
+      dates.map((visitedAt) => manual({ visitedAt })),
+    );
+    expect(rejected.map(({ code }) => code)).toEqual(['too_early', 'future_date']);
+    expect(await diaryOf(user)).toHaveLength(2);
+  });
+
+  it('after a lapse takes a manual visit made in time, and then only its deletion', async () => {
+    const user = await server.signIn({ state: 'premium' });
+    server.advanceClock(HOUR_MS);
+    await user.put('/local/entitlement', { state: 'lapsed' });
+    server.advanceClock(72 * HOUR_MS);
+    const madeAt = (hours) => manual({ createdAt: ago(hours * HOUR_MS), updatedAt: ago(hours * HOUR_MS) });
+    const [cached, late] = [madeAt(49), madeAt(47)];
+    expect((await sync(user, [cached, late])).rejected).toEqual([{ id: late.id, code: 'premium_required' }]);
+    expect((await sync(user, [{ ...cached, note: 'Edit', updatedAt: ago(0) }])).rejected).toHaveLength(1);
+    await sync(user, [{ ...cached, deleted: true, updatedAt: ago(0) }]);
+    expect(await diaryOf(user)).toEqual([]);
+  });
+
+  it('keeps one visit to a monument on a Prague day, and further ones that carry a note or photos', async () => {
+    const user = await server.signIn();
+    const at = (visitedAt, more?) => visit({ visitedAt, ...more });
+    const kept = [
+      at('2026-07-01T22:00:00Z'),
+      at('2026-07-01T21:59:00Z'),
+      at('2026-07-02T10:00:00Z', { note: 'Mine' }),
+      at('2026-07-02T11:00:00Z', { hasPhotos: true }),
+    ];
+    for (const sent of [...kept, at('2026-07-02T21:59:00Z')]) await sync(user, [sent]);
+    expect((await diaryOf(user)).map(({ id }) => id)).toEqual(kept.map(({ id }) => id));
+  });
+
+  it('pages at 1,000 visits, and refuses a larger batch', async () => {
+    const user = await server.signIn();
+    const visits = pastVisits(1001);
+    const refused = await user.post('/sync', { cursor: null, visits });
+    expect([refused.status, refused.body.error.message]).toEqual([
+      400,
+      expect.stringContaining('1000 visits'),
+    ]);
+    await sync(user, visits.slice(1));
+    const first = await sync(user, visits.slice(0, 1));
+    const second = await sync(user, [], first.cursor);
+    expect([first, second].map((page) => [page.visits.length, page.more])).toEqual([
+      [1000, true],
+      [1, false],
+    ]);
+  });
+
+  it('answers a cursor that it never gave with everything', async () => {
+    const user = await server.signIn();
+    const { visits } = await sync(user, [visit()]);
+    for (const cursor of ['1.1.other', '999.999.x', 'nonsense', 7]) {
+      expect(await sync(user, [], cursor)).toMatchObject({ reset: true, visits });
+    }
+  });
+
+  it('never lets one user read, change or block another’s visit, even with its id', async () => {
+    const [eva, petr] = [await server.signIn(), await server.signIn()];
+    const id = randomUUID();
+    await sync(petr, [visit({ id, deleted: true, updatedAt: ago(0) })]);
+    const hers = visit({ id, note: 'Private' });
+    const { cursor } = await sync(eva, [hers]);
+    const reply = await sync(
+      petr,
+      [visit({ id, note: 'His', updatedAt: ago(-1000), userId: eva.user.id })],
+      cursor,
+    );
+    expect(JSON.stringify(reply)).not.toContain('Private');
+    expect(await diaryOf(eva)).toEqual([hers]);
+  });
+});

@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../../core/test/places';
+import { putVisits, retryVisit } from '../../mobile/src/features/sync/services/visitStore';
+import { pastVisits } from '../../server/test/support/furnishedAccount';
+import { startTestServer } from '../../server/test/support/testServer';
+import { inFlight, LOSING_REPLIES, openDevice, serverDiary } from './device';
+
+const YEAR_MS = 365 * 86_400_000;
+const [FIRST, SECOND, THIRD] = STARTER_MONUMENTS;
+
+let server;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+async function deviceOf(account, skewMs = 0) {
+  const device = await openDevice(server.url, { now: () => new Date(Date.now() + skewMs) });
+  if (account) await device.signIn(account);
+  return device;
+}
+async function signedIn(skewMs?) {
+  const account = await server.signIn();
+  return [account, await deviceOf(account, skewMs)];
+}
+const once = (act) => {
+  let result;
+  return () => (result ??= act());
+};
+const field = (name) => (visits) => visits.map((visit) => visit[name]);
+const [idsOf, notesOf, statesOf] = ['id', 'note', 'syncState'].map(field);
+
+describe('faults of the network', () => {
+  it('the server commits, the reply is lost, the app sends again: one visit', async () => {
+    const [account, phone] = await signedIn();
+    const id = await phone.record(KARLSTEJN);
+    await expect(phone.sync({ send: LOSING_REPLIES })).rejects.toMatchObject({ kind: 'unreachable' });
+    expect(statesOf(await phone.diary())).toEqual(['pending']);
+    await phone.sync();
+    expect(idsOf(await serverDiary(account))).toEqual([id]);
+    expect(await phone.diary()).toMatchObject([{ id, syncState: 'synced' }]);
+  });
+
+  it('the first download of 1,000 visits is cut off: nothing is deleted, and it resumes', async () => {
+    const [account, phone] = await signedIn();
+    await account.post('/sync', { cursor: null, visits: pastVisits(1000) });
+    let calls = 0;
+    const send = inFlight(() => ++calls === 3 && Promise.reject(new Error('cut off')));
+    await expect(phone.sync({ send, pageSize: 250 })).rejects.toThrow();
+    expect(await phone.diary()).toHaveLength(500);
+    await phone.sync({ send, pageSize: 250 });
+    expect([calls, (await phone.diary()).length, (await serverDiary(account)).length]).toEqual([
+      5, 1000, 1000,
+    ]);
+  });
+
+  it.each([200, 401, 403])('a Wi-Fi portal answers %i with HTML: the visit stays pending', async (status) => {
+    const [, phone] = await signedIn();
+    await phone.record(KARLSTEJN);
+    const send = async () => new Response('<html>Welcome to the hotel</html>', { status });
+    await expect(phone.sync({ send })).rejects.toMatchObject({ kind: 'badReply' });
+    expect(statesOf(await phone.diary())).toEqual(['pending']);
+  });
+});
+
+describe('changes in flight', () => {
+  it('an edit and a deletion made while their visits are under way survive', async () => {
+    const [account, phone] = await signedIn();
+    const [edited, deleted] = [await phone.record(FIRST), await phone.record(SECOND)];
+    await phone.sync({
+      send: inFlight(once(() => Promise.all([phone.edit(edited, 'Later'), phone.remove(deleted)]))),
+    });
+    expect(await serverDiary(account)).toMatchObject([{ id: edited, note: 'Later' }]);
+    expect(await phone.diary()).toMatchObject([{ id: edited, note: 'Later', syncState: 'synced' }]);
+  });
+
+  it('a photo added while its visit is being set aside as a duplicate keeps that visit', async () => {
+    const [account, other] = await signedIn();
+    await other.record(KARLSTEJN);
+    await other.sync();
+    const phone = await deviceOf(account);
+    const id = await phone.record(KARLSTEJN);
+    const addPhoto = () =>
+      phone.db.run(
+        `INSERT INTO visit_photos (owner, id, visit_id, added_at, upload_state) VALUES (?, ?, ?, '', 'pending')`,
+        ...[account.user.id, randomUUID(), id],
+      );
+    await phone.sync({ send: inFlight(once(addPhoto)) });
+    expect(idsOf(await serverDiary(account))).toContain(id);
+    expect(await phone.db.all('SELECT visit_id FROM visit_photos')).toEqual([{ visit_id: id }]);
+  });
+});
+
+describe('what is sent', () => {
+  it('one visit in ten is refused: nine sync, and one keeps its reason and can be retried or deleted', async () => {
+    const [account, phone] = await signedIn();
+    for (const monument of STARTER_MONUMENTS.slice(0, 9)) await phone.record(monument);
+    const id = await phone.record(KARLSTEJN, northOf(KARLSTEJN, 5000));
+    const unsynced = async () => (await phone.diary()).filter(({ syncState }) => syncState !== 'synced');
+    await phone.sync();
+    expect(await serverDiary(account)).toHaveLength(9);
+    expect(await unsynced()).toMatchObject([{ id, syncState: 'failed', syncError: 'too_far' }]);
+
+    await retryVisit(phone.db, phone.owner(), id);
+    expect(await unsynced()).toMatchObject([{ id, syncState: 'pending', syncError: null }]);
+    await phone.remove(id);
+    await phone.sync();
+    expect(statesOf(await phone.diary())).toEqual(Array(9).fill('synced'));
+  });
+
+  it('two are recorded offline and one deleted before any sync: the count is one everywhere', async () => {
+    const [account, phone] = await signedIn();
+    const kept = await phone.record(FIRST);
+    await phone.remove(await phone.record(SECOND));
+    const other = await deviceOf(account);
+    for (const device of [phone, other]) await device.sync();
+    expect([await phone.diary(), await other.diary(), await serverDiary(account)].map(idsOf)).toEqual([
+      [kept],
+      [kept],
+      [kept],
+    ]);
+  });
+});
+
+describe('accounts', () => {
+  it('a guest with visits signs in to an account that has others: the diary is the union', async () => {
+    const [account, old] = await signedIn();
+    const ids = [await old.record(FIRST)];
+    await old.sync();
+    const phone = await deviceOf(null);
+    ids.push(await phone.record(SECOND), await phone.record(THIRD));
+    await phone.signIn(account);
+    await phone.sync();
+    expect([await phone.diary(), await serverDiary(account)].map(idsOf)).toEqual([ids.sort(), ids]);
+  });
+
+  it('one account signs out mid-sync and another signs in: nothing crosses over', async () => {
+    const [eva, phone] = await signedIn();
+    const petr = await server.signIn();
+    await eva.post('/sync', { cursor: null, visits: pastVisits(3) });
+    await phone.record(FIRST);
+    await phone.sync({ send: inFlight(() => phone.signIn(petr)) });
+    await phone.sync();
+    expect([await phone.diary(), await serverDiary(petr)]).toEqual([[], []]);
+    await phone.signIn(eva);
+    await phone.sync();
+    expect(await phone.diary()).toHaveLength(4);
+  });
+
+  it('the token is refused with visits pending: they are kept, and go up after signing in again', async () => {
+    const [account, phone] = await signedIn();
+    const id = await phone.record(KARLSTEJN);
+    await account.delete('/auth/session');
+    await expect(phone.sync()).rejects.toMatchObject({ kind: 'unauthorized' });
+    const again = await server.signIn({ subject: account.subject });
+    await phone.signIn(again);
+    await phone.sync();
+    expect(idsOf(await serverDiary(again))).toEqual([id]);
+  });
+});
+
+describe('the phone', () => {
+  it.each([
+    ['ahead', 5 * YEAR_MS],
+    ['behind', -20 * YEAR_MS],
+  ])('has a clock far %s: its visit and edits are kept, and do not win for ever', async (_, skewMs) => {
+    const [account, wrong] = await signedIn(skewMs);
+    const right = await deviceOf(account);
+    const id = await wrong.record(KARLSTEJN);
+    await wrong.sync();
+    for (const [turn, device] of [right, wrong, right].entries()) {
+      await device.sync();
+      await device.edit(id, `Edit ${turn}`);
+      await device.sync();
+      expect(notesOf(await serverDiary(account))).toEqual([`Edit ${turn}`]);
+    }
+  });
+
+  it('has a full disk: a save fails whole, and a download resumes once there is room', async () => {
+    const [account, phone] = await signedIn();
+    await account.post('/sync', { cursor: null, visits: pastVisits(300) });
+    const kept = await phone.record(FIRST);
+    await phone.db.script('PRAGMA max_page_count = 1');
+    const save = phone.db.transaction((tx) => putVisits(tx, phone.owner(), pastVisits(100), 'pending'));
+    await expect(save).rejects.toThrow('disk is full');
+    await expect(phone.sync()).rejects.toThrow('disk is full');
+    expect(idsOf(await phone.diary())).toEqual([kept]);
+
+    await phone.db.script('PRAGMA max_page_count = 100000');
+    await phone.sync();
+    expect(statesOf(await phone.diary())).toEqual(Array(301).fill('synced'));
+  });
+});
