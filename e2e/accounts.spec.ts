@@ -144,6 +144,23 @@ test('a refused token leads to Sign-in, and the pending visit goes up afterwards
   await expect.poll(() => visitsOf(account)).toHaveLength(1);
 });
 
+test('a phone puts its diary back when the server has lost the account', async ({ newPhone, server }) => {
+  const email = newAddress();
+  const page = await newPhone();
+  await recordVisit(page, FIRST);
+  await openSignIn(page);
+  await continueWith(page, 'Google', email);
+  const lost = await signedInClient(server.url, { email });
+  await expect.poll(() => visitsOf(lost)).toHaveLength(1);
+  await lost.delete('/me');
+
+  await page.reload();
+  await continueWith(page, 'Google', email);
+  await expectVisitCount(page, 1);
+  const recovered = await signedInClient(server.url, { email });
+  await expect.poll(() => visitsOf(recovered)).toHaveLength(1);
+});
+
 test('signing out warns of an unsent visit, which waits for its own account', async ({ newPhone }) => {
   const page = await newPhone();
   const { subject } = await signIn(page);
