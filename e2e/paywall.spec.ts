@@ -50,7 +50,7 @@ test('from a teaser through sign-in, trial, renewal and lapse to a new subscript
   await expect(page.getByRole('radio', { name: /Yearly.*590.*Save 37%/ })).toBeChecked();
   await page.getByRole('radio', { name: /Monthly/ }).click();
   await expect(
-    shownText(page, `Free until ${inDays(14)}, then CZK 79 a month. You sign in first.`),
+    shownText(page, `Free until ${inDays(14)}, then CZK 79 a month. You will be asked to sign in first.`),
   ).toBeVisible();
   await button(page, START_TRIAL).click();
   await continueWithGoogle(page, newAddress());

@@ -184,6 +184,16 @@ describe('an App Store notification', () => {
     expect(await entitlementOf(user)).toBe('premium');
   });
 
+  it('pairs the next price with the plan that will renew', async () => {
+    const { user, subscription } = await subscriber();
+    Object.assign(subscription.renewal, { autoRenewProductId: 'premium_yearly', renewalPrice: 590_000 });
+    await notify('DID_CHANGE_RENEWAL_PREF', subscription);
+    expect((await statusOf(user)).subscription).toMatchObject({
+      planId: 'yearly',
+      renewalPrice: { amount: 590 },
+    });
+  });
+
   it('changes nothing when it comes twice or late', async () => {
     const { user, subscription } = await subscriber();
     const renewal = await apple.notificationOf('DID_RENEW', subscription);

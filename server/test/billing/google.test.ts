@@ -118,6 +118,21 @@ describe('a linked purchase', () => {
     expect(refusalOf(await submit(await server.signIn(), old))).toEqual([409, 'other_account']);
   });
 
+  it('that defers a change of plan runs to the old end, and names the plan to come', async () => {
+    const { user, purchase: old } = await subscriber();
+    const next = play.sell(
+      user,
+      { linkedPurchaseToken: old.token },
+      { productId: 'premium_monthly', expiryTime: undefined },
+    );
+    next.lineItems.push({ ...old.lineItems[0], autoRenewingPlan: {} });
+    await notify(next);
+    expect(await statusOf(user)).toMatchObject({
+      entitlementExpiresAt: old.lineItems[0].expiryTime,
+      subscription: { planId: 'monthly', willRenew: true },
+    });
+  });
+
   it('leaves the old one alone until it is paid', async () => {
     const { user, purchase: old } = await subscriber();
     await notify(play.sell(user, { ...inState('PENDING'), linkedPurchaseToken: old.token }));

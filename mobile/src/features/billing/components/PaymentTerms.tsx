@@ -70,7 +70,7 @@ export function TermsSummary({ isGuest, ...props }: TermsProps & { isGuest: bool
       : t('terms.paidSummary', { price });
   return (
     <Words kind="label" tone="quiet" className="text-center">
-      {isGuest ? `${summary} ${t('terms.signInFirst')}` : summary}
+      {isGuest ? `${summary}\n${t('terms.signInFirst')}` : summary}
     </Words>
   );
 }

@@ -1,9 +1,11 @@
+import { isSubscriber } from '@castles/core/entitlement';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFailureMessage } from '../../../hooks/useFailureMessage';
 import { StoreFailure } from '../services/billing.service';
 import { checkOut, confirmPlan, manageSubscription, restorePurchases } from '../services/checkout.service';
 import type { Feedback, Offer, PlanProblem } from '../types';
+import { useAccess } from './useAccess';
 
 export { manageSubscription };
 
@@ -49,12 +51,14 @@ const RESTORE_KINDS = {
 
 export function useRestore(): BillingAction {
   const { t } = useTranslation('billing');
+  const hasPremium = isSubscriber(useAccess().audience);
   const messageOf = useFailureMessage();
   return actionOf(
     useMutation({ mutationFn: restorePurchases }),
     (error) => (error instanceof StoreFailure ? t('storeUnreachable') : messageOf(error)),
     (outcome) =>
-      outcome && outcome !== 'cancelled'
+      // Account stays open, so an answer goes once it is no longer true.
+      outcome && outcome !== 'cancelled' && (outcome === 'restored') === hasPremium
         ? { kind: RESTORE_KINDS[outcome], message: t(`outcome.${outcome}`) }
         : null,
   );

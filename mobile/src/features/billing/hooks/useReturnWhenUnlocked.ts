@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../services/feedback/toasts';
 import { goBack } from '../../../services/navigation/goTo';
@@ -12,17 +12,17 @@ import { takeWantedAction } from '../services/unlock.service';
 export function useReturnWhenUnlocked(hasPremium: boolean): void {
   const { t } = useTranslation('billing');
   const isFocused = useIsFocused();
-  const [openedWithPremium] = useState(hasPremium);
-  const hasReturned = useRef(false);
+  const wasLocked = useRef(false);
 
   useEffect(() => {
-    if (openedWithPremium || !hasPremium || !isFocused || hasReturned.current) return;
-    hasReturned.current = true;
+    if (!hasPremium) wasLocked.current = true;
+    if (!wasLocked.current || !hasPremium || !isFocused) return;
+    wasLocked.current = false;
     const wanted = takeWantedAction();
     goBack();
     showToast(t('unlocked'));
     wanted?.();
-  }, [openedWithPremium, hasPremium, isFocused, t]);
+  }, [hasPremium, isFocused, t]);
 
   // Closing without buying forgets the tap.
   useEffect(() => () => void takeWantedAction(), []);

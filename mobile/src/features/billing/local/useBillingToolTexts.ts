@@ -30,7 +30,7 @@ const TEXTS = {
     newShopper: 'Use a new store account',
   },
   cs: {
-    note: 'Ukázkové ceny (Sample) z předstíraného obchodu. Nic se neúčtuje.',
+    note: 'Ukázkové ceny (Sample). Nic se neúčtuje.',
     title: 'Předstíraný obchod',
     nextPurchase: 'Příští nákup',
     outcome: {

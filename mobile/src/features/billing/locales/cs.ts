@@ -66,7 +66,7 @@ export const cs = {
     then: { yearly: 'Každý další rok', monthly: 'Každý další měsíc' },
     renews: 'Předplatné se obnoví za {{price}}, dokud ho nezrušíte.',
     cancel:
-      'Zrušit ho můžete kdykoli v předplatných v App Storu nebo na Google Play, nejpozději 24 hodin před další platbou. Návštěvy a fotky vám zůstanou, zápis podle GPS a záloha jsou vždy zdarma.',
+      'Předplatné můžete kdykoli zrušit v obchodě s aplikacemi, nejpozději 24 hodin před další platbou. Návštěvy a fotky vám zůstanou, zápis podle GPS a záloha jsou vždy zdarma.',
     trialSummary: 'Do {{date}} zdarma, poté {{price}}.',
     paidSummary: '{{price}}, obnovuje se až do zrušení.',
     signInFirst: 'Nejprve se přihlásíte.',
@@ -75,7 +75,7 @@ export const cs = {
   startTrial_few: 'Vyzkoušet na {{count}} dny zdarma',
   startTrial_other: 'Vyzkoušet na {{count}} dní zdarma',
   subscribe: 'Předplatit',
-  legal: { terms: 'Podmínky užití', privacy: 'Soukromí' },
+  legal: { terms: 'Podmínky užívání', privacy: 'Soukromí' },
   unavailable: {
     title: 'Nákupy nejsou dostupné',
     line: 'V této verzi aplikace Premium koupit nelze. Pokud ho váš účet má, po přihlášení funguje i tady.',

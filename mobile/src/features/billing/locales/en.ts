@@ -71,10 +71,10 @@ export const en = {
     then: { yearly: 'Every year after', monthly: 'Every month after' },
     renews: 'It renews for {{price}} until you cancel.',
     cancel:
-      'Cancel at any time in your App Store or Google Play subscriptions, at least 24 hours before the next payment. Your visits and photos stay yours, and GPS visits and backup are always free.',
+      'Cancel at any time under Subscriptions in your phone’s app store, at least 24 hours before the next payment. Your visits and photos stay yours, and GPS visits and backup are always free.',
     trialSummary: 'Free until {{date}}, then {{price}}.',
     paidSummary: '{{price}}, renewed until you cancel.',
-    signInFirst: 'You sign in first.',
+    signInFirst: 'You will be asked to sign in first.',
   },
   startTrial_one: 'Start {{count}}-day free trial',
   startTrial_other: 'Start {{count}}-day free trial',

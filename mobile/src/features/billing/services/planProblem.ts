@@ -5,12 +5,13 @@ import type { PlanState } from './standing';
 
 export function problemOf(plan: PlanState, hasToken: boolean): PlanProblem | null {
   const { audience, isUnconfirmed } = standingOf(plan.cache);
-  const state = plan.cache?.status.subscription?.state;
+  const { state, willRenew } = plan.cache?.status.subscription ?? {};
   if (isSubscriber(audience)) return state === 'grace' ? 'grace' : null;
   if (isUnconfirmed || plan.hasUnsentReceipt) {
     if (!hasToken) return 'signedOut';
     return isUnconfirmed ? 'unconfirmed' : 'unsent';
   }
-  if (state === 'pending' || state === 'onHold' || state === 'paused') return state;
+  // Someone who has cancelled a failing subscription is free to buy a new one.
+  if (state === 'pending' || state === 'paused' || (state === 'onHold' && willRenew)) return state;
   return plan.awaitsApproval ? 'pending' : null;
 }

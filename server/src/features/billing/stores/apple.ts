@@ -33,6 +33,7 @@ type Transaction = z.infer<typeof transactionSchema>;
 
 const renewalSchema = z.object({
   autoRenewStatus: z.number(),
+  autoRenewProductId: z.string().optional(),
   gracePeriodExpiresDate: z.number().optional(),
   /** In thousandths. */
   renewalPrice: z.number().optional(),
@@ -142,6 +143,7 @@ export function appleStore(config: AppleConfig): Store {
       const amount = renewalPrice && renewalPrice / 1000;
       return {
         ...purchase,
+        planId: planOfProduct(renewal.autoRenewProductId ?? '') ?? planId,
         renewalPrice: priceSchema.safeParse({ amount, currency }).data ?? null,
         willRenew: renewal.autoRenewStatus === 1,
         periodEndsAt: new Date(graceEnd ?? transaction.expiresDate),

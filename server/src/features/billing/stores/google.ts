@@ -71,19 +71,19 @@ function purchaseOf(id: string, subscription: z.infer<typeof subscriptionSchema>
   // A change of plan that waits for the next renewal lists both plans; the one to come has no end yet.
   const items = lineItems.filter((each) => planOfProduct(each.productId)).sort((a, b) => endOf(b) - endOf(a));
   const [item] = items;
-  const planId = item && planOfProduct(item.productId);
+  const renewing = items.find((each) => each.autoRenewingPlan?.autoRenewEnabled);
+  const planId = item && planOfProduct((renewing ?? item).productId);
   if (!item || !planId) return null;
   const state = STATES[subscriptionState] ?? 'ended';
   const hasBegun = !subscriptionState.startsWith('SUBSCRIPTION_STATE_PENDING');
   const account = externalAccountIdentifiers ?? outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
-  const renewing = items.find((each) => each.autoRenewingPlan?.autoRenewEnabled)?.autoRenewingPlan;
   return {
     id,
     planId,
     state,
     isTrial: Boolean(item.offerPhase?.freeTrial),
     willRenew: Boolean(renewing),
-    renewalPrice: moneySchema.safeParse(renewing?.recurringPrice).data ?? null,
+    renewalPrice: moneySchema.safeParse(renewing?.autoRenewingPlan?.recurringPrice).data ?? null,
     periodEndsAt: hasBegun && item.expiryTime ? new Date(item.expiryTime) : null,
     accountId: account?.obfuscatedExternalAccountId,
     replacesId: hasBegun ? subscription.linkedPurchaseToken : undefined,

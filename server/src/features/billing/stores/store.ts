@@ -12,6 +12,7 @@ import { Refusal } from '../../../http/errors';
 export interface Purchase {
   /** Stays the same through renewals. */
   id: string;
+  /** After a change of plan, the one that renews, so that it goes with `renewalPrice`. */
   planId: PlanId;
   state: SubscriptionState;
   isTrial: boolean;
