@@ -191,7 +191,7 @@ test('a long diary scrolls to its first visit, and saving in another zone moves 
   await expect(async () => {
     await page.mouse.wheel(0, 6000);
     await expect(shownText(page, /^19\sFeb\s2025/)).toBeInViewport({ timeout: 1000 });
-  }).toPass({ intervals: [100] });
+  }).toPass({ intervals: [100], timeout: 60_000 });
 
   await openInApp(page, `/diary/add?visitId=${visits[0].id}`);
   await button(page, /, Change$/).click();

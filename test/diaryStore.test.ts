@@ -7,6 +7,7 @@ import {
   collectionOf,
   readCheckInsOfDay,
   readDiaryPage,
+  readPlaceIds,
   readTallies,
   readVisitsTo,
 } from '../mobile/src/features/diary/services/diaryStore';
@@ -56,6 +57,7 @@ it('counts a visit to a merged monument for the one that remains, and keeps an u
   await add(db, remains.id, '2001-01-01T00:00:00.000Z');
   await add(db, merged.id, '2002-01-01T00:00:00.000Z');
   await add(db, 'unknown', '2003-01-01T00:00:00.000Z');
+  expect(await readPlaceIds(db, 'me', catalogue)).toEqual(new Set([remains.id, 'unknown']));
   expect(collectionOf(await readTallies(db, 'me'), catalogue)).toEqual({
     visitCount: 3,
     lastVisits: new Map([

@@ -5,7 +5,7 @@ import type { Monument } from '@castles/core/models/monument';
 import { randomUUID } from 'expo-crypto';
 import { useCatalogueIndex } from '../../catalogue/services/catalogue.service';
 import { writeDiary } from '../../diary/services/changeVisit.service';
-import { collectionOf, placeIdOf, readCheckInsOfDay, readTallies } from '../../diary/services/diaryStore';
+import { placeIdOf, readCheckInsOfDay, readPlaceIds } from '../../diary/services/diaryStore';
 import { addVisit, type LocalVisit } from '../../sync/services/visitStore';
 import type { RecordedVisit } from '../types';
 
@@ -28,7 +28,7 @@ export async function recordVisit(monument: Monument, fix: Fix | undefined): Pro
 
   return writeDiary(async (tx, owner) => {
     if (checkInAt(monument, await readCheckInsOfDay(tx, owner, now), catalogue)) return null;
-    const { lastVisits } = collectionOf(await readTallies(tx, owner), catalogue);
+    const places = await readPlaceIds(tx, owner, catalogue);
     const id = randomUUID();
     const visitedAt = now.toISOString();
     await addVisit(
@@ -37,7 +37,7 @@ export async function recordVisit(monument: Monument, fix: Fix | undefined): Pro
       { id, monumentId: monument.id, visitedAt, method: 'gps', lat, lon, accuracyM },
       now,
     );
-    const isNewPlace = !lastVisits.has(monument.id);
-    return { id, monument, isNewPlace, placeCount: lastVisits.size + Number(isNewPlace) };
+    const isNewPlace = !places.has(monument.id);
+    return { id, monument, isNewPlace, placeCount: places.size + Number(isNewPlace) };
   });
 }

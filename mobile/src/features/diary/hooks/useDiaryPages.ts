@@ -1,7 +1,7 @@
 import { fromPragueClock, pragueDay } from '@castles/core/pragueTime';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useFormats } from '../../../hooks/useFormats';
 import { phoneDatabase } from '../../../services/database/phoneDatabase';
 import { QueryRoot } from '../../../services/query/queryClient';
@@ -29,13 +29,18 @@ function underMonthHeadings(visits: DiaryVisit[], headingOf: (instant: string) =
   return lines;
 }
 
-export function useDiaryPages(): UseInfiniteQueryResult<DiaryLine[]> {
+interface DiaryPages {
+  pages: UseInfiniteQueryResult<DiaryLine[]>;
+  loadMore: () => void;
+}
+
+export function useDiaryPages(): DiaryPages {
   const formats = useFormats();
   const select = useCallback(
-    ({ pages }: { pages: DiaryVisit[][] }) => underMonthHeadings(pages.flat(), formats.month),
+    (data: { pages: DiaryVisit[][] }) => underMonthHeadings(data.pages.flat(), formats.month),
     [formats],
   );
-  return useInfiniteQuery({
+  const pages = useInfiniteQuery({
     queryKey: [QueryRoot.visits, 'diary'],
     queryFn: ({ pageParam }) =>
       readDiaryPage(phoneDatabase, currentOwner(), sizeOfPage(pageParam), pageParam),
@@ -45,4 +50,14 @@ export function useDiaryPages(): UseInfiniteQueryResult<DiaryLine[]> {
     // A check-in on another tab must not wait for pages that nobody is looking at.
     enabled: useIsFocused(),
   });
+
+  // The list asks only once, and a refresh after a sync cancels a page on its way; so the wish is kept until met.
+  const [endReachedAt, setEndReachedAt] = useState<number>();
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = pages;
+  const isDue = data?.length === endReachedAt && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isDue) void fetchNextPage({ cancelRefetch: false });
+  }, [isDue, fetchNextPage]);
+
+  return { pages, loadMore: () => setEndReachedAt(data?.length) };
 }

@@ -71,7 +71,7 @@ const kindOf = (line: DiaryLine): string => typeof line;
 
 export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
-  const pages = useDiaryPages();
+  const { pages, loadMore } = useDiaryPages();
   const { byId } = useCatalogue();
   const isGuest = useIsGuest();
 
@@ -84,12 +84,6 @@ export function DiaryScreen(): ReactElement {
       <VisitRow visit={item} monument={byId(item.monumentId)} isGuest={isGuest} onOpen={openVisit} />
     );
 
-  // Waits for a running refresh, which it would otherwise cancel and so keep the old rows.
-  const loadMore = async (): Promise<void> => {
-    if (pages.isRefetching) await pages.refetch({ cancelRefetch: false });
-    if (pages.hasNextPage) await pages.fetchNextPage({ cancelRefetch: false });
-  };
-
   return (
     <Page title={t('tab.Diary')} isBare>
       <Loaded query={pages} place="bare">
@@ -101,8 +95,8 @@ export function DiaryScreen(): ReactElement {
             renderItem={renderLine}
             ListHeaderComponent={DiaryHeader}
             ListEmptyComponent={NoVisits}
-            ListFooterComponent={<FailureBanner error={pages.error} onRetry={() => void loadMore()} />}
-            onEndReached={() => void loadMore()}
+            ListFooterComponent={<FailureBanner error={pages.error} onRetry={() => void pages.refetch()} />}
+            onEndReached={loadMore}
             onEndReachedThreshold={1}
           />
         )}

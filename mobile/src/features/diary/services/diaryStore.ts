@@ -24,6 +24,15 @@ export async function readTallies(db: Sql, owner: Owner): Promise<PlaceTally[]> 
   return JSON.parse(row?.tallies ?? '[]') as PlaceTally[];
 }
 
+/** The ids alone, for the moment of saving, when the tallies would take several times as long to read. */
+export async function readPlaceIds(db: Sql, owner: Owner, catalogue: Catalogue): Promise<Set<string>> {
+  const row = await db.first<{ ids: string | null }>(
+    'SELECT group_concat(monument_id) AS ids FROM visited_places WHERE owner = ?',
+    owner,
+  );
+  return new Set(row?.ids?.split(',').map((id) => placeIdOf(catalogue, id)));
+}
+
 export function collectionOf(tallies: readonly PlaceTally[], catalogue: Catalogue): Collection {
   const lastVisits = new Map<string, string>();
   let visitCount = 0;
