@@ -204,3 +204,18 @@ test('a long diary scrolls to its first visit, and saving in another zone moves 
     );
   await expect.poll(onServer).toMatchObject({ monumentId: KARLSTEJN.id, visitedAt: visits[0].visitedAt });
 });
+
+test('deleting the account leaves no photo on the phone', async ({ newPhone }) => {
+  const { page } = await subscriber(newPhone);
+  await fillForm(page, { day: '10', month: '6', year: '2005' });
+  await pick(page, 200);
+  await expect(tiles(page)).toHaveCount(1);
+  await button(page, 'Save visit').click();
+  await expect(tiles(page, 'uploaded')).toHaveCount(1);
+  expect(await storedFiles(page)).toBe(1);
+
+  await openTab(page, 'Account');
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete everything').click();
+  await expect.poll(() => storedFiles(page)).toBe(0);
+});
