@@ -41,7 +41,8 @@ test('acceptance check 12: a deleted visit leaves the Diary, the statistics and 
   for (const device of [page, second]) await expectVisitCount(device, 3);
   const expectStatistics = async (count) => {
     await button(page, 'Statistics').click();
-    await expect(shownText(page, 'Visits').first().locator('..')).toHaveText(`Visits${count}`);
+    await expect(page).toHaveURL('/diary/statistics');
+    await expect(page.getByRole('group', { name: `${count} visits`, exact: true })).toBeVisible();
     await button(page, 'Back').click();
   };
   await expectStatistics(3);

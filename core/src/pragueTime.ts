@@ -1,12 +1,10 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { DAY_MS, HOUR_MS } from './durations';
 
 dayjs.extend(utc);
 
 export type Instant = Date | string | number;
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 // dayjs's timezone plugin gives wrong dates on Hermes, so the offset comes from Intl.
 const pragueHour = new Intl.DateTimeFormat('en-GB', {
@@ -19,18 +17,22 @@ const pragueHour = new Intl.DateTimeFormat('en-GB', {
 function offsetMs(instantMs: number): number {
   const instant = new Date(instantMs);
   const hours = (parseInt(pragueHour.format(instant), 10) - instant.getUTCHours() + 24) % 24;
-  return hours * 60 * MINUTE_MS;
+  return hours * HOUR_MS;
+}
+
+function clockMsAt(instant: Instant): number {
+  const instantMs = new Date(instant).getTime();
+  return instantMs + offsetMs(instantMs);
 }
 
 /** What a clock in Prague shows at an instant. For reading and formatting only: it is not that instant. */
 export function pragueClock(instant: Instant): Dayjs {
-  const instantMs = new Date(instant).getTime();
-  return dayjs.utc(instantMs + offsetMs(instantMs));
+  return dayjs.utc(clockMsAt(instant));
 }
 
 /** The calendar day in Prague, as YYYY-MM-DD. */
 export function pragueDay(instant: Instant): string {
-  return pragueClock(instant).toISOString().slice(0, 10);
+  return new Date(clockMsAt(instant)).toISOString().slice(0, 10);
 }
 
 /**
@@ -41,6 +43,6 @@ export function fromPragueClock(day: string, time = '00:00'): Date {
   const clockMs = Date.parse(`${day}T${time}Z`);
   const before = clockMs - offsetMs(clockMs - DAY_MS);
   const after = clockMs - offsetMs(clockMs + DAY_MS);
-  const shows = (instantMs: number): boolean => instantMs + offsetMs(instantMs) === clockMs;
+  const shows = (instantMs: number): boolean => clockMsAt(instantMs) === clockMs;
   return new Date(!shows(before) && shows(after) ? after : before);
 }

@@ -264,7 +264,7 @@ CREATE TABLE "visits" (
 	"day_key" text,
 	"clamped_stamps" text[],
 	"seq" bigint NOT NULL,
-	CONSTRAINT "visits_user_id_id_pk" PRIMARY KEY("user_id","id")
+	CONSTRAINT "visits_id_user_id_pk" PRIMARY KEY("id","user_id")
 );
 --> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { KARLSTEJN, northOf } from '../../core/test/places';
+import { readByDays, readByIds } from '../src/features/sync/queries';
 import { pastVisits } from './support/furnishedAccount';
 import { startTestServer } from './support/testServer';
 
@@ -167,4 +168,27 @@ describe('POST /sync', () => {
     expect(JSON.stringify(reply)).not.toContain('Private');
     expect(await diaryOf(eva)).toEqual([hers]);
   });
+});
+
+it('reads only the rows of a batch, though the planner’s statistics do not know the user', async () => {
+  await sync(await server.signIn(), pastVisits(1000));
+  await server.db.execute('analyze visits');
+  const user = await server.signIn();
+  const visits = pastVisits(1000);
+  await sync(user, visits);
+  const rowsRead = await server.db.transaction(async (tx) => {
+    const count = async () => {
+      const query = `select seq_tup_read + idx_tup_fetch as read from pg_stat_xact_user_tables where relname = 'visits'`;
+      return Number((await tx.execute(query)).rows[0].read);
+    };
+    const before = await count();
+    await readByIds(
+      tx,
+      user.user.id,
+      visits.slice(0, 50).map(({ id }) => id),
+    );
+    await readByDays(tx, user.user.id, ['Q266698 2001-01-01']);
+    return (await count()) - before;
+  });
+  expect(rowsRead).toBeLessThan(60);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { exchangeVisits } from '../../mobile/src/features/sync/services/exchangeVisits.service';
 import { ownedVisits } from '../../mobile/src/features/sync/services/ownedVisits';
 import {
@@ -17,7 +18,9 @@ import { sqliteDriver } from '../../mobile/test/support/sqliteDriver';
 export async function openDevice(url, { file, now = () => new Date() } = {}) {
   const sqlite = sqliteDriver(file);
   let statementsLeft = Infinity;
-  const crashing = (run) => (source, params) => {
+  const crashing = (run) => async (source, params) => {
+    // A phone runs SQLite on another thread, so the network goes on meanwhile.
+    await setImmediate();
     // What a dead process leaves unfinished, SQLite rolls back.
     if (source !== 'ROLLBACK' && statementsLeft-- <= 0) throw new Error('crash');
     return run(source, params);
@@ -55,11 +58,16 @@ export async function openDevice(url, { file, now = () => new Date() } = {}) {
     remove: (id) => write((tx, owner) => deleteVisit(tx, owner, id, now())),
     diary: (owner = session.owner) => readVisits(db, owner, 'ORDER BY id'),
 
-    /** `send` takes the place of `fetch`. */
+    /** `send` takes the place of `fetch`. It ends when no call is under way, so that a test's steps do not overlap. */
     sync({ send = fetch, pageSize } = {}) {
+      const calls = [];
       const { owner, token, ended } = session;
-      const call = (endpoint, request) => createCall(url, send)(endpoint, { ...request, token });
-      return exchangeVisits({ db, owner, call, signal: ended.signal }, { pageSize });
+      const call = (endpoint, request) => {
+        calls.push(createCall(url, send)(endpoint, { ...request, token }));
+        return calls.at(-1);
+      };
+      const pass = exchangeVisits({ db, owner, call, signal: ended.signal }, { pageSize });
+      return pass.finally(() => Promise.allSettled(calls));
     },
   };
 }

@@ -41,7 +41,7 @@ export const visits = pgTable(
     seq: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.id] }),
+    primaryKey({ columns: [table.id, table.userId] }),
     index().on(table.userId, table.seq),
     index()
       .on(table.dayKey, table.userId)

@@ -28,21 +28,32 @@ const FIELDS =
   accuracy_m as "accuracyM", note, ${stamp('created_at')} as "createdAt", ${stamp('updated_at')} as "updatedAt",
   deleted, duplicate, day_key as "dayKey", clamped_stamps as "clampedStamps", seq`);
 
-/** `offset 0` keeps it one index look-up for each key, even while the planner's statistics say that the table is empty. */
-async function readByKeys(db: Database, userId: string, keys: string[], match: SQL): Promise<StoredVisit[]> {
+/**
+ * One index look-up for each key. With `user_id = …` a planner whose statistics do not know the user yet reads all
+ * their visits for each key; a pair between bounds fits only the index that starts with `column`.
+ */
+async function readByKeys(
+  db: Database,
+  userId: string,
+  keys: string[],
+  column: SQL,
+  key: SQL,
+): Promise<StoredVisit[]> {
   if (keys.length === 0) return [];
+  const wanted = sql`(${key}, ${userId}::uuid)`;
   return readAsJson(
     db,
-    sql`select v.* from ${eachOf(keys)},
-      lateral (select ${FIELDS} from visits where user_id = ${userId} and ${match} offset 0) v`,
+    sql`select v.* from ${eachOf(keys)}, lateral (
+      select ${FIELDS} from visits
+      where ${column} = ${key} and (${column}, user_id) between ${wanted} and ${wanted} offset 0) v`,
   );
 }
 
 export const readByIds = (db: Database, userId: string, ids: string[]): Promise<StoredVisit[]> =>
-  readByKeys(db, userId, ids, sql`id = key::uuid`);
+  readByKeys(db, userId, ids, sql`id`, sql`key::uuid`);
 
 export const readByDays = (db: Database, userId: string, dayKeys: string[]): Promise<StoredVisit[]> =>
-  readByKeys(db, userId, dayKeys, sql`day_key = key`);
+  readByKeys(db, userId, dayKeys, sql`day_key`, sql`key`);
 
 /** The first `limit` visits whose last change is after `afterSeq` and no later than `lastSeq`. */
 export function readChanges(

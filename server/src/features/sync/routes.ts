@@ -11,5 +11,7 @@ const BODY_LIMIT_BYTES = 8 * 1024 * 1024;
 export function syncRoutes(api: FastifyInstance, context: ServerContext): void {
   serve(api, syncVisits, (request) => exchangeVisits(context, userOf(request), request.body), {
     bodyLimit: BODY_LIMIT_BYTES,
+    // Every visit was checked on its way in, and checking a page again takes longer than reading it.
+    serializerCompiler: () => JSON.stringify,
   });
 }
