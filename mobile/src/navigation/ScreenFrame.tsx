@@ -15,7 +15,7 @@ export function ScreenFrame({
   return (
     <IsModalContext value={isModal}>
       {/* A browser keeps other tabs' screens in the page, where the keyboard could reach them. */}
-      <View className={`flex-1 ${isFocused ? 'web:visible' : 'web:invisible'}`}>
+      <View role="main" className={`flex-1 ${isFocused ? 'web:visible' : 'web:invisible'}`}>
         {children}
         {isFocused && <Overlays />}
       </View>

@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View className="bg-ground" style={{ paddingBottom: insets.bottom }}>
+    <View role="navigation" className="bg-ground" style={{ paddingBottom: insets.bottom }}>
       <PlanNotice />
       <View role="tablist" className="flex-row border-t border-line">
         {state.routes.map((route, index) => {

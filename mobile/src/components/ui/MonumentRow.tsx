@@ -36,12 +36,16 @@ export function MonumentRow({
       <View className="flex-row items-center gap-3">
         <MonumentSymbol monument={monument} isVisited={isVisited} />
         <View className="flex-1">
-          <Words kind="heading">{monument.name}</Words>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Words kind="heading" className="max-w-full">
+              {monument.name}
+            </Words>
+            {aside ? <Words kind="label">{aside}</Words> : null}
+          </View>
           <Words kind="meta" tone="muted">
             {words.summary(monument)}
           </Words>
         </View>
-        {aside ? <Words kind="label">{aside}</Words> : null}
         {photo && (
           <MonumentPhoto
             photo={photo}
