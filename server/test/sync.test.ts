@@ -65,6 +65,15 @@ describe('POST /sync', () => {
     }
   });
 
+  it('does not revive a deleted visit when older requests, stamped in the future, arrive late', async () => {
+    const user = await server.signIn();
+    const made = visit({ createdAt: '2099-01-01T00:00:00.000Z', updatedAt: '2099-01-01T00:00:00.000Z' });
+    await sync(user, [{ ...made, deleted: true, updatedAt: '2099-01-02T00:00:00.000Z' }]);
+    await sync(user, [made]);
+    await sync(user, [{ ...made, note: 'Older', updatedAt: '2099-01-01T06:00:00.000Z' }]);
+    expect(await diaryOf(user)).toEqual([]);
+  });
+
   it('changes only the note of a GPS visit', async () => {
     const user = await server.signIn();
     const made = visit();

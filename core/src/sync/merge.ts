@@ -6,7 +6,10 @@ import { stampAfter, tombstoneOf, utcStamp, winsOver } from './versions';
 
 const CLAMPED_STAMPS_KEPT = 16;
 
-/** How long a request may be under way and still be known as older than one that overtook it. */
+/** Ends `clampedStamps` when the held version's own stamp was believed. */
+const NOT_CLAMPED = '';
+
+/** Stamps from the future that are this close are taken to come from one clock, and so to be in order. */
 const OVERTAKING_MS = 3_600_000;
 
 export interface MergeFacts extends AdmissionFacts {
@@ -29,11 +32,18 @@ export interface Merge {
 
 /** A clamped stamp gets a new time at each arrival, so a request that is repeated or late must be known by it. */
 function isHeardBefore(claimed: string, isFuture: boolean, held: StoredVisit, seenSeq: number): boolean {
+  const heard = held.clampedStamps;
+  if (!heard) return false;
+  // The visit as first recorded is older than any other version of it.
+  if (claimed === held.createdAt || heard.includes(claimed)) return true;
   const mayBeLate = isFuture && held.seq > seenSeq;
-  return (held.clampedStamps ?? []).some((heard) => {
-    const leadMs = Date.parse(heard) - Date.parse(claimed);
-    return leadMs === 0 || (mayBeLate && leadMs > 0 && leadMs < OVERTAKING_MS);
-  });
+  return (
+    mayBeLate &&
+    heard.some((stamp, index) => {
+      const leadMs = Date.parse(stamp) - Date.parse(claimed);
+      return leadMs > 0 && (leadMs < OVERTAKING_MS || index === heard.length - 1);
+    })
+  );
 }
 
 /** The sent version with what never changes taken from the held one. */
@@ -78,8 +88,11 @@ function successorOf(
   if (held && isHeardBefore(sent.updatedAt, isFuture, held, seenSeq)) return null;
   const clamped = (): string => (held ? stampAfter(held.updatedAt, now) : utcStamp(now));
   const version = versionOf(sent, held, isFuture ? clamped() : sent.updatedAt);
-  if (isFuture) {
-    version.clampedStamps = [...(version.clampedStamps ?? []), sent.updatedAt].slice(-CLAMPED_STAMPS_KEPT);
+  const heard = version.clampedStamps?.filter((stamp) => stamp !== NOT_CLAMPED);
+  if (isFuture || heard) {
+    version.clampedStamps = [...(heard ?? []), isFuture ? sent.updatedAt : NOT_CLAMPED].slice(
+      -CLAMPED_STAMPS_KEPT,
+    );
   }
   return !held || winsOver(version, held) ? version : null;
 }

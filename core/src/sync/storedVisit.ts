@@ -8,7 +8,7 @@ export interface StoredVisit extends Visit {
   duplicate: boolean;
   /** The monument and Prague day of a GPS visit that is in the diary, or may return to it. */
   dayKey: string | null;
-  /** Stamps from the future with which it was sent. */
+  /** Stamps from the future with which it was sent. The last entry is that of this version. */
   clampedStamps: string[] | null;
   /** The user's counter at its last change. */
   seq: number;

@@ -8,6 +8,8 @@ import { diaryModel } from './model';
 
 const STEPS = 36;
 const HOUR_MS = 3_600_000;
+/** How late a request may arrive. The app gives one up after 10 s. */
+const LATEST_MS = 10 * 60_000;
 const SKEWS_MS = [0, 0, 0, 120_000, -120_000, 3 * HOUR_MS, -3 * HOUR_MS, 9000 * HOUR_MS, -9000 * HOUR_MS];
 
 /** Copies all that sync keeps, and gives the way to put it back. */
@@ -94,7 +96,8 @@ export async function simulate(server, clock, accounts, seed) {
     losingRequests: () => () => Promise.reject(new Error('The request was lost')),
     losingReplies: () => LOSING_REPLIES,
     repeating: () => async (url, request) => (await inFlight(() => {})(url, request)) && fetch(url, request),
-    delaying: () => (url, request) => Promise.reject(heldRequests.push([url, { ...request, signal: null }])),
+    delaying: () => (url, request) =>
+      Promise.reject(heldRequests.push([url, { ...request, signal: null }, clock.ms])),
     interrupted: (device) =>
       inFlight(async () => {
         clock.ms += 100;
@@ -117,7 +120,11 @@ export async function simulate(server, clock, accounts, seed) {
       });
       device.crashAfter(Infinity);
     },
-    deliverLate: () => heldRequests.length > 0 && inFlight(() => {})(...pick(heldRequests)),
+    async deliverLate() {
+      const [url, request] =
+        pick(heldRequests.filter(([, , sentAt]) => clock.ms - sentAt <= LATEST_MS)) ?? [];
+      if (url) await inFlight(() => {})(url, request);
+    },
     backUp: async () => (restore = await backUp(server.db)),
     restore: () => restore().then(model.restored),
   };
@@ -127,7 +134,11 @@ export async function simulate(server, clock, accounts, seed) {
     remove: 4,
     switchAccount: 3,
     sync: 20,
-    deliverLate: 2,
+    async deliverLate() {
+      const [url, request] =
+        pick(heldRequests.filter(([, , sentAt]) => clock.ms - sentAt <= LATEST_MS)) ?? [];
+      if (url) await inFlight(() => {})(url, request);
+    },
     backUp: 1,
     restore: seed % 2,
   };
