@@ -5,11 +5,11 @@ import { furnish } from '../server/test/support/furnishedAccount';
 import { everyScreen } from './support/everyScreen';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/signIn';
+import { openInApp } from './support/visits';
 
 const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function axeFindings(page) {
-  await page.evaluate(axe.source);
   const { violations } = await page.evaluate((runOnly) => window.axe.run({ runOnly }), STANDARDS);
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
@@ -42,15 +42,19 @@ for (const language of ['en', 'cs']) {
       const page = await newPhone({ language, position: northOf(KARLSTEJN, 120) });
       if (isPremium) await signIn(page, { subject: owner.subject });
 
+      await page.evaluate(axe.source);
+      const setTextSize = (size) =>
+        page.evaluate((value) => (document.documentElement.style.fontSize = value), size);
+
       const findings = [];
       for (const [name, address] of screens) {
         await page.setViewportSize({ width: 390, height: 844 });
-        await page.goto(address);
-        await page.locator('[role=tablist]').waitFor({ state: 'attached' });
+        await setTextSize('100%');
+        await openInApp(page, address);
         await expect(page.getByRole('progressbar')).toHaveCount(0);
         const found = await axeFindings(page);
         await page.setViewportSize({ width: 320, height: 568 });
-        await page.addStyleTag({ content: 'html { font-size: 200% }' });
+        await setTextSize('200%');
         // Lists lay their rows out again after a resize.
         await expect
           .configure({ soft: true })

@@ -35,12 +35,14 @@ test('list, search and nearby work on a first launch that never reaches the serv
   await button(page, 'Nearby').click();
   await expect
     .poll(() => rowLabels(page))
-    .toContainEqual(expect.stringMatching(/^Karlštejn, castle.*500.m$/));
+    .toContainEqual(expect.stringMatching(/^Karlštejn, castle.*500.m, /));
 
   await button(page, 'Back').click();
   await button(page, 'Search').click();
   await page.getByRole('searchbox').fill('karlstejn');
-  await expect.poll(async () => (await rowLabels(page))[0]).toMatch(/^Karlštejn, castle, accessible/);
+  await expect
+    .poll(async () => (await rowLabels(page))[0])
+    .toMatch(/^Karlštejn, castle, Středočeský kraj, accessible$/);
   await button(page, /^Karlštejn, castle/).click();
   await expect(page).toHaveURL(/\/monument\/Q266698$/);
 });

@@ -30,21 +30,23 @@ export function MonumentRow({
   const [failedPhotoId, setFailedPhotoId] = useState<string>();
   const { cover } = monument;
   const photo = hasThumbnail && cover && isLicensed(cover) && cover.id !== failedPhotoId ? cover : null;
-  const spoken = [words.spoken(monument, isVisited), monument.municipality, aside].filter(Boolean).join(', ');
+  // The visible words come first and in their order, so that voice control finds the row by them.
+  const credit = photo && [photo.author, photo.source, photo.licence].join(', ');
+  const spoken = [words.introduction(monument), aside, credit, words.symbol(monument, isVisited)]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Card onPress={onPress} spokenLabel={spoken}>
       <View className="flex-row items-center gap-3">
         <MonumentSymbol monument={monument} isVisited={isVisited} />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-            <Words kind="heading" className="max-w-full">
-              {monument.name}
+          <Words kind="heading">{monument.name}</Words>
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Words kind="meta" tone="muted" className="max-w-full">
+              {words.summary(monument)}
             </Words>
             {aside ? <Words kind="label">{aside}</Words> : null}
           </View>
-          <Words kind="meta" tone="muted">
-            {words.summary(monument)}
-          </Words>
         </View>
         {photo && (
           <MonumentPhoto
