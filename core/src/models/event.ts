@@ -4,7 +4,6 @@ import { instantSchema, recordIdSchema } from './primitives';
 
 /** What the source knew: both times, the start alone, or only the days. */
 export const EVENT_TIMINGS = ['exact', 'openEnded', 'allDay'] as const;
-export type EventTiming = (typeof EVENT_TIMINGS)[number];
 
 export const eventSchema = creditSchema.extend({
   id: recordIdSchema,

@@ -66,20 +66,6 @@ export async function readJpeg(db: Database, userId: string, id: string): Promis
   return photo?.jpeg;
 }
 
-/** Which of a user's visits have a photo on the server. */
-export async function visitsWithPhotos(
-  db: Database,
-  userId: string,
-  visitIds: readonly string[],
-): Promise<Set<string>> {
-  if (visitIds.length === 0) return new Set();
-  const rows = await db
-    .selectDistinct({ visitId: visitPhotos.visitId })
-    .from(visitPhotos)
-    .where(ofVisits(userId, visitIds));
-  return new Set(rows.map(({ visitId }) => visitId));
-}
-
 /** Belongs in the transaction that deletes the visits, which holds the lock on the user's row. */
 export async function dropPhotosOfVisits(
   tx: Database,
