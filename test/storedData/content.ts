@@ -1,0 +1,47 @@
+import { readCatalogue } from '../../mobile/src/features/catalogue/services/catalogueStore';
+import { readLists } from '../../mobile/src/features/lists/services/listStore';
+import { readPending, readSyncMark } from '../../mobile/src/features/sync/services/exchangeStore';
+import { readVisits } from '../../mobile/src/features/sync/services/visitStore';
+import { GUEST } from '../../mobile/src/services/session/owner';
+
+async function mapped(keys, valueOf) {
+  const values = {};
+  for (const key of keys) values[key] = await valueOf(key);
+  return JSON.parse(JSON.stringify(values));
+}
+
+/** What a server's database holds, as its API shows it to a user. */
+export async function serverContent(db, user, paths) {
+  const { rows } = await db.execute(`select tablename as name from pg_tables where schemaname = 'public'`);
+  const count = async (table) => Number((await db.execute(`select count(*) from ${table}`)).rows[0].count);
+  return {
+    rowCounts: await mapped(
+      rows.map(({ name }) => name),
+      count,
+    ),
+    replies: await mapped(paths, async (path) => (await user.get(path)).body),
+    sync: (await user.post('/sync', { cursor: null })).body,
+  };
+}
+
+/** What a phone's database holds, as the app's own code reads it. */
+export async function phoneContent(db, owner) {
+  const tables = await db.all(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
+  const count = async (table) => (await db.first(`SELECT count(*) AS count FROM ${table}`)).count;
+  return {
+    rowCounts: await mapped(
+      tables.map(({ name }) => name),
+      count,
+    ),
+    retired: (await readCatalogue(db)).retired,
+    rows: await mapped(['visited_places', 'visit_photos', 'saved_details', 'unsent_receipts'], (table) =>
+      db.all(`SELECT * FROM ${table}`),
+    ),
+    owners: await mapped([owner, GUEST], async (whose) => ({
+      visits: await readVisits(db, whose, 'ORDER BY id'),
+      pending: await readPending(db, whose, 1000),
+      lists: await readLists(db, whose),
+      mark: await readSyncMark(db, whose),
+    })),
+  };
+}
