@@ -22,7 +22,7 @@ export function TextField({ label, error, maxCharacters, ...input }: TextFieldPr
         aria-label={label}
         placeholderTextColor={colors.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-control border px-3 py-2 font-regular text-body text-ink ${input.multiline ? 'min-h-28' : 'min-h-12'} ${error || isOver ? 'border-danger' : 'border-line'}`}
+        className={`rounded-control border px-3 py-2 font-regular text-body text-ink ${input.multiline ? 'min-h-28' : 'min-h-12'} ${error || isOver ? 'border-danger' : 'border-muted'}`}
         {...input}
       />
       <View className="flex-row justify-end gap-3">

@@ -49,11 +49,11 @@ export const cs = {
       },
       account: {
         title: 'S účtem',
-        text: 'Na serveru uchováváme váš e-mail nebo identifikátor od Googlu či Applu, zobrazované jméno, návštěvy, poznámky, fotky, seznamy, zápisy v knize návštěv, nahlášení, zablokované autory a období předplatného. Z fotek odstraňujeme polohu a vidíte je jen vy. Nepoužíváme reklamu ani analytiku.',
+        text: 'Na serveru uchováváme váš e-mail nebo identifikátor od Googlu či Applu, zobrazované jméno, návštěvy, poznámky, fotky, seznamy, zápisy v knize návštěv, nahlášení, zablokované autory a období předplatného, u přihlášení přes Apple také token pro jeho odvolání. Z fotek odstraňujeme polohu a vidíte je jen vy. Nepoužíváme reklamu ani analytiku.',
       },
       deletion: {
         title: 'Smazání',
-        text: 'Smazáním účtu v záložce Účet to vše ihned odstraníte ze serveru i z tohoto telefonu.',
+        text: 'Smazáním účtu v záložce Účet to vše ihned odstraníte ze serveru i z tohoto telefonu. Ze záloh serveru údaje zmizí do 30 dnů. Ve vašich dalších telefonech kopie zůstane, dokud z nich aplikaci neodinstalujete.',
       },
     },
   },

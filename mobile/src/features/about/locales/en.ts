@@ -49,11 +49,11 @@ export const en = {
       },
       account: {
         title: 'With an account',
-        text: 'Our server keeps your e-mail address or your Google or Apple identifier, your display name, visits, notes, photos, lists, book entries, reports, blocked authors and subscription periods. Photos are stripped of their location and shown to you alone. There is no advertising and no analytics.',
+        text: 'Our server keeps your e-mail address or your Google or Apple identifier, your display name, visits, notes, photos, lists, book entries, reports, blocked authors and subscription periods, and for Sign in with Apple a token with which we revoke it. Photos are stripped of their location and shown to you alone. There is no advertising and no analytics.',
       },
       deletion: {
         title: 'Deleting it',
-        text: 'Deleting your account, under Account, removes all of this from the server and from this phone at once.',
+        text: 'Deleting your account, under Account, removes all of this from the server and from this phone at once. Backups of the server are gone within 30 days. Your other phones keep their copy until you remove the app.',
       },
     },
   },

@@ -14,7 +14,7 @@ export const cs = {
   language: 'Jazyk',
   links: {
     title: 'Další',
-    blocked: 'Blokovaní uživatelé',
+    blocked: 'Zablokovaní lidé',
     sources: 'Zdroje a licence',
     terms: 'Podmínky užívání',
     privacy: 'Soukromí',

@@ -14,7 +14,7 @@ export const en = {
   language: 'Language',
   links: {
     title: 'More',
-    blocked: 'Blocked users',
+    blocked: 'Blocked people',
     sources: 'Sources and licences',
     terms: 'Terms of use',
     privacy: 'Privacy',
