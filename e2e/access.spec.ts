@@ -11,7 +11,11 @@ const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function axeFindings(page) {
   const { violations } = await page.evaluate((runOnly) => window.axe.run({ runOnly }), STANDARDS);
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  const findings = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+  // WCAG exempts a map's pins from the target size: where they lie, also under a control, is the information.
+  return findings.filter((finding) => !finding.startsWith('target-size: <div class="leaflet-marker-icon'));
 }
 
 /** Text that reaches past the side of the screen. A map and a strip that scrolls sideways may hold such text. */
