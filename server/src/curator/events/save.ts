@@ -3,9 +3,8 @@ import { pragueClock } from '@castles/core/pragueTime';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { type EventRow, events } from '../../db/schema/events';
+import { upsertRows } from '../../db/upsertRows';
 import type { Report } from '../frame/report';
-
-const ROWS_PER_INSERT = 500;
 
 const describe = ({ title, startsAt, monumentId }: EventRow): string =>
   `${pragueClock(startsAt).format('YYYY-MM-DD HH:mm')} ${title} (${monumentId})`;
@@ -28,9 +27,7 @@ export async function saveEvents(
   for (const row of written) report.note(stored.has(row.id) ? 'Changed' : 'Added', describe(row));
   for (const row of removed) report.note('Removed', describe(row));
 
-  const ids = JSON.stringify([...written, ...removed].map(({ id }) => id));
+  const ids = JSON.stringify(removed.map(({ id }) => id));
   await tx.delete(events).where(sql`${events.id} in (select json_array_elements_text(${ids}::text::json))`);
-  for (let start = 0; start < written.length; start += ROWS_PER_INSERT) {
-    await tx.insert(events).values(written.slice(start, start + ROWS_PER_INSERT));
-  }
+  await upsertRows(tx, events, written);
 }
