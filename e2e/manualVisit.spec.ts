@@ -194,7 +194,7 @@ test('a long diary scrolls to its first visit, and saving in another zone moves 
   }).toPass({ intervals: [100], timeout: 60_000 });
 
   await openInApp(page, `/diary/add?visitId=${visits[0].id}`);
-  await button(page, /, Change$/).click();
+  await button(page, /, Change, /).click();
   await page.getByRole('searchbox').fill('karlstejn');
   await button(page, /^Karlštejn, castle/).click();
   await button(page, 'Save visit').click();
