@@ -9,7 +9,7 @@ const HOURS_APART = 9;
 export function pastVisits(count) {
   return Array.from({ length: count }, (_, index) => {
     const { id, lat, lon } =
-      index === 0 ? KARLSTEJN : STARTER_MONUMENTS[(index * 7) % STARTER_MONUMENTS.length];
+      index === 0 ? KARLSTEJN : STARTER_MONUMENTS[(index * 13) % STARTER_MONUMENTS.length];
     const at = new Date(Date.now() - (30 + index * HOURS_APART) * 3_600_000).toISOString();
     const note = index % 4 === 0 ? 'Up the hill in the rain, and the sun came out at the gate.' : null;
     const fix = { lat, lon, accuracyM: 12 };
