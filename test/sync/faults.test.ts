@@ -90,6 +90,25 @@ describe('changes in flight', () => {
   });
 });
 
+describe('a restored backup', () => {
+  it('does not turn a duplicate that a phone heard of into a deletion of the day’s only visit', async () => {
+    const [account, first] = await signedIn();
+    const [second, witness] = [await deviceOf(account), await deviceOf(account)];
+    await first.record(KARLSTEJN);
+    await first.sync();
+    await second.record(KARLSTEJN);
+    await expect(second.sync({ send: LOSING_REPLIES })).rejects.toThrow();
+    await witness.sync();
+
+    const { id } = account.user;
+    for (const table of ['visits', 'sync_marks'])
+      await server.db.execute(`delete from ${table} where user_id = '${id}'`);
+    await server.db.execute(`update users set sync_counter = 0, sync_mark = '' where id = '${id}'`);
+    for (const device of [second, first, witness, first]) await device.sync();
+    expect([(await serverDiary(account)).length, (await first.diary()).length]).toEqual([1, 1]);
+  });
+});
+
 describe('what is sent', () => {
   it('one visit in ten is refused: nine sync, and one keeps its reason and can be retried or deleted', async () => {
     const [account, phone] = await signedIn();

@@ -51,10 +51,13 @@ async function takePulled(tx: Sql, owner: Owner, { visits }: SyncReply): Promise
       owner,
       id,
     );
+    // No tombstone is kept: after a restored backup it would go up as a deletion that nobody made.
+    await tx.run(`DELETE FROM visits WHERE owner = ? AND id = ? AND sync_state = 'synced'`, owner, id);
   }
   // A pending change is for the server to judge, and it answers with the winner.
   const mayReplace = `sync_state = 'synced' OR (sync_state = 'failed' AND excluded.updated_at > updated_at)`;
-  await putVisits(tx, owner, visits, 'synced', mayReplace);
+  const kept = visits.filter(({ duplicate }) => !duplicate);
+  await putVisits(tx, owner, kept, 'synced', mayReplace);
 }
 
 /** Everything that a reply changes, its cursor included. Run it in one transaction. */
