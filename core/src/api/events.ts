@@ -4,7 +4,7 @@ import { recordIdSchema } from '../models/primitives';
 import type { Endpoint } from './endpoint';
 import { nextPageSchema, pageQuerySchema } from './paging';
 
-export const getEvents = {
+export const getEventPage = {
   method: 'GET',
   path: '/events',
   summary: 'Events that have not ended, soonest first. Without Premium: the first five, whatever the query',

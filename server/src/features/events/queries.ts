@@ -1,4 +1,4 @@
-import type { getEvents } from '@castles/core/api/events';
+import type { getEventPage } from '@castles/core/api/events';
 import type { ParsedPart, ReplyOf } from '@castles/core/api/endpoint';
 import { addMonths, daysOfMonth, endOfDay } from '@castles/core/calendar';
 import type { MonumentEvent } from '@castles/core/models/event';
@@ -21,9 +21,9 @@ function eventView(row: EventRow): MonumentEvent {
 export async function findEvents(
   db: Database,
   now: Date,
-  { q = '', day, after }: ParsedPart<typeof getEvents, 'query'>,
+  { q = '', day, after }: ParsedPart<typeof getEventPage, 'query'>,
   pageSize?: number,
-): Promise<ReplyOf<typeof getEvents>> {
+): Promise<ReplyOf<typeof getEventPage>> {
   // Folding leaves only letters and digits, so no word can act as a pattern.
   const words = fold(q).split(' ').filter(Boolean);
   const wanted = and(

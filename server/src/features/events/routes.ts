@@ -1,5 +1,5 @@
 import { FREE_CAPS, may } from '@castles/core/access';
-import { getEvent, getEventCalendar, getEvents } from '@castles/core/api/events';
+import { getEvent, getEventCalendar, getEventPage } from '@castles/core/api/events';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../context';
 import { notFound } from '../../http/errors';
@@ -7,7 +7,7 @@ import { serve } from '../../http/serve';
 import { countEventsByDay, findEvent, findEvents } from './queries';
 
 export function eventsRoutes(api: FastifyInstance, { db, now }: ServerContext): void {
-  serve(api, getEvents, async ({ audience, query }) => {
+  serve(api, getEventPage, async ({ audience, query }) => {
     if (may(audience, 'eventCalendar')) return findEvents(db, now(), query);
     const { events } = await findEvents(db, now(), {}, FREE_CAPS.events);
     return { events: events.map((event) => ({ ...event, description: null })), next: null };

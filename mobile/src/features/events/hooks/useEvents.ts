@@ -1,4 +1,4 @@
-import { getEvent, getEventCalendar, getEvents } from '@castles/core/api/events';
+import { getEvent, getEventCalendar, getEventPage } from '@castles/core/api/events';
 import type { MonumentEvent } from '@castles/core/models/event';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -10,7 +10,7 @@ const TYPING_PAUSE_MS = 250;
 
 export function useEventPages(filter: { q?: string; day?: string }): Pages<MonumentEvent> {
   return usePages(['events', filter], async (after) => {
-    const { events, next } = await callServer(getEvents, { query: { ...filter, after } });
+    const { events, next } = await callServer(getEventPage, { query: { ...filter, after } });
     return { items: events, next };
   });
 }
