@@ -32,7 +32,10 @@ export function pragueClock(instant: Instant): Dayjs {
 
 /** The calendar day in Prague, as YYYY-MM-DD. */
 export function pragueDay(instant: Instant): string {
-  return new Date(clockMsAt(instant)).toISOString().slice(0, 10);
+  const utcTime = new Date(instant);
+  // Prague is at most two hours ahead, and asking Intl is slow.
+  const isSameDay = utcTime.getUTCHours() < 22;
+  return (isSameDay ? utcTime : new Date(clockMsAt(utcTime))).toISOString().slice(0, 10);
 }
 
 /**

@@ -17,11 +17,19 @@ export async function readSyncMark(db: Sql, owner: Owner): Promise<SyncMark> {
 }
 
 /** Deletions come first, so that a visit recorded again is not taken for a duplicate of the deleted one. */
-export async function readPending(db: Sql, owner: Owner, limit: number): Promise<SentVisit[]> {
+export async function readPending(
+  db: Sql,
+  owner: Owner,
+  limit: number,
+  underWay: readonly SentVisit[] = [],
+): Promise<SentVisit[]> {
   const rows = await db.all<SentVisit>(
     `SELECT ${VISIT_FIELDS}, deleted, ${HAS_PHOTOS} AS hasPhotos FROM visits
-     WHERE owner = ? AND sync_state <> 'synced' AND sync_state = 'pending' ORDER BY deleted DESC LIMIT ?`,
+     WHERE owner = ? AND sync_state <> 'synced' AND sync_state = 'pending'
+       AND id || updated_at NOT IN (SELECT value FROM json_each(?))
+     ORDER BY deleted DESC LIMIT ?`,
     owner,
+    JSON.stringify(underWay.map(({ id, updatedAt }) => id + updatedAt)),
     limit,
   );
   for (const row of rows) {

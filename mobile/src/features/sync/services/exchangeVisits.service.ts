@@ -15,28 +15,45 @@ export interface ExchangeOptions {
   onChanged?: (pulled: readonly PulledVisit[]) => void;
 }
 
-/** Sends what is pending and takes what is new, until neither is left. It may be cut off at any point. */
+interface Trip {
+  sent: SentVisit[];
+  reply: Promise<SyncReply>;
+}
+
+/**
+ * Sends what is pending and takes what is new, until neither is left. It may be cut off at any point.
+ * One call is under way at a time; meanwhile the last reply is stored and the next batch is read.
+ */
 export async function exchangeVisits(
   { db, owner, call, signal }: SyncRun,
   { pageSize = MAX_VISITS_PER_CALL, onChanged }: ExchangeOptions = {},
 ): Promise<void> {
-  const ask = (cursor: string | null, visits: SentVisit[]): Promise<SyncReply> =>
-    call(syncVisits, { body: { cursor, visits, limit: pageSize, replica: true }, signal });
+  function setOff(cursor: string | null, sent: SentVisit[]): Trip {
+    const reply = call(syncVisits, {
+      body: { cursor, visits: sent, limit: pageSize, replica: true },
+      signal,
+    });
+    // A failure is met when the reply is awaited.
+    reply.catch(() => undefined);
+    return { sent, reply };
+  }
 
   let { cursor } = await readSyncMark(db, owner);
   let hasMore = true;
-  let nextPage: Promise<SyncReply> | undefined;
+  let next: Trip | undefined;
   while (!signal.aborted) {
-    const visits: SentVisit[] = nextPage ? [] : await readPending(db, owner, pageSize);
-    if (!hasMore && visits.length === 0) return;
-    const reply: SyncReply = await (nextPage ?? ask(cursor, visits));
-    // In a plain download the next page travels while this one is stored. Its failure is met when it is awaited.
-    nextPage = reply.more && !reply.reset && visits.length === 0 ? ask(reply.cursor, []) : undefined;
-    nextPage?.catch(() => undefined);
+    const sent: SentVisit[] = next?.sent ?? (await readPending(db, owner, pageSize));
+    if (!next && !hasMore && sent.length === 0) return;
+    const trip: Trip = next ?? setOff(cursor, sent);
+    const following = sent.length === pageSize ? await readPending(db, owner, pageSize, sent) : [];
+    const reply = await trip.reply;
+    const isDownloading = reply.more && sent.length === 0;
+    next =
+      !reply.reset && (isDownloading || following.length > 0) ? setOff(reply.cursor, following) : undefined;
     await db.transaction(async (tx) => {
-      if (!signal.aborted) await storeReply(tx, owner, visits, reply, new Date());
+      if (!signal.aborted) await storeReply(tx, owner, sent, reply, new Date());
     });
-    if (visits.length + reply.visits.length > 0) onChanged?.(reply.visits);
+    if (sent.length + reply.visits.length > 0) onChanged?.(reply.visits);
     cursor = reply.cursor;
     hasMore = reply.more;
   }
