@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { Overlays } from '../components/feedback/Overlays';
 import { IsModalContext } from '../components/ui/Page';
+import { WhileFocused } from './WhileFocused';
 
 export function ScreenFrame({
   isModal = false,
@@ -14,11 +14,10 @@ export function ScreenFrame({
   const isFocused = useIsFocused();
   return (
     <IsModalContext value={isModal}>
-      {/* A browser keeps other tabs' screens in the page, where the keyboard could reach them. */}
-      <View role="main" className={`flex-1 ${isFocused ? 'web:visible' : 'web:invisible'}`}>
+      <WhileFocused role="main">
         {children}
         {isFocused && <Overlays />}
-      </View>
+      </WhileFocused>
     </IsModalContext>
   );
 }

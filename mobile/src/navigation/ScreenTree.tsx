@@ -8,7 +8,9 @@ import { useMover } from '../services/navigation/goTo';
 import { linking, mover, navigationRef, TABS_SCREEN } from './movement';
 import { ScreenFrame } from './ScreenFrame';
 import { SCREENS } from './screens';
+import { stackOptions } from './stackOptions';
 import { TabStacks } from './TabStacks';
+import { WhileFocused } from './WhileFocused';
 
 const Root = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
@@ -29,10 +31,14 @@ export function ScreenTree(): ReactElement {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => useMover.setState({ mover })}
     >
-      <Root.Navigator screenOptions={{ headerShown: false }}>
-        <Root.Screen name={TABS_SCREEN} component={TabStacks} />
+      <Root.Navigator screenOptions={stackOptions('card')}>
+        <Root.Screen
+          name={TABS_SCREEN}
+          component={TabStacks}
+          layout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+        />
         <Root.Group
-          screenOptions={{ presentation: 'fullScreenModal' }}
+          screenOptions={stackOptions('fullScreenModal')}
           screenLayout={({ children }) => <ScreenFrame isModal>{children}</ScreenFrame>}
         >
           {MODALS.map(({ name, component }) => (

@@ -5,6 +5,7 @@ import { TAB_ROUTES, type TabRoute } from '../constants/routes';
 import { stackOf } from './movement';
 import { ScreenFrame } from './ScreenFrame';
 import { SCREENS } from './screens';
+import { stackOptions } from './stackOptions';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -19,7 +20,7 @@ function TabStack({ tab }: { tab: TabRoute }): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName={tab}
-      screenOptions={{ headerShown: false }}
+      screenOptions={stackOptions('card')}
       screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
     >
       {[...SCREENS.filter(({ name }) => name === tab), ...PUSHED].map(({ name, component }) => (
