@@ -47,6 +47,24 @@ test('list, search and nearby work on a first launch that never reaches the serv
   await expect(page).toHaveURL(/\/monument\/Q266698$/);
 });
 
+test('a list that is covered mounts no more rows, and is where it was left on return', async ({
+  newPhone,
+}) => {
+  const page = await newPhone({ path: '/list' });
+  const mountedRows = page.locator('[aria-label*=" kraj, "]');
+  await mountedRows.first().hover();
+  await page.mouse.wheel(0, 5000);
+  const lastInView = async () => (await rowLabels(page)).at(-1);
+  await expect.poll(lastInView).toMatch(/^B/);
+  const left = await lastInView();
+
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').waitFor();
+  expect(await mountedRows.count()).toBeLessThan(80);
+  await button(page, 'Back').click();
+  await expect.poll(() => rowLabels(page)).toContain(left);
+});
+
 test('search offers near misses, and says when it has none', async ({ newPhone }) => {
   const page = await newPhone({ path: '/search' });
   await page.getByRole('searchbox').fill('bozuov');

@@ -6,15 +6,13 @@ export async function readCatalogueVersion(db: Sql): Promise<string | undefined>
 }
 
 export async function readCatalogue(db: Sql): Promise<Omit<CatalogueChanges, 'version'>> {
-  // One text for thousands of rows: a single trip and a single parse.
-  const read = async (retired: number): Promise<never[]> => {
-    const row = await db.first<{ records: string | null }>(
-      'SELECT group_concat(record) AS records FROM monuments WHERE retired = ?',
-      retired,
-    );
-    return JSON.parse(`[${row?.records ?? ''}]`) as never[];
-  };
-  return { monuments: await read(0), retired: await read(1) };
+  // One text for thousands of rows: a single pass over the file, a single trip and a single parse.
+  const row = await db.first<Record<'current' | 'retired', string | null>>(
+    `SELECT group_concat(record) FILTER (WHERE NOT retired) AS current,
+       group_concat(record) FILTER (WHERE retired) AS retired FROM monuments`,
+  );
+  const parsed = (records: string | null | undefined): never[] => JSON.parse(`[${records ?? ''}]`) as never[];
+  return { monuments: parsed(row?.current), retired: parsed(row?.retired) };
 }
 
 /** Changes and their version commit together. Nothing is ever removed, since a diary may name it. */
