@@ -129,3 +129,24 @@ test("Premium browses others' public lists, and reports one", async ({ newPhone 
   await expect(button(page, /^Sample chateau tour/)).toBeVisible();
   await expect(button(page, /^Sample castle tour/)).toHaveCount(0);
 });
+
+test('closing a sheet asks before it loses a typed name', async ({ newPhone }) => {
+  const page = await newPhone();
+  await signIn(page, { state: 'premium' });
+  await openInApp(page, `/monument/${LOKET}`);
+  await button(page, 'Add to list').click();
+  const name = page.getByRole('textbox', { name: 'List name' });
+  await name.fill('West Bohemia');
+
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await expect(name).toHaveValue('West Bohemia');
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect(name).toHaveCount(0);
+
+  await button(page, 'Add to list').click();
+  await name.waitFor();
+  await button(page, 'Close').click();
+  await expect(name).toHaveCount(0);
+});

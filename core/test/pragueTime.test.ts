@@ -36,6 +36,7 @@ describe('Prague time', () => {
       fc.property(instants, (instant) => {
         const shown = pragueClock(instant).format('YYYY-MM-DD HH:mm');
         expect(shown).toBe(reference.format(instant));
+        expect(pragueDay(instant)).toBe(shown.slice(0, 10));
         expect(reference.format(fromPragueClock(...shown.split(' ')))).toBe(shown);
       }),
       { seed: 1, numRuns: 2000 },

@@ -25,6 +25,22 @@ const sync = async (user, visits = [], cursor = null) => (await user.post('/sync
 const diaryOf = async (user) => (await sync(user)).visits.filter(({ deleted }) => !deleted);
 
 describe('POST /sync', () => {
+  it('keeps a time to the millisecond in every year that it accepts', async () => {
+    const user = await server.signIn();
+    const times = [
+      '0001-01-01T00:00:00.001Z',
+      '1969-12-31T23:59:59.999Z',
+      '2026-03-29T01:00:00.003Z',
+      '9999-12-30T12:00:00.997Z',
+    ];
+    await sync(
+      user,
+      times.map((time) => visit({ visitedAt: time, createdAt: time })),
+    );
+    const stored = (await diaryOf(user)).map(({ visitedAt, createdAt }) => [visitedAt, createdAt]);
+    expect(stored).toEqual(times.map((time) => [time, time]));
+  });
+
   it('changes nothing when a request is repeated, even with a stamp from the future', async () => {
     const user = await server.signIn();
     const batch = [visit({ updatedAt: '2099-01-01T00:00:00Z' })];
@@ -191,10 +207,11 @@ it('reads only the rows of a batch, though the planner’s statistics do not kno
       return Number((await tx.execute(query)).rows[0].read);
     };
     const before = await count();
+    const unknown = pastVisits(950);
     await readByIds(
       tx,
       user.user.id,
-      visits.slice(0, 50).map(({ id }) => id),
+      [...visits.slice(0, 50), ...unknown].map(({ id }) => id),
     );
     await readByDays(tx, user.user.id, ['Q266698 2001-01-01']);
     return (await count()) - before;

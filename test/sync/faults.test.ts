@@ -73,6 +73,37 @@ describe('changes in flight', () => {
     expect(await phone.diary()).toMatchObject([{ id: edited, note: 'Later', syncState: 'synced' }]);
   });
 
+  it('a push in several calls sends each visit once', async () => {
+    const [account, phone] = await signedIn();
+    const visits = pastVisits(30);
+    await phone.db.transaction((tx) => putVisits(tx, account.user.id, visits, 'pending'));
+    const sent = [];
+    const send = (url, request) => {
+      sent.push(idsOf(JSON.parse(request.body).visits));
+      return fetch(url, request);
+    };
+    await phone.sync({ send, pageSize: 10 });
+    expect(sent.map((batch) => batch.length)).toEqual([10, 10, 10]);
+    expect(sent.flat().sort()).toEqual(idsOf(visits).sort());
+    expect(new Set(statesOf(await phone.diary()))).toEqual(new Set(['synced']));
+  });
+
+  it('a visit deleted while under way and recorded again is kept, though the next batch is read early', async () => {
+    const [account, phone] = await signedIn();
+    await phone.record(FIRST);
+    const deleted = await phone.record(KARLSTEJN);
+    const recordAgain = once(() => Promise.all([phone.remove(deleted), phone.record(KARLSTEJN)]));
+    const send = (url, request) => {
+      if (request.body.includes(deleted)) void recordAgain();
+      return fetch(url, request);
+    };
+    await phone.sync({ send, pageSize: 1 });
+    const [, again] = await recordAgain();
+    expect(
+      (await serverDiary(account)).filter(({ monumentId }) => monumentId === KARLSTEJN.id),
+    ).toMatchObject([{ id: again }]);
+  });
+
   it('a photo added while its visit is being set aside as a duplicate keeps that visit', async () => {
     const [account, other] = await signedIn();
     await other.record(KARLSTEJN);

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { pastVisits } from '../support/furnishedAccount';
 import { catalogueRig } from './support/catalogueRig';
 import { folderWith } from './support/curate';
 import { KARLSTEJN } from './support/smallWorld';
@@ -89,4 +90,13 @@ test('a bad row is named with its cause, and the old corrections stand', async (
     expect((await correct(text)).failures).toEqual([expect.stringContaining(message)]);
   }
   expect(await rig.everything()).toEqual(before);
+});
+
+test('a running server checks visits against a position as soon as it is corrected', async () => {
+  const user = await rig.server.signIn();
+  const visits = [{ ...pastVisits(1)[0], lat: 49.98, lon: 14.19 }];
+  const rejections = async () => (await user.post('/sync', { visits })).body.rejected;
+  expect(await rejections()).toMatchObject([{ code: 'too_far' }]);
+  await correct(`id,lat,lon\n${KARLSTEJN.id},49.98,14.19`);
+  expect(await rejections()).toEqual([]);
 });

@@ -164,8 +164,11 @@ describe('iCalendar', () => {
   });
 });
 
-it('reads each interval of an OFN event', async () => {
-  await importFiles({ 'a.jsonld': fixture('events.jsonld') });
+it.each([
+  ['numbers', fixture('events.jsonld')],
+  ['text', fixture('events.jsonld').replace(/\d+\.\d+/g, '"$&"')],
+])('reads each interval of an OFN event whose coordinates are %s', async (_, content) => {
+  await importFiles({ 'a.jsonld': content });
   expect(await stored()).toEqual([
     '09-04 09:30 09-05 18:00 exact Q1013039 Sample vinobraní',
     '09-11 00:00 09-12 00:00 allDay Q1013039 Sample vinobraní',

@@ -2,6 +2,7 @@ import { countCharacters } from '@castles/core/text';
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { colors } from '../../constants/theme';
+import { useReportedTyping } from './unsavedTyping';
 import { Words } from './Words';
 
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -13,6 +14,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 }
 
 export function TextField({ label, error, maxCharacters, ...input }: TextFieldProps): ReactElement {
+  useReportedTyping(input.value);
   const count = maxCharacters ? countCharacters(input.value) : 0;
   const isOver = count > (maxCharacters ?? Infinity);
   return (
