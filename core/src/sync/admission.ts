@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { type RejectionCode, type SentVisit, sentVisitSchema } from '../api/sync';
 import { CHECK_IN_LIMITS } from '../checkIn';
 import { distanceM, type Position } from '../geo';
@@ -22,9 +23,11 @@ const UTC_STAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
 const stored = (time: string): string =>
   time.length === UTC_STAMP_LENGTH && time.endsWith('Z') ? time : utcStamp(time);
 
+const compiledVisitSchema = z.compile(sentVisitSchema);
+
 /** What a caller sent, with its id and times in their stored form; null if it is no visit. */
 export function readSentVisit(sent: unknown): SentVisit | null {
-  const visit = sentVisitSchema.safeParse(sent).data;
+  const visit = compiledVisitSchema.safeParse(sent).data;
   if (!visit) return null;
   visit.id = visit.id.toLowerCase();
   for (const field of ['visitedAt', 'createdAt', 'updatedAt'] as const) {

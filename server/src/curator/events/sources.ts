@@ -5,7 +5,7 @@ import { readSettings } from '../../settings';
 import { webAddressCell } from '../frame/cells';
 import type { JobContext } from '../frame/job';
 import { openSourceFile, type SourceFile } from '../frame/sourceFile';
-import type { SourceFolder } from '../frame/sourceFolder';
+import { CREDIT_COLUMNS, type SourceFolder } from '../frame/sourceFolder';
 import { column, optionalColumn, readWholeSpreadsheet } from '../frame/spreadsheet';
 import { mentionsOfnEvent } from './readOfn';
 import { isEventSheet } from './readSheet';
@@ -23,11 +23,7 @@ const NAMED_AS_EVENTS = /event|akce|ud[aá]lost/i;
 
 const FEED_COLUMNS = {
   url: column(['url', 'adresa'], (text) => webAddressCell(text.replace(/^webcal:/i, 'https:'))),
-  author: column(['author', 'autor']),
-  licence: optionalColumn(['licence', 'license']),
-  source: optionalColumn(['source', 'zdroj']),
-  sourceUrl: optionalColumn(['source_url', 'adresa zdroje'], webAddressCell),
-  licenceUrl: optionalColumn(['licence_url', 'license_url', 'adresa licence'], webAddressCell),
+  ...CREDIT_COLUMNS,
   monument: optionalColumn(['monument', 'památka']),
 };
 

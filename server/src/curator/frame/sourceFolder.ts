@@ -13,8 +13,7 @@ const NOT_DATA = /(^|\/)(\.|~\$)/;
 export const HOW_TO_STATE_A_LICENCE =
   'name it in sources.csv or in a --sources file, or give --licence and --author';
 
-const CREDIT_COLUMNS = {
-  file: column(['file', 'soubor']),
+export const CREDIT_COLUMNS = {
   author: column(['author', 'autor']),
   licence: optionalColumn(['licence', 'license']),
   source: optionalColumn(['source', 'zdroj']),
@@ -39,7 +38,8 @@ export interface StatedCredits {
 }
 
 function readCredits(file: SourceFile, folder: string): [string, Credit][] {
-  return readWholeSpreadsheet(file, CREDIT_COLUMNS).map(({ values: { file: name, ...credit } }) => [
+  const columns = { file: column(['file', 'soubor']), ...CREDIT_COLUMNS };
+  return readWholeSpreadsheet(file, columns).map(({ values: { file: name, ...credit } }) => [
     join(folder, name.replaceAll('\\', '/')).toLowerCase(),
     { ...credit, licence: credit.licence ?? '', source: credit.source ?? credit.author },
   ]);
