@@ -25,6 +25,24 @@ const sync = async (user, visits = [], cursor = null) => (await user.post('/sync
 const diaryOf = async (user) => (await sync(user)).visits.filter(({ deleted }) => !deleted);
 
 describe('POST /sync', () => {
+  it('keeps notes and numbers exactly as sent', async () => {
+    const user = await server.signIn();
+    const notes = [
+      'NULL',
+      '',
+      '{"a",b}',
+      'back\\slash \\n',
+      'two\nlines\tand \u0001',
+      "'); --",
+      'Křivoklát 🏰',
+    ];
+    const sent = notes.map((note, index) =>
+      visit({ note, visitedAt: ago(index * 48 * HOUR_MS), accuracyM: 10 ** -(index * 2) / 3 }),
+    );
+    await sync(user, sent);
+    expect(await diaryOf(user)).toEqual(sent);
+  });
+
   it('keeps a time to the millisecond in every year that it accepts', async () => {
     const user = await server.signIn();
     const times = [

@@ -1,11 +1,12 @@
 import type { StoredVisit } from '@castles/core/sync/storedVisit';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { eachOf } from '../../db/arrayParameter';
 import { type Database, rowsOf } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { syncMarks } from '../../db/schema/visits';
 import type { Head } from './cursor';
 
-// Rows go in and out as one JSON value: a driver takes several times as long over a thousand rows of fields.
+// Rows come out as one JSON value: a driver takes several times as long over a thousand rows of fields.
 
 async function readAsJson<Row>(db: Database, query: SQL): Promise<Row[]> {
   const [result] = await rowsOf<{ found: Row[] | null }>(
@@ -17,7 +18,7 @@ async function readAsJson<Row>(db: Database, query: SQL): Promise<Row[]> {
 
 /** The sub-query hides how many keys there are, or a planner without statistics would read the whole table. */
 const anyOf = (keys: readonly string[], type: 'uuid' | 'text'): SQL =>
-  sql`any(array(select json_array_elements_text(${JSON.stringify(keys)}::text::json)::${sql.raw(type)}))`;
+  sql`any(array(select ${eachOf(keys, type)}))`;
 
 const stamp = (column: string): string =>
   `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

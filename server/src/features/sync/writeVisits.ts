@@ -1,27 +1,34 @@
 import { randomBytes } from 'node:crypto';
 import type { StoredVisit } from '@castles/core/sync/storedVisit';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import { arrayLiteral, eachOf, type PlainValue } from '../../db/arrayParameter';
 import type { Database } from '../../db/database';
 import type { Head } from './cursor';
 
-/** Parsing is half of an insert's time, so keys are short, times are numbers, and what is empty is left out. */
-const packed = (visit: StoredVisit, seq: number): object => ({
-  id: visit.id,
-  mon: visit.monumentId,
-  at: Date.parse(visit.visitedAt),
-  how: visit.method,
-  lat: visit.lat,
-  lon: visit.lon,
-  acc: visit.accuracyM,
-  note: visit.note ?? undefined,
-  cre: Date.parse(visit.createdAt),
-  upd: Date.parse(visit.updatedAt),
-  del: visit.deleted || undefined,
-  dup: visit.duplicate || undefined,
-  day: visit.dayKey,
-  clamped: visit.clampedStamps ?? undefined,
-  seq,
-});
+/** Parsing is half of an insert's time. It is quickest with an array for each column, and times as numbers. */
+function columnsOf(visits: readonly StoredVisit[], firstSeq: number): Record<string, SQL> {
+  const each = (type: string, read: (visit: StoredVisit, index: number) => PlainValue): SQL =>
+    eachOf(visits.map(read), type);
+  const times = (field: 'visitedAt' | 'createdAt' | 'updatedAt'): SQL =>
+    sql`to_timestamp(${each('bigint', (visit) => Date.parse(visit[field]))} / 1000::float8)`;
+  return {
+    id: each('uuid', ({ id }) => id),
+    monument_id: each('text', ({ monumentId }) => monumentId),
+    visited_at: times('visitedAt'),
+    method: each('text', ({ method }) => method),
+    lat: each('float8', ({ lat }) => lat),
+    lon: each('float8', ({ lon }) => lon),
+    accuracy_m: each('float8', ({ accuracyM }) => accuracyM),
+    note: sql`json_array_elements_text(${JSON.stringify(visits.map(({ note }) => note))}::text::json)`,
+    created_at: times('createdAt'),
+    updated_at: times('updatedAt'),
+    deleted: each('boolean', ({ deleted }) => deleted),
+    duplicate: each('boolean', ({ duplicate }) => duplicate),
+    day_key: each('text', ({ dayKey }) => dayKey),
+    clamped_stamps: sql`${each('text', ({ clampedStamps }) => clampedStamps && arrayLiteral(clampedStamps))}::text[]`,
+    seq: each('bigint', (_, index) => firstSeq + index),
+  };
+}
 
 const REPLACING = sql`on conflict (user_id, id) do update set monument_id = excluded.monument_id,
   visited_at = excluded.visited_at, lat = excluded.lat, lon = excluded.lon, accuracy_m = excluded.accuracy_m,
@@ -36,18 +43,13 @@ export async function writeVisits(
   visits: readonly StoredVisit[],
   { areAllNew }: { areAllNew: boolean },
 ): Promise<Head> {
-  const rows = visits.map((visit, index) => packed(visit, locked.counter + index + 1));
-  const head = { counter: locked.counter + rows.length, mark: randomBytes(9).toString('base64url') };
+  const columns = columnsOf(visits, locked.counter + 1);
+  const head = { counter: locked.counter + visits.length, mark: randomBytes(9).toString('base64url') };
   await tx.execute(sql`
     with raised as (update users set sync_counter = ${head.counter}, sync_mark = ${head.mark} where id = ${userId}),
       marked as (insert into sync_marks (user_id, counter, mark) values (${userId}, ${head.counter}, ${head.mark}))
-    insert into visits (user_id, id, monument_id, visited_at, method, lat, lon, accuracy_m, note,
-      created_at, updated_at, deleted, duplicate, day_key, clamped_stamps, seq)
-    select ${userId}::uuid, id, mon, to_timestamp(at / 1000::float8), how, lat, lon, acc, note,
-      to_timestamp(cre / 1000::float8), to_timestamp(upd / 1000::float8), del is true, dup is true, day, clamped, seq
-    from json_to_recordset(${JSON.stringify(rows)}::text::json) as packed (
-      id uuid, mon text, at bigint, how text, lat float8, lon float8, acc float8, note text,
-      cre bigint, upd bigint, del boolean, dup boolean, day text, clamped text[], seq bigint)
+    insert into visits (user_id, ${sql.raw(Object.keys(columns).join())})
+    select ${userId}::uuid, ${sql.join(Object.values(columns), sql`, `)}
     ${areAllNew ? undefined : REPLACING}`);
   return head;
 }
