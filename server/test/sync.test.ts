@@ -213,10 +213,13 @@ describe('POST /sync', () => {
   });
 });
 
-it('reads only the rows of a batch, though the planner’s statistics do not know the user', async () => {
-  await sync(await server.signIn(), pastVisits(1000));
+it('reads only the user’s rows of a batch, though the planner’s statistics do not know the user', async () => {
+  const [other, user] = [await server.signIn(), await server.signIn()];
+  await sync(other, pastVisits(2000).slice(1000));
   await server.db.execute('analyze visits');
-  const user = await server.signIn();
+  const othersDays = (
+    await server.db.execute(`select day_key from visits where user_id = '${other.user.id}'`)
+  ).rows;
   const visits = pastVisits(1000);
   await sync(user, visits);
   const rowsRead = await server.db.transaction(async (tx) => {
@@ -231,7 +234,11 @@ it('reads only the rows of a batch, though the planner’s statistics do not kno
       user.user.id,
       [...visits.slice(0, 50), ...unknown].map(({ id }) => id),
     );
-    await readByDays(tx, user.user.id, ['Q266698 2001-01-01']);
+    await readByDays(
+      tx,
+      user.user.id,
+      othersDays.map((row) => row.day_key),
+    );
     return (await count()) - before;
   });
   expect(rowsRead).toBeLessThan(60);

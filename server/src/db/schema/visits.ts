@@ -1,5 +1,5 @@
 import { VISIT_METHODS } from '@castles/core/models/visit';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -12,6 +12,10 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { userReference } from './accounts';
+
+/** One number for a user's day at a monument, so that a look-up meets neither their other days nor other users. */
+export const ownDayHash = (userId: SQL, dayKey: SQL): SQL =>
+  sql`hashtextextended(${dayKey}, uuid_hash_extended(${userId}, 0))`;
 
 /** Keyed by user and id, so that no id that another user sends can reach or block a row. Only sync writes here. */
 export const visits = pgTable(
@@ -43,8 +47,8 @@ export const visits = pgTable(
   (table) => [
     primaryKey({ columns: [table.id, table.userId] }),
     index().on(table.userId, table.seq),
-    index()
-      .on(table.dayKey, table.userId)
+    index('visits_own_day_index')
+      .on(ownDayHash(sql`user_id`, sql`day_key`))
       .where(sql`day_key is not null`),
   ],
 );

@@ -3,7 +3,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { eachOf } from '../../db/arrayParameter';
 import { type Database, rowsOf } from '../../db/database';
 import { users } from '../../db/schema/accounts';
-import { syncMarks } from '../../db/schema/visits';
+import { ownDayHash, syncMarks } from '../../db/schema/visits';
 import type { Head } from './cursor';
 
 // Rows come out as one JSON value: a driver takes several times as long over a thousand rows of fields.
@@ -17,8 +17,7 @@ async function readAsJson<Row>(db: Database, query: SQL): Promise<Row[]> {
 }
 
 /** The sub-query hides how many keys there are, or a planner without statistics would read the whole table. */
-const anyOf = (keys: readonly string[], type: 'uuid' | 'text'): SQL =>
-  sql`any(array(select ${eachOf(keys, type)}))`;
+const anyOf = (keys: SQL): SQL => sql`any(array(select ${keys}))`;
 
 const stamp = (column: string): string =>
   `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -33,10 +32,17 @@ const readOwn = (db: Database, userId: string, hasKey: SQL): Promise<StoredVisit
   readAsJson(db, sql`select ${FIELDS} from visits where ${hasKey} and (user_id = ${userId}) is true`);
 
 export const readByIds = (db: Database, userId: string, ids: string[]): Promise<StoredVisit[]> =>
-  readOwn(db, userId, sql`id = ${anyOf(ids, 'uuid')}`);
+  readOwn(db, userId, sql`id = ${anyOf(eachOf(ids, 'uuid'))}`);
 
+/** The user's visits of these days, and of any other day whose hash is the same. */
 export async function readByDays(db: Database, userId: string, dayKeys: string[]): Promise<StoredVisit[]> {
-  return dayKeys.length > 0 ? readOwn(db, userId, sql`day_key = ${anyOf(dayKeys, 'text')}`) : [];
+  if (dayKeys.length === 0) return [];
+  const wanted = anyOf(ownDayHash(sql`${userId}::uuid`, eachOf(dayKeys, 'text')));
+  return readOwn(
+    db,
+    userId,
+    sql`day_key is not null and ${ownDayHash(sql`user_id`, sql`day_key`)} = ${wanted}`,
+  );
 }
 
 /** The first `limit` visits whose last change is after `afterSeq` and no later than `lastSeq`. */
