@@ -219,3 +219,18 @@ test('deleting the account leaves no photo on the phone', async ({ newPhone }) =
   await button(page, 'Delete everything').click();
   await expect.poll(() => storedFiles(page)).toBe(0);
 });
+
+test('a new visit syncs while a photo is still on its way', async ({ newPhone }) => {
+  const { page, client } = await subscriber(newPhone);
+  const heldUpload = new Promise((hold) => page.route('**/media/*', hold, { times: 1 }));
+  await fillForm(page, { day: '10', month: '6', year: '2005' });
+  await pick(page, 200, 300);
+  await expect(tiles(page)).toHaveCount(2);
+  await button(page, 'Save visit').click();
+  const upload = await heldUpload;
+
+  await recordVisit(page, KARLSTEJN);
+  await expect.poll(async () => (await client.post('/sync', {})).body.visits).toHaveLength(2);
+  await upload.continue();
+  await expect.poll(async () => (await client.get('/media')).body.album.photos).toHaveLength(2);
+});

@@ -26,14 +26,15 @@ function obstacleOf(error: unknown): Obstacle {
 /** The state of the signed-in account's backup; undefined for a guest. */
 export function useBackup(): Backup | undefined {
   const { user, token } = useSession();
-  const { isSyncing, error: passError } = useSyncProgress();
+  const { records, photos } = useSyncProgress();
+  const isSyncing = records.isSyncing || photos.isSyncing;
   const { data, refetch } = useQuery({ queryKey: [QueryRoot.visits, 'backup'], queryFn: readBackupStatus });
   const retry = useMutation({ mutationFn: syncEverything });
   // Lists and photos count too, and a pass starts whenever one of them changes.
-  useEffect(() => void refetch(), [isSyncing, refetch]);
+  useEffect(() => void refetch(), [records.isSyncing, photos.isSyncing, refetch]);
   if (!user || !data) return undefined;
 
-  const error = retry.error ?? passError;
+  const error = retry.error ?? records.error ?? photos.error;
   const needsUser = !token || data.refused.length > 0;
   const atRest = needsUser ? 'attention' : error || data.waiting > 0 ? 'waiting' : 'upToDate';
   return {

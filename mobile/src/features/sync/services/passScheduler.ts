@@ -11,10 +11,13 @@ const isTooMuch = (error: unknown): boolean =>
   error instanceof CallFailure && (error.kind === 'timeout' || error.code === 'too_large');
 
 /**
- * Runs one pass at a time, and retries a failed one with backoff. The function that it returns asks for a pass, and
- * settles once a pass that began after the call has ended, well or not.
+ * Runs one pass at a time, and retries a failed one with backoff, through `retry` if that is given. The function that
+ * it returns asks for a pass, and settles once a pass that began after the call has ended, well or not.
  */
-export function passScheduler(runPass: (pageSize: number) => Promise<void>): () => Promise<void> {
+export function passScheduler(
+  runPass: (pageSize: number) => Promise<void>,
+  retry?: () => Promise<void>,
+): () => Promise<void> {
   let running: Promise<void> = Promise.resolve();
   let queued: Promise<void> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -32,7 +35,7 @@ export function passScheduler(runPass: (pageSize: number) => Promise<void>): () 
       if (isTooMuch(error)) pageSize = Math.max(SMALLEST_PAGE, Math.floor(pageSize / 4));
       const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures++);
       // Spread out, so that phones do not all return together after an outage.
-      retryTimer = setTimeout(() => void request(), waitMs * (0.5 + Math.random() / 2));
+      retryTimer = setTimeout(() => void (retry ?? request)(), waitMs * (0.5 + Math.random() / 2));
     }
   }
 

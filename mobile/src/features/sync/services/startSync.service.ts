@@ -10,16 +10,28 @@ import { useSession } from '../../../services/session/sessionStore';
 import { refreshCatalogue, useCatalogueIndex } from '../../catalogue/services/catalogue.service';
 import { syncLists } from '../../lists/services/syncLists.service';
 import { syncVisitPhotos } from '../../visitPhotos/services/syncVisitPhotos.service';
+import type { SyncRun } from '../types';
 import { exchangeVisits } from './exchangeVisits.service';
 import { passScheduler } from './passScheduler';
 
-interface SyncProgress {
+/** Photos travel apart from visits and lists, so that a new visit never waits for an upload. */
+type Lane = 'records' | 'photos';
+
+interface LaneProgress {
   isSyncing: boolean;
   /** What stopped the last pass. */
   error: unknown;
 }
 
-export const useSyncProgress = create<SyncProgress>(() => ({ isSyncing: false, error: null }));
+const AT_REST: LaneProgress = { isSyncing: false, error: null };
+
+export const useSyncProgress = create<Record<Lane, LaneProgress>>(() => ({
+  records: AT_REST,
+  photos: AT_REST,
+}));
+
+const setProgress = (lane: Lane, change: Partial<LaneProgress>): void =>
+  useSyncProgress.setState((lanes) => ({ [lane]: { ...lanes[lane], ...change } }));
 
 /** Aborted and replaced whenever the token changes. */
 let whileSignedIn = new AbortController();
@@ -30,33 +42,39 @@ function announce(pulled: readonly PulledVisit[]): void {
   if (pulled.some(({ monumentId, deleted }) => !deleted && !byId(monumentId))) void refreshCatalogue();
 }
 
-async function runPass(pageSize: number): Promise<void> {
+async function runPass(lane: Lane, exchange: (run: SyncRun) => Promise<void>): Promise<void> {
   const { user, token } = useSession.getState();
   if (!user || !token) return;
   const { signal } = whileSignedIn;
   const call: Call = (endpoint, request) => callServer(endpoint, { signal, ...request, token });
-  const run = { db: phoneDatabase, owner: user.id, call, signal };
-  useSyncProgress.setState({ isSyncing: true });
+  setProgress(lane, { isSyncing: true });
   try {
-    await exchangeVisits(run, { pageSize, onChanged: announce });
-    await syncLists(run);
-    await syncVisitPhotos(run);
-    useSyncProgress.setState({ isSyncing: false, error: null });
+    await exchange({ db: phoneDatabase, owner: user.id, call, signal });
+    setProgress(lane, AT_REST);
   } catch (error) {
-    useSyncProgress.setState({ isSyncing: false, error: signal.aborted ? null : error });
+    setProgress(lane, { isSyncing: false, error: signal.aborted ? null : error });
     if (!signal.aborted) throw error;
   }
 }
 
-export const syncNow = passScheduler(runPass);
+const syncRecords: () => Promise<void> = passScheduler((pageSize) =>
+  runPass('records', async (run) => {
+    await exchangeVisits(run, { pageSize, onChanged: announce });
+    await syncLists(run);
+    void syncPhotos();
+  }),
+);
+
+// A photo can fail because the server lacks its visit, so a retry starts with the records.
+const syncPhotos = passScheduler(() => runPass('photos', syncVisitPhotos), syncRecords);
 
 export function startSync(): void {
-  const sync = (): void => void syncNow();
+  const sync = (): void => void syncRecords();
   useSession.subscribe((now, before) => {
     if (now.token === before.token) return;
     whileSignedIn.abort();
     whileSignedIn = new AbortController();
-    useSyncProgress.setState({ error: null });
+    for (const lane of ['records', 'photos'] as const) setProgress(lane, { error: null });
     sync();
   });
   onAppEvent('visitsChanged', ({ origin }) => origin === 'local' && sync());

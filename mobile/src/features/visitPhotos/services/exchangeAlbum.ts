@@ -10,11 +10,10 @@ import { readPhotos } from './photoStore';
 /** A photo on a weak signal needs longer than a call's usual 10 s. */
 export const TRANSFER_TIMEOUT_MS = 60_000;
 
-/** More wait for the next pass, so that a new visit never queues behind a whole album. */
-const UPLOADS_PER_PASS = 3;
-
 const ONE_PHOTO = 'WHERE owner = ? AND id = ?';
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+const IS_DUE = `upload_state = 'pending' AND EXISTS (
+  SELECT 1 FROM visits WHERE owner = visit_photos.owner AND id = visit_id AND sync_state = 'synced')`;
 
 type Files = Pick<PhotoFiles, 'read'>;
 
@@ -132,12 +131,9 @@ async function upload(
 export async function exchangeAlbum(run: SyncRun, files: Files): Promise<void> {
   await sendDeletions(run);
   await takeAlbum(run);
-  const waiting = await readPhotos(
-    run.db,
-    run.owner,
-    `upload_state = 'pending' AND EXISTS (
-       SELECT 1 FROM visits WHERE owner = visit_photos.owner AND id = visit_id AND sync_state = 'synced')`,
-  );
-  for (const photo of waiting.slice(0, UPLOADS_PER_PASS)) await upload(run, files, photo);
-  if (waiting.length > UPLOADS_PER_PASS) emitAppEvent('syncWanted', undefined);
+  for (const { id } of await readPhotos(run.db, run.owner, IS_DUE)) {
+    // It may have been deleted while those before it went up.
+    const [photo] = await readPhotos(run.db, run.owner, `${IS_DUE} AND id = ?`, id);
+    if (photo) await upload(run, files, photo);
+  }
 }
