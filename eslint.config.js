@@ -96,6 +96,7 @@ export default defineConfig(
     rules: {
       'no-restricted-properties': [
         'error',
+        { property: 'invalidateQueries', message: 'It misses a read that is under way: use readAgain.' },
         { property: 'localeCompare', message: 'Very slow on Hermes: use compareCzech.' },
         ...['toSorted', 'toReversed', 'groupBy', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
           property,

@@ -1,11 +1,12 @@
 import { CallFailure } from '../api/failure';
 import { queryClient, QueryRoot } from './queryClient';
+import { readAgain } from './readAgain';
 
 const queryKey = [QueryRoot.server];
 
 /** Fetches again, showing the old replies meanwhile. */
 export function refetchServerQueries(): void {
-  void queryClient.invalidateQueries({ queryKey });
+  void readAgain(queryKey);
 }
 
 /** Forgets every reply at once, and fetches again what is on screen. */

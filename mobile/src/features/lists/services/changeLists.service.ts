@@ -12,7 +12,7 @@ import { randomUUID } from 'expo-crypto';
 import { emitAppEvent } from '../../../services/appEvents';
 import { phoneDatabase } from '../../../services/database/phoneDatabase';
 import type { Sql } from '../../../services/database/sqlDatabase';
-import { queryClient } from '../../../services/query/queryClient';
+import { readAgain } from '../../../services/query/readAgain';
 import type { Owner } from '../../../services/session/owner';
 import { currentOwner } from '../../../services/session/sessionStore';
 import { useCatalogueIndex } from '../../catalogue/services/catalogue.service';
@@ -46,7 +46,7 @@ async function change(work: (tx: Sql, owner: Owner) => Promise<void>): Promise<v
   const owner = currentOwner();
   await phoneDatabase.transaction((tx) => work(tx, owner));
   emitAppEvent('syncWanted', undefined);
-  await queryClient.invalidateQueries({ queryKey: LISTS_KEY });
+  await readAgain(LISTS_KEY);
 }
 
 function changeList(id: string, edit: (list: OwnList) => OwnList): Promise<void> {

@@ -1,7 +1,7 @@
 import { getListVersions, getOwnList, mergeOwnList, type StoredList } from '@castles/core/api/lists';
 import { isSameList, mergeLists } from '@castles/core/lists/merge';
 import { CallFailure } from '../../../services/api/failure';
-import { queryClient } from '../../../services/query/queryClient';
+import { readAgain } from '../../../services/query/readAgain';
 import type { SyncRun } from '../../sync/types';
 import { LISTS_KEY, putList, readList } from './listStore';
 
@@ -20,7 +20,7 @@ async function take({ db, owner, signal }: SyncRun, id: string, theirs: StoredLi
     await putList(tx, owner, id, merged, isSame ? theirs.version : null);
     return !isSame;
   });
-  void queryClient.invalidateQueries({ queryKey: LISTS_KEY });
+  void readAgain(LISTS_KEY);
   return isAhead;
 }
 

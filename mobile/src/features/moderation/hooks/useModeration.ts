@@ -2,7 +2,8 @@ import { blockUser, createReport, getBlocks, unblockUser } from '@castles/core/a
 import type { BlockedUser, Report } from '@castles/core/models/report';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callServer } from '../../../services/api/callServer';
-import { queryClient, QueryRoot } from '../../../services/query/queryClient';
+import { QueryRoot } from '../../../services/query/queryClient';
+import { readAgain } from '../../../services/query/readAgain';
 import { useSession } from '../../../services/session/sessionStore';
 import { requestSignIn } from '../../account/services/requestSignIn.service';
 
@@ -10,7 +11,7 @@ import { requestSignIn } from '../../account/services/requestSignIn.service';
 export const BY_PEOPLE = 'byPeople';
 
 export function refetchWhatPeopleWrote(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [QueryRoot.server, BY_PEOPLE] });
+  return readAgain([QueryRoot.server, BY_PEOPLE]);
 }
 
 interface Account {

@@ -3,9 +3,12 @@ import { useEffect } from 'react';
 import { isDiskFull } from '../../../hooks/useFailureMessage';
 import { CallFailure } from '../../../services/api/failure';
 import { QueryRoot } from '../../../services/query/queryClient';
+import { readAgain } from '../../../services/query/readAgain';
 import { useSession } from '../../../services/session/sessionStore';
 import { type BackupStatus, readBackupStatus, syncEverything } from '../services/backupStatus.service';
 import { useSyncProgress } from '../services/startSync.service';
+
+const BACKUP_KEY = [QueryRoot.visits, 'backup'];
 
 const CALL_OBSTACLES = ['unreachable', 'timeout', 'badReply', 'server'] as const;
 type Obstacle = (typeof CALL_OBSTACLES)[number] | 'diskFull' | 'unknown';
@@ -28,10 +31,10 @@ export function useBackup(): Backup | undefined {
   const { user, token } = useSession();
   const { records, photos } = useSyncProgress();
   const isSyncing = records.isSyncing || photos.isSyncing;
-  const { data, refetch } = useQuery({ queryKey: [QueryRoot.visits, 'backup'], queryFn: readBackupStatus });
+  const { data } = useQuery({ queryKey: BACKUP_KEY, queryFn: readBackupStatus });
   const retry = useMutation({ mutationFn: syncEverything });
   // Lists and photos count too, and a pass starts whenever one of them changes.
-  useEffect(() => void refetch(), [records.isSyncing, photos.isSyncing, refetch]);
+  useEffect(() => void readAgain(BACKUP_KEY), [records.isSyncing, photos.isSyncing]);
   if (!user || !data) return undefined;
 
   const error = retry.error ?? records.error ?? photos.error;
