@@ -13,7 +13,7 @@ test('acceptance check 5: a free user sees exactly 5 events, and the calendar op
   await signIn(page);
   await openTab(page, 'Events');
   await expect(eventRows(page)).toHaveCount(5);
-  await button(page, 'Calendar').click();
+  await button(page, 'Calendar, needs Premium').click();
   await expect(page).toHaveURL(/\/premium/);
 });
 

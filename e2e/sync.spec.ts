@@ -82,6 +82,18 @@ test('a visit survives a reload and a restart of the server', async ({ newPhone 
   }
 });
 
+test('a new phone waits for the backup, and never calls a full diary empty', async ({ newPhone }) => {
+  const page = await newPhone();
+  await page.route('**/sync', (route) => route.abort());
+  const account = await signIn(page);
+  await account.post('/sync', { visits: pastVisits(3) });
+  await openTab(page, 'Diary');
+  await expect(shownText(page, 'Waiting for your backup')).toBeVisible();
+
+  await page.unroute('**/sync');
+  await expect(visitRow(page, 'Karlštejn')).toBeVisible(WITHIN_30_S);
+});
+
 test('Account says what is waiting and why, and the backup heals by itself', async ({ newPhone, server }) => {
   const page = await newPhone();
   await signIn(page);

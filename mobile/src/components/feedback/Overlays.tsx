@@ -26,6 +26,9 @@ function QuestionSheet(): ReactElement | null {
   );
 }
 
+/** Back and Close stay in sight. */
+const BELOW_TITLE_BAR = 64;
+
 function Toast(): ReactElement | null {
   const message = useToast((state) => state.message);
   const { top } = useSafeAreaInsets();
@@ -34,7 +37,7 @@ function Toast(): ReactElement | null {
     <View
       pointerEvents="none"
       className="absolute inset-x-4 rounded-card bg-ink p-3"
-      style={{ top: top + 8 }}
+      style={{ top: top + BELOW_TITLE_BAR }}
     >
       <Words role="status" tone="ground">
         {message}

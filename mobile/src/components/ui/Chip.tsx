@@ -1,4 +1,6 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { type Glyph, Icon } from './Icon';
 import { Words } from './Words';
@@ -11,6 +13,8 @@ interface ChipProps {
   isOn?: boolean;
   glyph?: Glyph;
   spokenLabel?: string;
+  /** It leads to the Paywall. */
+  isLocked?: boolean;
 }
 
 export function Chip({
@@ -20,17 +24,19 @@ export function Chip({
   isOn = false,
   glyph,
   spokenLabel,
+  isLocked,
 }: ChipProps): ReactElement {
+  const { t } = useTranslation();
   const tone = isOn ? 'deep' : 'ink';
   return (
     <Pressable
       role={role}
-      aria-label={spokenLabel}
+      aria-label={isLocked ? `${label}, ${t('needsPremium')}` : spokenLabel}
       aria-checked={role === 'button' ? undefined : isOn}
       onPress={() => onPress()}
       className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-control border px-3 py-1 active:opacity-70 ${isOn ? 'border-primary bg-tint' : 'border-line bg-ground'}`}
     >
-      {glyph && <Icon glyph={glyph} size={16} color={tone} />}
+      {glyph && <Icon glyph={isLocked ? Lock : glyph} size={16} color={tone} />}
       <Words kind="label" tone={tone} className="shrink">
         {label}
       </Words>

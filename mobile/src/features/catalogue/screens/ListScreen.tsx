@@ -1,5 +1,4 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Lock from 'lucide-react-native/icons/lock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -40,9 +39,9 @@ export function ListScreen(): ReactElement {
           <Chip glyph={Navigation} label={t('nearby.title')} onPress={() => goTo(Route.Nearby)} />
           <Chip glyph={Bookmark} label={t('lists')} onPress={() => goTo(Route.Lists)} />
           <Chip
-            glyph={mayFilter ? SlidersHorizontal : Lock}
+            glyph={SlidersHorizontal}
             label={t('filter.open')}
-            spokenLabel={mayFilter ? undefined : `${t('filter.open')}, ${t('common:needsPremium')}`}
+            isLocked={!mayFilter}
             onPress={() => access.unlock('filters', () => setIsFiltering(true))}
           />
         </ChipRow>

@@ -15,6 +15,10 @@ export const cs = {
     message: 'Hrad, zámek nebo zříceninu si na místě zapíšete jedním klepnutím. Jde to i bez signálu.',
     action: 'Otevřít mapu',
   },
+  awaited: {
+    title: 'Čekáme na vaši zálohu',
+    message: 'Dřívější návštěvy se objeví po první synchronizaci. Nové můžete zapisovat už teď.',
+  },
   guest: { hint: 'Návštěvy máte jen v tomto telefonu.', action: 'Přihlaste se a zdarma je zálohujte.' },
   method: { gps: 'GPS', manual: 'Ručně' },
   backup: {

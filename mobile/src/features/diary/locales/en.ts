@@ -12,6 +12,10 @@ export const en = {
     message: 'At a castle, chateau or ruin, one tap puts it in your diary. It works without signal.',
     action: 'Open the map',
   },
+  awaited: {
+    title: 'Waiting for your backup',
+    message: 'Earlier visits appear once this phone has synced. You can record new ones meanwhile.',
+  },
   guest: { hint: 'Your visits are only on this phone.', action: 'Sign in to back them up for free.' },
   method: { gps: 'GPS', manual: 'Manual' },
   backup: {

@@ -16,6 +16,7 @@ import { Route } from '../../../constants/routes';
 import { goTo } from '../../../services/navigation/goTo';
 import { useAccess } from '../../billing/hooks/useAccess';
 import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
+import { useBackup } from '../../sync/hooks/useBackup';
 import { DiaryTotals } from '../components/DiaryTotals';
 import { GuestHint } from '../components/GuestHint';
 import { VisitRow } from '../components/VisitRow';
@@ -57,10 +58,15 @@ function DiaryHeader(): ReactElement {
   );
 }
 
-function NoVisits(): ReactElement {
+function NoVisits(): ReactElement | null {
   const { t } = useTranslation('diary');
+  const isGuest = useIsGuest();
+  const backup = useBackup();
+  if (!isGuest && !backup) return null;
+  // On a new phone, "No visits yet" would tell someone that their diary is lost.
+  const state = backup && !backup.syncedAt ? 'awaited' : 'empty';
   return (
-    <Notice glyph={BookOpen} title={t('empty.title')} message={t('empty.message')}>
+    <Notice glyph={BookOpen} title={t(`${state}.title`)} message={t(`${state}.message`)}>
       <Button label={t('empty.action')} onPress={() => goTo(Route.Map)} />
     </Notice>
   );

@@ -33,9 +33,10 @@ export function EventsScreen(): ReactElement {
           <Chip
             glyph={CalendarDays}
             label={t('calendar')}
+            isLocked={!isFull}
             onPress={() => unlock('eventCalendar', () => goTo(Route.Calendar))}
           />
-          {!isFull && <Chip glyph={Search} label={t('search')} onPress={offerPremium} />}
+          {!isFull && <Chip isLocked glyph={Search} label={t('search')} onPress={offerPremium} />}
         </ChipRow>
       </View>
       <PagedList
