@@ -122,6 +122,43 @@ describe('changes in flight', () => {
 });
 
 describe('a restored backup', () => {
+  async function restoreEmptyBackup({ user: { id } }) {
+    for (const table of ['visits', 'sync_marks'])
+      await server.db.execute(`delete from ${table} where user_id = '${id}'`);
+    await server.db.execute(`update users set sync_counter = 0, sync_mark = '' where id = '${id}'`);
+  }
+
+  it('keeps a duplicate that must take the place of a visit which was deleted before it', async () => {
+    const [account, offline] = await signedIn();
+    const phone = await deviceOf(account, 1000);
+    const visitedAt = new Date().toISOString();
+    const mistake = await offline.record(KARLSTEJN, { visitedAt });
+    await offline.sync();
+    await offline.remove(mistake);
+    const real = await phone.record(KARLSTEJN, { visitedAt });
+    await phone.sync();
+    expect(idsOf(await phone.diary())).toEqual([mistake]);
+
+    await restoreEmptyBackup(account);
+    for (const device of [phone, offline, phone]) await device.sync();
+    for (const device of [phone, offline]) expect(idsOf(await device.diary())).toEqual([real]);
+  });
+
+  it('brings back no duplicate of a visit that was deleted after it, and the phone forgets its fix', async () => {
+    const [account, first] = await signedIn();
+    const second = await deviceOf(account);
+    const kept = await first.record(KARLSTEJN);
+    await second.record(KARLSTEJN);
+    for (const device of [first, second]) await device.sync();
+    await second.remove(kept);
+    await second.sync();
+    expect(await second.db.all('SELECT id FROM visits WHERE lat IS NOT NULL')).toEqual([]);
+
+    await restoreEmptyBackup(account);
+    for (const device of [first, second]) await device.sync();
+    expect(await serverDiary(account)).toEqual([]);
+  });
+
   it('does not turn a duplicate that a phone heard of into a deletion of the day’s only visit', async () => {
     const [account, first] = await signedIn();
     const [second, witness] = [await deviceOf(account), await deviceOf(account)];
@@ -131,10 +168,7 @@ describe('a restored backup', () => {
     await expect(second.sync({ send: LOSING_REPLIES })).rejects.toThrow();
     await witness.sync();
 
-    const { id } = account.user;
-    for (const table of ['visits', 'sync_marks'])
-      await server.db.execute(`delete from ${table} where user_id = '${id}'`);
-    await server.db.execute(`update users set sync_counter = 0, sync_mark = '' where id = '${id}'`);
+    await restoreEmptyBackup(account);
     for (const device of [second, first, witness, first]) await device.sync();
     expect([(await serverDiary(account)).length, (await first.diary()).length]).toEqual([1, 1]);
   });

@@ -25,6 +25,7 @@ export type SentVisit = z.infer<typeof sentVisitSchema>;
 
 const pulledVisitSchema = visitSchema.extend({
   duplicate: z.boolean().optional().describe('Deleted by the server: that day has a visit there already'),
+  mayReturn: z.boolean().optional().describe('A duplicate that can still take that visit’s place'),
 });
 export type PulledVisit = z.infer<typeof pulledVisitSchema>;
 

@@ -20,5 +20,5 @@ export const UNWRITTEN = Infinity;
 /** A stored visit as devices get it. */
 export function pulledVisit(stored: StoredVisit): PulledVisit {
   const { duplicate, dayKey, clampedStamps, seq, ...visit } = stored;
-  return duplicate ? { ...tombstoneOf(visit), duplicate } : visit;
+  return duplicate ? { ...tombstoneOf(visit), duplicate, mayReturn: dayKey !== null } : visit;
 }

@@ -1,4 +1,4 @@
-import type { SentVisit, SyncReply } from '@castles/core/api/sync';
+import type { PulledVisit, SentVisit, SyncReply } from '@castles/core/api/sync';
 import type { Sql } from '../../../services/database/sqlDatabase';
 import type { Owner } from '../../../services/session/owner';
 import { putVisits, VISIT_FIELDS } from './visitStore';
@@ -51,17 +51,25 @@ async function settleSent(tx: Sql, owner: Owner, sent: SentVisit[], { rejected }
   );
 }
 
-async function takePulled(tx: Sql, owner: Owner, { visits }: SyncReply): Promise<void> {
+/** A duplicate leaves no tombstone: after a restored backup that would go up as a deletion that nobody made. */
+async function setAside(tx: Sql, owner: Owner, { id, mayReturn }: PulledVisit): Promise<void> {
+  const change = (statement: string, condition: string): Promise<number> =>
+    tx.run(`${statement} WHERE owner = ? AND id = ? AND ${condition}`, owner, id);
   // A photo may have been added since; sending the visit again keeps it.
-  for (const { id } of visits.filter(({ duplicate }) => duplicate)) {
-    await tx.run(
-      `UPDATE visits SET sync_state = 'pending' WHERE owner = ? AND id = ? AND ${HAS_PHOTOS}`,
-      owner,
-      id,
-    );
-    // No tombstone is kept: after a restored backup it would go up as a deletion that nobody made.
-    await tx.run(`DELETE FROM visits WHERE owner = ? AND id = ? AND sync_state = 'synced'`, owner, id);
-  }
+  await change(`UPDATE visits SET sync_state = 'pending'`, HAS_PHOTOS);
+  await change(mayReturn ? 'UPDATE visits SET deleted = 1' : 'DELETE FROM visits', `sync_state = 'synced'`);
+}
+
+/** Unlike a tombstone, a duplicate that is set aside has its fix. The server may have lost it, so it goes up as a visit. */
+const sendAllAgain = (tx: Sql, owner: Owner): Promise<number> =>
+  tx.run(
+    `UPDATE visits SET sync_state = 'pending', deleted = deleted AND lat IS NULL
+     WHERE owner = ? AND sync_state = 'synced'`,
+    owner,
+  );
+
+async function takePulled(tx: Sql, owner: Owner, { visits }: SyncReply): Promise<void> {
+  for (const visit of visits) if (visit.duplicate) await setAside(tx, owner, visit);
   // A pending change is for the server to judge, and it answers with the winner.
   const mayReplace = `sync_state = 'synced' OR (sync_state = 'failed' AND excluded.updated_at > updated_at)`;
   const kept = visits.filter(({ duplicate }) => !duplicate);
@@ -76,11 +84,8 @@ export async function storeReply(
   reply: SyncReply,
   now: Date,
 ): Promise<void> {
-  if (reply.reset) {
-    await tx.run(`UPDATE visits SET sync_state = 'pending' WHERE owner = ? AND sync_state = 'synced'`, owner);
-  } else if (sent.length > 0) {
-    await settleSent(tx, owner, sent, reply);
-  }
+  if (reply.reset) await sendAllAgain(tx, owner);
+  else if (sent.length > 0) await settleSent(tx, owner, sent, reply);
   if (reply.visits.length > 0) await takePulled(tx, owner, reply);
   await tx.run(
     `INSERT INTO visit_cursors VALUES (?, ?, ?)
