@@ -148,6 +148,20 @@ test('an error says what happened, and a retry buys once however often it is tap
   expect(sales).toHaveLength(1);
 });
 
+test('with large text on a small phone, an error leaves room for the offer and the terms', async ({
+  newPhone,
+}) => {
+  const { page } = await shopper(newPhone, { outcome: 'Fails' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await button(page, START_TRIAL).click();
+  await expect(button(page, 'Try again')).toBeVisible();
+  for (const part of [page.getByRole('radio', { name: /Monthly/ }), shownText(page, /^Free until/)]) {
+    await part.evaluate((element) => element.scrollIntoView());
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
 test('a pending purchase waits, also across a restart, and unlocks once approved', async ({ newPhone }) => {
   const { page, client } = await shopper(newPhone, { outcome: 'Is pending' });
   await button(page, START_TRIAL).click();

@@ -64,7 +64,17 @@ export function Page({ title, children, actions, footer, isBare }: PageProps): R
             {children}
           </ScrollView>
         )}
-        {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+        {footer ? (
+          // With large text on a small phone, a footer could otherwise fill the screen and more.
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            alwaysBounceVertical={false}
+            className="max-h-[55%] shrink-0 grow-0 border-t border-line"
+            contentContainerClassName="gap-2 px-4 py-3"
+          >
+            {footer}
+          </ScrollView>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
