@@ -47,9 +47,8 @@ export const visits = pgTable(
   (table) => [
     primaryKey({ columns: [table.id, table.userId] }),
     index().on(table.userId, table.seq),
-    index('visits_own_day_index')
-      .on(ownDayHash(sql`user_id`, sql`day_key`))
-      .where(sql`day_key is not null`),
+    // Not partial, since the planner ignores a partial index's statistics.
+    index('visits_own_day_index').on(ownDayHash(sql`user_id`, sql`day_key`)),
   ],
 );
 

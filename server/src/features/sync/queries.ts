@@ -38,11 +38,7 @@ export const readByIds = (db: Database, userId: string, ids: string[]): Promise<
 export async function readByDays(db: Database, userId: string, dayKeys: string[]): Promise<StoredVisit[]> {
   if (dayKeys.length === 0) return [];
   const wanted = anyOf(ownDayHash(sql`${userId}::uuid`, eachOf(dayKeys, 'text')));
-  return readOwn(
-    db,
-    userId,
-    sql`day_key is not null and ${ownDayHash(sql`user_id`, sql`day_key`)} = ${wanted}`,
-  );
+  return readOwn(db, userId, sql`${ownDayHash(sql`user_id`, sql`day_key`)} = ${wanted}`);
 }
 
 /** The first `limit` visits whose last change is after `afterSeq` and no later than `lastSeq`. */
