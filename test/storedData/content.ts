@@ -34,8 +34,9 @@ export async function phoneContent(db, owner) {
       count,
     ),
     retired: (await readCatalogue(db)).retired,
-    rows: await mapped(['visited_places', 'visit_photos', 'saved_details', 'unsent_receipts'], (table) =>
-      db.all(`SELECT * FROM ${table}`),
+    rows: await mapped(
+      ['visits', 'visited_places', 'visit_photos', 'saved_details', 'unsent_receipts'],
+      (table) => db.all(`SELECT * FROM ${table}`),
     ),
     owners: await mapped([owner, GUEST], async (whose) => ({
       visits: await readVisits(db, whose, 'ORDER BY id'),

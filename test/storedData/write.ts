@@ -80,6 +80,8 @@ await phone.record(STARTER_MONUMENTS[3], {
   visitedAt: '1965-07-01T11:00:00Z',
   note: 'S dědou 👴',
 });
+// The second of these is set aside as a duplicate.
+for (const monument of [KARLSTEJN, KARLSTEJN]) await phone.record(monument);
 await phone.sync();
 await phone.record(STARTER_MONUMENTS[4]);
 phone.signOut();
