@@ -152,9 +152,11 @@ test('a phone puts its diary back when the server has lost the account', async (
   await continueWith(page, 'Google', email);
   const lost = await signedInClient(server.url, { email });
   await expect.poll(() => visitsOf(lost)).toHaveLength(1);
+  // The app is closed meanwhile, so that it meets the refusal at its next start.
+  await page.goto('/health');
   await lost.delete('/me');
 
-  await page.reload();
+  await page.goto('/account');
   await continueWith(page, 'Google', email);
   await expectVisitCount(page, 1);
   const recovered = await signedInClient(server.url, { email });

@@ -28,7 +28,7 @@ export function MapFrame({ children }: { children: (size: Size) => ReactNode }):
         role="link"
         allowFontScaling={false}
         onPress={() => openWebLink(OSM_COPYRIGHT)}
-        className="absolute bottom-0 right-0 max-w-[72%] rounded-tl-control bg-ground/80 px-1.5 py-1 text-right font-regular text-[10px] leading-[14px] text-quiet"
+        className="absolute bottom-0 right-0 max-w-[72%] rounded-tl-control bg-ground/80 px-1.5 py-1 text-right font-regular text-[10px] leading-[16px] text-quiet"
       >
         {t(Platform.OS === 'web' ? 'creditWithOutlines' : 'credit')}
       </Text>
