@@ -27,6 +27,13 @@ describe('search', () => {
     for (const { name } of STARTER_MONUMENTS) expect(fold(first(name).name)).toBe(fold(name));
   });
 
+  it('puts a name followed by its municipality first, also where the two are the same', () => {
+    const textOf = ({ name, municipality }) => fold(`${name} ${municipality}`);
+    for (const text of STARTER_MONUMENTS.map(textOf)) {
+      expect([textOf(first(text)), fold(first(text).name)]).toContain(text);
+    }
+  });
+
   it('finds every monument in which each word starts a word of its name or municipality', () => {
     fc.assert(
       fc.property(anyMonument, fc.integer({ min: 1, max: 7 }), ({ name, municipality }, length) => {
@@ -48,6 +55,7 @@ describe('search', () => {
   it.each([
     ['karlstien', 'Karlštejn'],
     ['carlstejn', 'Karlštejn'],
+    ['kivtkov', 'Kvítkov'],
     ['bozuov', 'Bouzov'],
     ['pernsten', 'Pernštejn'],
     ['cervena lohta', 'Červená Lhota'],

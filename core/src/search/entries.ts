@@ -6,6 +6,7 @@ export interface SearchEntry {
   monument: Monument;
   name: string;
   place: string;
+  nameAndPlace: string;
   nameWords: number;
   /** Lower is better known. */
   rank: number;
@@ -21,9 +22,16 @@ export function searchEntries(monuments: readonly Monument[]): SearchEntry[] {
   return [...monuments]
     .sort((a, b) => prominence(b) - prominence(a))
     .map((monument, rank) => {
-      const name = fold(monument.name);
+      const name = ` ${fold(monument.name)}`;
       const place = ` ${fold(monument.municipality)}`;
-      return { monument, name: ` ${name}`, place, nameWords: name.split(' ').length, rank };
+      return {
+        monument,
+        name,
+        place,
+        nameAndPlace: name + place,
+        nameWords: name.split(' ').length - 1,
+        rank,
+      };
     });
 }
 
@@ -34,7 +42,7 @@ export function fileEntries(
 ): Map<string, SearchEntry[]> {
   const filed = new Map<string, SearchEntry[]>();
   for (const entry of entries) {
-    for (const word of (entry.name + entry.place).trim().split(' ')) {
+    for (const word of entry.nameAndPlace.trim().split(' ')) {
       for (const key of keysOf(word)) {
         const shelf = filed.get(key);
         if (!shelf) filed.set(key, [entry]);

@@ -23,13 +23,21 @@ const ANY_TYPE_WORD = MONUMENT_TYPES.map((type) => TYPE_WORDS[type]).join('');
 
 const Fit = {
   exactName: 0,
-  startOfName: 1,
-  wholeName: 2,
-  inName: 3,
-  nameAndPlace: 4,
-  place: 5,
-  none: 6,
+  exactNameAndPlace: 1,
+  startOfName: 2,
+  nameAndStartOfPlace: 3,
+  wholeName: 4,
+  inName: 5,
+  nameAndPlace: 6,
+  place: 7,
+  none: 8,
 } as const;
+
+/** How well an entry fits a phrase with which its name, followed by its place, starts. */
+function fitOfStart({ name, nameAndPlace }: SearchEntry, { length }: string): number {
+  if (length <= name.length) return length === name.length ? Fit.exactName : Fit.startOfName;
+  return length === nameAndPlace.length ? Fit.exactNameAndPlace : Fit.nameAndStartOfPlace;
+}
 
 /** How well an entry fits a query whose words are `starts`, each with its space before it. */
 function fitOf(entry: SearchEntry, starts: readonly string[]): number {
@@ -77,17 +85,12 @@ export function createMonumentSearch(monuments: readonly Monument[]): (query: st
     const words = folded.split(' ', MOST_WORDS);
     const starts = words.map((word) => ` ${word}`);
 
-    const byFit: Monument[][] = [[], [], [], [], [], []];
+    const byFit: Monument[][] = [[], [], [], [], [], [], [], []];
     const candidates = candidatesFor(words);
     // Indexed loops, because without a JIT an iterator costs more than the comparison.
     for (let index = 0; index < candidates.length; index++) {
       const entry = candidates[index]!;
-      const { name } = entry;
-      const fit = name.startsWith(phrase)
-        ? name === phrase
-          ? Fit.exactName
-          : Fit.startOfName
-        : fitOf(entry, starts);
+      const fit = entry.nameAndPlace.startsWith(phrase) ? fitOfStart(entry, phrase) : fitOf(entry, starts);
       byFit[fit]?.push(entry.monument);
     }
     const matches = ([] as Monument[]).concat(...byFit);

@@ -68,8 +68,9 @@ export function nearMissFinder(entries: readonly SearchEntry[]): (words: readonl
       if (typed.length < SHORTEST_WORD) continue;
       likenesses(typed).forEach((score, entry) => totals.set(entry, (totals.get(entry) ?? 0) + score));
     }
+    const wholeness = ({ nameWords }: SearchEntry): number => Number(nameWords === words.length);
     return [...totals]
-      .sort(([a, scoreA], [b, scoreB]) => scoreB - scoreA || a.rank - b.rank)
+      .sort(([a, scoreA], [b, scoreB]) => scoreB - scoreA || wholeness(b) - wholeness(a) || a.rank - b.rank)
       .slice(0, MOST_OFFERED)
       .map(([entry]) => entry.monument);
   };
