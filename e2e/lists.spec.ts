@@ -55,7 +55,7 @@ test("a guest's offline favourites join the account, and reach a second device",
   await expect(button(page, /^Bouzov/)).toBeVisible();
   await expect(button(page, /^Karlštejn/)).toHaveCount(0);
 
-  await button(second, 'Add to list').click();
+  await button(second, 'Add to list, needs Premium').click();
   await expect(second).toHaveURL(/\/premium/);
 });
 
@@ -106,7 +106,7 @@ test('after a lapse a list can be read, made private and deleted, but not edited
   await signIn(page, { subject: client.subject });
   await button(page, /^Kept/).click();
   await expect(button(page, /^Loket/)).toBeVisible();
-  await button(page, 'Rename').click();
+  await button(page, 'Rename, needs Premium').click();
   await expect(page).toHaveURL(/\/premium/);
   await button(page, 'Close').click();
   await button(page, 'Make private').click();

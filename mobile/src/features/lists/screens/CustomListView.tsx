@@ -72,6 +72,7 @@ export function CustomListView({
           {monuments.length > 0 && (
             <Chip
               glyph={ArrowUpDown}
+              isLocked={!may('customLists')}
               label={t(isArranging ? 'common:done' : 'edit')}
               isOn={isArranging}
               onPress={isArranging ? read : () => unlock('customLists', () => setMode('arranging'))}
@@ -79,6 +80,7 @@ export function CustomListView({
           )}
           <Chip
             glyph={Pencil}
+            isLocked={!may('customLists')}
             label={t('rename')}
             onPress={() => unlock('customLists', () => setMode('renaming'))}
           />
@@ -89,7 +91,12 @@ export function CustomListView({
               onPress={() => apply((lists) => lists.withdraw(id))}
             />
           ) : (
-            <Chip glyph={Globe} label={t('makePublic')} onPress={() => unlock('customLists', askToPublish)} />
+            <Chip
+              glyph={Globe}
+              isLocked={!may('customLists')}
+              label={t('makePublic')}
+              onPress={() => unlock('customLists', askToPublish)}
+            />
           )}
           <Chip glyph={Trash} label={t('delete')} onPress={askToDelete} />
         </ChipRow>

@@ -58,7 +58,7 @@ function AddToListSheet({ monumentId, onClose }: { monumentId: string; onClose: 
 /** Chips for a ChipRow. */
 export function ListActions(props: { monumentId: string }): ReactElement {
   const { t } = useTranslation('lists');
-  const { unlock } = useAccess();
+  const { may, unlock } = useAccess();
   const monumentId = useCatalogue().byId(props.monumentId)?.id ?? props.monumentId;
   const isFavourite = holds(useOwnLists().data?.favourites ?? [], monumentId);
   const { apply, problem } = useListEditing();
@@ -74,6 +74,7 @@ export function ListActions(props: { monumentId: string }): ReactElement {
       />
       <Chip
         glyph={ListPlus}
+        isLocked={!may('customLists')}
         label={t('addToList')}
         onPress={() => unlock('customLists', () => setChoosing(true))}
       />
