@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import i18next from 'eslint-plugin-i18next';
@@ -9,6 +10,34 @@ import tseslint from 'typescript-eslint';
 const SOURCE = ['{core,server,mobile}/src/**/*.{ts,tsx}'];
 const APP = 'mobile/src';
 
+/** A feature may import only those before it, so no cycle can form. One that is not listed is imported by none. */
+const FEATURE_ORDER = [
+  'billing',
+  'moderation',
+  'openingHours',
+  'sync',
+  'visitPhotos',
+  'guestbook',
+  'diary',
+  'checkIn',
+  'catalogue',
+  'map',
+  'gettingThere',
+  'lists',
+  'events',
+  'localTools',
+];
+const featureZones = readdirSync(`${APP}/features`).map((feature) => {
+  const place = FEATURE_ORDER.indexOf(feature);
+  const earlier = place < 0 ? FEATURE_ORDER : FEATURE_ORDER.slice(0, place);
+  return {
+    target: `${APP}/features/${feature}`,
+    from: `${APP}/features`,
+    except: [feature, ...earlier],
+    message: 'A feature may import only those before it in FEATURE_ORDER.',
+  };
+});
+
 const ban = (message, ...group) => ({ group, message, allowTypeImports: true });
 const bans = (files, ...patterns) => ({
   files,
@@ -17,6 +46,7 @@ const bans = (files, ...patterns) => ({
 
 const EVERYWHERE_IN_APP = [
   ban('The app and the server share only core.', '**/server/**', '@castles/server'),
+  { regex: '^\\.\\./\\.\\./', message: 'Import from another folder through @/.' },
   {
     regex: '^lucide-react-native$',
     message: 'Import one icon: the index bundles them all.',
@@ -30,16 +60,18 @@ const appBans = (files, ...patterns) =>
     ...patterns,
   );
 
-const SCREENS = ban('Only screens and navigation use screens.', '**/screens/*');
+const SCREENS = ban('Only navigation uses screens.', '**/screens/*');
+const SECTIONS = ban('Only screens and sections use sections.', '**/sections/*');
 const HOOKS_AND_VIEWS = ban('Services know nothing of hooks or views.', '**/hooks/*', '**/components/**');
 const DATA = ban(
   'Reach data through a hook.',
   '*.service',
   '**/services/database/*',
-  '**/services/api/callServer',
+  '**/session/callServer',
   '@tanstack/react-query',
 );
 const FEATURES = ban('Shared code knows nothing of features.', '**/features/**');
+const RECORDS = ban('It lies below the data layer.', '@/data/**');
 
 export default defineConfig(
   {
@@ -80,6 +112,7 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-default-export': 'error',
+      'import-x/no-restricted-paths': ['error', { zones: featureZones }],
     },
   },
   {
@@ -107,7 +140,7 @@ export default defineConfig(
     },
   },
 
-  // Imports run one way: screens, hooks, feature services, infrastructure, core.
+  // Imports run one way: screens, sections, hooks, feature services, data, infrastructure, core.
   bans(
     ['core/src/**'],
     ban('core does no I/O and knows no app.', 'node:*', 'react*', 'expo*', '**/mobile/**', '**/server/**'),
@@ -118,16 +151,18 @@ export default defineConfig(
     ban('Production holds no stand-in.', '**/mobile/**', '**/local/**'),
   ),
   appBans(['**']),
-  appBans(['features/*/screens/**'], DATA),
+  appBans(['features/*/{screens,sections}/**'], SCREENS, DATA),
   appBans(
     ['features/*/components/**'],
     SCREENS,
+    SECTIONS,
     DATA,
-    ban('Components render props.', '../hooks/*', '../../[a-z]*/hooks/*'),
+    ban('Components render props.', '../hooks/*', '@/features/*/hooks/*', '@/data/**/use*'),
   ),
-  appBans(['features/*/hooks/**'], SCREENS),
-  appBans(['features/*/services/**'], SCREENS, HOOKS_AND_VIEWS),
+  appBans(['features/*/hooks/**'], SCREENS, SECTIONS),
+  appBans(['features/*/services/**'], SCREENS, SECTIONS, HOOKS_AND_VIEWS),
   appBans(['components/**'], FEATURES, DATA),
   appBans(['hooks/**'], FEATURES),
-  appBans(['services/**'], FEATURES, HOOKS_AND_VIEWS),
+  appBans(['data/**'], FEATURES, HOOKS_AND_VIEWS),
+  appBans(['services/**'], FEATURES, RECORDS, HOOKS_AND_VIEWS),
 );

@@ -22,6 +22,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`],
   moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
     '\\.css$': '<rootDir>/test/support/noStyles.ts',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

@@ -10,10 +10,10 @@ import {
   readPlaceIds,
   readTallies,
   readVisitsTo,
-} from '../mobile/src/features/diary/services/diaryStore';
-import { addVisit, putVisits } from '../mobile/src/features/sync/services/visitStore';
-import { migrateDatabase } from '../mobile/src/services/database/migrate';
-import { sqlDatabase } from '../mobile/src/services/database/sqlDatabase';
+} from '@/data/visits/diary/diaryStore';
+import { addVisit, putVisits } from '@/data/visits/visitStore';
+import { migrateDatabase } from '@/services/database/migrate';
+import { sqlDatabase } from '@/services/database/sqlDatabase';
 import { sqliteDriver } from '../mobile/test/support/sqliteDriver';
 
 async function openDatabase() {

@@ -4,12 +4,12 @@ import { DELETED_LIST, EMPTY_LIST, monumentIdsOf } from '@castles/core/lists/mer
 import { LIST_CEILINGS } from '@castles/core/models/list';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { putList, readList } from '../mobile/src/features/lists/services/listStore';
-import { ownedLists } from '../mobile/src/features/lists/services/ownedLists';
-import { syncLists } from '../mobile/src/features/lists/services/syncLists.service';
-import { createCall } from '../mobile/src/services/api/transport';
-import { migrateDatabase } from '../mobile/src/services/database/migrate';
-import { sqlDatabase } from '../mobile/src/services/database/sqlDatabase';
+import { putList, readList } from '@/data/lists/listStore';
+import { ownedLists } from '@/data/lists/ownedLists';
+import { syncLists } from '@/data/lists/syncLists.service';
+import { createCall } from '@/services/api/transport';
+import { migrateDatabase } from '@/services/database/migrate';
+import { sqlDatabase } from '@/services/database/sqlDatabase';
 import { sqliteDriver } from '../mobile/test/support/sqliteDriver';
 import { lists } from '../server/src/db/schema/lists';
 import { customList, putCustomList, withMonuments } from '../server/test/support/community';

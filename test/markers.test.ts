@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { CONDITIONS, MONUMENT_TYPES } from '../core/src/models/monument';
-import { CONDITION_PAINTS, sizeOnMap, SYMBOL_ART } from '../mobile/src/components/ui/symbolArt';
+import { CONDITION_PAINTS, sizeOnMap, SYMBOL_ART } from '@/components/ui/symbolArt';
 import { svgOf } from '../scripts/markers/draw';
 import { lightness, seenWith, VISIONS } from '../scripts/markers/vision';
 

@@ -1,7 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { afterEach, expect, it, vi } from 'vitest';
-import { queryClient, QueryRoot } from '../mobile/src/services/query/queryClient';
-import { readAgain } from '../mobile/src/services/query/readAgain';
+import { queryClient, QueryRoot } from '@/services/query/queryClient';
+import { readAgain } from '@/services/query/readAgain';
 
 afterEach(() => queryClient.clear());
 

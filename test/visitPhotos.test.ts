@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { deleteVisit, putVisits } from '../mobile/src/features/sync/services/visitStore';
-import { exchangeAlbum } from '../mobile/src/features/visitPhotos/services/exchangeAlbum';
-import {
-  addPhotos,
-  markPhotoDeleted,
-  queueFailedPhotos,
-  readPhotos,
-} from '../mobile/src/features/visitPhotos/services/photoStore';
-import { createCall } from '../mobile/src/services/api/transport';
-import { migrateDatabase } from '../mobile/src/services/database/migrate';
-import { sqlDatabase } from '../mobile/src/services/database/sqlDatabase';
+import { deleteVisit, putVisits } from '@/data/visits/visitStore';
+import { exchangeAlbum } from '@/data/photos/exchangeAlbum';
+import { addPhotos, markPhotoDeleted, queueFailedPhotos, readPhotos } from '@/data/photos/photoStore';
+import { createCall } from '@/services/api/transport';
+import { migrateDatabase } from '@/services/database/migrate';
+import { sqlDatabase } from '@/services/database/sqlDatabase';
 import { sqliteDriver } from '../mobile/test/support/sqliteDriver';
 import { albums, visitPhotos } from '../server/src/db/schema/media';
 import { picture } from '../server/test/support/photos';

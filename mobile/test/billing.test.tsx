@@ -1,23 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { PaywallScreen } from '../src/features/billing/screens/PaywallScreen';
-import { billing } from '../src/features/billing/services/billing.service';
-import { ownedPurchases } from '../src/features/billing/services/ownedPurchases';
-import { formatPrice, monthlyShareOf, yearlySavingPercent } from '../src/features/billing/services/prices';
-import { resendReceipts } from '../src/features/billing/services/receipts.service';
-import { currentAudience, usePlanState } from '../src/features/billing/services/standing';
-import { callServer } from '../src/services/api/callServer';
-import { CallFailure } from '../src/services/api/failure';
-import { phoneDatabase } from '../src/services/database/phoneDatabase';
-import { useSession } from '../src/services/session/sessionStore';
+import { PaywallScreen } from '@/features/billing/screens/PaywallScreen';
+import { billing } from '@/features/billing/services/billing.service';
+import { ownedPurchases } from '@/data/plan/ownedPurchases';
+import { formatPrice, monthlyShareOf, yearlySavingPercent } from '@/features/billing/services/prices';
+import { resendReceipts } from '@/features/billing/services/receipts.service';
+import { currentAudience, usePlanState } from '@/data/plan/planState';
+import { callServer } from '@/data/session/callServer';
+import { CallFailure } from '@/services/api/failure';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { useSession } from '@/data/session/sessionStore';
 import { openPhoneData, renderScreen } from './support/renderApp';
 
 let mockAdapter = null;
-jest.mock('../src/features/billing/services/storeAdapter', () => ({
+jest.mock('@/features/billing/services/storeAdapter', () => ({
   get storeAdapter() {
     return mockAdapter;
   },
 }));
-jest.mock('../src/services/api/callServer');
+jest.mock('@/data/session/callServer');
 
 const RECEIPT = { store: 'apple', proof: 'signed' };
 const offer = (planId, amount, trialDays = 14, currency = 'EUR') => ({
@@ -47,7 +47,7 @@ beforeEach(async () => {
 
 describe('the Paywall', () => {
   it('says that purchases are unavailable in a release build', async () => {
-    mockAdapter = jest.requireActual('../src/features/billing/services/storeAdapter').storeAdapter;
+    mockAdapter = jest.requireActual('@/features/billing/services/storeAdapter').storeAdapter;
     await renderScreen(PaywallScreen, { feature: 'no such feature' });
     expect(await screen.findByText('Purchases are unavailable')).toBeTruthy();
     expect(screen.getByText('Get more from every trip')).toBeTruthy();

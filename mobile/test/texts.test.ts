@@ -1,4 +1,4 @@
-import { TEXTS } from '../src/providers/texts';
+import { TEXTS } from '@/providers/texts';
 
 const entriesOf = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, value]) =>
@@ -34,7 +34,7 @@ it('chooses Czech plurals on an engine without Intl.PluralRules, as Hermes is', 
   const builtIn = Intl.PluralRules;
   delete Intl.PluralRules;
   jest.isolateModules(() => {
-    require('../src/services/i18n/language').startTranslating(require('../src/providers/texts').RESOURCES);
+    require('@/services/i18n/language').startTranslating(require('@/providers/texts').RESOURCES);
     const t = require('i18next').getFixedT('cs');
     expect([1, 3, 5].map((count) => t('visits', { count }))).toEqual([
       '1 návštěva',

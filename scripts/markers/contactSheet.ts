@@ -1,6 +1,6 @@
 import { CONDITIONS, MONUMENT_TYPES } from '@castles/core/models/monument';
-import { type Layer, SYMBOL_ART, symbolNameOf } from '../../mobile/src/components/ui/symbolArt';
-import { colors } from '../../mobile/src/constants/theme';
+import { type Layer, SYMBOL_ART, symbolNameOf } from '@/components/ui/symbolArt';
+import { colors } from '@/constants/theme';
 import { svgOf } from './draw';
 import { seenWith, type Vision, VISIONS } from './vision';
 

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { ART_BOX, type Layer } from '../../mobile/src/components/ui/symbolArt';
+import { ART_BOX, type Layer } from '@/components/ui/symbolArt';
 
 /** A symbol as SVG markup, with its top left corner at `x`, `y`. */
 export function svgOf(layers: readonly Layer[], side: number, x = 0, y = 0): string {

@@ -1,5 +1,5 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
-import { sizeOnMap, SYMBOL_ART, type SymbolName } from '../../mobile/src/components/ui/symbolArt';
+import { sizeOnMap, SYMBOL_ART, type SymbolName } from '@/components/ui/symbolArt';
 import { contactSheet } from './contactSheet';
 import { pngOf, svgOf } from './draw';
 

@@ -1,8 +1,8 @@
-import { readCatalogue } from '../../mobile/src/features/catalogue/services/catalogueStore';
-import { readLists } from '../../mobile/src/features/lists/services/listStore';
-import { readPending, readSyncMark } from '../../mobile/src/features/sync/services/exchangeStore';
-import { readVisits } from '../../mobile/src/features/sync/services/visitStore';
-import { GUEST } from '../../mobile/src/services/session/owner';
+import { readCatalogue } from '@/data/catalogue/catalogueStore';
+import { readLists } from '@/data/lists/listStore';
+import { readPending, readSyncMark } from '@/data/visits/exchangeStore';
+import { readVisits } from '@/data/visits/visitStore';
+import { GUEST } from '@/data/session/owner';
 
 async function mapped(keys, valueOf) {
   const values = {};

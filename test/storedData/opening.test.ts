@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { PGlite } from '@electric-sql/pglite';
 import { afterAll, describe, expect, it } from 'vitest';
-import { migrateDatabase, NewerDatabaseError } from '../../mobile/src/services/database/migrate';
+import { migrateDatabase, NewerDatabaseError } from '@/services/database/migrate';
 import { openEmbedded } from '../../server/src/db/embedded';
 import { buildLocalServer } from '../../server/src/local/server';
 import { apiClient } from '../../server/test/support/apiClient';

@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { exchangeVisits } from '../../mobile/src/features/sync/services/exchangeVisits.service';
-import { ownedVisits } from '../../mobile/src/features/sync/services/ownedVisits';
-import {
-  addVisit,
-  deleteVisit,
-  editVisit,
-  readVisits,
-} from '../../mobile/src/features/sync/services/visitStore';
-import { createCall } from '../../mobile/src/services/api/transport';
-import { migrateDatabase } from '../../mobile/src/services/database/migrate';
-import { sqlDatabase } from '../../mobile/src/services/database/sqlDatabase';
-import { GUEST } from '../../mobile/src/services/session/owner';
+import { exchangeVisits } from '@/data/visits/exchangeVisits.service';
+import { ownedVisits } from '@/data/visits/ownedVisits';
+import { addVisit, deleteVisit, editVisit, readVisits } from '@/data/visits/visitStore';
+import { createCall } from '@/services/api/transport';
+import { migrateDatabase } from '@/services/database/migrate';
+import { sqlDatabase } from '@/services/database/sqlDatabase';
+import { GUEST } from '@/data/session/owner';
 import { sqliteDriver } from '../../mobile/test/support/sqliteDriver';
 
 /** The app's own storage and sync code on real SQLite, with a clock, a network and a disk that a test can spoil. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../../core/test/places';
-import { putVisits, retryVisit } from '../../mobile/src/features/sync/services/visitStore';
+import { putVisits, retryVisit } from '@/data/visits/visitStore';
 import { pastVisits } from '../../server/test/support/furnishedAccount';
 import { startTestServer } from '../../server/test/support/testServer';
 import { inFlight, LOSING_REPLIES, openDevice, serverDiary } from './device';

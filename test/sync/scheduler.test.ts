@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { passScheduler } from '../../mobile/src/features/sync/services/passScheduler';
-import { CallFailure } from '../../mobile/src/services/api/failure';
-import { createCall } from '../../mobile/src/services/api/transport';
+import { passScheduler } from '@/data/sync/passScheduler';
+import { CallFailure } from '@/services/api/failure';
+import { createCall } from '@/services/api/transport';
 import { getHealth } from '../../core/src/api/health';
 
 beforeEach(() => void vi.useFakeTimers());

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CallFailure } from '../services/api/failure';
+import { CallFailure } from '@/services/api/failure';
 
 export const isDiskFull = (error: unknown): boolean =>
   /disk is full|SQLITE_FULL|ENOSPC|quota/i.test(String(error));

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm } from '../services/feedback/dialogs';
+import { askToConfirm } from '@/services/feedback/dialogs';
 
 /** Asks before a screen with unsaved typing is left. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): void {

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { QueryRoot } from '../services/query/queryClient';
+import { QueryRoot } from '@/services/query/queryClient';
 
 export interface Pages<Item> {
   data: Item[] | undefined;

@@ -1,9 +1,9 @@
 import type { Fix } from '@castles/core/models/fix';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useForeground } from '../services/lifecycle/foreground';
-import type { LocationAccess } from '../services/location/deviceLocation';
-import { locationSource } from '../services/location/locationSource';
+import { useForeground } from '@/services/lifecycle/foreground';
+import type { LocationAccess } from '@/services/location/deviceLocation';
+import { locationSource } from '@/services/location/locationSource';
 
 /** No event tells of a change, and the quick settings switch location without the app leaving the front. */
 const ACCESS_POLL_MS = 3000;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Overlays } from '../components/feedback/Overlays';
-import { IsModalContext } from '../components/ui/Page';
+import { Overlays } from '@/components/feedback/Overlays';
+import { IsModalContext } from '@/components/ui/Page';
 import { WhileFocused } from './WhileFocused';
 
 export function ScreenFrame({

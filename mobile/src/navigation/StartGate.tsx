@@ -4,11 +4,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Notice } from '../components/feedback/Notice';
-import { Button } from '../components/ui/Button';
-import { useFailureMessage } from '../hooks/useFailureMessage';
-import { startApp } from '../providers/startApp';
-import { NewerDatabaseError } from '../services/database/migrate';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { startApp } from '@/providers/startApp';
+import { NewerDatabaseError } from '@/services/database/migrate';
 import { ScreenTree } from './ScreenTree';
 
 void preventAutoHideAsync();

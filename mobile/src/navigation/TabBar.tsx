@@ -7,9 +7,9 @@ import Map from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
-import { type Glyph, Icon } from '../components/ui/Icon';
-import { TAB_ROUTES, type TabRoute } from '../constants/routes';
-import { PlanNotice } from '../features/billing/screens/PlanNotice';
+import { type Glyph, Icon } from '@/components/ui/Icon';
+import { TAB_ROUTES, type TabRoute } from '@/constants/routes';
+import { PlanNotice } from '@/features/billing/sections/PlanNotice';
 
 const GLYPHS: Record<TabRoute, Glyph> = {
   Map,

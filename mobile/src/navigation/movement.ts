@@ -7,8 +7,8 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { type RouteName, TAB_ROUTES, type TabRoute } from '../constants/routes';
-import type { Mover } from '../services/navigation/goTo';
+import { type RouteName, TAB_ROUTES, type TabRoute } from '@/constants/routes';
+import type { Mover } from '@/services/navigation/goTo';
 import { SCREENS } from './screens';
 
 export const TABS_SCREEN = 'Tabs';

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { RouteName, RouteParams, TabRoute } from '../constants/routes';
+import type { RouteName, RouteParams, TabRoute } from '@/constants/routes';
 
 export interface ScreenProps<Name extends RouteName> {
   route: { params: RouteParams[Name] };

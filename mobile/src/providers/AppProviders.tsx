@@ -2,8 +2,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { startTranslating } from '../services/i18n/language';
-import { queryClient } from '../services/query/queryClient';
+import { startTranslating } from '@/services/i18n/language';
+import { queryClient } from '@/services/query/queryClient';
 import { RESOURCES } from './texts';
 
 startTranslating(RESOURCES);

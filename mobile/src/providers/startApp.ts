@@ -2,17 +2,17 @@ import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { loadAsync } from 'expo-font';
-import { fonts } from '../constants/theme';
-import { startAccount } from '../features/account/services/startAccount.service';
-import { startBilling } from '../features/billing/services/startBilling.service';
-import { keepCatalogueFresh, openCatalogue } from '../features/catalogue/services/catalogue.service';
-import { startSync } from '../features/sync/services/startSync.service';
-import { startVisitPhotos } from '../features/visitPhotos/services/startVisitPhotos.service';
-import { migrateDatabase } from '../services/database/migrate';
-import { phoneDatabase } from '../services/database/phoneDatabase';
-import { restoreLanguage } from '../services/i18n/language';
-import { watchConnection } from '../services/network/connection';
-import { keepQueriesFresh } from '../services/query/keepQueriesFresh';
+import { fonts } from '@/constants/theme';
+import { startAccount } from '@/features/account/services/startAccount.service';
+import { startBilling } from '@/features/billing/services/startBilling.service';
+import { keepCatalogueFresh, openCatalogue } from '@/data/catalogue/catalogue.service';
+import { startSync } from '@/data/sync/startSync.service';
+import { startVisitPhotos } from '@/data/photos/startVisitPhotos.service';
+import { migrateDatabase } from '@/services/database/migrate';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { restoreLanguage } from '@/services/i18n/language';
+import { watchConnection } from '@/services/network/connection';
+import { keepQueriesFresh } from '@/data/sync/keepQueriesFresh';
 
 const FONT_FILES = {
   [fonts.regular]: Figtree_400Regular,

@@ -1,23 +1,24 @@
 import { LANGUAGES } from '@castles/core/models/primitives';
 import type { Resource } from 'i18next';
-import { aboutTexts } from '../features/about/locales';
-import { accountTexts } from '../features/account/locales';
-import { billingTexts } from '../features/billing/locales';
-import { catalogueTexts } from '../features/catalogue/locales';
-import { checkInTexts } from '../features/checkIn/locales';
-import { diaryTexts } from '../features/diary/locales';
-import { eventsTexts } from '../features/events/locales';
-import { gettingThereTexts } from '../features/gettingThere/locales';
-import { guestbookTexts } from '../features/guestbook/locales';
-import { listsTexts } from '../features/lists/locales';
-import { manualVisitTexts } from '../features/manualVisit/locales';
-import { mapTexts } from '../features/map/locales';
-import { moderationTexts } from '../features/moderation/locales';
-import { monumentTexts } from '../features/monument/locales';
-import { statisticsTexts } from '../features/statistics/locales';
-import { syncTexts } from '../features/sync/locales';
-import { visitPhotosTexts } from '../features/visitPhotos/locales';
-import { commonTexts } from '../locales';
+import { aboutTexts } from '@/features/about/locales';
+import { accountTexts } from '@/features/account/locales';
+import { billingTexts } from '@/features/billing/locales';
+import { catalogueTexts } from '@/features/catalogue/locales';
+import { checkInTexts } from '@/features/checkIn/locales';
+import { diaryTexts } from '@/features/diary/locales';
+import { eventsTexts } from '@/features/events/locales';
+import { gettingThereTexts } from '@/features/gettingThere/locales';
+import { guestbookTexts } from '@/features/guestbook/locales';
+import { listsTexts } from '@/features/lists/locales';
+import { manualVisitTexts } from '@/features/manualVisit/locales';
+import { mapTexts } from '@/features/map/locales';
+import { moderationTexts } from '@/features/moderation/locales';
+import { monumentTexts } from '@/features/monument/locales';
+import { openingHoursTexts } from '@/features/openingHours/locales';
+import { statisticsTexts } from '@/features/statistics/locales';
+import { syncTexts } from '@/features/sync/locales';
+import { visitPhotosTexts } from '@/features/visitPhotos/locales';
+import { commonTexts } from '@/locales';
 
 /** One namespace for each feature. */
 export const TEXTS = {
@@ -36,6 +37,7 @@ export const TEXTS = {
   map: mapTexts,
   moderation: moderationTexts,
   monument: monumentTexts,
+  openingHours: openingHoursTexts,
   statistics: statisticsTexts,
   sync: syncTexts,
   visitPhotos: visitPhotosTexts,

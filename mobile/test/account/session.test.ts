@@ -3,18 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
-import { deleteAccount } from '../../src/features/account/services/deleteAccount.service';
-import { refreshProfile } from '../../src/features/account/services/profile.service';
-import { reportSignInClosed, requestSignIn } from '../../src/features/account/services/requestSignIn.service';
-import { askProvider, finishSignIn, sendEmailLink } from '../../src/features/account/services/signIn.service';
-import { signOut } from '../../src/features/account/services/signOut.service';
-import { startAccount } from '../../src/features/account/services/startAccount.service';
-import { addVisit } from '../../src/features/sync/services/visitStore';
-import { migrateDatabase } from '../../src/services/database/migrate';
-import { phoneDatabase } from '../../src/services/database/phoneDatabase';
-import { useMover } from '../../src/services/navigation/goTo';
-import { NO_SESSION, useSession } from '../../src/services/session/sessionStore';
-import { readSession, storeSession } from '../../src/services/session/storedSession';
+import { deleteAccount } from '@/features/account/services/deleteAccount.service';
+import { refreshProfile } from '@/features/account/services/profile.service';
+import { reportSignInClosed, requestSignIn } from '@/data/session/requestSignIn.service';
+import { askProvider, finishSignIn, sendEmailLink } from '@/features/account/services/signIn.service';
+import { signOut } from '@/features/account/services/signOut.service';
+import { startAccount } from '@/features/account/services/startAccount.service';
+import { addVisit } from '@/data/visits/visitStore';
+import { migrateDatabase } from '@/services/database/migrate';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { useMover } from '@/services/navigation/goTo';
+import { NO_SESSION, useSession } from '@/data/session/sessionStore';
+import { readSession, storeSession } from '@/data/session/storedSession';
 
 const mockKeychain = new Map();
 jest.mock('expo-secure-store', () => ({
@@ -32,7 +32,7 @@ jest.mock('expo-crypto', () => {
     digestStringAsync: async (_, text) => crypto.createHash('sha256').update(text).digest('base64'),
   };
 });
-jest.mock('../../src/services/api/serverUrl', () => ({ SERVER_URL: 'http://127.0.0.1' }));
+jest.mock('@/services/api/serverUrl', () => ({ SERVER_URL: 'http://127.0.0.1' }));
 
 const userNamed = (displayName) => ({
   id: randomUUID(),

@@ -3,10 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
-import { RecordVisitScreen } from '../../src/features/checkIn/screens/RecordVisitScreen';
-import { phoneDatabase } from '../../src/services/database/phoneDatabase';
-import { useForeground } from '../../src/services/lifecycle/foreground';
-import { deviceLocation } from '../../src/services/location/deviceLocation';
+import { RecordVisitScreen } from '@/features/checkIn/screens/RecordVisitScreen';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { useForeground } from '@/services/lifecycle/foreground';
+import { deviceLocation } from '@/services/location/deviceLocation';
 import { renderScreen } from '../support/renderApp';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));

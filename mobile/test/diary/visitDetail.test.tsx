@@ -1,11 +1,11 @@
 import { KARLSTEJN } from '@castles/core/test/places';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { VisitScreen } from '../../src/features/diary/screens/VisitScreen';
-import { addVisit } from '../../src/features/sync/services/visitStore';
-import { TEXTS } from '../../src/providers/texts';
-import { phoneDatabase } from '../../src/services/database/phoneDatabase';
-import { keepQueriesFresh } from '../../src/services/query/keepQueriesFresh';
-import { useSession } from '../../src/services/session/sessionStore';
+import { VisitScreen } from '@/features/diary/screens/VisitScreen';
+import { addVisit } from '@/data/visits/visitStore';
+import { TEXTS } from '@/providers/texts';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { keepQueriesFresh } from '@/data/sync/keepQueriesFresh';
+import { useSession } from '@/data/session/sessionStore';
 import { openPhoneData, renderScreen } from '../support/renderApp';
 
 const SLOW_MACHINE = { timeout: 20_000 };

@@ -1,8 +1,8 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { usePlaceActions } from '../../src/features/gettingThere/hooks/usePlaceActions';
-import { AppProviders } from '../../src/providers/AppProviders';
-import { useToast } from '../../src/services/feedback/toasts';
+import { usePlaceActions } from '@/features/gettingThere/hooks/usePlaceActions';
+import { AppProviders } from '@/providers/AppProviders';
+import { useToast } from '@/services/feedback/toasts';
 
 const PLACE = { lat: 49.9352, lon: 14.1838 };
 

@@ -3,8 +3,8 @@ import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '@castles/core/test/places
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { catalogueOf } from '../../../bench/support/largeCatalogue';
-import { symbolNameOf } from '../../src/components/ui/symbolArt';
-import { MapCanvas } from '../../src/features/map/components/MapCanvas';
+import { symbolNameOf } from '@/components/ui/symbolArt';
+import { MapCanvas } from '@/features/map/components/MapCanvas';
 import {
   boundsOf,
   contains,
@@ -12,8 +12,8 @@ import {
   MIN_ZOOM,
   shifted,
   wholeCountry,
-} from '../../src/features/map/services/viewport';
-import '../../src/providers/AppProviders';
+} from '@/features/map/services/viewport';
+import '@/providers/AppProviders';
 import {
   becomeReady,
   countOf,

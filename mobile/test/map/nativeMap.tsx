@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { regionOf } from '../../src/features/map/components/google/regions';
+import { regionOf } from '@/features/map/components/google/regions';
 
 /** What is left of a 390 × 844 phone above its tab bar. */
 export const MAP_SIZE = { width: 390, height: 754 };

@@ -6,14 +6,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { BackHandler, Platform } from 'react-native';
 import Supercluster from 'supercluster';
-import { viewportOf } from '../../src/features/map/components/google/regions';
-import { PinMap } from '../../src/features/map/components/PinMap';
-import { MapScreen } from '../../src/features/map/screens/MapScreen';
-import { boundsOf, contains } from '../../src/features/map/services/viewport';
-import { phoneDatabase } from '../../src/services/database/phoneDatabase';
-import { useForeground } from '../../src/services/lifecycle/foreground';
-import { locationSource } from '../../src/services/location/locationSource';
-import { keepQueriesFresh } from '../../src/services/query/keepQueriesFresh';
+import { viewportOf } from '@/features/map/components/google/regions';
+import { PinMap } from '@/features/map/components/PinMap';
+import { MapScreen } from '@/features/map/screens/MapScreen';
+import { boundsOf, contains } from '@/features/map/services/viewport';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { useForeground } from '@/services/lifecycle/foreground';
+import { locationSource } from '@/services/location/locationSource';
+import { keepQueriesFresh } from '@/data/sync/keepQueriesFresh';
 import { renderScreen } from '../support/renderApp';
 import {
   flights,

@@ -5,10 +5,10 @@ import {
   shareOf,
   statisticsOf,
   visitRanges,
-} from '../../src/features/statistics/services/statistics';
-import { addVisit, deleteVisit } from '../../src/features/sync/services/visitStore';
-import { migrateDatabase } from '../../src/services/database/migrate';
-import { sqlDatabase } from '../../src/services/database/sqlDatabase';
+} from '@/features/statistics/services/statistics';
+import { addVisit, deleteVisit } from '@/data/visits/visitStore';
+import { migrateDatabase } from '@/services/database/migrate';
+import { sqlDatabase } from '@/services/database/sqlDatabase';
 import { sqliteDriver } from '../support/sqliteDriver';
 
 async function diaryWith(times) {

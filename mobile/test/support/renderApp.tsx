@@ -1,12 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
-import { openCatalogue } from '../../src/features/catalogue/services/catalogue.service';
-import { ScreenFrame } from '../../src/navigation/ScreenFrame';
-import { AppProviders } from '../../src/providers/AppProviders';
-import { migrateDatabase } from '../../src/services/database/migrate';
-import { phoneDatabase } from '../../src/services/database/phoneDatabase';
-import { queryClient } from '../../src/services/query/queryClient';
+import { openCatalogue } from '@/data/catalogue/catalogue.service';
+import { ScreenFrame } from '@/navigation/ScreenFrame';
+import { AppProviders } from '@/providers/AppProviders';
+import { migrateDatabase } from '@/services/database/migrate';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { queryClient } from '@/services/query/queryClient';
 
 const Stack = createNativeStackNavigator();
 

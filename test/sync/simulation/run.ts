@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { pragueDay } from '../../../core/src/pragueTime';
 import { seededRandom } from '../../../core/test/random';
 import { STARTER_MONUMENTS } from '../../../core/test/places';
-import { GUEST } from '../../../mobile/src/services/session/owner';
+import { GUEST } from '@/data/session/owner';
 import { inFlight, LOSING_REPLIES, openDevice, serverDiary } from '../device';
 import { diaryModel } from './model';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { type Glyph, Icon } from '../ui/Icon';
-import { Words } from '../ui/Words';
+import { type Glyph, Icon } from '@/components/ui/Icon';
+import { Words } from '@/components/ui/Words';
 
 const KINDS = {
   info: { box: 'bg-tint', tone: 'deep' },

@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { CallFailure } from '../../services/api/failure';
-import { Button } from '../ui/Button';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { CallFailure } from '@/services/api/failure';
+import { Button } from '@/components/ui/Button';
 import { Banner } from './Banner';
 import { Notice } from './Notice';
 

@@ -2,9 +2,9 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocationAccess } from '../../services/location/deviceLocation';
-import { openSystemSettings } from '../../services/location/systemSettings';
-import { Button } from '../ui/Button';
+import type { LocationAccess } from '@/services/location/deviceLocation';
+import { openSystemSettings } from '@/services/location/systemSettings';
+import { Button } from '@/components/ui/Button';
 import { Notice } from './Notice';
 
 interface LocationNoticeProps {

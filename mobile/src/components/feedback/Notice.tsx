@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { type Glyph, Icon } from '../ui/Icon';
-import { Heading, Words } from '../ui/Words';
+import { type Glyph, Icon } from '@/components/ui/Icon';
+import { Heading, Words } from '@/components/ui/Words';
 
 interface NoticeProps {
   glyph: Glyph;

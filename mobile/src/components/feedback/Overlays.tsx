@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOpenQuestion } from '../../services/feedback/dialogs';
-import { useToast } from '../../services/feedback/toasts';
-import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
-import { Words } from '../ui/Words';
+import { useOpenQuestion } from '@/services/feedback/dialogs';
+import { useToast } from '@/services/feedback/toasts';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Words } from '@/components/ui/Words';
 
 function QuestionSheet(): ReactElement | null {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
-import { colors } from '../../constants/theme';
+import { colors } from '@/constants/theme';
 
 const Placeholder = createShimmerPlaceholder(LinearGradient);
 const SHADES = [colors.well, colors.line, colors.well];

@@ -1,6 +1,6 @@
 import type { Credit } from '@castles/core/models/credit';
 import type { ReactElement } from 'react';
-import { openWebLink } from '../../services/links/openLink';
+import { openWebLink } from '@/services/links/openLink';
 import { Words } from './Words';
 
 const DOT = ' · ';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type ColorName, colors } from '../../constants/theme';
+import { type ColorName, colors } from '@/constants/theme';
 
 /** Import each from `lucide-react-native/icons/<name>`: the package's index would bundle them all. */
 export type Glyph = LucideIcon;

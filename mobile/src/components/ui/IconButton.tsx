@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import type { ColorName } from '../../constants/theme';
+import type { ColorName } from '@/constants/theme';
 import { type Glyph, Icon } from './Icon';
 
 interface IconButtonProps {

@@ -4,7 +4,7 @@ import { photoPath, type PhotoWidth } from '@castles/core/models/photo';
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SERVER_URL } from '../../services/api/serverUrl';
+import { SERVER_URL } from '@/services/api/serverUrl';
 
 interface MonumentPhotoProps {
   photo: Pick<Cover, 'id' | 'licence'> | null | undefined;

@@ -2,7 +2,7 @@ import { isLicensed } from '@castles/core/models/credit';
 import type { Monument } from '@castles/core/models/monument';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useMonumentWords } from '../../hooks/useMonumentWords';
+import { useMonumentWords } from '@/hooks/useMonumentWords';
 import { Card } from './Card';
 import { CreditLine } from './CreditLine';
 import { MonumentPhoto } from './MonumentPhoto';

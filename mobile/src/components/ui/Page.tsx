@@ -5,7 +5,7 @@ import { createContext, type ReactElement, type ReactNode, useContext } from 're
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TAB_ROUTES } from '../../constants/routes';
+import { TAB_ROUTES } from '@/constants/routes';
 import { IconButton } from './IconButton';
 import { Heading } from './Words';
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Pages } from '../../hooks/usePages';
-import { FailureBanner } from '../feedback/Failure';
-import { Loaded } from '../feedback/Loaded';
+import type { Pages } from '@/hooks/usePages';
+import { FailureBanner } from '@/components/feedback/Failure';
+import { Loaded } from '@/components/feedback/Loaded';
 import { Button } from './Button';
 import { LongList } from './LongList';
 

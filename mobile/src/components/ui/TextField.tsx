@@ -1,7 +1,7 @@
 import { countCharacters } from '@castles/core/text';
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { colors } from '../../constants/theme';
+import { colors } from '@/constants/theme';
 import { useReportedTyping } from './unsavedTyping';
 import { Words } from './Words';
 

@@ -1,5 +1,5 @@
 import type { Condition, MonumentType } from '@castles/core/models/monument';
-import { colors } from '../../constants/theme';
+import { colors } from '@/constants/theme';
 
 /** The one source of every map symbol. Screens draw it as vectors; `npm run markers` makes the phone map's PNGs of it. */
 

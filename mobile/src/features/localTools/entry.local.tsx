@@ -1,9 +1,9 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
-import { LinkRow } from '../../components/ui/LinkRow';
-import { Route } from '../../constants/routes';
-import type { ScreenSpec } from '../../navigation/screenSpec';
-import { goTo } from '../../services/navigation/goTo';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Route } from '@/constants/routes';
+import type { ScreenSpec } from '@/navigation/screenSpec';
+import { goTo } from '@/services/navigation/goTo';
 import { useToolTexts } from './hooks/useToolTexts';
 import { LocalToolsScreen } from './screens/LocalToolsScreen';
 

@@ -5,7 +5,7 @@ import type { Language } from '@castles/core/models/primitives';
 import { getLocales } from 'expo-localization';
 import i18next, { type Resource } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { preference } from '../storage/preferences';
+import { preference } from '@/services/storage/preferences';
 
 const chosenLanguage = preference<Language>('language');
 

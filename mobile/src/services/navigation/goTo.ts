@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { RouteName, RouteParams } from '../../constants/routes';
+import type { RouteName, RouteParams } from '@/constants/routes';
 
 export interface Mover {
   goTo(name: RouteName, params?: object): void;

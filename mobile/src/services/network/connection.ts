@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { create } from 'zustand';
-import { SERVER_URL } from '../api/serverUrl';
-import { onForeground } from '../lifecycle/foreground';
+import { SERVER_URL } from '@/services/api/serverUrl';
+import { onForeground } from '@/services/lifecycle/foreground';
 
 /** A hint for banners and retries. Only a call can tell whether the server is reached. */
 export const useConnection = create<{ isOnline: boolean }>(() => ({ isOnline: true }));

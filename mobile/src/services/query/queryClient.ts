@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { CallFailure } from '../api/failure';
-import { emitAppEvent } from '../appEvents';
+import { CallFailure } from '@/services/api/failure';
+import { emitAppEvent } from '@/services/appEvents';
 
 /** The first part of every query key: where its data comes from decides when it goes stale. */
 export const QueryRoot = { server: 'server', visits: 'visits', phone: 'phone' } as const;

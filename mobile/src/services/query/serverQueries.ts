@@ -1,4 +1,4 @@
-import { CallFailure } from '../api/failure';
+import { CallFailure } from '@/services/api/failure';
 import { queryClient, QueryRoot } from './queryClient';
 import { readAgain } from './readAgain';
 

@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../../components/ui/Page';
-import { Section } from '../../../components/ui/Section';
-import { Words } from '../../../components/ui/Words';
-import type { ScreenProps } from '../../../navigation/screenSpec';
+import { Page } from '@/components/ui/Page';
+import { Section } from '@/components/ui/Section';
+import { Words } from '@/components/ui/Words';
+import type { ScreenProps } from '@/navigation/screenSpec';
 
 const CONTACT = Constants.expoConfig?.extra?.contact as string | undefined;
 

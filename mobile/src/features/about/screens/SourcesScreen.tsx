@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { CreditLine } from '../../../components/ui/CreditLine';
-import { Page } from '../../../components/ui/Page';
-import { Words } from '../../../components/ui/Words';
+import { Card } from '@/components/ui/Card';
+import { CreditLine } from '@/components/ui/CreditLine';
+import { Page } from '@/components/ui/Page';
+import { Words } from '@/components/ui/Words';
 import { SOURCES } from '../constants/sources';
 
 const SOURCE_NAMES = Object.keys(SOURCES) as (keyof typeof SOURCES)[];

@@ -4,8 +4,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { TextField } from '../../../components/ui/TextField';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
 
 interface EmailFormProps {
   initialEmail: string;

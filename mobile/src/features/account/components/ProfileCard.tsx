@@ -4,10 +4,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Heading, Words } from '../../../components/ui/Words';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Heading, Words } from '@/components/ui/Words';
 
 export function ProfileCard({ user, onRename }: { user: User; onRename?: () => void }): ReactElement {
   const { t } = useTranslation('account');

@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm } from '../../../services/feedback/dialogs';
-import { showToast } from '../../../services/feedback/toasts';
-import { currentOwner } from '../../../services/session/sessionStore';
-import { useAccess } from '../../billing/hooks/useAccess';
+import { askToConfirm } from '@/services/feedback/dialogs';
+import { showToast } from '@/services/feedback/toasts';
+import { currentOwner } from '@/data/session/sessionStore';
+import { useAccess } from '@/data/plan/useAccess';
 import { deleteAccount } from '../services/deleteAccount.service';
-import { countUnsent } from '../services/ownedData';
+import { countUnsent } from '@/data/sync/recordKinds';
 import { signOut } from '../services/signOut.service';
 
 type Exit = UseMutationResult<void, Error, void>;

@@ -6,18 +6,18 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '../../../components/feedback/Banner';
-import { Notice } from '../../../components/feedback/Notice';
-import { Button } from '../../../components/ui/Button';
-import { Page } from '../../../components/ui/Page';
-import { Heading, Words } from '../../../components/ui/Words';
-import { Route } from '../../../constants/routes';
-import type { ScreenProps } from '../../../navigation/screenSpec';
-import { goTo } from '../../../services/navigation/goTo';
-import { useSession } from '../../../services/session/sessionStore';
+import { Banner } from '@/components/feedback/Banner';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import { Heading, Words } from '@/components/ui/Words';
+import { Route } from '@/constants/routes';
+import type { ScreenProps } from '@/navigation/screenSpec';
+import { goTo } from '@/services/navigation/goTo';
+import { useSession } from '@/data/session/sessionStore';
 import { EmailForm } from '../components/EmailForm';
 import { useSignIn } from '../hooks/useSignIn';
-import { LocalMailbox } from './LocalMailbox';
+import { LocalMailbox } from '../sections/LocalMailbox';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 

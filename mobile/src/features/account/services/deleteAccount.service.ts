@@ -1,10 +1,10 @@
 import { deleteMe, getMe } from '@castles/core/api/accounts';
-import { callServer } from '../../../services/api/callServer';
-import type { Owner } from '../../../services/session/owner';
-import { currentOwner, NO_SESSION, useSession } from '../../../services/session/sessionStore';
-import { storeSession } from '../../../services/session/storedSession';
-import { preference } from '../../../services/storage/preferences';
-import { wipeData } from './ownedData';
+import { callServer } from '@/data/session/callServer';
+import type { Owner } from '@/data/session/owner';
+import { currentOwner, NO_SESSION, useSession } from '@/data/session/sessionStore';
+import { storeSession } from '@/data/session/storedSession';
+import { preference } from '@/services/storage/preferences';
+import { wipeData } from '@/data/sync/recordKinds';
 import { recoveryKey } from './signInKeys';
 
 /** Set while a deletion's outcome is unknown. If its reply was lost, the next 401 means that it went through. */

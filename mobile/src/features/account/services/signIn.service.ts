@@ -8,13 +8,13 @@ import type { Language } from '@castles/core/models/primitives';
 import type { BrowserProvider, Provider } from '@castles/core/models/user';
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { callServer } from '../../../services/api/callServer';
-import { CallFailure } from '../../../services/api/failure';
-import { SERVER_URL } from '../../../services/api/serverUrl';
-import { emitAppEvent } from '../../../services/appEvents';
-import { useSession } from '../../../services/session/sessionStore';
-import { storeSession } from '../../../services/session/storedSession';
-import { adoptGuestData } from './ownedData';
+import { callServer } from '@/data/session/callServer';
+import { CallFailure } from '@/services/api/failure';
+import { SERVER_URL } from '@/services/api/serverUrl';
+import { emitAppEvent } from '@/services/appEvents';
+import { useSession } from '@/data/session/sessionStore';
+import { storeSession } from '@/data/session/storedSession';
+import { adoptGuestData } from '@/data/sync/recordKinds';
 import { recoveryKey, type SignInKey, signInKey } from './signInKeys';
 
 // In the browser preview the provider's pop-up ends by loading the app, which hands the result to its opener.

@@ -1,6 +1,6 @@
 import type { Provider } from '@castles/core/models/user';
-import { preference, type Preference } from '../../../services/storage/preferences';
-import { secret } from '../../../services/storage/secrets';
+import { preference, type Preference } from '@/services/storage/preferences';
+import { secret } from '@/services/storage/secrets';
 
 /** The server gets the challenge when a sign-in starts, and the verifier only from this device at its end. */
 export interface SignInKey {

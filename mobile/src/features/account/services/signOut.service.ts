@@ -1,7 +1,7 @@
 import { deleteSession } from '@castles/core/api/accounts';
-import { callServer } from '../../../services/api/callServer';
-import { NO_SESSION, useSession } from '../../../services/session/sessionStore';
-import { storeSession } from '../../../services/session/storedSession';
+import { callServer } from '@/data/session/callServer';
+import { NO_SESSION, useSession } from '@/data/session/sessionStore';
+import { storeSession } from '@/data/session/storedSession';
 
 /** Works offline. The account's rows stay on the phone, out of sight until it returns. */
 export async function signOut(): Promise<void> {

@@ -1,12 +1,12 @@
-import { onAppEvent } from '../../../services/appEvents';
-import { onForeground } from '../../../services/lifecycle/foreground';
-import { onReconnect } from '../../../services/network/connection';
-import { useSession } from '../../../services/session/sessionStore';
-import { readSession, storeSession } from '../../../services/session/storedSession';
+import { onAppEvent } from '@/services/appEvents';
+import { onForeground } from '@/services/lifecycle/foreground';
+import { onReconnect } from '@/services/network/connection';
+import { useSession } from '@/data/session/sessionStore';
+import { readSession, storeSession } from '@/data/session/storedSession';
 import { deletionAskedFor, forgetAccount } from './deleteAccount.service';
-import { adoptGuestData } from './ownedData';
+import { adoptGuestData } from '@/data/sync/recordKinds';
 import { refreshProfile } from './profile.service';
-import { requestSignIn } from './requestSignIn.service';
+import { requestSignIn } from '@/data/session/requestSignIn.service';
 
 async function handleRefusal(refused: string): Promise<void> {
   const deleted = await deletionAskedFor.read();

@@ -2,9 +2,9 @@ import { DAY_MS } from '@castles/core/durations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Section } from '../../../components/ui/Section';
-import { Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
+import { Section } from '@/components/ui/Section';
+import { Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
 import { formatPrice } from '../services/prices';
 import type { Offer } from '../types';
 

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/ui/Icon';
-import { Heading, Words } from '../../../components/ui/Words';
+import { Icon } from '@/components/ui/Icon';
+import { Heading, Words } from '@/components/ui/Words';
 import { type Pitch, PITCH_GLYPHS } from './pitches';
 
 const BENEFITS = ['info', 'travel', 'diary', 'events', 'lists', 'content'] as const;

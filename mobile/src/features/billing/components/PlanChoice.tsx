@@ -4,9 +4,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../../../components/ui/Icon';
-import { Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
+import { Icon } from '@/components/ui/Icon';
+import { Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
 import { formatPrice, monthlyShareOf, yearlySavingPercent } from '../services/prices';
 import type { Offer } from '../types';
 

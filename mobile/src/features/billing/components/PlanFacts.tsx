@@ -1,10 +1,10 @@
 import { isSubscriber } from '@castles/core/entitlement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { FactRow } from '../../../components/ui/FactRow';
-import { Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
+import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
+import { Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
 import { formatPrice } from '../services/prices';
 import type { PlanSummary } from '../types';
 

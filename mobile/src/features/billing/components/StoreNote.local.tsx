@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Words } from '../../../components/ui/Words';
+import { Words } from '@/components/ui/Words';
 import { useBillingToolTexts } from '../local/useBillingToolTexts';
 
 export function StoreNote(): ReactNode {

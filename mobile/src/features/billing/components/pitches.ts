@@ -11,7 +11,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Users from 'lucide-react-native/icons/users';
-import type { Glyph } from '../../../components/ui/Icon';
+import type { Glyph } from '@/components/ui/Icon';
 
 export type Pitch = PremiumCapability | 'general';
 

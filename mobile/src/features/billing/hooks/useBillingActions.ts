@@ -1,11 +1,11 @@
 import { isSubscriber } from '@castles/core/entitlement';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useFailureMessage } from '../../../hooks/useFailureMessage';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { StoreFailure } from '../services/billing.service';
 import { checkOut, confirmPlan, manageSubscription, restorePurchases } from '../services/checkout.service';
 import type { Feedback, Offer, PlanProblem } from '../types';
-import { useAccess } from './useAccess';
+import { useAccess } from '@/data/plan/useAccess';
 
 export { manageSubscription };
 

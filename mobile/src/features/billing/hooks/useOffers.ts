@@ -1,7 +1,7 @@
 import type { Audience } from '@castles/core/access';
 import { mayStartTrial } from '@castles/core/entitlement';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { QueryRoot } from '../../../services/query/queryClient';
+import { QueryRoot } from '@/services/query/queryClient';
 import { billing } from '../services/billing.service';
 import type { Offer } from '../types';
 

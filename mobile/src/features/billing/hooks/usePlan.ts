@@ -1,6 +1,6 @@
-import { useSession } from '../../../services/session/sessionStore';
+import { useSession } from '@/data/session/sessionStore';
 import { summarisePlan } from '../services/planSummary';
-import { usePlanState } from '../services/standing';
+import { usePlanState } from '@/data/plan/planState';
 import type { PlanSummary } from '../types';
 
 export function usePlan(): PlanSummary {

@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { queryClient, QueryRoot } from '../../../services/query/queryClient';
+import { queryClient, QueryRoot } from '@/services/query/queryClient';
 import { noticeDue, type NoticeKind } from '../services/planSummary';
-import { hasSeenNotice, markNoticeSeen } from '../services/seenNotices.service';
+import { hasSeenNotice, markNoticeSeen } from '@/data/plan/seenNotices.service';
 import type { PlanSummary } from '../types';
 
 /** A lapse is told once. A coming charge or a failed payment returns at each start until it is dismissed. */

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../services/feedback/toasts';
-import { goBack } from '../../../services/navigation/goTo';
-import { takeWantedAction } from '../services/unlock.service';
+import { showToast } from '@/services/feedback/toasts';
+import { goBack } from '@/services/navigation/goTo';
+import { takeWantedAction } from '@/data/plan/unlock.service';
 
 /**
  * Closes the Paywall and does what the user had tapped, however Premium came: a purchase, a restore, an approval,

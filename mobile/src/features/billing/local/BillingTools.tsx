@@ -2,12 +2,12 @@ import { causeStoreEvent, setLocalEntitlement, STORE_EVENTS } from '@castles/cor
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { FailureBanner } from '../../../components/feedback/Failure';
-import { Button } from '../../../components/ui/Button';
-import { Chip, ChipRow, ChoiceChips } from '../../../components/ui/Chip';
-import { Section } from '../../../components/ui/Section';
-import { Words } from '../../../components/ui/Words';
-import { callServer } from '../../../services/api/callServer';
+import { FailureBanner } from '@/components/feedback/Failure';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow, ChoiceChips } from '@/components/ui/Chip';
+import { Section } from '@/components/ui/Section';
+import { Words } from '@/components/ui/Words';
+import { callServer } from '@/data/session/callServer';
 import { PlanFacts } from '../components/PlanFacts';
 import { usePlan } from '../hooks/usePlan';
 import { billing } from '../services/billing.service';

@@ -1,4 +1,4 @@
-import { useFormats } from '../../../hooks/useFormats';
+import { useFormats } from '@/hooks/useFormats';
 
 // Kept out of the app's namespaces, so that a release build holds none of these words.
 const TEXTS = {

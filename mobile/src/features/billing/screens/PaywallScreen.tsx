@@ -3,14 +3,14 @@ import { isSubscriber } from '@castles/core/entitlement';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/feedback/Notice';
-import { Page } from '../../../components/ui/Page';
-import type { ScreenProps } from '../../../navigation/screenSpec';
+import { Notice } from '@/components/feedback/Notice';
+import { Page } from '@/components/ui/Page';
+import type { ScreenProps } from '@/navigation/screenSpec';
 import { usePlan } from '../hooks/usePlan';
 import { useReturnWhenUnlocked } from '../hooks/useReturnWhenUnlocked';
-import { PaywallOffers } from './PaywallOffers';
-import { PlanProblemView } from './PlanProblemView';
-import { CurrentPlan } from './PlanSection';
+import { PaywallOffers } from '../sections/PaywallOffers';
+import { PlanProblemView } from '../sections/PlanProblemView';
+import { CurrentPlan } from '../sections/PlanSection';
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation('billing');

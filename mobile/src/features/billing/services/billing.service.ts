@@ -1,10 +1,10 @@
 import { mayStartTrial } from '@castles/core/entitlement';
 import type { PlanId } from '@castles/core/models/plan';
-import { currentOwner } from '../../../services/session/sessionStore';
+import { currentOwner } from '@/data/session/sessionStore';
 import type { BillingService, PurchaseOutcome, RestoreOutcome } from '../types';
-import { checkPlan } from './planCache.service';
+import { checkPlan } from '@/data/plan/planCache.service';
 import { deliverReceipt, presentReceipt } from './receipts.service';
-import { currentAudience, usePlanState } from './standing';
+import { currentAudience, usePlanState } from '@/data/plan/planState';
 import { storeAdapter } from './storeAdapter';
 
 /** The store could not sell. `cause` is its own error. */

@@ -1,11 +1,11 @@
 import { isSubscriber, mayStartTrial } from '@castles/core/entitlement';
-import { openWebLink } from '../../../services/links/openLink';
-import { requestSignIn } from '../../account/services/requestSignIn.service';
+import { openWebLink } from '@/services/links/openLink';
+import { requestSignIn } from '@/data/session/requestSignIn.service';
 import type { Offer, PurchaseOutcome, RestoreOutcome } from '../types';
 import { billing } from './billing.service';
 import { problemOf } from './planProblem';
 import { resendReceipts } from './receipts.service';
-import { currentAudience, usePlanState } from './standing';
+import { currentAudience, usePlanState } from '@/data/plan/planState';
 import { storeAdapter } from './storeAdapter';
 
 export type CheckoutOutcome = PurchaseOutcome | 'trialUsed';

@@ -1,7 +1,7 @@
 import { isSubscriber } from '@castles/core/entitlement';
 import { standingOf } from '@castles/core/planCache';
 import type { PlanProblem } from '../types';
-import type { PlanState } from './standing';
+import type { PlanState } from '@/data/plan/planState';
 
 export function problemOf(plan: PlanState, hasToken: boolean): PlanProblem | null {
   const { audience, isUnconfirmed } = standingOf(plan.cache);

@@ -5,7 +5,7 @@ import type { Subscription } from '@castles/core/models/plan';
 import { serverTimeOf, standingOf } from '@castles/core/planCache';
 import type { PlanSummary } from '../types';
 import { problemOf } from './planProblem';
-import type { PlanState } from './standing';
+import type { PlanState } from '@/data/plan/planState';
 
 const TRIAL_NOTICE_DAYS = 3;
 

@@ -1,13 +1,13 @@
 import { ReceiptRefusal, submitReceipt } from '@castles/core/api/billing';
 import { grantsPremium, type Receipt } from '@castles/core/models/plan';
-import { callServer } from '../../../services/api/callServer';
-import { CallFailure } from '../../../services/api/failure';
-import { phoneDatabase } from '../../../services/database/phoneDatabase';
-import type { Owner } from '../../../services/session/owner';
-import { currentOwner } from '../../../services/session/sessionStore';
+import { callServer } from '@/data/session/callServer';
+import { CallFailure } from '@/services/api/failure';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import type { Owner } from '@/data/session/owner';
+import { currentOwner } from '@/data/session/sessionStore';
 import type { ReceiptOutcome } from '../types';
-import { adoptStatus } from './planCache.service';
-import { usePlanState } from './standing';
+import { adoptStatus } from '@/data/plan/planCache.service';
+import { usePlanState } from '@/data/plan/planState';
 import { storeAdapter } from './storeAdapter';
 
 const unsentReceipts = (owner: Owner): Promise<Receipt[]> =>

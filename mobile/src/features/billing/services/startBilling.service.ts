@@ -2,21 +2,17 @@ import { type Capability, isPremiumCapability } from '@castles/core/access';
 import { MINUTE_MS } from '@castles/core/durations';
 import { isSubscriber } from '@castles/core/entitlement';
 import { timeLeftMs } from '@castles/core/planCache';
-import { onAppEvent } from '../../../services/appEvents';
-import { useForeground } from '../../../services/lifecycle/foreground';
-import { onReconnect } from '../../../services/network/connection';
-import {
-  dropServerQueries,
-  onQueryForbidden,
-  refetchServerQueries,
-} from '../../../services/query/serverQueries';
-import { currentOwner, useSession } from '../../../services/session/sessionStore';
-import { agePlanCache, checkPlan, openPlanCache } from './planCache.service';
+import { onAppEvent } from '@/services/appEvents';
+import { useForeground } from '@/services/lifecycle/foreground';
+import { onReconnect } from '@/services/network/connection';
+import { dropServerQueries, onQueryForbidden, refetchServerQueries } from '@/services/query/serverQueries';
+import { currentOwner, useSession } from '@/data/session/sessionStore';
+import { agePlanCache, checkPlan, openPlanCache } from '@/data/plan/planCache.service';
 import { problemOf } from './planProblem';
 import { deliverReceipt, resendReceipts } from './receipts.service';
-import { audienceIn, isNewSession, mayNow, usePlanState } from './standing';
+import { audienceIn, isNewSession, mayNow, usePlanState } from '@/data/plan/planState';
 import { storeAdapter } from './storeAdapter';
-import { unlock } from './unlock.service';
+import { unlock } from '@/data/plan/unlock.service';
 
 /** While the app is open and online, the 24 hours offline start afresh this often. */
 const REFRESH_MS = 15 * MINUTE_MS;

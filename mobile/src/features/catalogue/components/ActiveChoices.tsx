@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Words } from '../../../components/ui/Words';
+import { IconButton } from '@/components/ui/IconButton';
+import { Words } from '@/components/ui/Words';
 import type { ListChoices } from '../types';
 
 /** What is narrowing or ordering the list, with the way to undo it. Without choices it shows nothing. */

@@ -2,10 +2,10 @@ import { CONDITIONS, MONUMENT_TYPES, REGIONS } from '@castles/core/models/monume
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { Chip, ChipRow, ChoiceChips } from '../../../components/ui/Chip';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Words } from '../../../components/ui/Words';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow, ChoiceChips } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Words } from '@/components/ui/Words';
 import { type ListChoices, SORT_ORDERS } from '../types';
 
 interface AnyOfProps<Value> {

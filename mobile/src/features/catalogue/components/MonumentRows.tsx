@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { LongList } from '../../../components/ui/LongList';
-import { MonumentRow } from '../../../components/ui/MonumentRow';
-import { Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
+import { LongList } from '@/components/ui/LongList';
+import { MonumentRow } from '@/components/ui/MonumentRow';
+import { Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
 import type { ListedMonument } from '../types';
 
 interface MonumentRowsProps {

@@ -1,9 +1,9 @@
 import { nearestFirst } from '@castles/core/geo';
 import { filterMonuments, NO_FILTER } from '@castles/core/monumentFilter';
 import { useMemo, useState } from 'react';
-import { useAccess } from '../../billing/hooks/useAccess';
+import { useAccess } from '@/data/plan/useAccess';
 import type { ListChoices, ListedMonument } from '../types';
-import { useCatalogue } from './useCatalogue';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useSteadyPosition } from './useSteadyPosition';
 
 export const DEFAULT_CHOICES: ListChoices = { ...NO_FILTER, sort: 'name' };

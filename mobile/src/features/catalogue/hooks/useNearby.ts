@@ -1,7 +1,7 @@
 import { nearestFirst } from '@castles/core/geo';
 import { useMemo } from 'react';
 import type { ListedMonument } from '../types';
-import { useCatalogue } from './useCatalogue';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useSteadyPosition } from './useSteadyPosition';
 
 export const NEARBY_RADIUS_M = 25_000;

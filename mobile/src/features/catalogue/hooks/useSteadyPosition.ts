@@ -1,6 +1,6 @@
 import { distanceM, type Position } from '@castles/core/geo';
 import { useEffect, useState } from 'react';
-import { type PositionState, usePosition } from '../../../hooks/usePosition';
+import { type PositionState, usePosition } from '@/hooks/usePosition';
 
 const STEP_M = 50;
 const WAIT_MS = 15_000;

@@ -3,14 +3,14 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice } from '../../../components/feedback/Notice';
-import { Page } from '../../../components/ui/Page';
-import { SearchField } from '../../../components/ui/SearchField';
-import { Route } from '../../../constants/routes';
-import { goTo } from '../../../services/navigation/goTo';
-import { useVisited } from '../../diary/hooks/useVisited';
+import { Notice } from '@/components/feedback/Notice';
+import { Page } from '@/components/ui/Page';
+import { SearchField } from '@/components/ui/SearchField';
+import { Route } from '@/constants/routes';
+import { goTo } from '@/services/navigation/goTo';
+import { useVisited } from '@/data/visits/diary/useVisited';
 import { MonumentRows } from '../components/MonumentRows';
-import { useMonumentSearch } from '../hooks/useMonumentSearch';
+import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Line, Text } from 'react-native-svg';
-import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
-import { colors, fonts } from '../../../constants/theme';
-import { useFormats } from '../../../hooks/useFormats';
+import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
+import { colors, fonts } from '@/constants/theme';
+import { useFormats } from '@/hooks/useFormats';
 
 const SIZE = 248;
 const EDGE = SIZE / 2 - 1;

@@ -4,8 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip } from '../../../components/ui/Chip';
-import { Words } from '../../../components/ui/Words';
+import { Chip } from '@/components/ui/Chip';
+import { Words } from '@/components/ui/Words';
 
 interface ReachChoiceProps {
   monuments: readonly Monument[];

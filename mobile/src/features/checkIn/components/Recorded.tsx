@@ -2,8 +2,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { Heading, Words } from '../../../components/ui/Words';
+import { Button } from '@/components/ui/Button';
+import { Heading, Words } from '@/components/ui/Words';
 import type { RecordedVisit } from '../types';
 import { Stamp } from './Stamp';
 

@@ -3,8 +3,8 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import Svg, { Circle, Polygon } from 'react-native-svg';
-import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
-import { colors } from '../../../constants/theme';
+import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
+import { colors } from '@/constants/theme';
 
 const TEETH = 28;
 const EDGE = Array.from({ length: TEETH * 2 }, (_, corner) => {

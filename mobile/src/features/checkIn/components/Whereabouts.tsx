@@ -3,8 +3,8 @@ import type { Monument } from '@castles/core/models/monument';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
-import { Heading, Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
+import { Heading, Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
 import { RangeDial } from './RangeDial';
 
 const ROOM_FOR_BOTH = 660;

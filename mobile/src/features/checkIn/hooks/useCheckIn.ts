@@ -3,8 +3,8 @@ import type { Monument } from '@castles/core/models/monument';
 import { useFocusEffect } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useCallback, useRef, useState } from 'react';
-import { Route } from '../../../constants/routes';
-import { goTo } from '../../../services/navigation/goTo';
+import { Route } from '@/constants/routes';
+import { goTo } from '@/services/navigation/goTo';
 import { recordVisit } from '../services/recordVisit.service';
 import type { RecordedVisit } from '../types';
 

@@ -1,7 +1,7 @@
 import { CHECK_IN_LIMITS, type UsableFix } from '@castles/core/checkIn';
 import { useEffect, useRef, useState } from 'react';
-import { type PositionState, usePosition } from '../../../hooks/usePosition';
-import { useForeground } from '../../../services/lifecycle/foreground';
+import { type PositionState, usePosition } from '@/hooks/usePosition';
+import { useForeground } from '@/services/lifecycle/foreground';
 import { useUsableFix } from './useUsableFix';
 
 interface Locating extends Omit<PositionState, 'fix'> {

@@ -3,10 +3,10 @@ import { isUsableFix, judgePresence } from '@castles/core/checkIn';
 import type { Fix } from '@castles/core/models/fix';
 import type { Monument } from '@castles/core/models/monument';
 import { randomUUID } from 'expo-crypto';
-import { useCatalogueIndex } from '../../catalogue/services/catalogue.service';
-import { writeDiary } from '../../diary/services/changeVisit.service';
-import { placeIdOf, readCheckInsOfDay, readPlaceIds } from '../../diary/services/diaryStore';
-import { addVisit, type LocalVisit } from '../../sync/services/visitStore';
+import { useCatalogueIndex } from '@/data/catalogue/catalogue.service';
+import { writeDiary } from '@/data/visits/changeVisit.service';
+import { placeIdOf, readCheckInsOfDay, readPlaceIds } from '@/data/visits/diary/diaryStore';
+import { addVisit, type LocalVisit } from '@/data/visits/visitStore';
 import type { RecordedVisit } from '../types';
 
 export const checkInAt = (

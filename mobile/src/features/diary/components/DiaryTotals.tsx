@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
-import type { Collection } from '../types';
+import { Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
+import type { Collection } from '@/data/visits/diary/types';
 
 function Total({ count, unit }: { count: number; unit: 'visitUnit' | 'placeUnit' }): ReactElement {
   const { t } = useTranslation('diary');

@@ -2,8 +2,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { Icon } from '../../../components/ui/Icon';
-import { Words } from '../../../components/ui/Words';
+import { Icon } from '@/components/ui/Icon';
+import { Words } from '@/components/ui/Words';
 
 export function GuestHint({ onSignIn }: { onSignIn: () => void }): ReactElement {
   const { t } = useTranslation('diary');

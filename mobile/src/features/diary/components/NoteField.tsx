@@ -2,8 +2,8 @@ import { NOTE_MAX_CHARACTERS } from '@castles/core/models/visit';
 import { fitsIn } from '@castles/core/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../../components/ui/TextField';
-import { isValidNote } from '../services/note';
+import { TextField } from '@/components/ui/TextField';
+import { isValidNote } from '@/data/visits/note';
 
 export function NoteField({
   note,

@@ -6,8 +6,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/ui/Icon';
-import { Words } from '../../../components/ui/Words';
+import { Icon } from '@/components/ui/Icon';
+import { Words } from '@/components/ui/Words';
 
 const LOOKS = {
   local: { glyph: Smartphone, tone: 'muted' },

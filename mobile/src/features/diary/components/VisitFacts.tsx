@@ -2,10 +2,10 @@ import { distanceM } from '@castles/core/geo';
 import type { Monument } from '@castles/core/models/monument';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { FactRow } from '../../../components/ui/FactRow';
-import { useFormats } from '../../../hooks/useFormats';
-import type { LocalVisit } from '../../sync/services/visitStore';
+import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
+import { useFormats } from '@/hooks/useFormats';
+import type { LocalVisit } from '@/data/visits/visitStore';
 import { backupStateOf } from './SyncMark';
 
 interface VisitFactsProps {

@@ -1,8 +1,8 @@
 import BookX from 'lucide-react-native/icons/book-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/feedback/Notice';
-import { Button } from '../../../components/ui/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
 
 export function VisitGone({ onOpenDiary }: { onOpenDiary: () => void }): ReactElement {
   const { t } = useTranslation('diary');

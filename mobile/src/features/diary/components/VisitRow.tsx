@@ -3,12 +3,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
-import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
-import { Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
-import type { DiaryVisit } from '../types';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
+import { Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
+import type { DiaryVisit } from '@/data/visits/diary/types';
 import { backupStateOf, SyncMark } from './SyncMark';
 
 const SYMBOL_SIZE = 40;

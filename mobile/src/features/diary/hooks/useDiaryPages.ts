@@ -2,12 +2,12 @@ import { fromPragueClock, pragueDay } from '@castles/core/pragueTime';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
-import { useFormats } from '../../../hooks/useFormats';
-import { phoneDatabase } from '../../../services/database/phoneDatabase';
-import { QueryRoot } from '../../../services/query/queryClient';
-import { currentOwner } from '../../../services/session/sessionStore';
-import { readDiaryPage } from '../services/diaryStore';
-import type { DiaryVisit } from '../types';
+import { useFormats } from '@/hooks/useFormats';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { QueryRoot } from '@/services/query/queryClient';
+import { currentOwner } from '@/data/session/sessionStore';
+import { readDiaryPage } from '@/data/visits/diary/diaryStore';
+import type { DiaryVisit } from '@/data/visits/diary/types';
 
 /** The first page fills a screen at once; the later ones keep ahead of a fast scroll. */
 const sizeOfPage = (after: DiaryVisit | undefined): number => (after ? 200 : 20);

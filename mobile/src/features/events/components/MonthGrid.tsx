@@ -5,9 +5,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Heading, Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
+import { IconButton } from '@/components/ui/IconButton';
+import { Heading, Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
 
 interface MonthGridProps {
   chosen: string;

@@ -2,9 +2,9 @@ import { getEvent, getEventCalendar, getEventPage } from '@castles/core/api/even
 import type { MonumentEvent } from '@castles/core/models/event';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { type Pages, usePages } from '../../../hooks/usePages';
-import { callServer } from '../../../services/api/callServer';
-import { QueryRoot } from '../../../services/query/queryClient';
+import { type Pages, usePages } from '@/hooks/usePages';
+import { callServer } from '@/data/session/callServer';
+import { QueryRoot } from '@/services/query/queryClient';
 
 const TYPING_PAUSE_MS = 250;
 

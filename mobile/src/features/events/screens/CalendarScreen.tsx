@@ -3,14 +3,14 @@ import { pragueDay } from '@castles/core/pragueTime';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FailureBanner } from '../../../components/feedback/Failure';
-import { Notice } from '../../../components/feedback/Notice';
-import { Page } from '../../../components/ui/Page';
-import { PagedList } from '../../../components/ui/PagedList';
-import { PremiumOnly } from '../../billing/screens/PremiumOnly';
+import { FailureBanner } from '@/components/feedback/Failure';
+import { Notice } from '@/components/feedback/Notice';
+import { Page } from '@/components/ui/Page';
+import { PagedList } from '@/components/ui/PagedList';
+import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { MonthGrid } from '../components/MonthGrid';
 import { useEventCounts, useEventPages } from '../hooks/useEvents';
-import { EventRow } from './EventRow';
+import { EventRow } from '../sections/EventRow';
 
 function Calendar(): ReactElement {
   const { t } = useTranslation('events');

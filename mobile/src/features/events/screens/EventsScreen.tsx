@@ -4,17 +4,17 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice } from '../../../components/feedback/Notice';
-import { Chip, ChipRow } from '../../../components/ui/Chip';
-import { LinkRow } from '../../../components/ui/LinkRow';
-import { Page } from '../../../components/ui/Page';
-import { PagedList } from '../../../components/ui/PagedList';
-import { SearchField } from '../../../components/ui/SearchField';
-import { Route } from '../../../constants/routes';
-import { goTo } from '../../../services/navigation/goTo';
-import { useAccess } from '../../billing/hooks/useAccess';
+import { Notice } from '@/components/feedback/Notice';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Page } from '@/components/ui/Page';
+import { PagedList } from '@/components/ui/PagedList';
+import { SearchField } from '@/components/ui/SearchField';
+import { Route } from '@/constants/routes';
+import { goTo } from '@/services/navigation/goTo';
+import { useAccess } from '@/data/plan/useAccess';
 import { useEventPages, useSettledQuery } from '../hooks/useEvents';
-import { EventRow } from './EventRow';
+import { EventRow } from '../sections/EventRow';
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation('events');

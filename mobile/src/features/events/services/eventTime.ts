@@ -1,7 +1,7 @@
 import { lastDayBefore } from '@castles/core/calendar';
 import type { MonumentEvent } from '@castles/core/models/event';
 import { fromPragueClock, pragueDay } from '@castles/core/pragueTime';
-import type { Formats } from '../../../services/i18n/formats';
+import type { Formats } from '@/services/i18n/formats';
 
 /** When an event takes place, in Prague time, with no hour that its source did not give. */
 export function describeEventTime(

@@ -1,7 +1,7 @@
 import type { Poi } from '@castles/core/models/poi';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CreditLine } from '../../../components/ui/CreditLine';
+import { CreditLine } from '@/components/ui/CreditLine';
 
 /** Each source of these places, once. */
 export function PlaceCredits({ pois }: { pois: readonly Poi[] }): ReactElement {

@@ -1,7 +1,7 @@
 import { distanceM, type Position } from '@castles/core/geo';
 import type { Fix } from '@castles/core/models/fix';
 import { POI_REACH_M } from '@castles/core/models/poi';
-import { usePosition } from '../../../hooks/usePosition';
+import { usePosition } from '@/hooks/usePosition';
 
 /** A little beyond the farthest stop, so that someone who has just got off there counts as close. */
 const CLOSE_M = POI_REACH_M.stop + 1000;

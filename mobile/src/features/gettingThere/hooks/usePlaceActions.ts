@@ -3,7 +3,7 @@ import { coordinatesText } from '@castles/core/wayfinding';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { showToast } from '../../../services/feedback/toasts';
+import { showToast } from '@/services/feedback/toasts';
 import { mapsLink } from '../services/mapsLink';
 
 export interface PlaceActions {

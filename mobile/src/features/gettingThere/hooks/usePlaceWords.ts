@@ -4,7 +4,7 @@ import type { Poi } from '@castles/core/models/poi';
 import { compassPoint, walkingMinutes } from '@castles/core/wayfinding';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormats } from '../../../hooks/useFormats';
+import { useFormats } from '@/hooks/useFormats';
 
 /** A place in the user's language. */
 export interface PlaceWords {

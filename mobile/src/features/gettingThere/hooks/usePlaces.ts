@@ -3,7 +3,7 @@ import type { Fix } from '@castles/core/models/fix';
 import type { Poi } from '@castles/core/models/poi';
 import { placesToFrame } from '@castles/core/wayfinding';
 import { useMemo, useState } from 'react';
-import type { Pin } from '../../map/components/PinMap';
+import type { Pin } from '@/features/map/components/PinMap';
 import type { PlaceCardProps } from '../components/PlaceCard';
 import { symbolOf } from '../services/placeSymbol';
 import { useCloseFix } from './useCloseFix';

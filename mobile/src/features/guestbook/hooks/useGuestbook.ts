@@ -2,12 +2,12 @@ import { deleteEntry, getGuestbook, getOwnEntries } from '@castles/core/api/gues
 import type { GuestbookEntry, OwnEntry } from '@castles/core/models/guestbook';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { type Pages, usePages } from '../../../hooks/usePages';
-import { callServer } from '../../../services/api/callServer';
-import { onAppEvent } from '../../../services/appEvents';
-import { QueryRoot } from '../../../services/query/queryClient';
-import { useSession } from '../../../services/session/sessionStore';
-import { BY_PEOPLE, refetchWhatPeopleWrote } from '../../moderation/hooks/useModeration';
+import { type Pages, usePages } from '@/hooks/usePages';
+import { callServer } from '@/data/session/callServer';
+import { onAppEvent } from '@/services/appEvents';
+import { QueryRoot } from '@/services/query/queryClient';
+import { useSession } from '@/data/session/sessionStore';
+import { BY_PEOPLE, refetchWhatPeopleWrote } from '@/features/moderation/hooks/useModeration';
 import { writeEntry } from '../services/writeEntry.service';
 
 export function useLatestEntries(

@@ -1,15 +1,15 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/feedback/Notice';
-import { Page } from '../../../components/ui/Page';
-import { PagedList } from '../../../components/ui/PagedList';
-import { Heading } from '../../../components/ui/Words';
-import type { ScreenProps } from '../../../navigation/screenSpec';
-import { PremiumOnly } from '../../billing/screens/PremiumOnly';
-import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
+import { Notice } from '@/components/feedback/Notice';
+import { Page } from '@/components/ui/Page';
+import { PagedList } from '@/components/ui/PagedList';
+import { Heading } from '@/components/ui/Words';
+import type { ScreenProps } from '@/navigation/screenSpec';
+import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useBookPages } from '../hooks/useGuestbook';
-import { EntryCard } from './EntryCard';
+import { EntryCard } from '../sections/EntryCard';
 
 function WholeBook({ monumentId }: { monumentId: string }): ReactElement {
   const { t } = useTranslation('guestbook');

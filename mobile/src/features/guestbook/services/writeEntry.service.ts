@@ -1,6 +1,6 @@
 import { createEntry, getOwnEntries } from '@castles/core/api/guestbook';
-import { callServer } from '../../../services/api/callServer';
-import { CallFailure } from '../../../services/api/failure';
+import { callServer } from '@/data/session/callServer';
+import { CallFailure } from '@/services/api/failure';
 
 export async function writeEntry(monumentId: string, visitId: string, text: string): Promise<void> {
   const params = { monumentId };

@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Words } from '../../../components/ui/Words';
-import type { Step } from '../services/changeLists.service';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Words } from '@/components/ui/Words';
+import type { Step } from '@/data/lists/changeLists.service';
 
 interface ArrangeRowProps {
   name: string;

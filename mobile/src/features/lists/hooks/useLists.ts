@@ -5,12 +5,12 @@ import type { Monument } from '@castles/core/models/monument';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureMessage } from '../../../hooks/useFailureMessage';
-import { phoneDatabase } from '../../../services/database/phoneDatabase';
-import { currentOwner } from '../../../services/session/sessionStore';
-import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
-import { listChanges, ListLimitError } from '../services/changeLists.service';
-import { type KeptList, LISTS_KEY, readLists } from '../services/listStore';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { currentOwner } from '@/data/session/sessionStore';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { listChanges, ListLimitError } from '@/data/lists/changeLists.service';
+import { type KeptList, LISTS_KEY, readLists } from '@/data/lists/listStore';
 
 export interface CustomList {
   id: string;

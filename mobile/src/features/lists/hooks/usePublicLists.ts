@@ -1,10 +1,10 @@
 import { getPublicList, getPublicLists } from '@castles/core/api/lists';
 import type { PublicList } from '@castles/core/models/list';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type Pages, usePages } from '../../../hooks/usePages';
-import { callServer } from '../../../services/api/callServer';
-import { QueryRoot } from '../../../services/query/queryClient';
-import { BY_PEOPLE } from '../../moderation/hooks/useModeration';
+import { type Pages, usePages } from '@/hooks/usePages';
+import { callServer } from '@/data/session/callServer';
+import { QueryRoot } from '@/services/query/queryClient';
+import { BY_PEOPLE } from '@/features/moderation/hooks/useModeration';
 
 export function usePublicLists(): Pages<PublicList> {
   return usePages([BY_PEOPLE, 'publicLists'], async (after) => {

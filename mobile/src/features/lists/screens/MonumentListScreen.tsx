@@ -2,17 +2,17 @@ import { FAVOURITES_ID, NOTABLE_ID } from '@castles/core/models/list';
 import List from 'lucide-react-native/icons/list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '../../../components/feedback/Loaded';
-import { Notice } from '../../../components/feedback/Notice';
-import { Button } from '../../../components/ui/Button';
-import { Page } from '../../../components/ui/Page';
-import { Route } from '../../../constants/routes';
-import type { ScreenProps } from '../../../navigation/screenSpec';
-import { goBack, goTo } from '../../../services/navigation/goTo';
-import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
+import { Loaded } from '@/components/feedback/Loaded';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import { Route } from '@/constants/routes';
+import type { ScreenProps } from '@/navigation/screenSpec';
+import { goBack, goTo } from '@/services/navigation/goTo';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useOwnLists } from '../hooks/useLists';
-import { CustomListView } from './CustomListView';
-import { ListedMonuments } from './ListedMonuments';
+import { CustomListView } from '../sections/CustomListView';
+import { ListedMonuments } from '../sections/ListedMonuments';
 
 export function MonumentListScreen({ route }: ScreenProps<'MonumentList'>): ReactElement {
   const { id } = route.params;

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Loaded } from '../../../components/feedback/Loaded';
-import { Page } from '../../../components/ui/Page';
-import { Heading } from '../../../components/ui/Words';
-import type { ScreenProps } from '../../../navigation/screenSpec';
-import { goBack } from '../../../services/navigation/goTo';
-import { PremiumOnly } from '../../billing/screens/PremiumOnly';
-import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
-import { ReportButton } from '../../moderation/screens/ReportButton';
+import { Loaded } from '@/components/feedback/Loaded';
+import { Page } from '@/components/ui/Page';
+import { Heading } from '@/components/ui/Words';
+import type { ScreenProps } from '@/navigation/screenSpec';
+import { goBack } from '@/services/navigation/goTo';
+import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { ReportButton } from '@/features/moderation/sections/ReportButton';
 import { monumentsOf } from '../hooks/useLists';
 import { usePublicList } from '../hooks/usePublicLists';
-import { ListedMonuments } from './ListedMonuments';
+import { ListedMonuments } from '../sections/ListedMonuments';
 
 function SharedList({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('lists');

@@ -1,13 +1,13 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/feedback/Notice';
-import { LinkRow } from '../../../components/ui/LinkRow';
-import { Page } from '../../../components/ui/Page';
-import { PagedList } from '../../../components/ui/PagedList';
-import { Route } from '../../../constants/routes';
-import { goTo } from '../../../services/navigation/goTo';
-import { PremiumOnly } from '../../billing/screens/PremiumOnly';
+import { Notice } from '@/components/feedback/Notice';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Page } from '@/components/ui/Page';
+import { PagedList } from '@/components/ui/PagedList';
+import { Route } from '@/constants/routes';
+import { goTo } from '@/services/navigation/goTo';
+import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { usePublicLists } from '../hooks/usePublicLists';
 
 function PublicListRows(): ReactElement {

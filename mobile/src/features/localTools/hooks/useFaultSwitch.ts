@@ -1,7 +1,7 @@
 import { type FaultMode, getFault, setFault } from '@castles/core/api/local/fault';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { callServer } from '../../../services/api/callServer';
-import { QueryRoot } from '../../../services/query/queryClient';
+import { callServer } from '@/data/session/callServer';
+import { QueryRoot } from '@/services/query/queryClient';
 
 interface FaultSwitch {
   mode: FaultMode | undefined;

@@ -2,10 +2,10 @@ import type { ClockFields, ClockProblem } from '@castles/core/manualVisit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Section } from '../../../components/ui/Section';
-import { TextField } from '../../../components/ui/TextField';
-import { Words } from '../../../components/ui/Words';
-import { colors } from '../../../constants/theme';
+import { Section } from '@/components/ui/Section';
+import { TextField } from '@/components/ui/TextField';
+import { Words } from '@/components/ui/Words';
+import { colors } from '@/constants/theme';
 
 const GROUPS = { date: ['day', 'month', 'year'], time: ['hour', 'minute'] } as const;
 const MARKED = { borderColor: colors.danger };

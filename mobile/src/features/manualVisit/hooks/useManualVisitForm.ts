@@ -8,10 +8,10 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
-import { isValidNote } from '../../diary/services/note';
-import type { LocalVisit } from '../../sync/services/visitStore';
-import { type DraftPhotos, useDraftPhotos } from '../../visitPhotos/hooks/useDraftPhotos';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { isValidNote } from '@/data/visits/note';
+import type { LocalVisit } from '@/data/visits/visitStore';
+import { type DraftPhotos, useDraftPhotos } from '@/features/visitPhotos/hooks/useDraftPhotos';
 import { addManualVisit, moveManualVisit } from '../services/saveManualVisit.service';
 
 interface Values extends ClockFields {

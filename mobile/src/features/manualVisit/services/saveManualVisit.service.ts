@@ -1,7 +1,7 @@
-import { writeDiary } from '../../diary/services/changeVisit.service';
-import { storedNote } from '../../diary/services/note';
-import { addVisit, editVisit } from '../../sync/services/visitStore';
-import { addPhotos } from '../../visitPhotos/services/photoStore';
+import { writeDiary } from '@/data/visits/changeVisit.service';
+import { storedNote } from '@/data/visits/note';
+import { addVisit, editVisit } from '@/data/visits/visitStore';
+import { addPhotos } from '@/data/photos/photoStore';
 
 interface PlaceAndTime {
   id: string;

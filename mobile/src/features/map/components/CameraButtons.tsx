@@ -5,8 +5,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '../../../components/ui/Chip';
-import { IconButton } from '../../../components/ui/IconButton';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 
 interface CameraButtonsProps {
   hasFix: boolean;

@@ -2,7 +2,7 @@ import { type Condition, CONDITIONS } from '@castles/core/models/monument';
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { colors } from '../../../constants/theme';
+import { colors } from '@/constants/theme';
 import { CONDITION_COLORS } from './markerStyle';
 
 /** The side of the square that holds a bubble and takes its taps. */

@@ -2,9 +2,9 @@ import { type Condition, CONDITIONS, MONUMENT_TYPES } from '@castles/core/models
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Heading, Words } from '../../../components/ui/Words';
+import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
+import { Sheet } from '@/components/ui/Sheet';
+import { Heading, Words } from '@/components/ui/Words';
 import { ClusterBubble } from './ClusterBubble';
 
 const TWELVE_MONUMENTS = CONDITIONS.flatMap((condition) =>

@@ -4,9 +4,9 @@ import { type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Supercluster from 'supercluster';
-import { sizeOnMap } from '../../../components/ui/symbolArt';
-import { SymbolDrawing } from '../../../components/ui/SymbolDrawing';
-import { useFormats } from '../../../hooks/useFormats';
+import { sizeOnMap } from '@/components/ui/symbolArt';
+import { SymbolDrawing } from '@/components/ui/SymbolDrawing';
+import { useFormats } from '@/hooks/useFormats';
 import {
   ASKED_VIEWS,
   type Cluster,

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, Platform, Text, View } from 'react-native';
-import { openWebLink } from '../../../services/links/openLink';
+import { openWebLink } from '@/services/links/openLink';
 import type { Size } from '../types';
 
 /** The strip along the bottom that holds Google's logo and our credit. Nothing may be put over it. */

@@ -4,11 +4,11 @@ import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Banner } from '../../../components/feedback/Banner';
-import { Chip } from '../../../components/ui/Chip';
-import { Icon } from '../../../components/ui/Icon';
-import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
-import { Words } from '../../../components/ui/Words';
+import { Banner } from '@/components/feedback/Banner';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
+import { Words } from '@/components/ui/Words';
 
 interface MapTopBarProps {
   isOnline: boolean;

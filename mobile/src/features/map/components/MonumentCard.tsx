@@ -4,14 +4,14 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { CreditLine } from '../../../components/ui/CreditLine';
-import { IconButton } from '../../../components/ui/IconButton';
-import { MonumentPhoto } from '../../../components/ui/MonumentPhoto';
-import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
-import { Heading, Words } from '../../../components/ui/Words';
-import { useFormats } from '../../../hooks/useFormats';
-import { useMonumentWords } from '../../../hooks/useMonumentWords';
+import { Button } from '@/components/ui/Button';
+import { CreditLine } from '@/components/ui/CreditLine';
+import { IconButton } from '@/components/ui/IconButton';
+import { MonumentPhoto } from '@/components/ui/MonumentPhoto';
+import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
+import { Heading, Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
+import { useMonumentWords } from '@/hooks/useMonumentWords';
 
 interface MonumentCardProps {
   monument: Monument;

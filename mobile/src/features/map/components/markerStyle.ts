@@ -1,5 +1,5 @@
-import { CONDITION_PAINTS } from '../../../components/ui/symbolArt';
-import { colors } from '../../../constants/theme';
+import { CONDITION_PAINTS } from '@/components/ui/symbolArt';
+import { colors } from '@/constants/theme';
 
 /** What lies on top of what. The user's dot is lowest, so that it never takes a tap from their monument. */
 export const MARKER_LEVEL = { position: 1, point: 2, ring: 3, selected: 4 } as const;

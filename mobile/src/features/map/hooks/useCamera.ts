@@ -2,7 +2,7 @@ import type { Fix } from '@castles/core/models/fix';
 import { isAbroad } from '@castles/core/regionOutlines';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../services/feedback/toasts';
+import { showToast } from '@/services/feedback/toasts';
 import { aroundUser } from '../services/flights';
 import { rememberViewport } from '../services/lastViewport';
 import { wholeCountry, withinZoomRange } from '../services/viewport';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PositionState } from '../../../hooks/usePosition';
-import { showToast } from '../../../services/feedback/toasts';
+import type { PositionState } from '@/hooks/usePosition';
+import { showToast } from '@/services/feedback/toasts';
 import type { Camera } from './useCamera';
 
 export interface LocateButton {

@@ -1,8 +1,8 @@
 import type { Monument } from '@castles/core/models/monument';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { symbolNameOf } from '../../../components/ui/symbolArt';
-import { useMonumentWords } from '../../../hooks/useMonumentWords';
+import { symbolNameOf } from '@/components/ui/symbolArt';
+import { useMonumentWords } from '@/hooks/useMonumentWords';
 import type { PointLook } from '../types';
 
 /** How each monument looks on the map. The function stays the same until a visit or the language changes. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../../navigation/screenSpec';
+import type { ScreenProps } from '@/navigation/screenSpec';
 import { MapFrame } from '../components/MapFrame';
 import { useLastViewport } from '../hooks/useLastViewport';
 import { canShowMap } from '../services/mapKey';
-import { MonumentMap } from './MonumentMap';
-import { NoMapPage } from './NoMapPage';
+import { MonumentMap } from '../sections/MonumentMap';
+import { NoMapPage } from '../sections/NoMapPage';
 
 export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   const last = useLastViewport();

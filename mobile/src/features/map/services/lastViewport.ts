@@ -1,6 +1,6 @@
 import { latSchema, lonSchema } from '@castles/core/models/primitives';
 import { z } from 'zod';
-import { preference } from '../../../services/storage/preferences';
+import { preference } from '@/services/storage/preferences';
 import type { Viewport } from '../types';
 import { withinZoomRange } from './viewport';
 

@@ -1,7 +1,7 @@
 import type { Position } from '@castles/core/geo';
 import type { Fix } from '@castles/core/models/fix';
 import type { Condition } from '@castles/core/models/monument';
-import type { SymbolName } from '../../../components/ui/symbolArt';
+import type { SymbolName } from '@/components/ui/symbolArt';
 
 /** The middle of the view, and its zoom: the world is 256 × 2^zoom points wide, for Google and Leaflet alike. */
 export interface Viewport extends Position {

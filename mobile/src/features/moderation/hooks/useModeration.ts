@@ -1,11 +1,11 @@
 import { blockUser, createReport, getBlocks, unblockUser } from '@castles/core/api/moderation';
 import type { BlockedUser, Report } from '@castles/core/models/report';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callServer } from '../../../services/api/callServer';
-import { QueryRoot } from '../../../services/query/queryClient';
-import { readAgain } from '../../../services/query/readAgain';
-import { useSession } from '../../../services/session/sessionStore';
-import { requestSignIn } from '../../account/services/requestSignIn.service';
+import { callServer } from '@/data/session/callServer';
+import { QueryRoot } from '@/services/query/queryClient';
+import { readAgain } from '@/services/query/readAgain';
+import { useSession } from '@/data/session/sessionStore';
+import { requestSignIn } from '@/data/session/requestSignIn.service';
 
 /** Follows the root in the key of every query that a report, a block or an entry can change. */
 export const BY_PEOPLE = 'byPeople';

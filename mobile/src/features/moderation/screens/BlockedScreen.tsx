@@ -3,13 +3,13 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FailureBanner } from '../../../components/feedback/Failure';
-import { Loaded } from '../../../components/feedback/Loaded';
-import { Notice } from '../../../components/feedback/Notice';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { Page } from '../../../components/ui/Page';
-import { Words } from '../../../components/ui/Words';
+import { FailureBanner } from '@/components/feedback/Failure';
+import { Loaded } from '@/components/feedback/Loaded';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Page } from '@/components/ui/Page';
+import { Words } from '@/components/ui/Words';
 import { useBlockedUsers, useOwnAccount, useUnblocking } from '../hooks/useModeration';
 
 function BlockedRow({ user: { id, displayName } }: { user: BlockedUser }): ReactElement {

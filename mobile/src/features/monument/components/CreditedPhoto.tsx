@@ -5,10 +5,10 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { CreditLine } from '../../../components/ui/CreditLine';
-import { Icon } from '../../../components/ui/Icon';
-import { MonumentPhoto } from '../../../components/ui/MonumentPhoto';
-import { Words } from '../../../components/ui/Words';
+import { CreditLine } from '@/components/ui/CreditLine';
+import { Icon } from '@/components/ui/Icon';
+import { MonumentPhoto } from '@/components/ui/MonumentPhoto';
+import { Words } from '@/components/ui/Words';
 
 export type ShownPhoto = Credit & { id: string };
 

@@ -1,9 +1,9 @@
 import type { TextBlock } from '@castles/core/models/textBlock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { CreditLine } from '../../../components/ui/CreditLine';
-import { Words } from '../../../components/ui/Words';
+import { Button } from '@/components/ui/Button';
+import { CreditLine } from '@/components/ui/CreditLine';
+import { Words } from '@/components/ui/Words';
 
 /** Whole paragraphs are shown until about this many characters, and the rest on request. */
 const OPENING_CHARACTERS = 280;

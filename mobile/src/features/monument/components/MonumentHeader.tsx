@@ -3,10 +3,10 @@ import type { Monument } from '@castles/core/models/monument';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { FactRow } from '../../../components/ui/FactRow';
-import { MonumentSymbol } from '../../../components/ui/MonumentSymbol';
-import { Words } from '../../../components/ui/Words';
+import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
+import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
+import { Words } from '@/components/ui/Words';
 import { CreditedPhoto, type ShownPhoto } from './CreditedPhoto';
 import { MonumentScene } from './MonumentScene';
 

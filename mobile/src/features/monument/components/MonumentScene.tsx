@@ -2,7 +2,7 @@ import type { MonumentType } from '@castles/core/models/monument';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { colors } from '../../../constants/theme';
+import { colors } from '@/constants/theme';
 
 /** Each stands on y = 96 around x = 180. Inner shapes are windows and gates. */
 const OUTLINES: Record<MonumentType, string> = {

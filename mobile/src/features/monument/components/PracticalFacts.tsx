@@ -2,13 +2,13 @@ import type { MonumentDetail } from '@castles/core/api/monument';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { CreditLine } from '../../../components/ui/CreditLine';
-import { FactRow } from '../../../components/ui/FactRow';
-import { LinkRow } from '../../../components/ui/LinkRow';
-import { Words } from '../../../components/ui/Words';
-import { openWebLink } from '../../../services/links/openLink';
-import { OpeningHoursRows } from './OpeningHoursRows';
+import { Card } from '@/components/ui/Card';
+import { CreditLine } from '@/components/ui/CreditLine';
+import { FactRow } from '@/components/ui/FactRow';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Words } from '@/components/ui/Words';
+import { openWebLink } from '@/services/links/openLink';
+import { OpeningHoursRows } from '@/features/openingHours/components/OpeningHoursRows';
 
 const hostOf = (url: string): string => url.replace(/^https?:\/\/(www\.)?|\/$/gi, '');
 

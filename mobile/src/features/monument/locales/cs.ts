@@ -24,15 +24,6 @@ export const cs = {
     fee: { yes: 'Platí se', no: 'Zdarma' },
     mayChange: 'Otevírací doba i ceny se mění. Před delší cestou si je ověřte.',
   },
-  hours: {
-    day: { Mo: 'po', Tu: 'út', We: 'st', Th: 'čt', Fr: 'pá', Sa: 'so', Su: 'ne', PH: 'svátky' },
-    datePattern: 'D. M.',
-    allYear: 'Celý rok',
-    daily: 'Denně',
-    closed: 'Zavřeno',
-    allDay: 'Nonstop',
-    laterRowHolds: 'Kde se řádky překrývají, platí ten nižší.',
-  },
   photos: {
     title: 'Fotografie',
     of: '{{name}}: fotografie',

@@ -24,15 +24,6 @@ export const en = {
     fee: { yes: 'Paid entry', no: 'Free' },
     mayChange: 'Hours and prices change. Check them before a long trip.',
   },
-  hours: {
-    day: { Mo: 'Mon', Tu: 'Tue', We: 'Wed', Th: 'Thu', Fr: 'Fri', Sa: 'Sat', Su: 'Sun', PH: 'holidays' },
-    datePattern: 'D MMM',
-    allYear: 'All year',
-    daily: 'Daily',
-    closed: 'Closed',
-    allDay: 'Open 24 hours',
-    laterRowHolds: 'Where rows overlap, the lower one applies.',
-  },
   photos: {
     title: 'Photos',
     of: '{{name}}: photos',

@@ -3,16 +3,16 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Loaded } from '../../../components/feedback/Loaded';
-import { Notice } from '../../../components/feedback/Notice';
-import { LongList } from '../../../components/ui/LongList';
-import { Page } from '../../../components/ui/Page';
-import type { ScreenProps } from '../../../navigation/screenSpec';
+import { Loaded } from '@/components/feedback/Loaded';
+import { Notice } from '@/components/feedback/Notice';
+import { LongList } from '@/components/ui/LongList';
+import { Page } from '@/components/ui/Page';
+import type { ScreenProps } from '@/navigation/screenSpec';
 import { CreditedPhoto } from '../components/CreditedPhoto';
-import { DetailStatus } from './DetailStatus';
-import { useMonumentDetail } from '../hooks/useMonumentDetail';
-import { GalleryTeaser } from './DetailSections';
-import { MissingMonument } from './MissingMonument';
+import { DetailStatus } from '../sections/DetailStatus';
+import { useMonumentDetail } from '@/data/details/useMonumentDetail';
+import { GalleryTeaser } from '../sections/DetailSections';
+import { MissingMonument } from '../sections/MissingMonument';
 
 export function GalleryScreen({ route: { params } }: ScreenProps<'Gallery'>): ReactElement {
   const { t } = useTranslation('monument');

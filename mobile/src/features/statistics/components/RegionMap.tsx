@@ -4,10 +4,10 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Words } from '../../../components/ui/Words';
-import { colors } from '../../../constants/theme';
-import { useFormats } from '../../../hooks/useFormats';
-import { project, screenOf, wholeCountry } from '../../map/services/viewport';
+import { Words } from '@/components/ui/Words';
+import { colors } from '@/constants/theme';
+import { useFormats } from '@/hooks/useFormats';
+import { project, screenOf, wholeCountry } from '@/features/map/services/viewport';
 import { visitRanges } from '../services/statistics';
 import type { Tally } from '../types';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FactRow } from '../../../components/ui/FactRow';
-import { Words } from '../../../components/ui/Words';
+import { FactRow } from '@/components/ui/FactRow';
+import { Words } from '@/components/ui/Words';
 import type { Tally } from '../types';
 
 export interface TallyRowProps {

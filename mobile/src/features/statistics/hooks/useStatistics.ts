@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { phoneDatabase } from '../../../services/database/phoneDatabase';
-import { QueryRoot } from '../../../services/query/queryClient';
-import { currentOwner } from '../../../services/session/sessionStore';
-import { useCatalogue } from '../../catalogue/hooks/useCatalogue';
-import { collectionOf, type PlaceTally, readTallies } from '../../diary/services/diaryStore';
-import type { Collection } from '../../diary/types';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { QueryRoot } from '@/services/query/queryClient';
+import { currentOwner } from '@/data/session/sessionStore';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { collectionOf, type PlaceTally, readTallies } from '@/data/visits/diary/diaryStore';
+import type { Collection } from '@/data/visits/diary/types';
 import { readVisitsByYear, statisticsOf } from '../services/statistics';
 import type { Statistics, YearTally } from '../types';
 

@@ -1,9 +1,9 @@
 import type { Catalogue } from '@castles/core/catalogue';
 import { type Monument, MONUMENT_TYPES, REGIONS } from '@castles/core/models/monument';
 import { pragueClock } from '@castles/core/pragueTime';
-import type { Sql } from '../../../services/database/sqlDatabase';
-import type { Owner } from '../../../services/session/owner';
-import type { PlaceTally } from '../../diary/services/diaryStore';
+import type { Sql } from '@/services/database/sqlDatabase';
+import type { Owner } from '@/data/session/owner';
+import type { PlaceTally } from '@/data/visits/diary/diaryStore';
 import type { Statistics, Tally, YearTally } from '../types';
 
 export async function readVisitsByYear(db: Sql, owner: Owner): Promise<YearTally[]> {

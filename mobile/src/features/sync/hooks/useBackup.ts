@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { isDiskFull } from '../../../hooks/useFailureMessage';
-import { CallFailure } from '../../../services/api/failure';
-import { QueryRoot } from '../../../services/query/queryClient';
-import { readAgain } from '../../../services/query/readAgain';
-import { useSession } from '../../../services/session/sessionStore';
-import { type BackupStatus, readBackupStatus, syncEverything } from '../services/backupStatus.service';
-import { useSyncProgress } from '../services/startSync.service';
+import { isDiskFull } from '@/hooks/useFailureMessage';
+import { CallFailure } from '@/services/api/failure';
+import { QueryRoot } from '@/services/query/queryClient';
+import { readAgain } from '@/services/query/readAgain';
+import { useSession } from '@/data/session/sessionStore';
+import { type BackupStatus, readBackupStatus, syncEverything } from '@/data/sync/backupStatus.service';
+import { useSyncProgress } from '@/data/sync/startSync.service';
 
 const BACKUP_KEY = [QueryRoot.visits, 'backup'];
 

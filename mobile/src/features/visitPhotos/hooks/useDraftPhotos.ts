@@ -1,9 +1,9 @@
 import { PHOTO_LIMITS } from '@castles/core/api/media';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { releaseFiles } from '../services/fileKeeping';
-import { pickPhotos } from '../services/pickPhotos.service';
-import type { PickedPhotos } from '../types';
+import { releaseFiles } from '@/data/photos/fileKeeping';
+import { pickPhotos } from '@/data/photos/pickPhotos.service';
+import type { PickedPhotos } from '@/data/photos/types';
 
 export interface DraftPhotos {
   ids: string[];

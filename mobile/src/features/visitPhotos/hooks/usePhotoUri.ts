@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { QueryRoot } from '../../../services/query/queryClient';
-import { photoUri } from '../services/visitPhotos.service';
+import { QueryRoot } from '@/services/query/queryClient';
+import { photoUri } from '@/data/photos/visitPhotos.service';
 
 export function usePhotoUri(id: string): UseQueryResult<string | null> {
   return useQuery({

@@ -1,11 +1,11 @@
 import { PHOTO_LIMITS } from '@castles/core/api/media';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { phoneDatabase } from '../../../services/database/phoneDatabase';
-import { QueryRoot } from '../../../services/query/queryClient';
-import { currentOwner } from '../../../services/session/sessionStore';
-import { readPhotos } from '../services/photoStore';
-import { pickPhotosFor, removePhoto, retryUploads } from '../services/visitPhotos.service';
-import type { PickedPhotos, VisitPhoto } from '../types';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { QueryRoot } from '@/services/query/queryClient';
+import { currentOwner } from '@/data/session/sessionStore';
+import { readPhotos } from '@/data/photos/photoStore';
+import { pickPhotosFor, removePhoto, retryUploads } from '@/data/photos/visitPhotos.service';
+import type { PickedPhotos, VisitPhoto } from '@/data/photos/types';
 
 interface VisitPhotos {
   photos: UseQueryResult<VisitPhoto[]>;

@@ -1,7 +1,7 @@
 import type { Position } from '@castles/core/geo';
 import type { LatLng, Region } from 'react-native-maps';
-import { boundsOf, fitted } from '../../services/viewport';
-import type { Size, Viewport } from '../../types';
+import { boundsOf, fitted } from '@/features/map/services/viewport';
+import type { Size, Viewport } from '@/features/map/types';
 
 export const coordinateOf = ({ lat, lon }: Position): LatLng => ({ latitude: lat, longitude: lon });
 

@@ -1,4 +1,4 @@
-import type { Pixel } from '../../services/viewport';
+import type { Pixel } from '@/features/map/services/viewport';
 
 export interface Box {
   left: number;

@@ -3,11 +3,18 @@ import type { Fix } from '@castles/core/models/fix';
 import { CONDITIONS, REGIONS } from '@castles/core/models/monument';
 import { BORDER, REGION_OUTLINES, type Ring } from '@castles/core/regionOutlines';
 import type { TFunction } from 'i18next';
-import { sizeOnMap } from '../../../../components/ui/symbolArt';
-import { colors, fonts } from '../../../../constants/theme';
-import type { Formats } from '../../../../services/i18n/formats';
-import { boundsOf, contains, metresPerPoint, type Pixel, project, screenOf } from '../../services/viewport';
-import type { MapPoint, PointLook, Size, Viewport } from '../../types';
+import { sizeOnMap } from '@/components/ui/symbolArt';
+import { colors, fonts } from '@/constants/theme';
+import type { Formats } from '@/services/i18n/formats';
+import {
+  boundsOf,
+  contains,
+  metresPerPoint,
+  type Pixel,
+  project,
+  screenOf,
+} from '@/features/map/services/viewport';
+import type { MapPoint, PointLook, Size, Viewport } from '@/features/map/types';
 import { ACCURACY_TINT, CONDITION_COLORS } from '../markerStyle';
 import { boxAround, type Name, type TypeStyle, writeNames } from './lettering';
 import { CITIES, NEIGHBOURS, REGION_LOOKS } from './placeNames';

@@ -1,7 +1,7 @@
 import { latLngBounds, type Map as LeafletMap, map as createMap } from 'leaflet';
 import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
-import { FLIGHT_MS, MAX_ZOOM, MIN_ZOOM } from '../../services/viewport';
-import type { MapCanvasProps, MapPoint, Viewport } from '../../types';
+import { FLIGHT_MS, MAX_ZOOM, MIN_ZOOM } from '@/features/map/services/viewport';
+import type { MapCanvasProps, MapPoint, Viewport } from '@/features/map/types';
 
 /** There is nothing to see further out, and so no way to find the country again. */
 const CENTRAL_EUROPE = latLngBounds([38, 2], [60, 29]);

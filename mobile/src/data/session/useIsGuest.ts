@@ -1,0 +1,3 @@
+import { useSession } from './sessionStore';
+
+export const useIsGuest = (): boolean => useSession(({ user }) => user === null);

@@ -1,0 +1,4 @@
+import { Route } from '@/constants/routes';
+import { goTo } from '@/services/navigation/goTo';
+
+export const openVisit = (id: string): void => goTo(Route.Visit, { id });

@@ -1,7 +1,0 @@
-import type { OwnedData } from '../../../services/database/ownedData';
-
-export const ownedSavedDetails: OwnedData = {
-  async wipe(tx, owner) {
-    await tx.run('DELETE FROM saved_details WHERE owner = ?', owner);
-  },
-};
