@@ -5,6 +5,7 @@ import { visitPhotoTables } from './migrations/004-visit-photos';
 import { listTables } from './migrations/005-lists';
 import { savedDetailTables } from './migrations/006-saved-details';
 import { billingTables } from './migrations/007-billing';
+import { draftAndDiaryTables } from './migrations/008-drafts-and-diary';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** A released migration never changes: add the next one. */
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   listTables,
   savedDetailTables,
   billingTables,
+  draftAndDiaryTables,
 ];
 
 export class NewerDatabaseError extends Error {}
