@@ -20,7 +20,7 @@ interface FailureDetails {
   capability?: Capability;
 }
 
-const PASSING: readonly FailureKind[] = ['unreachable', 'timeout', 'badReply', 'server', 'rateLimited'];
+const TEMPORARY: readonly FailureKind[] = ['unreachable', 'timeout', 'badReply', 'server', 'rateLimited'];
 
 export class CallFailure extends Error {
   readonly kind: FailureKind;
@@ -35,7 +35,12 @@ export class CallFailure extends Error {
   }
 
   /** The same call may succeed later. */
+  get isTemporary(): boolean {
+    return TEMPORARY.includes(this.kind);
+  }
+
+  /** @deprecated Use `isTemporary`. */
   get isPassing(): boolean {
-    return PASSING.includes(this.kind);
+    return this.isTemporary;
   }
 }
