@@ -32,10 +32,12 @@ export function fitsIn(text: string, maxCharacters: number): boolean {
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
 
-/** Text that a user typed, limited in characters as people count them. */
+export const isStorable = (text: string): boolean => !UNSTORABLE.test(text);
+
+/** Any text that a user may have stored, limited in characters as people count them. See also `textRules`. */
 export function userText(maxCharacters: number): z.ZodString {
   return z
     .string()
     .refine((text) => fitsIn(text, maxCharacters), `Longer than ${maxCharacters} characters`)
-    .refine((text) => !UNSTORABLE.test(text), 'Holds a NUL or a broken character');
+    .refine(isStorable, 'Holds a NUL or a broken character');
 }
