@@ -6,6 +6,7 @@ import { listTables } from './migrations/005-lists';
 import { savedDetailTables } from './migrations/006-saved-details';
 import { billingTables } from './migrations/007-billing';
 import { draftAndDiaryTables } from './migrations/008-drafts-and-diary';
+import { tripTables } from './migrations/009-trips-offline';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** A released migration never changes: add the next one. */
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   savedDetailTables,
   billingTables,
   draftAndDiaryTables,
+  tripTables,
 ];
 
 export class NewerDatabaseError extends Error {}
