@@ -24,3 +24,7 @@ export function indexCatalogue(current: readonly Monument[], retired: readonly R
     byId: (id) => known.get(id),
   };
 }
+
+/** The id under which a monument counts: its own, or that of the monument that it was merged into. */
+export const placeIdOf = (catalogue: Catalogue, monumentId: string): string =>
+  catalogue.byId(monumentId)?.id ?? monumentId;
