@@ -1,3 +1,5 @@
+import { REGIONS } from '@castles/core/models/monument';
+
 export const cs = {
   appName: 'Castle Visit Tracker',
   tab: { Map: 'Mapa', List: 'Seznam', Events: 'Akce', Diary: 'Deník', Account: 'Účet' },
@@ -14,6 +16,7 @@ export const cs = {
   couldNotLoad: 'Nepodařilo se načíst',
   needsPremium: 'vyžaduje Premium',
   visited: 'Navštíveno',
+  notable: 'Významná',
   tooLong: 'Zkraťte text na {{max}} znaků.',
   monuments_one: '{{count, number}} památka',
   monuments_few: '{{count, number}} památky',
@@ -28,9 +31,11 @@ export const cs = {
     limited: 'Přístup je omezený nebo neověřený. Před cestou si ho ověřte.',
     ruin: 'Zřícenina nebo uzavřená budova. Prohlédnete si ji zvenčí.',
   },
+  region: Object.fromEntries(REGIONS.map((region) => [region, region])),
   discard: { title: 'Zahodit změny?', confirm: 'Zahodit', cancel: 'Pokračovat v úpravách' },
   failure: {
-    unreachable: 'Je potřeba připojení. Zkuste to, až budete mít signál.',
+    unreachable: 'Náš server není dostupný. Zkuste to za chvíli.',
+    offline: 'Je potřeba připojení. Zkuste to, až budete mít signál.',
     timeout: 'Server neodpověděl včas.',
     badReply: 'Síť nás nepustila dál. K Wi-Fi se možná musíte nejdřív přihlásit.',
     server: 'Náš server má potíže. Zkuste to za chvíli.',

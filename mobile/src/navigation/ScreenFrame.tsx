@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Overlays } from '@/components/feedback/Overlays';
 import { IsModalContext } from '@/components/ui/Page';
+import { TapShield } from '@/components/ui/TapShield';
 import { WhileFocused } from './WhileFocused';
 
 export function ScreenFrame({
@@ -17,6 +18,7 @@ export function ScreenFrame({
       <WhileFocused role="main">
         {children}
         {isFocused && <Overlays />}
+        {isModal && <TapShield />}
       </WhileFocused>
     </IsModalContext>
   );

@@ -3,9 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/constants/theme';
-import { useMover } from '@/services/navigation/goTo';
-import { linking, mover, navigationRef, TABS_SCREEN } from './movement';
+import { setNavigator } from '@/services/navigation/goTo';
+import { appNavigator, linking, navigationRef, TABS_SCREEN } from './appNavigator';
 import { ScreenFrame } from './ScreenFrame';
 import { SCREENS } from './screens';
 import { stackOptions } from './stackOptions';
@@ -29,13 +30,18 @@ export function ScreenTree(): ReactElement {
       linking={linking}
       theme={THEME}
       documentTitle={{ formatter: () => t('appName') }}
-      onReady={() => useMover.setState({ mover })}
+      onReady={() => setNavigator(appNavigator)}
     >
       <Root.Navigator screenOptions={stackOptions('card')}>
         <Root.Screen
           name={TABS_SCREEN}
           component={TabStacks}
-          layout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+          layout={({ children }) => (
+            <WhileFocused>
+              {children}
+              <TapShield />
+            </WhileFocused>
+          )}
         />
         <Root.Group
           screenOptions={stackOptions('fullScreenModal')}

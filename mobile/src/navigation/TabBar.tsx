@@ -6,8 +6,9 @@ import List from 'lucide-react-native/icons/list';
 import Map from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { type Glyph, Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { TAB_ROUTES, type TabRoute } from '@/constants/routes';
 import { PlanNotice } from '@/features/billing/sections/PlanNotice';
 
@@ -36,9 +37,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const tab = TAB_ROUTES[index] ?? TAB_ROUTES[0];
           const isCurrent = index === state.index;
           return (
-            <Pressable
+            <Tappable
               key={route.key}
               role="tab"
+              isRepeatable
               aria-selected={isCurrent}
               onPress={() => open(route)}
               className="min-h-14 flex-1 items-center justify-center gap-0.5 active:bg-well"
@@ -51,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               >
                 {t(`tab.${tab}`)}
               </Text>
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { TAB_ROUTES, type TabRoute } from '@/constants/routes';
-import { stackOf } from './movement';
+import { stackOf } from './appNavigator';
 import { ScreenFrame } from './ScreenFrame';
 import { SCREENS } from './screens';
 import { stackOptions } from './stackOptions';

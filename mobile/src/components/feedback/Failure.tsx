@@ -2,8 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
-import { CallFailure } from '@/services/api/failure';
+import { useFailureCause, useFailureMessage } from '@/hooks/useFailureMessage';
 import { Button } from '@/components/ui/Button';
 import { Banner } from './Banner';
 import { Notice } from './Notice';
@@ -13,15 +12,14 @@ interface FailureProps {
   onRetry?: () => void;
 }
 
-const isOffline = (error: unknown): boolean => error instanceof CallFailure && error.kind === 'unreachable';
-
 /** A failure that leaves nothing else to show. */
 export function FailureNotice({ error, onRetry }: FailureProps): ReactElement {
   const { t } = useTranslation();
   const message = useFailureMessage()(error);
-  const title = t(isOffline(error) ? 'offline' : 'couldNotLoad');
+  const isOffline = useFailureCause()(error) === 'offline';
+  const title = t(isOffline ? 'offline' : 'couldNotLoad');
   return (
-    <Notice glyph={isOffline(error) ? CloudOff : CircleAlert} title={title} message={message}>
+    <Notice glyph={isOffline ? CloudOff : CircleAlert} title={title} message={message}>
       {onRetry && <Button kind="secondary" label={t('retry')} onPress={onRetry} />}
     </Notice>
   );
@@ -31,11 +29,12 @@ export function FailureNotice({ error, onRetry }: FailureProps): ReactElement {
 export function FailureBanner({ error, onRetry }: FailureProps): ReactElement | null {
   const { t } = useTranslation();
   const messageOf = useFailureMessage();
+  const isOffline = useFailureCause()(error) === 'offline';
   if (!error) return null;
   return (
     <Banner
-      kind={isOffline(error) ? 'warning' : 'error'}
-      glyph={isOffline(error) ? CloudOff : CircleAlert}
+      kind={isOffline ? 'warning' : 'error'}
+      glyph={isOffline ? CloudOff : CircleAlert}
       message={messageOf(error)}
     >
       {onRetry && <Button kind="secondary" label={t('retry')} onPress={onRetry} />}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { type Glyph, Icon } from '@/components/ui/Icon';
 import { Heading, Words } from '@/components/ui/Words';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface NoticeProps {
   glyph: Glyph;
@@ -13,6 +14,7 @@ interface NoticeProps {
 
 /** Takes the place of content that is empty or cannot be shown. It scrolls, since large text can overflow. */
 export function Notice({ glyph, title, message, children }: NoticeProps): ReactElement {
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <ScrollView
       tabIndex={0}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { colors } from '@/constants/theme';
 import { type Glyph, Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 const KINDS = {
@@ -28,12 +29,12 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, kind = 'primary', glyph, isBusy, isDisabled, spokenLabel, className = '' } = props;
   const { box, tone } = KINDS[kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spokenLabel ?? label}
       aria-busy={isBusy}
       disabled={Boolean(isDisabled || isBusy)}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 ${box} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       {isBusy ? (
@@ -44,6 +45,6 @@ export function Button(props: ButtonProps): ReactElement {
       <Words kind="strong" tone={tone} className="shrink text-center">
         {label}
       </Words>
-    </Pressable>
+    </Tappable>
   );
 }

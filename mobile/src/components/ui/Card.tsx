@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from './Tappable';
 
 interface CardProps {
   children: ReactNode;
@@ -20,13 +21,8 @@ export function Card({
   const box = `gap-2 rounded-card border bg-ground p-3 ${isSelected ? 'border-primary' : 'border-line'} ${className}`;
   if (!onPress) return <View className={box}>{children}</View>;
   return (
-    <Pressable
-      role="button"
-      aria-label={spokenLabel}
-      onPress={() => onPress()}
-      className={`${box} active:bg-well`}
-    >
+    <Tappable role="button" aria-label={spokenLabel} onPress={onPress} className={`${box} active:bg-well`}>
       {children}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,8 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { type Glyph, Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 interface ChipProps {
@@ -29,18 +30,18 @@ export function Chip({
   const { t } = useTranslation();
   const tone = isOn ? 'deep' : 'ink';
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-label={isLocked ? `${label}, ${t('needsPremium')}` : spokenLabel}
       aria-checked={role === 'button' ? undefined : isOn}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-control border px-3 py-1 active:opacity-70 ${isOn ? 'border-primary bg-tint' : 'border-line bg-ground'}`}
     >
       {glyph && <Icon glyph={isLocked ? Lock : glyph} size={16} color={tone} />}
       <Words kind="label" tone={tone} className="shrink">
         {label}
       </Words>
-    </Pressable>
+    </Tappable>
   );
 }
 

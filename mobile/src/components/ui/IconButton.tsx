@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { type Glyph, Icon } from './Icon';
+import { Tappable } from './Tappable';
 
 interface IconButtonProps {
   glyph: Glyph;
@@ -12,18 +12,22 @@ interface IconButtonProps {
   /** With a ground and a border of its own, for use over a map or a photo. */
   isFramed?: boolean;
   isDisabled?: boolean;
+  /** Every tap of a quick run counts. */
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ label, onPress, isFramed, isDisabled, ...icon }: IconButtonProps): ReactElement {
+export function IconButton(props: IconButtonProps): ReactElement {
+  const { label, onPress, isFramed, isDisabled, isRepeatable, ...icon } = props;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-control active:bg-well ${isFramed ? 'border border-line bg-ground' : ''} ${isDisabled ? 'opacity-30' : ''}`}
     >
       <Icon size={22} {...icon} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,4 @@
-import { requiredText } from '@castles/core/models/requiredText';
-import { fitsIn } from '@castles/core/text';
+import { publicName, publicText, textProblem, tidyText } from '@castles/core/textRules';
 import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,19 +18,21 @@ interface OneFieldFormProps {
   onSubmit: (text: string) => void;
 }
 
-/** A form of one text that must not be blank. */
+/** A form of one public text that must not be blank. */
 export function OneFieldForm(props: OneFieldFormProps): ReactElement {
   const { label, initial = '', maxCharacters, isMultiline, blankError, submitLabel, isBusy } = props;
   const { t } = useTranslation();
+  const rule = (isMultiline ? publicText : publicName)(maxCharacters);
   const form = useForm({
     defaultValues: { text: initial },
-    onSubmit: ({ value }) => props.onSubmit(value.text.trim()),
+    onSubmit: ({ value }) => props.onSubmit(tidyText(value.text, rule).trim()),
   });
   const submit = (): void => void (isBusy || form.handleSubmit());
 
   function problemWith({ value }: { value: string }): string | undefined {
-    if (requiredText(maxCharacters).safeParse(value.trim()).success) return undefined;
-    return fitsIn(value, maxCharacters) ? blankError : t('tooLong', { max: maxCharacters });
+    const problem = textProblem(tidyText(value, rule).trim(), rule);
+    if (!problem) return undefined;
+    return problem === 'tooLong' ? t('tooLong', { max: maxCharacters }) : blankError;
   }
 
   return (

@@ -1,10 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { Tappable } from './Tappable';
+import { TapShield } from './TapShield';
 import { UnsavedTypingContext } from './unsavedTyping';
 import { Heading, Words } from './Words';
 
@@ -40,7 +42,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
     <Modal transparent aria-label={title} animationType={isWeb ? 'none' : 'fade'} onRequestClose={leave}>
       <KeyboardAvoidingView behavior={isWeb ? undefined : 'padding'} style={{ flex: 1 }}>
         <View className="flex-1 bg-ink/40" style={{ paddingTop: insets.top }}>
-          <Pressable accessible={false} tabIndex={-1} onPress={leave} className="min-h-11 grow" />
+          <Tappable accessible={false} tabIndex={-1} onPress={leave} className="min-h-11 grow" />
           <View className="shrink rounded-t-sheet bg-ground" style={{ paddingBottom: insets.bottom }}>
             <View className="flex-row items-center pl-4 pr-2 pt-2">
               <Heading className="flex-1">{title}</Heading>
@@ -57,6 +59,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
           </View>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const KINDS = {
   display: 'font-heavy text-display',
@@ -30,8 +31,16 @@ interface WordsProps extends TextProps {
   tone?: Tone;
 }
 
+function AnnouncedText(text: TextProps): ReactElement {
+  const parts = Children.toArray(text.children).filter((part) => typeof part !== 'object');
+  useAnnouncement(parts.join(''));
+  return <Text {...text} />;
+}
+
+/** With the role `alert` or `status`, a screen reader says the words when they appear or change. */
 export function Words({ kind = 'body', tone = 'ink', className = '', ...text }: WordsProps): ReactElement {
-  return <Text className={`${KINDS[kind]} ${TONES[tone]} ${className}`} {...text} />;
+  const Shown = text.role === 'alert' || text.role === 'status' ? AnnouncedText : Text;
+  return <Shown className={`${KINDS[kind]} ${TONES[tone]} ${className}`} {...text} />;
 }
 
 /** Words that a screen reader can jump to. */

@@ -26,7 +26,7 @@ export const CONDITION_PAINTS = {
 } as const satisfies Record<Condition, object>;
 
 /** The outlines differ at the top, which the badge leaves free: battlements, a roof, a break. */
-const BUILDINGS: Record<MonumentType, { outline: string; shade: string; openings: string }> = {
+export const BUILDINGS: Record<MonumentType, { outline: string; shade: string; openings: string }> = {
   castle: {
     outline: 'M9.5 4h5v3.6h3V4h5v3.6h3V4h5v9l-3.3 3.4L28.8 35H11.2l1.6-18.6L9.5 13z',
     shade: 'M9.5 13h21l-3.3 3.4L28.8 35h-4.2l-.9-18.6H12.8z',

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 const SHOWN_MS = 4000;
@@ -10,6 +9,5 @@ export const useToast = create<{ message: string | null }>(() => ({ message: nul
 export function showToast(message: string): void {
   clearTimeout(hideTimer);
   useToast.setState({ message });
-  AccessibilityInfo.announceForAccessibility(message);
   hideTimer = setTimeout(() => useToast.setState({ message: null }), SHOWN_MS);
 }

@@ -1,21 +1,34 @@
 import { create } from 'zustand';
 import type { RouteName, RouteParams } from '@/constants/routes';
 
-export interface Mover {
+export interface AppNavigator {
   goTo(name: RouteName, params?: object): void;
   goBack(): void;
 }
 
-/** The navigator plugs itself in here, so that any layer can move without importing the screens. */
-export const useMover = create<{ mover?: Mover }>(() => ({}));
+/** @deprecated `goTo` waits for the navigator by itself. */
+export const useMover = create<{ mover?: AppNavigator }>(() => ({}));
+let wantedScreen: Parameters<AppNavigator['goTo']> | undefined;
+
+/** The navigator plugs itself in here, so that any layer can open a screen without importing the screens. */
+export function setNavigator(ready: AppNavigator | undefined): void {
+  useMover.setState({ mover: ready });
+  if (wantedScreen) ready?.goTo(...wantedScreen);
+  wantedScreen = undefined;
+}
 
 type ParamsArgument<Name extends RouteName> = undefined extends RouteParams[Name]
   ? [params?: RouteParams[Name]]
   : [params: RouteParams[Name]];
 
-/** Opens any screen from anywhere: a modal on top, a tab at its root, anything else on the current tab. */
+/**
+ * Opens any screen from anywhere: a modal on top, a tab at its root, anything else on the current tab.
+ * While the app is starting, the screen opens as soon as it can.
+ */
 export function goTo<Name extends RouteName>(name: Name, ...[params]: ParamsArgument<Name>): void {
-  useMover.getState().mover?.goTo(name, params);
+  const appNavigator = useMover.getState().mover;
+  if (appNavigator) appNavigator.goTo(name, params);
+  else wantedScreen = [name, params];
 }
 
 export function goBack(): void {

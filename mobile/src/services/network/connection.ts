@@ -3,8 +3,15 @@ import { create } from 'zustand';
 import { SERVER_URL } from '@/services/api/serverUrl';
 import { onForeground } from '@/services/lifecycle/foreground';
 
+interface Connection {
+  /** The phone is on Wi-Fi or mobile data. */
+  hasNetwork: boolean;
+  /** And the last probe got through. */
+  isOnline: boolean;
+}
+
 /** A hint for banners and retries. Only a call can tell whether the server is reached. */
-export const useConnection = create<{ isOnline: boolean }>(() => ({ isOnline: true }));
+export const useConnection = create<Connection>(() => ({ hasNetwork: true, isOnline: true }));
 
 export function watchConnection(): void {
   // The default probe would tell Google each time that the app is open.
@@ -13,9 +20,10 @@ export function watchConnection(): void {
     reachabilityMethod: 'GET',
     reachabilityTest: (response) => Promise.resolve(response.status === 200),
   });
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    useConnection.setState({ isOnline: isConnected !== false && isInternetReachable !== false }),
-  );
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    const hasNetwork = isConnected !== false;
+    useConnection.setState({ hasNetwork, isOnline: hasNetwork && isInternetReachable !== false });
+  });
   // iOS misses changes that happen in the background.
   onForeground(() => void NetInfo.refresh());
 }

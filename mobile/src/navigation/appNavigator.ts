@@ -8,7 +8,7 @@ import {
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { type RouteName, TAB_ROUTES, type TabRoute } from '@/constants/routes';
-import type { Mover } from '@/services/navigation/goTo';
+import type { AppNavigator } from '@/services/navigation/goTo';
 import { SCREENS } from './screens';
 
 export const TABS_SCREEN = 'Tabs';
@@ -34,7 +34,7 @@ function actionFor(name: RouteName, params?: object) {
   return { type: 'NAVIGATE' as const, payload: { name: TABS_SCREEN, params: inTabs, pop: true } };
 }
 
-export const mover: Mover = {
+export const appNavigator: AppNavigator = {
   goTo: (name, params) => navigationRef.dispatch(actionFor(name, params)),
   goBack() {
     if (navigationRef.canGoBack()) navigationRef.goBack();
