@@ -52,6 +52,9 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
+  app.decorate('mailCurator', (mail) =>
+    parts.accounts.sendMail({ ...mail, to: parts.accounts.curatorEmail }),
+  );
 
   addSecurityHeaders(app);
   await serveOpenApi(app);

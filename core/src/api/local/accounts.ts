@@ -22,6 +22,8 @@ export const getLocalMail = {
   summary: 'The mail that would have been sent, newest first',
   access: 'signIn',
   reply: z.object({
-    mail: z.array(z.object({ to: z.string(), subject: z.string(), text: z.string(), link: z.string() })),
+    mail: z.array(
+      z.object({ to: z.string(), subject: z.string(), text: z.string(), link: z.string().optional() }),
+    ),
   }),
 } satisfies Endpoint;

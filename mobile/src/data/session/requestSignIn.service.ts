@@ -1,10 +1,11 @@
 import { Route } from '@/constants/routes';
 import { goTo, useMover } from '@/services/navigation/goTo';
+import { dropIntent } from './intents.service';
 import { useSession } from './sessionStore';
 
 const waiting: ((isSignedIn: boolean) => void)[] = [];
 
-function openOnceReady(): void {
+export function openSignIn(): void {
   if (useMover.getState().mover) return goTo(Route.SignIn);
   const stop = useMover.subscribe(() => {
     stop();
@@ -15,12 +16,16 @@ function openOnceReady(): void {
 /** Opens Sign-in unless someone is signed in. Tells, once it has closed, whether someone now is. */
 export async function requestSignIn(): Promise<boolean> {
   if (useSession.getState().token) return true;
+  // This sign-in has a reason of its own, so one that was left unfinished must not carry on after it.
+  dropIntent('account');
   return new Promise((resolve) => {
     waiting.push(resolve);
-    openOnceReady();
+    openSignIn();
   });
 }
 
 export function reportSignInClosed(): void {
-  for (const resolve of waiting.splice(0)) resolve(Boolean(useSession.getState().token));
+  const isSignedIn = useSession.getState().token !== null;
+  if (!isSignedIn) dropIntent('account');
+  for (const resolve of waiting.splice(0)) resolve(isSignedIn);
 }

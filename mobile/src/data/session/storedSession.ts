@@ -1,10 +1,11 @@
 import type { User } from '@castles/core/models/user';
+import { logError } from '@/services/errors/logError';
 import { preference } from '@/services/storage/preferences';
 import { secret } from '@/services/storage/secrets';
-import { type Session, useSession } from './sessionStore';
+import type { Session } from './sessionStore';
 
 /** Also the first-run marker: a reinstall removes it, while iOS keeps the token. */
-const storedUser = preference<User>('session.user');
+export const storedUser = preference<User>('session.user');
 
 /** It names its user, so that a crash between the two writes cannot pair it with another's data. */
 const storedToken = secret<{ userId: string; token: string }>('session.token');
@@ -15,8 +16,9 @@ export async function readSession(): Promise<Session> {
     const held = await storedToken.read();
     if (held && held.userId === user?.id) return { user, token: held.token };
     if (held) await storedToken.clear();
-  } catch {
+  } catch (error) {
     // A keystore that will not open costs a new sign-in, and must not keep the diary shut.
+    logError('session.read', error);
   }
   return { user, token: null };
 }
@@ -24,11 +26,4 @@ export async function readSession(): Promise<Session> {
 export async function storeSession({ user, token }: Session): Promise<void> {
   await (user && token ? storedToken.write({ userId: user.id, token }) : storedToken.clear());
   await (user ? storedUser.write(user) : storedUser.clear());
-}
-
-/** Takes the server's newer word on the user, unless someone else has signed in meanwhile. */
-export async function updateUser(user: User): Promise<void> {
-  if (useSession.getState().user?.id !== user.id) return;
-  useSession.setState({ user });
-  await storedUser.write(user);
 }

@@ -46,7 +46,13 @@ export const identities = pgTable(
 
 export const sessions = pgTable(
   'sessions',
-  { tokenHash: text().primaryKey(), userId: userReference(), createdAt: instant().notNull() },
+  {
+    tokenHash: text().primaryKey(),
+    userId: userReference(),
+    createdAt: instant().notNull(),
+    /** To the day, so that most requests write nothing. */
+    usedAt: instant().notNull().defaultNow(),
+  },
   (table) => [index().on(table.userId)],
 );
 
@@ -78,6 +84,8 @@ export const proofs = pgTable('proofs', {
   isEmailProved: boolean().notNull(),
   name: text(),
   refreshToken: text(),
+  /** Of the session that the code has opened. The same device may use it again, should the reply be lost. */
+  sessionHash: text(),
   ...errandColumns(),
 });
 export type ProofRow = typeof proofs.$inferSelect;

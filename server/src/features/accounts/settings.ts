@@ -1,13 +1,15 @@
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { RATE_LIMITS } from '../../http/rateLimits';
+import { smtpMailer } from '../../mail';
 import { privateKeySetting } from '../../settings';
 import { APPLE_ISSUER, identityProvider } from './identityProviders';
-import { smtpMailer } from './mail';
 import type { AccountsParts } from './parts';
 
 const isSafeOrigin = (url: string): boolean =>
   /^(https:\/\/[^/?#@]+|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?)\/?$/.test(url) && URL.canParse(url);
+
+const mailboxSetting = z.string().includes('@', 'must hold an e-mail address');
 
 export const accountsSettings = z.object({
   PUBLIC_URL: z
@@ -15,7 +17,8 @@ export const accountsSettings = z.object({
     .refine(isSafeOrigin, 'must be an https:// address without a path')
     .transform((url) => new URL(url).origin),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
-  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  MAIL_FROM: mailboxSetting,
+  CURATOR_EMAIL: mailboxSetting.optional(),
   GOOGLE_SIGN_IN_CLIENT_ID: z.string(),
   GOOGLE_SIGN_IN_CLIENT_SECRET: z.string(),
   GOOGLE_SIGN_IN_AUTHORIZE_URL: z.url().default('https://accounts.google.com/o/oauth2/v2/auth'),
@@ -45,6 +48,7 @@ export function accountsFromSettings(settings: AccountsSettings): AccountsParts 
   return {
     publicUrl: () => settings.PUBLIC_URL,
     sendMail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    curatorEmail: settings.CURATOR_EMAIL ?? settings.MAIL_FROM,
     limits: RATE_LIMITS,
     providers: {
       google: identityProvider('google', {

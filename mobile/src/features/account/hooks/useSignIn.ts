@@ -9,6 +9,8 @@ import { useFormats } from '@/hooks/useFormats';
 import { CallFailure } from '@/services/api/failure';
 import { showToast } from '@/services/feedback/toasts';
 import { goBack } from '@/services/navigation/goTo';
+import { logError } from '@/services/errors/logError';
+import { resumeStoredIntents } from '@/data/session/intents.service';
 import { useSession } from '@/data/session/sessionStore';
 import { reportSignInClosed } from '@/data/session/requestSignIn.service';
 import { askProvider, finishSignIn, sendEmailLink, type SignInReturn } from '../services/signIn.service';
@@ -37,6 +39,7 @@ function useClosingOnceSignedIn(): void {
       if (!isSignedIn) return;
       showToast(t('signIn.done'));
       goBack();
+      resumeStoredIntents().catch((error: unknown) => logError('intents.resume', error));
     }, [isSignedIn, t]),
   );
   useEffect(() => reportSignInClosed, []);

@@ -1,6 +1,6 @@
 import { getMe, updateMe } from '@castles/core/api/accounts';
 import { callServer } from '@/data/session/callServer';
-import { updateUser } from '@/data/session/storedSession';
+import { updateUser } from '@/data/session/session.service';
 
 export async function refreshProfile(): Promise<void> {
   await updateUser((await callServer(getMe, {})).user);

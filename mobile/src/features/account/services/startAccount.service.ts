@@ -2,7 +2,7 @@ import { onAppEvent } from '@/services/appEvents';
 import { onForeground } from '@/services/lifecycle/foreground';
 import { onReconnect } from '@/services/network/connection';
 import { useSession } from '@/data/session/sessionStore';
-import { readSession, storeSession } from '@/data/session/storedSession';
+import { openSession, stopSession } from '@/data/session/session.service';
 import { deletionAskedFor, forgetAccount } from './deleteAccount.service';
 import { adoptGuestData } from '@/data/sync/recordKinds';
 import { refreshProfile } from './profile.service';
@@ -13,9 +13,9 @@ async function handleRefusal(refused: string): Promise<void> {
   const { user, token } = useSession.getState();
   if (!user || token !== refused) return;
   if (deleted === user.id) return forgetAccount(user.id);
-  useSession.setState({ token: null });
+  const stopped = stopSession(user);
   void requestSignIn();
-  await storeSession({ user, token: null });
+  await stopped;
 }
 
 /** Brings a name that was changed on another device, and settles a deletion that never got its reply. */
@@ -30,9 +30,9 @@ async function checkAccount(): Promise<void> {
 const quietly = (step: Promise<void>): Promise<void> => step.catch(() => undefined);
 
 export async function startAccount(): Promise<void> {
-  const session = await readSession();
-  if (session.user) await quietly(adoptGuestData(session.user.id));
-  useSession.setState(session);
+  await openSession();
+  const { user } = useSession.getState();
+  if (user) await quietly(adoptGuestData(user.id));
 
   const check = (): void => void quietly(checkAccount());
   onAppEvent('tokenRefused', ({ token }) => void quietly(handleRefusal(token)));

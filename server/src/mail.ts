@@ -1,16 +1,25 @@
 import { createTransport } from 'nodemailer';
-import { Refusal } from '../../http/errors';
+import { Refusal } from './http/errors';
 
 export interface Mail {
   to: string;
   subject: string;
   text: string;
-  html: string;
+  html?: string;
   /** The one link in it. */
-  link: string;
+  link?: string;
 }
 
 export type SendMail = (mail: Mail) => Promise<void>;
+
+/** Mails plain text to whoever looks after the content. Rejects if the relay does not take it. */
+export type MailCurator = (mail: Pick<Mail, 'subject' | 'text'>) => Promise<void>;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    mailCurator: MailCurator;
+  }
+}
 
 /** The app waits 10 s for the whole call. */
 const TIMEOUT_MS = 8000;
