@@ -30,9 +30,9 @@ export function fitsIn(text: string, maxCharacters: number): boolean {
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 // eslint-disable-next-line no-control-regex
-const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
+export const UNSTORABLE = /[\u0000\ud800-\udfff]/gu;
 
-export const isStorable = (text: string): boolean => !UNSTORABLE.test(text);
+export const isStorable = (text: string): boolean => text.search(UNSTORABLE) < 0;
 
 /** Any text that a user may have stored, limited in characters as people count them. See also `textRules`. */
 export function userText(maxCharacters: number): z.ZodString {

@@ -3,7 +3,7 @@
  * text that an earlier release accepted must still open and sync.
  */
 import { z } from 'zod';
-import { fitsIn, isStorable } from './text';
+import { fitsIn, isStorable, UNSTORABLE } from './text';
 
 export interface TextRule {
   maxCharacters: number;
@@ -47,7 +47,8 @@ export function textProblem(text: string, rule: TextRule): TextProblem | null {
 
 /** Removes what the rule refuses and a writer cannot see or did not mean. Lines past the limit join the last. */
 export function tidyText(text: string, rule: TextRule): string {
-  const plain = (rule.isPublic ? text.replace(STEERING, '') : text).replace(STACKED_MARKS, '$1');
+  const storable = text.replace(UNSTORABLE, '');
+  const plain = (rule.isPublic ? storable.replace(STEERING, '') : storable).replace(STACKED_MARKS, '$1');
   if (!rule.isPublic) return plain;
   const lines = plain.trim().split(LINE_BREAK);
   const last = lines.splice(rule.maxLines - 1).filter((line) => line !== '');

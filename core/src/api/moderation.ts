@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { blockedUserSchema, reportSchema } from '../models/report';
 import type { Endpoint } from './endpoint';
 
+/** The code of a 400 for public text that the word filter stops. */
+export const OFFENSIVE_TEXT = 'offensive_text';
+
 export const createReport = {
   method: 'POST',
   path: '/reports',
