@@ -10,8 +10,10 @@ export function detailFor(audience: Audience, detail: MonumentDetail): MonumentD
   return {
     ...detail,
     ...(!hasFacts && {
-      monument: { ...detail.monument, openingHours: null, admission: null, website: null },
+      monument: { ...detail.monument, openingHours: null, admission: null, website: null, access: null },
       credits: {},
+      background: {},
+      backgroundCredits: [],
       description: null,
     }),
     ...(!hasPlaces && { pois: [] }),

@@ -19,3 +19,31 @@ export const getCatalogueChanges = {
   query: z.object({ since: z.string().max(64).optional() }),
   reply: catalogueChangesSchema,
 } satisfies Endpoint;
+
+/** How many of the monuments on the map have each thing; `events` counts those that have not ended. */
+export const coverageSchema = z.object({
+  monuments: z.int(),
+  withPhoto: z.int(),
+  /** With more photos than a free user sees. */
+  withGallery: z.int(),
+  withDescription: z.int(),
+  withOpeningHours: z.int(),
+  withAdmission: z.int(),
+  withAccess: z.int(),
+  withWebsite: z.int(),
+  withBackground: z.int(),
+  withParking: z.int(),
+  withStop: z.int(),
+  withStation: z.int(),
+  withViewpoint: z.int(),
+  events: z.int(),
+});
+export type Coverage = z.infer<typeof coverageSchema>;
+
+export const getCoverage = {
+  method: 'GET',
+  path: '/coverage',
+  summary: 'How much content this server has',
+  access: 'browse',
+  reply: coverageSchema,
+} satisfies Endpoint;

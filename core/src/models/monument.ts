@@ -43,7 +43,15 @@ export const monumentSchema = z.object({
   lon: lonSchema,
   region: z.enum(REGIONS),
   municipality: z.string(),
+  /** Only where others share its name and its municipality's: the district ("okres"), by its seat. */
+  district: z.string().optional(),
+  /** For such a namesake whose district is unknown: a place close by. */
+  near: z.string().optional(),
   notable: z.boolean(),
+  /** Other names that people use: English, German, older or informal ones. */
+  aliases: z.array(z.string()).default([]),
+  /** How well known it is, from 0 to 100. */
+  fame: z.int().min(0).max(100).default(0),
   heritageId: z.string().nullable(),
   cover: coverSchema.nullable(),
   updatedAt: instantSchema,

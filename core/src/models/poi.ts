@@ -11,6 +11,9 @@ export type StopMode = (typeof STOP_MODES)[number];
 /** The farthest that a place of each kind is offered, and so what "none within" promises. */
 export const POI_REACH_M: Record<PoiKind, number> = { parking: 3000, stop: 5000, viewpoint: 2000 };
 
+/** A railway station is offered from farther off than other stops. */
+export const STATION_REACH_M = 15_000;
+
 /** What is known of a car park or a stop. A fact that is absent is unknown, never "no". */
 export const poiFactsSchema = z.object({
   /** `sometimes` depends on the hour, the day or the length of the stay. */
@@ -31,6 +34,8 @@ export const poiFactsSchema = z.object({
 });
 export type PoiFacts = z.infer<typeof poiFactsSchema>;
 
+export const isRailway = (place: PoiFacts): boolean => place.modes?.includes('train') ?? false;
+
 /** A car park, stop or viewpoint near a monument. */
 export const poiSchema = poiFactsSchema.extend({
   id: recordIdSchema,
@@ -40,7 +45,7 @@ export const poiSchema = poiFactsSchema.extend({
   name: z.string(),
   lat: latSchema,
   lon: lonSchema,
-  /** One for each source that it was merged from. */
+  /** One for each source that it was merged from. A licence is empty where the source states none. */
   credits: z.array(creditSchema),
 });
 export type Poi = z.infer<typeof poiSchema>;

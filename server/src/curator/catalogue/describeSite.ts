@@ -83,6 +83,7 @@ export function describeSite(described: Described, locate: Locator, hasReadOsm: 
     region,
     municipality: corrected.municipality ?? municipality ?? before?.municipality ?? '',
     notable: corrected.notable ?? starter?.notable ?? false,
+    ...{ district: null, near: null, aliases: [], fame: 0, access: null, background: {} },
     heritageId: starter?.heritageId ?? null,
     ...{ openingHours, openingHoursCredit, admission, admissionCredit, website, websiteCredit },
     retired: corrected.retired ?? (!!starter?.retired || hasVanished(site)),

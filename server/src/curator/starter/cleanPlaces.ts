@@ -8,7 +8,7 @@ import type { Report } from '../frame/report';
 import { SourceError } from '../frame/sourceError';
 import type { Place } from './facts';
 
-export type CleanPlace = Omit<Monument, 'osmId' | 'heritageId' | 'cover' | 'updatedAt'>;
+export type CleanPlace = Omit<Monument, 'osmId' | 'heritageId' | 'cover' | 'updatedAt' | 'aliases' | 'fame'>;
 
 const NO_MUNICIPALITY = /^((Vnitřní )?Město|Předměstí|Zámek|okres .*|správní obvod .*|)$/;
 /** The only municipalities whose official names end in a numeral. */

@@ -27,6 +27,7 @@ async function starterFromFacts(folder: SourceFolder, { report, now }: JobContex
     const photo = photoOf.get(place.id);
     return publicMonument({
       ...place,
+      ...{ district: null, near: null, aliases: [], fame: 0 },
       osmId: null,
       heritageId: null,
       cover: photo ? coverOf(photo) : null,

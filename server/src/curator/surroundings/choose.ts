@@ -1,7 +1,7 @@
 import { distanceM, type Position } from '@castles/core/geo';
-import { POI_REACH_M, type PoiKind } from '@castles/core/models/poi';
+import { isRailway, POI_REACH_M, type PoiKind, STATION_REACH_M } from '@castles/core/models/poi';
 import { groupPlaces, mergeGroup } from './merge';
-import { type Group, isRailway, type Place } from './place';
+import { type Group, type Place } from './place';
 import { indexPlaces, type PlaceIndex } from './placeIndex';
 import { SAME_NAME_M } from './sameStop';
 
@@ -77,7 +77,7 @@ export function chooserFor(places: readonly Place[]): (monument: Position) => Ch
 
   function stopsAndStation(monument: Position): Choice[] {
     const chosen = bestAround(monument, 'stop', stops);
-    const station = stations.nearest(monument, POI_REACH_M.stop, 1)[0]?.place;
+    const station = stations.nearest(monument, STATION_REACH_M, 1)[0]?.place;
     const isChosen = (place: Place): boolean => chosen.some(({ records }) => records.includes(place));
     if (!station || isChosen(station)) return chosen;
     const beside = stops

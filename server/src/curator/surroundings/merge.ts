@@ -1,6 +1,6 @@
 import { distanceM } from '@castles/core/geo';
-import { type PoiFacts, STOP_MODES } from '@castles/core/models/poi';
-import { type Group, isRailway, type Place } from './place';
+import { isRailway, type PoiFacts, STOP_MODES } from '@castles/core/models/poi';
+import { type Group, type Place } from './place';
 import { isSameStop, SAME_NAME_M } from './sameStop';
 
 /** Sources give a piece's middle and not its outline, so "adjoining" is judged from that and its size. */

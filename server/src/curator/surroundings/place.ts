@@ -40,8 +40,6 @@ export type Group = [Place, ...Place[]];
 
 export const isFromFeed = (place: Place): boolean => place.ref.startsWith('gtfs/');
 
-export const isRailway = (place: PoiFacts): boolean => place.modes?.includes('train') ?? false;
-
 /** Timetables write "Lety,,Karlštejnská". A decimal comma, as in "rozcestí (1,0 km)", stays. */
 export function tidyName(name = ''): string {
   return name

@@ -1,5 +1,6 @@
+import { isRailway } from '@castles/core/models/poi';
 import { fold } from '@castles/core/text';
-import { isFromFeed, isRailway, type Place } from './place';
+import { isFromFeed, type Place } from './place';
 
 /** A stop's two directions can lie 350 m apart; two villages' stops of one name lie farther. */
 export const SAME_NAME_M = 400;

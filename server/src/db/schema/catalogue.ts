@@ -1,3 +1,4 @@
+import { ACCESS_KINDS, type Background } from '@castles/core/models/background';
 import type { Credit } from '@castles/core/models/credit';
 import { CONDITIONS, type Cover, MONUMENT_TYPES, REGIONS } from '@castles/core/models/monument';
 import { LANGUAGES } from '@castles/core/models/primitives';
@@ -25,7 +26,11 @@ export const monuments = pgTable('monuments', {
   lon: doublePrecision().notNull(),
   region: text({ enum: REGIONS }).notNull(),
   municipality: text().notNull(),
+  district: text(),
+  near: text(),
   notable: boolean().notNull(),
+  aliases: jsonb().$type<string[]>().notNull().default([]),
+  fame: integer().notNull().default(0),
   heritageId: text(),
   /** A copy of the first photo's id and credit. */
   cover: json().$type<Cover>(),
@@ -35,6 +40,8 @@ export const monuments = pgTable('monuments', {
   admissionCredit: jsonb().$type<Credit>(),
   website: text(),
   websiteCredit: jsonb().$type<Credit>(),
+  access: text({ enum: ACCESS_KINDS }),
+  background: jsonb().$type<Background>().notNull().default({}),
   retired: boolean().notNull().default(false),
   /** Never itself merged. */
   mergedInto: text(),
@@ -44,7 +51,10 @@ export const monuments = pgTable('monuments', {
 });
 export type MonumentRow = typeof monuments.$inferSelect;
 
-/** Every state of the catalogue that a phone may hold. `changedIn` refers to `number`; the starter is 0. */
+/**
+ * Every state of the catalogue that a phone may hold. `changedIn` refers to `number`. The first starter is 0.
+ * The starters of later releases count down from -1, so that a phone that holds one is sent everything.
+ */
 export const catalogueVersions = pgTable('catalogue_versions', {
   number: integer().primaryKey(),
   version: text().notNull().unique(),

@@ -1,5 +1,5 @@
 import type { Poi, PoiKind } from '@castles/core/models/poi';
-import { json, pgTable, text } from 'drizzle-orm/pg-core';
+import { integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { PlaceSource } from '../../curator/surroundings/place';
 import { monumentReference } from './catalogue';
 
@@ -7,6 +7,8 @@ import { monumentReference } from './catalogue';
 export const placeSources = pgTable('place_sources', {
   id: text().primaryKey(),
   content: json().$type<PlaceSource>().notNull(),
+  /** New at each save, which shows a run that another has come between. */
+  revision: uuid().notNull().defaultRandom(),
 });
 
 /** What is served for a monument. Each run of the surroundings job makes it anew. */
@@ -16,4 +18,6 @@ export const surroundings = pgTable('surroundings', {
   pois: json().$type<Poi[]>().notNull(),
   /** The kinds for which an empty list means "none", not "unknown". */
   surveyed: json().$type<PoiKind[]>().notNull(),
+  /** To the railway station among `pois`, as the crow flies. */
+  stationDistanceM: integer(),
 });

@@ -8,24 +8,25 @@ import { catalogueVersions, type MonumentRow, monuments } from '../../db/schema/
 export const FROM_THE_START = -1;
 
 /** What everyone may know of a row. Fields that tend to repeat together stand together, and so compress. */
-export function publicMonument(row: Omit<Monument, 'updatedAt'> & Pick<MonumentRow, 'updatedAt'>): Monument {
-  const { id, name, municipality, type, condition, notable, region, lat, lon, osmId, heritageId, cover } =
-    row;
-  const updatedAt = row.updatedAt.toISOString();
+export function publicMonument(row: Pick<MonumentRow, keyof Monument>): Monument {
   return {
-    id,
-    name,
-    municipality,
-    type,
-    condition,
-    notable,
-    updatedAt,
-    region,
-    lat,
-    lon,
-    osmId,
-    heritageId,
-    cover,
+    id: row.id,
+    name: row.name,
+    municipality: row.municipality,
+    ...(row.district && { district: row.district }),
+    ...(row.near && { near: row.near }),
+    aliases: row.aliases,
+    type: row.type,
+    condition: row.condition,
+    notable: row.notable,
+    updatedAt: row.updatedAt.toISOString(),
+    region: row.region,
+    lat: row.lat,
+    lon: row.lon,
+    fame: row.fame,
+    osmId: row.osmId,
+    heritageId: row.heritageId,
+    cover: row.cover,
   };
 }
 

@@ -1,14 +1,26 @@
-import { getCatalogueChanges } from '@castles/core/api/catalogue';
+import { type Coverage, getCatalogueChanges, getCoverage } from '@castles/core/api/catalogue';
 import { recordIdSchema } from '@castles/core/models/primitives';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../context';
 import { serve } from '../../http/serve';
 import { readStanding } from './changes';
+import { readCoverage } from './coverage';
 import { ENCODINGS, preparedReplies } from './preparedReplies';
 
-export function catalogueRoutes(api: FastifyInstance, { db }: ServerContext): void {
+/** Counting reads every monument, and anyone may ask. */
+const COVERAGE_KEPT_MS = 10_000;
+
+export function catalogueRoutes(api: FastifyInstance, { db, now }: ServerContext): void {
   const replyFor = preparedReplies(db);
+  let counted: { until: number; coverage: Promise<Coverage> } | undefined;
+
+  serve(api, getCoverage, () => {
+    const at = now().getTime();
+    if (!counted || counted.until <= at)
+      counted = { until: at + COVERAGE_KEPT_MS, coverage: readCoverage({ db, now }) };
+    return counted.coverage;
+  });
 
   serve(api, getCatalogueChanges, async ({ query, headers }, reply) => {
     const standing = await readStanding(db, recordIdSchema.safeParse(query.since).data);

@@ -1,4 +1,5 @@
 import { type MonumentDetail, PRACTICAL_FACTS, type PracticalFact } from '@castles/core/api/monument';
+import type { AccessKind, Background } from '@castles/core/models/background';
 import { type Credit, isLicensed } from '@castles/core/models/credit';
 import type { Monument } from '@castles/core/models/monument';
 import { type Photo, photoPath } from '@castles/core/models/photo';
@@ -8,9 +9,12 @@ import type { TextBlock } from '@castles/core/models/textBlock';
 import { sql } from 'drizzle-orm';
 import { batched } from '../../db/batched';
 import { type Database, preparedOnce } from '../../db/database';
+import { backgroundCreditsOf } from './backgroundCredits';
 
 interface DetailRow {
-  monument: Omit<Monument, 'cover'> & { retired: boolean };
+  monument: Omit<Monument, 'cover'> & { retired: boolean; access: AccessKind | null };
+  namesake: Pick<Monument, 'district' | 'near'>;
+  background: Background;
   facts: Record<PracticalFact, [value: string | null, credit: Credit | null]>;
   photos: Omit<Photo, 'url'>[] | null;
   description: TextBlock | null;
@@ -19,7 +23,7 @@ interface DetailRow {
 }
 
 const CREDIT = sql.raw('author, source, licence, source_url as "sourceUrl", licence_url as "licenceUrl"');
-const HAS_LICENCE = sql.raw(String.raw`licence ~ '\S'`);
+export const HAS_LICENCE = sql.raw(String.raw`licence ~ '\S'`);
 
 // One statement that builds the JSON: a round trip, or the driver's work on many columns, costs more than the lookups.
 const detailRows = preparedOnce((db) =>
@@ -30,7 +34,10 @@ const detailRows = preparedOnce((db) =>
         'monument', json_build_object(
           'id', id, 'osmId', osm_id, 'name', name, 'type', type, 'condition', condition, 'lat', lat, 'lon', lon,
           'region', region, 'municipality', municipality, 'notable', notable, 'heritageId', heritage_id,
+          'aliases', aliases, 'fame', fame, 'access', access,
           'retired', retired, 'updatedAt', to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')),
+        'namesake', json_strip_nulls(json_build_object('district', district, 'near', near)),
+        'background', background,
         'facts', json_build_object(
           'openingHours', json_build_array(opening_hours, opening_hours_credit),
           'admission', json_build_array(admission, admission_credit),
@@ -60,6 +67,7 @@ function detailOf(row: DetailRow): MonumentDetail {
     : null;
   const monument: MonumentDetail['monument'] = {
     ...row.monument,
+    ...row.namesake,
     cover,
     openingHours: null,
     admission: null,
@@ -72,12 +80,15 @@ function detailOf(row: DetailRow): MonumentDetail {
     monument[fact] = value;
     credits[fact] = credit;
   }
+  const backgroundCredits = backgroundCreditsOf(row.background, monument.access);
   const pois = row.pois ?? [];
   const poiCounts = { parking: 0, stop: 0, viewpoint: 0 };
   for (const { kind } of pois) poiCounts[kind]++;
   return {
     monument,
     credits,
+    background: row.background,
+    backgroundCredits,
     photos,
     description: row.description,
     pois,
@@ -86,6 +97,7 @@ function detailOf(row: DetailRow): MonumentDetail {
       photos: photos.length,
       description: row.description !== null,
       facts: PRACTICAL_FACTS.filter((fact) => credits[fact]),
+      background: backgroundCredits.length > 0,
       pois: poiCounts,
     },
     isComplete: true,
