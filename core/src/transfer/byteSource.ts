@@ -1,0 +1,11 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** A file that is read in parts, so that a large one need not fit in memory. */
+export interface ByteSource {
+  name: string;
+  size: number;
+  /** Gives fewer bytes at the end of the file. */
+  read(offset: number, length: number): Promise<Bytes>;
+}
+
+export type ByteSink = (bytes: Bytes) => void;
