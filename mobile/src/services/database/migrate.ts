@@ -7,6 +7,7 @@ import { savedDetailTables } from './migrations/006-saved-details';
 import { billingTables } from './migrations/007-billing';
 import { draftAndDiaryTables } from './migrations/008-drafts-and-diary';
 import { tripTables } from './migrations/009-trips-offline';
+import { visitHistoryTables } from './migrations/010-visit-history';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** A released migration never changes: add the next one. */
@@ -20,6 +21,7 @@ const MIGRATIONS = [
   billingTables,
   draftAndDiaryTables,
   tripTables,
+  visitHistoryTables,
 ];
 
 export class NewerDatabaseError extends Error {}
