@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { parseOpeningHours } from '../src/openingHours';
+import { nextOpenDay, openingAt, openingOn } from '../src/openingHours/evaluate';
+import { parseOpeningHours } from '../src/openingHours/parse';
 
 const month = (from, to = from) => [{ month: from }, { month: to }];
 
@@ -85,4 +86,59 @@ test.each([
   'Mo 9:00-17:00;'.repeat(100),
 ])('%s is left as it stands', (text) => {
   expect(parseOpeningHours(text)).toBeUndefined();
+});
+
+const SEASONS = 'Apr,Oct Sa,Su,PH 09:00-16:00; May-Sep Tu-Su 09:00-12:00,13:00-17:00; Dec 28-Jan 01 10:00-15:00';
+const open = (from, until) => ({ state: 'open', from, until });
+const CLOSED = { state: 'closed' };
+const UNKNOWN = { state: 'unknown' };
+
+test.each([
+  [SEASONS, '2026-07-07', open('9:00', '17:00')],
+  [SEASONS, '2026-07-13', CLOSED],
+  [SEASONS, '2026-02-14', CLOSED],
+  [SEASONS, '2026-10-28', open('9:00', '16:00')],
+  [SEASONS, '2026-10-29', CLOSED],
+  // Good Friday and Easter Monday, and the days beside them.
+  [SEASONS, '2026-04-02', CLOSED],
+  [SEASONS, '2026-04-03', open('9:00', '16:00')],
+  [SEASONS, '2026-04-06', open('9:00', '16:00')],
+  [SEASONS, '2026-04-07', CLOSED],
+  [SEASONS, '2027-01-01', open('10:00', '15:00')],
+  ['Mo-Fr 09:00-17:00; PH off', '2026-12-24', CLOSED],
+  ['Mo-Fr 09:00-17:00', '2026-12-24', open('9:00', '17:00')],
+  ['Fr-Mo 09:00-17:00', '2026-10-28', CLOSED],
+  ['24/7', '2026-12-24', { state: 'open' }],
+  ['closed', '2026-07-07', CLOSED],
+  ['Nov-Mar off', '2027-01-09', CLOSED],
+  ['Nov-Mar off', '2027-04-01', UNKNOWN],
+  ['10:00-16:00 "by appointment"', '2026-07-07', UNKNOWN],
+  ['10:00-16:00 open "last tour 15:00"', '2026-07-07', open('10:00', '16:00')],
+  ['Ask at the inn', '2026-07-07', UNKNOWN],
+  [null, '2026-07-07', UNKNOWN],
+])('%s on %s', (text, day, opening) => {
+  expect(openingOn(day)(text)).toEqual(opening);
+});
+
+test.each([
+  [SEASONS, '2026-07-07T06:59Z', { state: 'closed', opensAt: '9:00' }],
+  [SEASONS, '2026-07-07T07:00Z', { state: 'open', until: '12:00' }],
+  [SEASONS, '2026-07-07T10:00Z', { state: 'closed', opensAt: '13:00' }],
+  [SEASONS, '2026-07-07T15:00Z', CLOSED],
+  [SEASONS, '2026-12-28T13:59Z', { state: 'open', until: '15:00' }],
+  ['Sa 00:00-24:00', '2026-07-10T22:30Z', { state: 'open' }],
+  ['Fr 20:00-02:00', '2026-07-10T23:30Z', { state: 'open', until: '2:00' }],
+  ['Fr 20:00-02:00', '2026-07-09T23:30Z', { state: 'closed', opensAt: '20:00' }],
+  ['sunrise-sunset', '2026-07-07T10:00Z', UNKNOWN],
+])('%s at %s, by the clock in Prague', (text, instant, opening) => {
+  expect(openingAt(instant)(text)).toEqual(opening);
+});
+
+test.each([
+  [SEASONS, '2026-07-12', '2026-07-14'],
+  [SEASONS, '2026-01-02', '2026-04-03'],
+  ['closed', '2026-01-02', undefined],
+  ['Nov-Mar off', '2026-01-02', undefined],
+])('%s next opens after %s on %s', (text, day, next) => {
+  expect(nextOpenDay(text, day)).toBe(next);
 });

@@ -22,6 +22,8 @@ export interface HoursRule {
   /** As H:mm. Empty when closed. */
   times: Span<string>[];
   comment?: string;
+  /** Without the word `open`, a comment makes the times conditional, as "by appointment" does. */
+  saysOpen?: true;
 }
 
 export interface OpeningHours {
@@ -40,7 +42,7 @@ const RULE = new RegExp(
   `^(?:(${listOf(`${DATE}(?: ?- ?${DATE})?`)}):? ?)?` +
     `(?:(${listOf(`(?:PH|${WEEKDAY}(?: ?- ?${WEEKDAY})?)`)}):? ?)?` +
     `(${listOf(`${TIME} ?- ?${TIME}`)}|off|closed|24/7)` +
-    '(?: ?"([^"]*)")? ?(;|,|$) ?',
+    '( open)?(?: ?"([^"]*)")? ?(;|,|$) ?',
 );
 
 function spansOf<Value>(list: string | undefined, read: (text: string) => Value): Span<Value>[] {
@@ -82,6 +84,19 @@ const overlap = (a: HoursRule, b: HoursRule): boolean =>
   meet(yearSpans(a), yearSpans(b)) &&
   (namesHolidays(a) || namesHolidays(b) || meet(weekSpans(a), weekSpans(b)));
 
+export interface CalendarDay extends Required<YearDate> {
+  /** From 0 for Monday. */
+  weekday: number;
+  isHoliday: boolean;
+}
+
+/** Whether a rule speaks of a day. */
+export function covers(rule: HoursRule, { month, day, weekday, isHoliday }: CalendarDay): boolean {
+  const holds = (spans: Span<number>[], value: number): boolean => meet(spans, [[value, value]]);
+  const isNamed = holds(weekSpans(rule), weekday) || (isHoliday && namesHolidays(rule));
+  return isNamed && holds(yearSpans(rule), month * 100 + day);
+}
+
 /** Undefined for free text, and for any grammar that rows of dates, days and times would misstate. */
 export function parseOpeningHours(text: string): OpeningHours | undefined {
   if (text.length > MAX_LENGTH) return undefined;
@@ -89,13 +104,14 @@ export function parseOpeningHours(text: string): OpeningHours | undefined {
   let hasOverlap = false;
   let isAddition = false;
   for (let rest = text.trim().replace(/\s+/g, ' '); rest;) {
-    const [matched, dates, days, times = '', comment, separator] = RULE.exec(rest) ?? [];
+    const [matched, dates, days, times = '', saysOpen, comment, separator] = RULE.exec(rest) ?? [];
     if (!matched) return undefined;
     const rule: HoursRule = {
       dates: spansOf(dates, readDate),
       days: spansOf(days, (day) => day as Day),
       times: readTimes(times),
       ...(comment && { comment }),
+      ...(saysOpen && { saysOpen: true }),
     };
     const overlaps = rules.some((earlier) => overlap(earlier, rule));
     // After a comma, a rule adds to the hours of an earlier one, and does not replace them.
