@@ -88,7 +88,8 @@ test.each([
   expect(parseOpeningHours(text)).toBeUndefined();
 });
 
-const SEASONS = 'Apr,Oct Sa,Su,PH 09:00-16:00; May-Sep Tu-Su 09:00-12:00,13:00-17:00; Dec 28-Jan 01 10:00-15:00';
+const SEASONS =
+  'Apr,Oct Sa,Su,PH 09:00-16:00; May-Sep Tu-Su 09:00-12:00,13:00-17:00; Dec 28-Jan 01 10:00-15:00';
 const open = (from, until) => ({ state: 'open', from, until });
 const CLOSED = { state: 'closed' };
 const UNKNOWN = { state: 'unknown' };

@@ -1,3 +1,4 @@
+import { placeIdOf } from '@castles/core/catalogue';
 import {
   addToList,
   positionAfter,
@@ -25,10 +26,6 @@ export class ListLimitError extends Error {
 }
 
 export type Step = -1 | 1;
-
-/** A list may know a monument by the id of one that was merged into it. */
-const survivorOf = (monumentId: string): string =>
-  useCatalogueIndex.getState().byId(monumentId)?.id ?? monumentId;
 
 /** A new tag: the last twelve digits of a UUID are all random. */
 const withMonument = (list: OwnList, monumentId: string): OwnList =>
@@ -102,7 +99,9 @@ export const listChanges = {
 
   setHolds: (id: string, monumentId: string, isHeld: boolean): Promise<void> =>
     editList(id, (list) => {
-      const isMeant = (held: string): boolean => survivorOf(held) === survivorOf(monumentId);
+      const catalogue = useCatalogueIndex.getState();
+      const isMeant = (held: string): boolean =>
+        placeIdOf(catalogue, held) === placeIdOf(catalogue, monumentId);
       if (!isHeld) return removeFromList(list, isMeant);
       const held = monumentIdsOf(list);
       if (held.some(isMeant)) return list;
@@ -112,8 +111,9 @@ export const listChanges = {
 
   moveMonument: (id: string, monumentId: string, step: Step): Promise<void> =>
     editList(id, (list) => {
-      const held = [...new Set(monumentIdsOf(list).map(survivorOf))];
+      const catalogue = useCatalogueIndex.getState();
+      const held = [...new Set(monumentIdsOf(list).map((each) => placeIdOf(catalogue, each)))];
       const ranks = new Map(moved(held, held.indexOf(monumentId), step).map((each, rank) => [each, rank]));
-      return sortList(list, (each) => ranks.get(survivorOf(each)) ?? 0);
+      return sortList(list, (each) => ranks.get(placeIdOf(catalogue, each)) ?? 0);
     }),
 };

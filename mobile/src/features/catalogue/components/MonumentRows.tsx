@@ -15,11 +15,13 @@ interface MonumentRowsProps {
   hasThumbnails?: boolean;
   /** The list returns to its top when this changes. */
   question?: unknown;
+  /** One more line for each row. */
+  noteOf?: (monument: ListedMonument['place']) => string;
   onOpen: (id: string) => void;
 }
 
 export function MonumentRows(props: MonumentRowsProps): ReactElement {
-  const { rows, visited, caption, hasThumbnails, question, onOpen } = props;
+  const { rows, visited, caption, hasThumbnails, question, noteOf, onOpen } = props;
   const formats = useFormats();
   const list = useRef<FlashListRef<ListedMonument>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
@@ -41,6 +43,7 @@ export function MonumentRows(props: MonumentRowsProps): ReactElement {
           monument={place}
           isVisited={visited.has(place.id)}
           aside={distanceM === undefined ? undefined : formats.distance(distanceM)}
+          note={noteOf?.(place)}
           hasThumbnail={hasThumbnails}
           onPress={() => onOpen(place.id)}
         />

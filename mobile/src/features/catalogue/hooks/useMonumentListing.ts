@@ -1,44 +1,33 @@
 import { nearestFirst } from '@castles/core/geo';
-import { filterMonuments, NO_FILTER } from '@castles/core/monumentFilter';
-import { useMemo, useState } from 'react';
+import type { Monument } from '@castles/core/models/monument';
+import { useMemo } from 'react';
 import { useAccess } from '@/data/plan/useAccess';
-import type { ListChoices, ListedMonument } from '../types';
-import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { useSteadyPosition } from './useSteadyPosition';
-
-export const DEFAULT_CHOICES: ListChoices = { ...NO_FILTER, sort: 'name' };
+import { choose, type FilterChoices, useStoredChoices } from '../services/filterChoices';
+import type { ListedMonument } from '../types';
+import { type SteadyPosition, useSteadyPosition } from './useSteadyPosition';
 
 interface MonumentListing {
   rows: readonly ListedMonument[];
-  choices: ListChoices;
-  choose: (choices: ListChoices) => void;
-  /** Why a list that should be sorted by distance is still sorted by name. */
-  lacks: 'permission' | 'position' | undefined;
+  sort: FilterChoices['sort'];
+  chooseSort: (sort: FilterChoices['sort']) => void;
+  position: SteadyPosition;
 }
 
-export function useMonumentListing(): MonumentListing {
-  const { monuments } = useCatalogue();
-  const [chosen, setChosen] = useState(DEFAULT_CHOICES);
-  const choices = useAccess().may('filters') ? chosen : DEFAULT_CHOICES;
-  const isByDistance = choices.sort === 'distance';
-  const position = useSteadyPosition(isByDistance);
-  const origin = isByDistance ? position.origin : undefined;
+/** The monuments in the List's order. They stay sorted by name for as long as there is no position. */
+export function useMonumentListing(monuments: readonly Monument[]): MonumentListing {
+  const chosen = useStoredChoices((choices) => choices.sort);
+  const sort = useAccess().may('filters') ? chosen : 'name';
+  const position = useSteadyPosition(sort === 'distance');
+  const origin = sort === 'distance' ? position.origin : undefined;
+  const rows = useMemo(
+    () => (origin ? nearestFirst(monuments, origin) : monuments.map((place) => ({ place }))),
+    [monuments, origin],
+  );
 
-  const rows = useMemo(() => {
-    const kept = filterMonuments(monuments, choices);
-    return origin ? nearestFirst(kept, origin) : kept.map((place) => ({ place }));
-  }, [monuments, choices, origin]);
-
-  function choose(next: ListChoices): void {
-    if (next.sort === 'distance' && !isByDistance) position.ask();
-    setChosen(next);
+  function chooseSort(next: FilterChoices['sort']): void {
+    if (next === 'distance' && sort !== 'distance') position.ask();
+    choose({ sort: next });
   }
 
-  const isRefused = position.access === 'denied' || position.access === 'off';
-  return {
-    rows,
-    choices,
-    choose,
-    lacks: isByDistance && !origin ? (isRefused ? 'permission' : 'position') : undefined,
-  };
+  return { rows, sort, chooseSort, position };
 }

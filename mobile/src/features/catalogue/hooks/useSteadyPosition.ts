@@ -1,11 +1,15 @@
+import { MINUTE_MS } from '@castles/core/durations';
 import { distanceM, type Position } from '@castles/core/geo';
 import { useEffect, useState } from 'react';
+import { useMinute } from '@/features/openingHours/hooks/useMinute';
 import { type PositionState, usePosition } from '@/hooks/usePosition';
 
 const STEP_M = 50;
 const WAIT_MS = 15_000;
+/** Long enough to read about a monument and come back to the same order. */
+const OUTLIVES_FIX_MS = 10 * MINUTE_MS;
 
-interface SteadyPosition extends Omit<PositionState, 'fix'> {
+export interface SteadyPosition extends Omit<PositionState, 'fix'> {
   origin: Position | undefined;
   /** Allowed, but no reading has come for a long while. It goes on listening. */
   isWeak: boolean;
@@ -14,16 +18,22 @@ interface SteadyPosition extends Omit<PositionState, 'fix'> {
 /** A position that moves in steps, so that a list sorted by it does not shuffle under the thumb. */
 export function useSteadyPosition(isWanted = true): SteadyPosition {
   const { access, fix, ask } = usePosition(isWanted);
-  const [origin, setOrigin] = useState<Position>();
+  const [last, setLast] = useState<{ origin: Position; takenAt: number }>();
   const [hasWaited, setHasWaited] = useState(false);
-  if (fix && (!origin || distanceM(origin, fix) > STEP_M)) setOrigin(fix);
+  const hasMoved = fix && (!last || distanceM(last.origin, fix) > STEP_M);
+  if (hasMoved) setLast({ origin: fix, takenAt: fix.takenAt });
+  else if (fix && last && fix.takenAt !== last.takenAt) setLast({ ...last, takenAt: fix.takenAt });
 
-  const isWaiting = isWanted && !fix && (access === 'precise' || access === 'approximate');
+  const minute = useMinute(Boolean(last && !fix));
+  const isAllowed = access === 'precise' || access === 'approximate';
+  const origin = isAllowed && last && minute - last.takenAt < OUTLIVES_FIX_MS ? last.origin : undefined;
+
+  const isWaiting = isWanted && isAllowed && !origin;
   useEffect(() => {
-    const timer = isWaiting ? setTimeout(() => setHasWaited(true), WAIT_MS) : undefined;
+    if (!isWaiting) return setHasWaited(false);
+    const timer = setTimeout(() => setHasWaited(true), WAIT_MS);
     return () => clearTimeout(timer);
   }, [isWaiting]);
 
-  const isRefused = access === 'denied' || access === 'off';
-  return { access, ask, origin: isRefused ? undefined : origin, isWeak: isWaiting && hasWaited };
+  return { access, ask, origin, isWeak: isWaiting && hasWaited };
 }

@@ -1,32 +1,41 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/feedback/Banner';
-import { Notice } from '@/components/feedback/Notice';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip, ChipRow, ChoiceChips } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
+import { Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
 import { goTo } from '@/services/navigation/goTo';
-import { useAccess } from '@/data/plan/useAccess';
-import { useVisited } from '@/data/visits/diary/useVisited';
-import { ActiveChoices } from '../components/ActiveChoices';
-import { FilterSheet } from '../components/FilterSheet';
-import { MonumentRows } from '../components/MonumentRows';
-import { DEFAULT_CHOICES, useMonumentListing } from '../hooks/useMonumentListing';
+import { PositionHint } from '../sections/PositionHint';
+import { useFilteredMonuments } from '../hooks/useFilteredMonuments';
+import { useMonumentListing } from '../hooks/useMonumentListing';
+import { FilterBar } from '../sections/FilterBar';
+import { FilterButton } from '../sections/FilterButton';
+import { FilteredRows } from '../sections/FilteredRows';
+import { SORT_ORDERS } from '../services/filterChoices';
 
 export function ListScreen(): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
-  const access = useAccess();
-  const visited = useVisited();
-  const { rows, choices, choose, lacks } = useMonumentListing();
-  const [isFiltering, setIsFiltering] = useState(false);
-  const mayFilter = access.may('filters');
+  const filtered = useFilteredMonuments();
+  const { rows, sort, chooseSort, position } = useMonumentListing(filtered.monuments);
+  const isByDistance = sort === 'distance';
+
+  const sorting = (
+    <View className="gap-2">
+      <Words kind="strong">{t('filter.sort')}</Words>
+      <ChoiceChips
+        label={t('filter.sort')}
+        values={SORT_ORDERS}
+        chosen={sort}
+        labelOf={(order) => t(`sort.${order}`)}
+        onChoose={chooseSort}
+      />
+    </View>
+  );
 
   return (
     <Page
@@ -38,36 +47,17 @@ export function ListScreen(): ReactElement {
         <ChipRow>
           <Chip glyph={Navigation} label={t('nearby.title')} onPress={() => goTo(Route.Nearby)} />
           <Chip glyph={Bookmark} label={t('lists')} onPress={() => goTo(Route.Lists)} />
-          <Chip
-            glyph={SlidersHorizontal}
-            label={t('filter.open')}
-            isLocked={!mayFilter}
-            onPress={() => access.unlock('filters', () => setIsFiltering(true))}
-          />
+          <FilterButton look="chip" sorting={sorting} />
         </ChipRow>
-        <ActiveChoices choices={choices} onClear={() => choose(DEFAULT_CHOICES)} />
-        {lacks && <Banner kind="neutral" message={t(`sort.lacks.${lacks}`)} />}
+        <FilterBar isByDistance={isByDistance} />
+        {isByDistance && <PositionHint position={position} />}
       </View>
-      {rows.length === 0 ? (
-        <Notice glyph={SearchX} title={t('filter.none')} message={t('filter.loosen')} />
-      ) : (
-        <MonumentRows
-          hasThumbnails
-          rows={rows}
-          visited={visited}
-          question={choices}
-          caption={t('common:monuments', { count: rows.length })}
-          onOpen={(id) => goTo(Route.Monument, { id })}
-        />
-      )}
-      {isFiltering && mayFilter && (
-        <FilterSheet
-          choices={choices}
-          matchCount={rows.length}
-          onChange={choose}
-          onClose={() => setIsFiltering(false)}
-        />
-      )}
+      <FilteredRows
+        hasThumbnails
+        rows={rows}
+        filtered={filtered}
+        caption={t('common:monuments', { count: rows.length })}
+      />
     </Page>
   );
 }

@@ -11,15 +11,17 @@ import { Page } from '@/components/ui/Page';
 import { Route } from '@/constants/routes';
 import { useFormats } from '@/hooks/useFormats';
 import { goTo } from '@/services/navigation/goTo';
-import { useVisited } from '@/data/visits/diary/useVisited';
-import { MonumentRows } from '../components/MonumentRows';
+import { useFilteredMonuments } from '../hooks/useFilteredMonuments';
 import { NEARBY_RADIUS_M, useNearby } from '../hooks/useNearby';
+import { FilterBar } from '../sections/FilterBar';
+import { FilterButton } from '../sections/FilterButton';
+import { FilteredRows } from '../sections/FilteredRows';
 
 function NearbyContent(): ReactElement {
   const { t } = useTranslation('catalogue');
   const radius = useFormats().distance(NEARBY_RADIUS_M);
-  const { access, ask, rows, isWeak } = useNearby();
-  const visited = useVisited();
+  const filtered = useFilteredMonuments();
+  const { access, ask, rows, isWeak } = useNearby(filtered.monuments);
 
   // An approximate position is good enough for 25 km.
   if (access && access !== 'precise' && access !== 'approximate') {
@@ -34,7 +36,7 @@ function NearbyContent(): ReactElement {
       </View>
     );
   }
-  if (rows.length === 0) {
+  if (rows.length === 0 && !filtered.isOn) {
     return (
       <Notice glyph={Compass} title={t('nearby.none', { radius })} message={t('nearby.onlyCzechia')}>
         <Button kind="secondary" label={t('nearby.openMap')} onPress={() => goTo(Route.Map)} />
@@ -42,20 +44,19 @@ function NearbyContent(): ReactElement {
     );
   }
   const caption = t(access === 'approximate' ? 'nearby.roughly' : 'nearby.within', { radius });
-  return (
-    <MonumentRows
-      rows={rows}
-      visited={visited}
-      caption={caption}
-      onOpen={(id) => goTo(Route.Monument, { id })}
-    />
-  );
+  return <FilteredRows rows={rows} filtered={filtered} caption={caption} />;
 }
 
 export function NearbyScreen(): ReactElement {
   const { t } = useTranslation('catalogue');
+  const { isOn } = useFilteredMonuments();
   return (
-    <Page isBare title={t('nearby.title')}>
+    <Page isBare title={t('nearby.title')} actions={<FilterButton look="icon" />}>
+      {isOn && (
+        <View className="px-4 pt-3">
+          <FilterBar />
+        </View>
+      )}
       <NearbyContent />
     </Page>
   );

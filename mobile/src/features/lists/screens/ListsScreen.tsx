@@ -19,7 +19,8 @@ import { goTo } from '@/services/navigation/goTo';
 import { useAccess } from '@/data/plan/useAccess';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { ArrangeRow } from '../components/ArrangeRow';
-import { type CustomList, useListEditing, useOwnLists } from '../hooks/useLists';
+import { type CustomList, useOwnLists } from '@/data/lists/useLists';
+import { useListEditing } from '../hooks/useListEditing';
 import { ListNameForm } from '../sections/ListNameForm';
 
 const opening = (id: string) => (): void => goTo(Route.MonumentList, { id });

@@ -10,7 +10,7 @@ import { Route } from '@/constants/routes';
 import type { ScreenProps } from '@/navigation/screenSpec';
 import { goBack, goTo } from '@/services/navigation/goTo';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { useOwnLists } from '../hooks/useLists';
+import { useOwnLists } from '@/data/lists/useLists';
 import { CustomListView } from '../sections/CustomListView';
 import { ListedMonuments } from '../sections/ListedMonuments';
 

@@ -11,7 +11,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { askToConfirm } from '@/services/feedback/dialogs';
 import { useAccess } from '@/data/plan/useAccess';
 import { ArrangeRow } from '../components/ArrangeRow';
-import { type CustomList, useListEditing } from '../hooks/useLists';
+import { type CustomList } from '@/data/lists/useLists';
+import { useListEditing } from '../hooks/useListEditing';
 import { ListedMonuments } from './ListedMonuments';
 import { ListNameForm } from './ListNameForm';
 

@@ -13,7 +13,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccess } from '@/data/plan/useAccess';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { useListEditing, useOwnLists } from '../hooks/useLists';
+import { useOwnLists } from '@/data/lists/useLists';
+import { useListEditing } from '../hooks/useListEditing';
 import { ListNameForm } from './ListNameForm';
 
 const holds = (monuments: Monument[], monumentId: string): boolean =>

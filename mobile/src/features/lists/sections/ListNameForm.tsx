@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/feedback/Banner';
 import { OneFieldForm } from '@/components/ui/OneFieldForm';
-import { type CustomList, useListEditing } from '../hooks/useLists';
+import { type CustomList } from '@/data/lists/useLists';
+import { useListEditing } from '../hooks/useListEditing';
 
 interface ListNameFormProps {
   /** Without one, the form makes a new list. */

@@ -1,4 +1,9 @@
-import { type HoursRule, parseOpeningHours, type Span, type YearDate } from '@castles/core/openingHours/parse';
+import {
+  type HoursRule,
+  parseOpeningHours,
+  type Span,
+  type YearDate,
+} from '@castles/core/openingHours/parse';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,0 +1,29 @@
+import { LIST_LIMITS } from '@castles/core/models/list';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { listChanges, ListLimitError } from '@/data/lists/changeLists.service';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+
+type Change = (lists: typeof listChanges) => Promise<void>;
+
+export interface ListEditing {
+  apply(change: Change, onDone?: () => void): void;
+  isBusy: boolean;
+  /** Why the last change was not saved. */
+  problem: string | undefined;
+}
+
+export function useListEditing(): ListEditing {
+  const { t } = useTranslation('lists');
+  const messageOf = useFailureMessage();
+  const { mutate, isPending, error } = useMutation({ mutationFn: (change: Change) => change(listChanges) });
+  const problem =
+    error instanceof ListLimitError
+      ? t(`tooMany.${error.limit}`, { max: LIST_LIMITS[error.limit] })
+      : error && messageOf(error);
+  return {
+    apply: (change, onDone) => mutate(change, { onSuccess: () => onDone?.() }),
+    isBusy: isPending,
+    problem: problem ?? undefined,
+  };
+}
