@@ -5,7 +5,7 @@ import type { Endpoint } from './endpoint';
 export const getTripFacts = {
   method: 'GET',
   path: '/trip-facts',
-  summary: 'Hours, free access and the distance to a railway station, for every monument where one is known',
+  summary: 'Hours, free access and the distance to a railway station, for every monument',
   access: 'filters',
   reply: z.object({ facts: z.array(tripFactsSchema) }),
 } satisfies Endpoint;

@@ -9,7 +9,7 @@ import type { ListedMonument } from '../types';
 
 interface MonumentRowsProps {
   rows: readonly ListedMonument[];
-  visited: ReadonlyMap<string, unknown>;
+  visited: Pick<ReadonlySet<string>, 'has'>;
   /** A line above the rows that says what they are. */
   caption: string;
   hasThumbnails?: boolean;
@@ -43,7 +43,6 @@ export function MonumentRows(props: MonumentRowsProps): ReactElement {
           monument={place}
           isVisited={visited.has(place.id)}
           aside={distanceM === undefined ? undefined : formats.distance(distanceM)}
-          note={noteOf?.(place)}
           hasThumbnail={hasThumbnails}
           onPress={() => onOpen(place.id)}
         />
