@@ -50,6 +50,7 @@ export const cs = {
   location: {
     allow: 'Povolit polohu',
     openSettings: 'Otevřít nastavení',
+    offOnIos: 'Zapněte ho v Nastavení v části Soukromí a zabezpečení, Polohové služby.',
     inBrowser: 'Povolte této stránce polohu v nastavení webu v prohlížeči.',
     unasked: { title: 'Sdílejte svou polohu', remedy: 'Čteme ji jen tehdy, když máte aplikaci otevřenou.' },
     denied: { title: 'Poloha není povolena', remedy: 'Povolte ji této aplikaci v nastavení.' },

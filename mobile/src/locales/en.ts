@@ -61,6 +61,7 @@ export const en = {
   location: {
     allow: 'Allow location',
     openSettings: 'Open settings',
+    offOnIos: 'Switch it on in Settings, under Privacy & Security, Location Services.',
     inBrowser: 'Allow location for this page in the browser’s site settings.',
     unasked: { title: 'Share your location', remedy: 'It is read only while the app is open.' },
     denied: { title: 'Location is not allowed', remedy: 'Allow it for this app in the settings.' },

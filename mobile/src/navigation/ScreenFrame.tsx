@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Overlays } from '@/components/feedback/Overlays';
+import { QuestionSheet } from '@/components/feedback/QuestionSheet';
 import { IsModalContext } from '@/components/ui/Page';
 import { TapShield } from '@/components/ui/TapShield';
 import { WhileFocused } from './WhileFocused';
@@ -17,7 +17,7 @@ export function ScreenFrame({
     <IsModalContext value={isModal}>
       <WhileFocused role="main">
         {children}
-        {isFocused && <Overlays />}
+        {isFocused && <QuestionSheet />}
         {isModal && <TapShield />}
       </WhileFocused>
     </IsModalContext>

@@ -8,6 +8,8 @@ interface CardProps {
   onPress?: () => void;
   spokenLabel?: string;
   isSelected?: boolean;
+  /** Makes the button a checkbox. */
+  isChecked?: boolean;
   className?: string;
 }
 
@@ -16,12 +18,19 @@ export function Card({
   onPress,
   spokenLabel,
   isSelected,
+  isChecked,
   className = '',
 }: CardProps): ReactElement {
   const box = `gap-2 rounded-card border bg-ground p-3 ${isSelected ? 'border-primary' : 'border-line'} ${className}`;
   if (!onPress) return <View className={box}>{children}</View>;
   return (
-    <Tappable role="button" aria-label={spokenLabel} onPress={onPress} className={`${box} active:bg-well`}>
+    <Tappable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      aria-label={spokenLabel}
+      onPress={onPress}
+      className={`${box} active:bg-well`}
+    >
       {children}
     </Tappable>
   );

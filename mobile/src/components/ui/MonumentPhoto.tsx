@@ -4,11 +4,14 @@ import { photoPath, type PhotoWidth } from '@castles/core/models/photo';
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePhotoFailure } from '@/hooks/usePhotoFailure';
 import { SERVER_URL } from '@/services/api/serverUrl';
 
 interface MonumentPhotoProps {
   photo: Pick<Cover, 'id' | 'licence'> | null | undefined;
   width: PhotoWidth;
+  /** A copy on the phone, shown in place of the server's. */
+  localUri?: string;
   /** Shown until the photo arrives, and in place of one that is missing or unlicensed. */
   fallback: ReactNode;
   /** Leave it out where words beside the photo say the same. */
@@ -22,18 +25,22 @@ interface MonumentPhotoProps {
 
 /** A catalogue photo from our server. Whoever shows one also shows its CreditLine. */
 export function MonumentPhoto(props: MonumentPhotoProps): ReactElement {
-  const { photo, width, fallback, alt = '', fit = 'cover', onLoad, onError, className } = props;
+  const { photo, width, localUri, fallback, alt = '', fit = 'cover', onLoad, onError, className } = props;
+  const failure = usePhotoFailure(photo?.id);
   return (
     <View className={`items-center justify-center overflow-hidden bg-well ${className}`}>
       {fallback}
-      {photo && isLicensed(photo) ? (
+      {photo && isLicensed(photo) && (localUri || !failure.hasFailed) ? (
         <Image
-          source={SERVER_URL + photoPath(photo.id, width)}
+          source={localUri ?? SERVER_URL + photoPath(photo.id, width)}
           recyclingKey={photo.id}
           accessibilityLabel={alt}
           contentFit={fit}
           onLoad={onLoad}
-          onError={onError}
+          onError={() => {
+            failure.onError();
+            onError?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

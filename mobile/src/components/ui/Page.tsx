@@ -1,16 +1,24 @@
 import { type NavigationProp, type ParamListBase, useNavigation, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toast } from '@/components/feedback/Toast';
 import { TAB_ROUTES } from '@/constants/routes';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { ROOM_BELOW_CARET } from './TextField';
 import { Heading } from './Words';
 
 /** True inside a screen that covers the tabs. */
 export const IsModalContext = createContext(false);
+
+const CONTENT = { flexGrow: 1, gap: 12, padding: 16 };
+
+/** With large text on a small phone, a footer could otherwise fill the screen and more. */
+const FOOTER = { maxHeight: '55%' } as const;
 
 interface PageProps {
   title: string;
@@ -21,22 +29,30 @@ interface PageProps {
   footer?: ReactNode;
   /** For content that scrolls by itself or fills the screen: a long list, a map. */
   isBare?: boolean;
+  /** While the content shows the title itself. A screen reader still finds it here. */
+  isTitleHidden?: boolean;
 }
 
 /** A screen's frame: title bar, safe areas, keyboard avoidance, and scrolling content with 16 px padding. */
-export function Page({ title, children, actions, footer, isBare }: PageProps): ReactElement {
+export function Page({ title, children, actions, footer, isBare, isTitleHidden }: PageProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const { name } = useRoute();
   const insets = useSafeAreaInsets();
   const isModal = useContext(IsModalContext);
   const isTabRoot = TAB_ROUTES.some((tab) => tab === name);
+  const [pageHeight, setPageHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = isModal ? insets.bottom : 0;
+  // The keyboard covers the tab bar or the home bar, so the footer rises by that much less.
+  const belowFooter = useWindowDimensions().height - pageHeight + paddingBottom;
 
   return (
-    <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} style={{ flex: 1 }}>
+    <KeyboardAvoidingView enabled={Boolean(isBare)} behavior="padding" style={{ flex: 1 }}>
       <View
         className="flex-1 bg-ground"
-        style={{ paddingTop: insets.top, paddingBottom: isModal ? insets.bottom : 0 }}
+        style={{ paddingTop: insets.top, paddingBottom }}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
       >
         <View
           className={`min-h-14 flex-row items-center gap-1 py-1 pr-2 ${isTabRoot ? 'pl-4' : 'border-b border-line pl-1'}`}
@@ -48,7 +64,12 @@ export function Page({ title, children, actions, footer, isBare }: PageProps): R
               onPress={() => navigation.goBack()}
             />
           )}
-          <Heading aria-level={1} kind={isTabRoot ? 'title' : 'heading'} numberOfLines={2} className="flex-1">
+          <Heading
+            aria-level={1}
+            kind={isTabRoot ? 'title' : 'heading'}
+            numberOfLines={isTitleHidden ? 1 : 2}
+            className={`flex-1 ${isTitleHidden ? 'opacity-0' : ''}`}
+          >
             {title}
           </Heading>
           {actions}
@@ -56,25 +77,33 @@ export function Page({ title, children, actions, footer, isBare }: PageProps): R
         {isBare ? (
           <View className="flex-1">{children}</View>
         ) : (
-          <ScrollView
+          <KeyboardAwareScrollView
             tabIndex={0}
+            bottomOffset={footerHeight + ROOM_BELOW_CARET}
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow gap-3 p-4"
+            contentContainerStyle={CONTENT}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         )}
-        {footer ? (
-          // With large text on a small phone, a footer could otherwise fill the screen and more.
-          <ScrollView
-            keyboardShouldPersistTaps="always"
-            alwaysBounceVertical={false}
-            className="max-h-[55%] shrink-0 grow-0 border-t border-line"
-            contentContainerClassName="gap-2 px-4 py-3"
-          >
-            {footer}
-          </ScrollView>
-        ) : null}
+        <KeyboardStickyView
+          enabled={!isBare}
+          offset={{ opened: belowFooter }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={FOOTER}
+        >
+          <Toast className="mx-4" />
+          {footer ? (
+            <ScrollView
+              keyboardShouldPersistTaps="always"
+              alwaysBounceVertical={false}
+              className="grow-0 border-t border-line"
+              contentContainerClassName="gap-2 px-4 py-3"
+            >
+              {footer}
+            </ScrollView>
+          ) : null}
+        </KeyboardStickyView>
       </View>
     </KeyboardAvoidingView>
   );

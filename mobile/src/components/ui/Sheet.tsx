@@ -1,14 +1,18 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { Tappable } from './Tappable';
 import { TapShield } from './TapShield';
+import { ROOM_BELOW_CARET } from './TextField';
 import { UnsavedTypingContext } from './unsavedTyping';
 import { Heading, Words } from './Words';
+
+const CONTENT = { gap: 12, padding: 16, paddingTop: 4 };
 
 interface SheetProps {
   title: string;
@@ -21,7 +25,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isWeb = Platform.OS === 'web';
+  const [footerHeight, setFooterHeight] = useState(0);
   const [hasTyping, setHasTyping] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
   if (isAsking && !hasTyping) setIsAsking(false);
@@ -39,8 +43,13 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
     footer
   );
   return (
-    <Modal transparent aria-label={title} animationType={isWeb ? 'none' : 'fade'} onRequestClose={leave}>
-      <KeyboardAvoidingView behavior={isWeb ? undefined : 'padding'} style={{ flex: 1 }}>
+    <Modal
+      transparent
+      aria-label={title}
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onRequestClose={leave}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 bg-ink/40" style={{ paddingTop: insets.top }}>
           <Tappable accessible={false} tabIndex={-1} onPress={leave} className="min-h-11 grow" />
           <View className="shrink rounded-t-sheet bg-ground" style={{ paddingBottom: insets.bottom }}>
@@ -48,14 +57,17 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
               <Heading className="flex-1">{title}</Heading>
               <IconButton glyph={X} label={t('close')} onPress={leave} />
             </View>
-            <ScrollView
+            <KeyboardAwareScrollView
+              bottomOffset={footerHeight + ROOM_BELOW_CARET}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-4 pb-4 pt-1"
+              contentContainerStyle={CONTENT}
             >
               <UnsavedTypingContext value={setHasTyping}>{children}</UnsavedTypingContext>
-            </ScrollView>
-            {bottom ? <View className="gap-2 border-t border-line px-4 py-3">{bottom}</View> : null}
+            </KeyboardAwareScrollView>
+            <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              {bottom ? <View className="gap-2 border-t border-line px-4 py-3">{bottom}</View> : null}
+            </View>
           </View>
         </View>
       </KeyboardAvoidingView>

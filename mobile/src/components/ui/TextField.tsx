@@ -5,6 +5,9 @@ import { colors } from '@/constants/theme';
 import { useReportedTyping } from './unsavedTyping';
 import { Words } from './Words';
 
+/** Kept free above the keyboard, so that a field's error and count show too. */
+export const ROOM_BELOW_CARET = 48;
+
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   value: string;
@@ -13,6 +16,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   maxCharacters?: number;
 }
 
+/** A multiline field grows with its text. */
 export function TextField({ label, error, maxCharacters, ...input }: TextFieldProps): ReactElement {
   useReportedTyping(input.value);
   const count = maxCharacters ? countCharacters(input.value) : 0;
@@ -22,9 +26,10 @@ export function TextField({ label, error, maxCharacters, ...input }: TextFieldPr
       <Words kind="label">{label}</Words>
       <TextInput
         aria-label={label}
+        scrollEnabled={!input.multiline}
         placeholderTextColor={colors.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-control border px-3 py-2 font-regular text-body text-ink ${input.multiline ? 'min-h-28' : 'min-h-12'} ${error || isOver ? 'border-danger' : 'border-muted'}`}
+        className={`rounded-control border px-3 py-2 font-regular text-body text-ink ${input.multiline ? 'min-h-28 web:[field-sizing:content]' : 'min-h-12'} ${error || isOver ? 'border-danger' : 'border-muted'}`}
         {...input}
       />
       <View className="flex-row justify-end gap-3">

@@ -1,6 +1,8 @@
 import * as Location from 'expo-location';
+import { logError } from '@/services/errors/logError';
 import { steadyWatch, type Watch } from './steadyWatch';
 
+/** `unasked`: not allowed, but the system's question can be put. `denied`: only the settings can allow it. */
 export type LocationAccess = 'unasked' | 'denied' | 'off' | 'approximate' | 'precise';
 
 export interface LocationSource {
@@ -12,8 +14,8 @@ export interface LocationSource {
 
 async function accessOf(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
-  if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
-  if (!permission.granted) return 'denied';
+  // Android reports an "Only this time" that has run out as denied, though it would ask again.
+  if (!permission.granted) return permission.canAskAgain ? 'unasked' : 'denied';
   const isApproximate = permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
   return isApproximate ? 'approximate' : 'precise';
 }
@@ -49,7 +51,7 @@ const watchOnce: Watch = (onFix) => {
     // Android reports a missing accuracy as 0.
     const accuracyM = coords.accuracy || null;
     onFix({ lat: coords.latitude, lon: coords.longitude, accuracyM, takenAt: phoneTimeOf(timestamp) });
-  }).catch(() => undefined);
+  }).catch((error: unknown) => logError('position watch', error));
   return () => {
     isStopped = true;
     void started.then((subscription) => subscription?.remove());

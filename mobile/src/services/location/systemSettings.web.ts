@@ -1,2 +1,2 @@
 /** A page cannot open the browser's settings. */
-export const openSystemSettings: (() => void) | undefined = undefined;
+export const openSystemSettings = undefined;
