@@ -13,7 +13,9 @@ const APP = 'mobile/src';
 /** A feature may import only those before it, so no cycle can form. One that is not listed is imported by none. */
 const FEATURE_ORDER = [
   'billing',
+  'mistakes',
   'moderation',
+  'directions',
   'openingHours',
   'sync',
   'visitPhotos',

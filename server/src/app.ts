@@ -14,6 +14,7 @@ import { mediaRoutes } from './features/media/routes';
 import { moderationRoutes } from './features/moderation/routes';
 import { monumentRoutes } from './features/monument/routes';
 import { type PhotosParts, photosRoutes } from './features/photos/routes';
+import { tripFactsRoutes } from './features/tripFacts/routes';
 import { syncRoutes } from './features/sync/routes';
 import { answerError } from './http/errors';
 import { guardRoutes } from './http/guard';
@@ -80,6 +81,7 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
       monumentRoutes,
       photosRoutes,
       syncRoutes,
+      tripFactsRoutes,
     ]) {
       await api.register(async (feature) => routes(feature, parts));
     }

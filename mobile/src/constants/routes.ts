@@ -20,6 +20,10 @@ export const Route = {
   MonumentList: 'MonumentList',
   PublicLists: 'PublicLists',
   PublicList: 'PublicList',
+  ListMap: 'ListMap',
+  AddPlaces: 'AddPlaces',
+  Import: 'Import',
+  Export: 'Export',
   Blocked: 'Blocked',
   Sources: 'Sources',
   LocalTools: 'LocalTools',
@@ -45,12 +49,15 @@ interface GivenParams {
   Surroundings: ById & { place?: string };
   Gallery: ById & { photo?: string };
   Guestbook: ById;
-  Visit: ById;
+  Diary: { year?: string } | undefined;
+  Visit: ById & { write?: 'note' };
   Event: ById;
   MonumentList: ById;
   PublicList: ById;
+  ListMap: ById;
+  AddPlaces: ById;
   RecordVisit: ById;
-  ManualVisit: { monumentId?: string; visitId?: string } | undefined;
+  ManualVisit: { monumentId?: string; visitId?: string; listId?: string } | undefined;
   SignIn: Record<string, string | undefined> | undefined;
   Paywall: { feature?: PremiumCapability } | undefined;
   Legal: { page: 'terms' | 'privacy' };

@@ -18,6 +18,7 @@ import { openingHoursTexts } from '@/features/openingHours/locales';
 import { statisticsTexts } from '@/features/statistics/locales';
 import { syncTexts } from '@/features/sync/locales';
 import { visitPhotosTexts } from '@/features/visitPhotos/locales';
+import { directionsTexts } from '@/features/directions/locales';
 import { commonTexts } from '@/locales';
 
 /** One namespace for each feature. */
@@ -41,6 +42,7 @@ export const TEXTS = {
   statistics: statisticsTexts,
   sync: syncTexts,
   visitPhotos: visitPhotosTexts,
+  directions: directionsTexts,
 };
 
 export const RESOURCES: Resource = Object.fromEntries(
