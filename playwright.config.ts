@@ -7,8 +7,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // A test that needs a second try shows a race, so it fails.
+  retries: 0,
   reporter: 'list',
   use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 20_000 },
 });

@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Runs a server command as its own process on a free port, and waits for the address that it prints. It fetches no photo. */
+/** Runs a server command as its own process on a free port, and waits for the address that it prints. It calls no source. */
 export async function startServerProcess(nodeArgs, env = {}) {
   const child = spawn(process.execPath, nodeArgs, {
-    env: { ...process.env, PORT: '0', PHOTO_ORIGINS: 'none', ...env },
+    env: { ...process.env, PORT: '0', PHOTO_ORIGINS: 'none', CURATOR_CONTACT: undefined, ...env },
   });
   const exited = once(child, 'exit');
   let output = '';
