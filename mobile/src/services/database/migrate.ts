@@ -8,6 +8,7 @@ import { billingTables } from './migrations/007-billing';
 import { draftAndDiaryTables } from './migrations/008-drafts-and-diary';
 import { tripTables } from './migrations/009-trips-offline';
 import { visitHistoryTables } from './migrations/010-visit-history';
+import { importTables } from './migrations/011-imports';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** A released migration never changes: add the next one. */
@@ -22,6 +23,7 @@ const MIGRATIONS = [
   draftAndDiaryTables,
   tripTables,
   visitHistoryTables,
+  importTables,
 ];
 
 export class NewerDatabaseError extends Error {}
