@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { build } from 'esbuild';
+import { inTurn } from './in-turn.mjs';
 
 const APP_INPUTS = ['package-lock.json', 'core/src', 'core/data', 'mobile/src', 'mobile/assets'];
 
@@ -74,5 +75,5 @@ for (const name of named.length > 0 ? named : Object.keys(TARGETS)) {
   const target = TARGETS[name];
   if (!target)
     throw new Error(`There is no target "${name}". Choose from ${Object.keys(TARGETS).join(', ')}.`);
-  await target();
+  await inTurn(`build-${name}`, target);
 }

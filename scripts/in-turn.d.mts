@@ -1,0 +1,1 @@
+export function inTurn<Result>(name: string, work: () => Result | Promise<Result>): Promise<Result>;
