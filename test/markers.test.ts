@@ -38,9 +38,9 @@ it.each(pairsOf(MONUMENT_TYPES))(
   },
 );
 
-it('has 18 monument markers, all different', () => {
+it('has 36 monument markers, all different', () => {
   const arts = Object.entries(SYMBOL_ART).filter(([name]) => name.includes('-'));
-  expect(new Set(arts.map(([, art]) => JSON.stringify(art))).size).toBe(18);
+  expect(new Set(arts.map(([, art]) => JSON.stringify(art))).size).toBe(36);
 });
 
 it.each(Object.keys(SYMBOL_ART))(

@@ -8,9 +8,9 @@ const WIDTH = 1000;
 const MARGIN = 20;
 const TITLE_HEIGHT = 30;
 
-const markers = (isVisited: boolean): (readonly Layer[])[] =>
+const markers = (isVisited: boolean, notable = false): (readonly Layer[])[] =>
   CONDITIONS.flatMap((condition) =>
-    MONUMENT_TYPES.map((type) => SYMBOL_ART[symbolNameOf({ type, condition }, isVisited)]),
+    MONUMENT_TYPES.map((type) => SYMBOL_ART[symbolNameOf({ type, condition, notable }, isVisited)]),
   );
 
 const PLACES = [SYMBOL_ART.parking, SYMBOL_ART.stop, SYMBOL_ART.station, SYMBOL_ART.viewpoint];
@@ -29,11 +29,12 @@ interface Band {
 
 const BANDS: Band[] = [
   {
-    title: 'Castle, chateau and ruin: accessible, limited access, exterior only',
+    title: 'Castle, chateau and ruin: open to visitors, limited access, exterior only',
     arts: markers(false),
     side: 104,
   },
   { title: 'On light ground, at the map’s size', arts: ALL, side: 44 },
+  { title: 'Notable', arts: [...markers(false, true), ...markers(true, true)], side: 54 },
   { title: 'On dark ground', arts: ALL, side: 44, isDark: true },
   { title: 'At 28 px, and by outline alone', arts: [...ALL, ...OUTLINES], side: 28 },
   ...(Object.keys(VISIONS) as Vision[])

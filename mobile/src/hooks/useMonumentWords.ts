@@ -8,7 +8,7 @@ interface MonumentWords {
   summary(monument: Monument): string;
   /** "Adršpach, ruin, Dolní Adršpach": the name and the summary, for a screen reader. */
   introduction(monument: Monument): string;
-  /** "open to visitors, visited": what a symbol's colour and badge say. */
+  /** "open to visitors, notable, visited": what a symbol's colour and badges say. */
   symbol(monument: Monument, isVisited: boolean): string;
   /** "Karlštejn, castle, open to visitors, visited": what a screen reader hears for a marker. */
   spoken(monument: Monument, isVisited: boolean): string;
@@ -17,14 +17,18 @@ interface MonumentWords {
 export function useMonumentWords(): MonumentWords {
   const { t } = useTranslation();
   const region: MonumentWords['region'] = (name) => t(`region.${name}`);
-  /** The region stands in where the monument is named after its municipality. */
-  const placeOf = (monument: Monument): string =>
-    monument.municipality && monument.municipality !== monument.name
-      ? monument.municipality
-      : region(monument.region);
+  function placeOf(monument: Monument): string {
+    const { name, municipality, district, near } = monument;
+    const town = municipality === name ? '' : municipality;
+    const area = district ? t('district', { district }) : near && t('near', { near });
+    return [town, area].filter(Boolean).join(', ') || region(monument.region);
+  }
   const named = ({ name, type }: Monument): string => `${name}, ${t(`type.${type}`).toLowerCase()}`;
-  const symbol: MonumentWords['symbol'] = ({ condition }, isVisited) =>
-    [t(`condition.${condition}`), ...(isVisited ? [t('visited')] : [])].join(', ').toLowerCase();
+  const symbol: MonumentWords['symbol'] = ({ condition, notable }, isVisited) =>
+    [t(`condition.${condition}`), notable && t('notable'), isVisited && t('visited')]
+      .filter(Boolean)
+      .join(', ')
+      .toLowerCase();
   return {
     region,
     symbol,

@@ -31,6 +31,8 @@ export const cs = {
     limited: 'Přístup je omezený nebo neověřený. Před cestou si ho ověřte.',
     ruin: 'Zřícenina nebo uzavřená budova. Prohlédnete si ji zvenčí.',
   },
+  district: 'okres {{district}}',
+  near: 'poblíž: {{near}}',
   region: Object.fromEntries(REGIONS.map((region) => [region, region])),
   discard: { title: 'Zahodit změny?', confirm: 'Zahodit', cancel: 'Pokračovat v úpravách' },
   failure: {

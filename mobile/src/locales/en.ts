@@ -27,6 +27,8 @@ export const en = {
     limited: 'Access is limited or not confirmed. Check before you go.',
     ruin: 'A ruin, or a building that is closed. See it from outside.',
   },
+  district: '{{district}} District',
+  near: 'near {{near}}',
   region: {
     'Hlavní město Praha': 'Prague',
     'Jihočeský kraj': 'South Bohemia',

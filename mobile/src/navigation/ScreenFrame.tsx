@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { QuestionSheet } from '@/components/feedback/QuestionSheet';
 import { IsModalContext } from '@/components/ui/Page';
-import { TapShield } from '@/components/ui/TapShield';
 import { WhileFocused } from './WhileFocused';
 
 export function ScreenFrame({
@@ -18,7 +17,6 @@ export function ScreenFrame({
       <WhileFocused role="main">
         {children}
         {isFocused && <QuestionSheet />}
-        {isModal && <TapShield />}
       </WhileFocused>
     </IsModalContext>
   );

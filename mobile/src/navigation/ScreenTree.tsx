@@ -3,15 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/constants/theme';
 import { setNavigator } from '@/services/navigation/goTo';
 import { appNavigator, linking, navigationRef, TABS_SCREEN } from './appNavigator';
+import { RootScreenFrame } from './RootScreenFrame';
 import { ScreenFrame } from './ScreenFrame';
 import { SCREENS } from './screens';
 import { stackOptions } from './stackOptions';
 import { TabStacks } from './TabStacks';
-import { WhileFocused } from './WhileFocused';
 
 const Root = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
@@ -36,16 +35,15 @@ export function ScreenTree(): ReactElement {
         <Root.Screen
           name={TABS_SCREEN}
           component={TabStacks}
-          layout={({ children }) => (
-            <WhileFocused>
-              {children}
-              <TapShield />
-            </WhileFocused>
-          )}
+          layout={({ children }) => <RootScreenFrame>{children}</RootScreenFrame>}
         />
         <Root.Group
           screenOptions={stackOptions('fullScreenModal')}
-          screenLayout={({ children }) => <ScreenFrame isModal>{children}</ScreenFrame>}
+          screenLayout={({ children }) => (
+            <RootScreenFrame>
+              <ScreenFrame isModal>{children}</ScreenFrame>
+            </RootScreenFrame>
+          )}
         >
           {MODALS.map(({ name, component }) => (
             <Root.Screen key={name} name={name} component={component as ComponentType} />

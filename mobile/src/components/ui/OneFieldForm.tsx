@@ -11,7 +11,10 @@ interface OneFieldFormProps {
   initial?: string;
   maxCharacters: number;
   isMultiline?: boolean;
+  autoFocus?: boolean;
   blankError: string;
+  /** A further rule: gives the error to show, if the text breaks it. */
+  refuse?: (text: string) => string | undefined;
   submitLabel: string;
   isBusy: boolean;
   onChange?: (text: string) => void;
@@ -25,13 +28,14 @@ export function OneFieldForm(props: OneFieldFormProps): ReactElement {
   const rule = (isMultiline ? publicText : publicName)(maxCharacters);
   const form = useForm({
     defaultValues: { text: initial },
-    onSubmit: ({ value }) => props.onSubmit(tidyText(value.text, rule).trim()),
+    onSubmit: ({ value }) => props.onSubmit(tidyText(value.text, rule)),
   });
   const submit = (): void => void (isBusy || form.handleSubmit());
 
   function problemWith({ value }: { value: string }): string | undefined {
-    const problem = textProblem(tidyText(value, rule).trim(), rule);
-    if (!problem) return undefined;
+    const text = tidyText(value, rule);
+    const problem = textProblem(text, rule);
+    if (!problem) return props.refuse?.(text);
     return problem === 'tooLong' ? t('tooLong', { max: maxCharacters }) : blankError;
   }
 
@@ -40,7 +44,7 @@ export function OneFieldForm(props: OneFieldFormProps): ReactElement {
       <form.Field name="text" validators={{ onSubmit: problemWith }}>
         {(field) => (
           <TextField
-            autoFocus
+            autoFocus={props.autoFocus ?? true}
             label={label}
             multiline={isMultiline}
             maxCharacters={maxCharacters}

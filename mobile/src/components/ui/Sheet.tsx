@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,9 @@ import { TapShield } from './TapShield';
 import { ROOM_BELOW_CARET } from './TextField';
 import { UnsavedTypingContext } from './unsavedTyping';
 import { Heading, Words } from './Words';
+
+/** iOS refuses a Modal from a screen that a closing one still covers, and React Native never tries again. */
+export const IsCoveredContext = createContext(false);
 
 const CONTENT = { gap: 12, padding: 16, paddingTop: 4 };
 
@@ -25,6 +28,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCovered = useContext(IsCoveredContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const [hasTyping, setHasTyping] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
@@ -45,6 +49,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
   return (
     <Modal
       transparent
+      visible={!isCovered}
       aria-label={title}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={leave}

@@ -15,7 +15,7 @@ export interface Layer {
 }
 
 export type PlaceKind = 'parking' | 'stop' | 'station' | 'viewpoint';
-type MonumentSymbolName = `${MonumentType}-${Condition}${'' | '-visited'}`;
+type MonumentSymbolName = `${MonumentType}-${Condition}${'' | '-notable'}${'' | '-visited'}`;
 export type SymbolName = MonumentSymbolName | PlaceKind | 'selection' | 'position';
 
 /** Dark, middle and light, so that they stay apart without their hue. */
@@ -85,9 +85,15 @@ function rim(d: string, width: number): Layer[] {
   ];
 }
 
-const BADGE: Layer[] = [
+const VISITED_BADGE: Layer[] = [
   { d: disc(31.5, 31.5, 7.3), fill: colors.primary, stroke: colors.ground, strokeWidth: 1.8 },
   { d: 'M28.3 31.7l2.3 2.3 4.1-4.7', fill: 'none', stroke: colors.ground, strokeWidth: 2 },
+];
+
+const STAR = 'M8.6 24.1l2.2 4.3 4.7.8-3.4 3.4.8 4.7-4.3-2.1-4.3 2.1.8-4.7L1.7 29.2l4.7-.8z';
+const NOTABLE_BADGE: Layer[] = [
+  { d: STAR, fill: colors.ground, stroke: colors.ground, strokeWidth: 3.2 },
+  { d: STAR, fill: '#FFD21F', stroke: '#5C4400', strokeWidth: 1.1 },
 ];
 
 function monumentArt(type: MonumentType, condition: Condition): Layer[] {
@@ -102,21 +108,26 @@ function monumentArt(type: MonumentType, condition: Condition): Layer[] {
   ];
 }
 
-export function symbolNameOf(
-  { type, condition }: { type: MonumentType; condition: Condition },
-  isVisited = false,
-): SymbolName {
-  return `${type}-${condition}${isVisited ? '-visited' : ''}`;
+export interface SymbolFacts {
+  type: MonumentType;
+  condition: Condition;
+  notable?: boolean;
+}
+
+export function symbolNameOf({ type, condition, notable }: SymbolFacts, isVisited = false): SymbolName {
+  return `${type}-${condition}${notable ? '-notable' : ''}${isVisited ? '-visited' : ''}`;
 }
 
 function monumentArts(): [SymbolName, Layer[]][] {
   return (Object.keys(BUILDINGS) as MonumentType[]).flatMap((type) =>
     (Object.keys(CONDITION_PAINTS) as Condition[]).flatMap((condition): [SymbolName, Layer[]][] => {
       const art = monumentArt(type, condition);
-      return [
-        [symbolNameOf({ type, condition }), art],
-        [symbolNameOf({ type, condition }, true), [...art, ...BADGE]],
-      ];
+      return [false, true].flatMap((notable) =>
+        [false, true].map((isVisited): [SymbolName, Layer[]] => [
+          symbolNameOf({ type, condition, notable }, isVisited),
+          [...art, ...(notable ? NOTABLE_BADGE : []), ...(isVisited ? VISITED_BADGE : [])],
+        ]),
+      );
     }),
   );
 }
@@ -142,14 +153,15 @@ export const SYMBOL_ART = Object.fromEntries([
   [
     'position',
     [
-      // The glow is wider than a marker, so it shows around the monument at which the user stands.
-      { d: disc(20, 20, 20), fill: colors.primary, opacity: 0.16 },
-      { d: disc(20, 20, 5.6), fill: colors.primary, stroke: colors.ground, strokeWidth: 1.8 },
+      { d: disc(20, 20, 20), fill: colors.primary, opacity: 0.25 },
+      { d: disc(20, 20, 11), fill: colors.primary, stroke: colors.ground, strokeWidth: 4 },
     ],
   ],
 ]) as Record<SymbolName, readonly Layer[]>;
 
 /** The side, in points, at which a symbol stands on a map. A marker is as large as a thumb needs. */
 export function sizeOnMap(name: SymbolName): number {
-  return name === 'selection' || name === 'position' ? 64 : 44;
+  if (name === 'selection') return 76;
+  if (name === 'position') return 28;
+  return name.includes('-notable') ? 54 : 44;
 }
