@@ -38,7 +38,45 @@ export async function putList(
   version: string | null = null,
 ): Promise<void> {
   await tx.run(
-    'INSERT OR REPLACE INTO lists VALUES (?, ?, ?, ?, ?)',
-    ...[owner, id, version, Number(list.deleted), JSON.stringify(tidyList(list))],
+    `INSERT INTO lists (owner, id, version, deleted, content) VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT (owner, id) DO UPDATE
+     SET version = excluded.version, deleted = excluded.deleted, content = excluded.content, refusal = NULL`,
+    owner,
+    id,
+    version,
+    Number(list.deleted),
+    JSON.stringify(tidyList(list)),
   );
+}
+
+/** What the server has made of a list. */
+export interface ServerState {
+  /** Others can see it, or may be able to because an answer was lost. */
+  isPublicOnServer: boolean;
+  /** The code with which it turned down the waiting change. */
+  refusal: string | null;
+}
+
+export async function noteServerState(tx: Sql, owner: Owner, id: string, state: ServerState): Promise<void> {
+  await tx.run(
+    'UPDATE lists SET public_on_server = ?, refusal = ? WHERE owner = ? AND id = ?',
+    Number(state.isPublicOnServer),
+    state.refusal,
+    owner,
+    id,
+  );
+}
+
+export interface ListState extends ServerState {
+  /** The server's version of exactly this content; null while a change waits to be sent. */
+  version: string | null;
+}
+
+/** By id, deleted lists too. */
+export async function readListStates(db: Sql, owner: Owner): Promise<Map<string, ListState>> {
+  const rows = await db.all<Pick<ListState, 'version' | 'refusal'> & { id: string; isPublic: number }>(
+    'SELECT id, version, refusal, public_on_server AS isPublic FROM lists WHERE owner = ?',
+    owner,
+  );
+  return new Map(rows.map(({ id, isPublic, ...state }) => [id, { ...state, isPublicOnServer: isPublic === 1 }]));
 }
