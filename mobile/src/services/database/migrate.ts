@@ -9,6 +9,7 @@ import { draftAndDiaryTables } from './migrations/008-drafts-and-diary';
 import { tripTables } from './migrations/009-trips-offline';
 import { visitHistoryTables } from './migrations/010-visit-history';
 import { importTables } from './migrations/011-imports';
+import { catalogueNames } from './migrations/012-catalogue-names';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** A released migration never changes: add the next one. */
@@ -24,6 +25,7 @@ const MIGRATIONS = [
   tripTables,
   visitHistoryTables,
   importTables,
+  catalogueNames,
 ];
 
 export class NewerDatabaseError extends Error {}
