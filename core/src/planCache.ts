@@ -18,7 +18,7 @@ export interface PlanCache {
   isVoid: boolean;
 }
 
-export interface Standing {
+export interface CachedAccess {
   audience: Audience;
   /** Premium is locked for want of a connection, not of a payment. */
   isUnconfirmed: boolean;
@@ -47,9 +47,12 @@ const audienceWhenChecked = ({ status }: PlanCache): Audience =>
 
 /** How much longer it vouches for Premium. One that vouches for nothing never runs out. */
 export function timeLeftMs(cache: PlanCache): number {
-  const { entitlementExpiresAt, checkedAt } = cache.status;
+  const { entitlementExpiresAt, checkedAt, subscription } = cache.status;
   if (!entitlementExpiresAt || !isSubscriber(audienceWhenChecked(cache))) return Infinity;
-  return Math.min(OFFLINE_TRUST_MS, Date.parse(entitlementExpiresAt) - Date.parse(checkedAt)) - cache.ageMs;
+  // A plan that renews goes on past the end of its period. Grace does not: its payment has failed already.
+  const renews = subscription?.willRenew && subscription.state !== 'grace';
+  const paidForMs = renews ? Infinity : Date.parse(entitlementExpiresAt) - Date.parse(checkedAt);
+  return Math.min(OFFLINE_TRUST_MS, paidForMs) - cache.ageMs;
 }
 
 /** A cache that has run out gets one call to the server before anything locks, so a renewal shows no lock. */
@@ -57,7 +60,7 @@ export function afterFailedCheck(cache: PlanCache): PlanCache {
   return { ...cache, isVoid: timeLeftMs(cache) <= 0 };
 }
 
-export function standingOf(cache: PlanCache | null): Standing {
+export function accessOf(cache: PlanCache | null): CachedAccess {
   if (!cache) return { audience: 'guest', isUnconfirmed: false };
   if (!cache.isVoid) return { audience: audienceWhenChecked(cache), isUnconfirmed: false };
   const isWithinPeriod = isSubscriber(audienceOf(cache.status, serverTimeOf(cache)));

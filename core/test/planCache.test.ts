@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { ACCESS_RULES, AUDIENCES, isPremiumCapability, may } from '../src/access';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/durations';
-import { afterFailedCheck, ageCache, cacheStatus, standingOf, timeLeftMs } from '../src/planCache';
+import { afterFailedCheck, ageCache, cacheStatus, accessOf, timeLeftMs } from '../src/planCache';
 
 const CHECKED = Date.parse('2027-05-01T10:00:00Z');
 const PREMIUM = { audience: 'premium', isUnconfirmed: false };
@@ -11,17 +11,21 @@ const UNCONFIRMED = { audience: 'lapsed', isUnconfirmed: true };
 function cached({
   lastsMs = 30 * DAY_MS,
   willRenew = true,
+  state = 'active',
   clockMs = CHECKED,
   entitlement = 'premium',
 } = {}) {
   const entitlementExpiresAt = new Date(CHECKED + lastsMs).toISOString();
   const checkedAt = new Date(CHECKED).toISOString();
-  return cacheStatus({ entitlement, entitlementExpiresAt, checkedAt, subscription: { willRenew } }, clockMs);
+  return cacheStatus(
+    { entitlement, entitlementExpiresAt, checkedAt, subscription: { willRenew, state } },
+    clockMs,
+  );
 }
 
 /** The app is closed, the clock moves by each step in turn, and no check gets through. */
 const offline = (cache, ...stepsMs) =>
-  standingOf(stepsMs.reduce((each, ms) => afterFailedCheck(ageCache(each, each.clockMs + ms, 0)), cache));
+  accessOf(stepsMs.reduce((each, ms) => afterFailedCheck(ageCache(each, each.clockMs + ms, 0)), cache));
 
 describe('the cached plan', () => {
   it.each([0, -3000 * DAY_MS, 3000 * DAY_MS])('lasts 24 h on a clock that is %d ms wrong', (errorMs) => {
@@ -30,15 +34,23 @@ describe('the cached plan', () => {
     expect(offline(cache, DAY_MS + MINUTE_MS)).toEqual(UNCONFIRMED);
   });
 
-  it('ends with its period: in a lapse if it was cancelled, and in doubt if it was to renew', () => {
+  it('ends with its period: in a lapse if it was cancelled, and in doubt if its payment had failed', () => {
     const cancelled = cached({ lastsMs: HOUR_MS, willRenew: false });
     expect(offline(cancelled, HOUR_MS - 1)).toEqual(PREMIUM);
     expect(offline(cancelled, HOUR_MS)).toEqual({ audience: 'lapsed', isUnconfirmed: false });
-    expect(offline(cached({ lastsMs: HOUR_MS }), HOUR_MS)).toEqual(UNCONFIRMED);
+    expect(offline(cached({ lastsMs: HOUR_MS, state: 'grace' }), HOUR_MS)).toEqual(UNCONFIRMED);
+  });
+
+  it.each(['premium', 'trial'])('gets its 24 h across the end of a %s period that renews', (entitlement) => {
+    const renewing = cached({ lastsMs: HOUR_MS, entitlement });
+    for (const ms of [65 * MINUTE_MS, DAY_MS - MINUTE_MS]) {
+      expect(offline(renewing, ms)).toEqual({ audience: entitlement, isUnconfirmed: false });
+    }
+    expect(offline(renewing, DAY_MS)).toEqual(UNCONFIRMED);
   });
 
   it('locks nothing until a check has failed', () => {
-    expect(standingOf(ageCache(cached(), CHECKED + 40 * DAY_MS, 0))).toEqual(PREMIUM);
+    expect(accessOf(ageCache(cached(), CHECKED + 40 * DAY_MS, 0))).toEqual(PREMIUM);
   });
 
   it('needs a connection after the clock is set back, but not after a small correction', () => {

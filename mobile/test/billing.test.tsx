@@ -4,7 +4,7 @@ import { billing } from '@/features/billing/services/billing.service';
 import { ownedPurchases } from '@/data/plan/ownedPurchases';
 import { formatPrice, monthlyShareOf, yearlySavingPercent } from '@/features/billing/services/prices';
 import { resendReceipts } from '@/features/billing/services/receipts.service';
-import { currentAudience, usePlanState } from '@/data/plan/planState';
+import { currentAudience, currentPlan } from '@/data/plan/planState';
 import { callServer } from '@/data/session/callServer';
 import { CallFailure } from '@/services/api/failure';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
@@ -105,10 +105,7 @@ describe('a purchase', () => {
   it('waits for approval where the store gives no receipt yet', async () => {
     signInAs('ada');
     mockAdapter.buy.mockResolvedValue({ outcome: 'pending' });
-    expect([await billing.purchase('yearly'), usePlanState.getState().awaitsApproval]).toEqual([
-      'pending',
-      true,
-    ]);
+    expect([await billing.purchase('yearly'), currentPlan().awaitsApproval]).toEqual(['pending', true]);
   });
 });
 

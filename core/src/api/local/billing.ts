@@ -47,6 +47,7 @@ export const listPretendReceipts = {
 
 export const STORE_EVENTS = [
   'approve',
+  'decline',
   'nearEnd',
   'renew',
   'cancel',

@@ -1,8 +1,8 @@
 import type { OwnedData } from '@/data/sync/recordKind';
+import { readUnsentReceipts } from './receiptStore';
 
 export const ownedPurchases: OwnedData = {
-  countUnsent: async (db, owner) =>
-    (await db.all('SELECT 1 FROM unsent_receipts WHERE owner = ?', owner)).length,
+  countUnsent: async (db, owner) => (await readUnsentReceipts(db, owner)).length,
   async wipe(tx, owner) {
     await tx.run('DELETE FROM unsent_receipts WHERE owner = ?', owner);
     await tx.run('DELETE FROM seen_plan_notices WHERE owner = ?', owner);

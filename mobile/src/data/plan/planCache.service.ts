@@ -3,9 +3,11 @@ import type { PlanStatus } from '@castles/core/models/plan';
 import { afterFailedCheck, ageCache, cacheStatus, type PlanCache } from '@castles/core/planCache';
 import { callServer } from '@/data/session/callServer';
 import type { Owner } from '@/data/session/owner';
+import { openSession } from '@/data/session/session.service';
 import { currentOwner } from '@/data/session/sessionStore';
+import { logError } from '@/services/errors/logError';
 import { preference } from '@/services/storage/preferences';
-import { usePlanState } from './planState';
+import { currentPlan, onPlanUpdate, updatePlan } from './planState';
 
 const storedCache = preference<{ owner: Owner; cache: PlanCache }>('plan');
 
@@ -16,21 +18,29 @@ let latestCheckedAt = '';
 export function agePlanCache(): PlanCache | null {
   const runningMs = performance.now() - agedAtMs;
   agedAtMs += runningMs;
-  usePlanState.setState(({ cache }) => ({ cache: cache && ageCache(cache, Date.now(), runningMs) }));
-  return usePlanState.getState().cache;
+  const { cache } = currentPlan();
+  const aged = cache && ageCache(cache, Date.now(), runningMs);
+  updatePlan({ cache: aged });
+  return aged;
 }
 
 /** Takes up the stored cache, and from then on stores every change. */
 export async function openPlanCache(): Promise<void> {
-  const stored = await storedCache.read();
-  if (stored?.owner === currentOwner()) usePlanState.setState({ cache: stored.cache });
-  usePlanState.subscribe(({ cache }, before) => {
+  const [stored] = await Promise.all([storedCache.read(), openSession()]);
+  if (stored?.owner === currentOwner()) updatePlan({ cache: stored.cache });
+  onPlanUpdate(({ cache }, before) => {
     if (cache === before.cache) return;
     // On a full disk the older copy stays, and that runs out no later.
     (cache ? storedCache.write({ owner: currentOwner(), cache }) : storedCache.clear()).catch(
-      () => undefined,
+      (error: unknown) => logError('storing the plan', error),
     );
   });
+  agePlanCache();
+}
+
+/** Starts the cache of a new session from what its sign-in told, and so forgets the last user's. */
+export function restartPlanCache(): void {
+  agedAtMs = performance.now();
   agePlanCache();
 }
 
@@ -39,10 +49,10 @@ export function adoptStatus(owner: Owner, status: PlanStatus): void {
   if (owner !== currentOwner() || status.checkedAt < latestCheckedAt) return;
   latestCheckedAt = status.checkedAt;
   agedAtMs = performance.now();
-  usePlanState.setState(({ awaitsApproval }) => ({
+  updatePlan({
     cache: cacheStatus(status, Date.now()),
-    awaitsApproval: awaitsApproval && status.entitlement === 'free',
-  }));
+    awaitsApproval: currentPlan().awaitsApproval && status.entitlement === 'free',
+  });
 }
 
 export async function checkPlan(): Promise<PlanStatus> {
@@ -53,7 +63,7 @@ export async function checkPlan(): Promise<PlanStatus> {
     return status;
   } catch (error) {
     const cache = owner === currentOwner() && agePlanCache();
-    if (cache) usePlanState.setState({ cache: afterFailedCheck(cache) });
+    if (cache) updatePlan({ cache: afterFailedCheck(cache) });
     throw error;
   }
 }

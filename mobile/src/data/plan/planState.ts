@@ -1,8 +1,8 @@
 import { type Audience, type Capability, may } from '@castles/core/access';
 import type { User } from '@castles/core/models/user';
-import { cacheStatus, type PlanCache, standingOf } from '@castles/core/planCache';
+import { accessOf, cacheStatus, type PlanCache } from '@castles/core/planCache';
 import { create } from 'zustand';
-import { type Session, useSession } from '@/data/session/sessionStore';
+import { NO_SESSION, type Session, useSession } from '@/data/session/sessionStore';
 
 export interface PlanState {
   /** Null for a guest. */
@@ -19,7 +19,7 @@ function cacheOfUser({ entitlement, entitlementExpiresAt }: User): PlanCache {
   return cacheStatus({ entitlement, entitlementExpiresAt, checkedAt, subscription: null }, Date.now());
 }
 
-const stateOf = ({ user }: Session): PlanState => ({
+const planAtSignIn = ({ user }: Session): PlanState => ({
   cache: user && cacheOfUser(user),
   hasUnsentReceipt: false,
   awaitsApproval: false,
@@ -29,14 +29,39 @@ const stateOf = ({ user }: Session): PlanState => ({
 export const isNewSession = (now: Session, before: Session): boolean =>
   now.user?.id !== before.user?.id || (now.token !== null && now.token !== before.token);
 
-/** The current user's plan. It changes in the same step as the session, so no screen sees another's. */
-export const usePlanState = create<PlanState>((set) => {
-  useSession.subscribe((now, before) => isNewSession(now, before) && set(stateOf(now)));
-  return stateOf(useSession.getState());
-});
+interface SessionPlan {
+  session: Session;
+  plan: PlanState;
+}
 
-export const audienceIn = ({ cache }: PlanState): Audience => standingOf(cache).audience;
+const useLatestPlan = create<SessionPlan>(() => ({ session: NO_SESSION, plan: planAtSignIn(NO_SESSION) }));
 
-export const currentAudience = (): Audience => audienceIn(usePlanState.getState());
+/** A plan counts only for the session that it was learnt in, so no screen ever sees another user's. */
+const planFor = (session: Session, latest: SessionPlan): PlanState =>
+  isNewSession(session, latest.session) ? planAtSignIn(session) : latest.plan;
+
+export const currentPlan = (): PlanState => planFor(useSession.getState(), useLatestPlan.getState());
+
+export function updatePlan(change: Partial<PlanState>): void {
+  useLatestPlan.setState({ session: useSession.getState(), plan: { ...currentPlan(), ...change } });
+}
+
+export function onPlanUpdate(listener: (now: PlanState, before: PlanState) => void): void {
+  useLatestPlan.subscribe((now, before) => listener(now.plan, before.plan));
+}
+
+export const usePlanState = (): PlanState => planFor(useSession(), useLatestPlan());
+
+/** One fact of the plan. The whole of it changes every minute, as its cache ages. */
+export function usePlanFact<Fact extends string | number | boolean | null>(
+  read: (plan: PlanState) => Fact,
+): Fact {
+  const session = useSession();
+  return useLatestPlan((latest) => read(planFor(session, latest)));
+}
+
+export const audienceIn = ({ cache }: PlanState): Audience => accessOf(cache).audience;
+
+export const currentAudience = (): Audience => audienceIn(currentPlan());
 
 export const mayNow = (capability: Capability): boolean => may(currentAudience(), capability);

@@ -7,5 +7,9 @@ export async function hasSeenNotice(notice: string): Promise<boolean> {
 }
 
 export async function markNoticeSeen(notice: string): Promise<void> {
-  await phoneDatabase.run('INSERT OR IGNORE INTO seen_plan_notices VALUES (?, ?)', currentOwner(), notice);
+  await phoneDatabase.run(
+    'INSERT OR IGNORE INTO seen_plan_notices (owner, notice) VALUES (?, ?)',
+    currentOwner(),
+    notice,
+  );
 }

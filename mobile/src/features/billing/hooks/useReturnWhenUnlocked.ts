@@ -1,29 +1,40 @@
+import { isSubscriber } from '@castles/core/entitlement';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { currentAudience } from '@/data/plan/planState';
+import { takeWantedAction } from '@/data/plan/unlock.service';
+import { dropIntent, useIntents } from '@/data/session/intents.service';
 import { showToast } from '@/services/feedback/toasts';
 import { goBack } from '@/services/navigation/goTo';
-import { takeWantedAction } from '@/data/plan/unlock.service';
+
+/** A purchase that was waiting for a sign-in must never go ahead on a later visit to the Paywall. */
+function forgetWhatCannotGoOn(): void {
+  takeWantedAction();
+  dropIntent('account');
+  if (!isSubscriber(currentAudience())) dropIntent('premium');
+}
 
 /**
- * Closes the Paywall and does what the user had tapped, however Premium came: a purchase, a restore, an approval,
- * a connection or a sign-in. It waits until nothing covers the Paywall.
+ * Closes the Paywall, so that what the user had tapped goes on, however Premium came: a purchase, a restore, an
+ * approval, a connection or a sign-in. It waits until nothing covers the Paywall.
  */
 export function useReturnWhenUnlocked(hasPremium: boolean): void {
   const { t } = useTranslation('billing');
   const isFocused = useIsFocused();
-  const wasLocked = useRef(false);
+  // A waiting intent means that it was locked before the app was closed for the sign-in.
+  const hasIntent = useIntents(({ waiting }) => waiting.length > 0);
+  const progress = useRef<'opened' | 'locked' | 'returned'>('opened');
 
   useEffect(() => {
-    if (!hasPremium) wasLocked.current = true;
-    if (!wasLocked.current || !hasPremium || !isFocused) return;
-    wasLocked.current = false;
+    if (progress.current === 'opened' && (!hasPremium || hasIntent)) progress.current = 'locked';
+    if (progress.current !== 'locked' || !hasPremium || !isFocused) return;
+    progress.current = 'returned';
     const wanted = takeWantedAction();
     goBack();
     showToast(t('unlocked'));
     wanted?.();
-  }, [hasPremium, isFocused, t]);
+  }, [hasPremium, hasIntent, isFocused, t]);
 
-  // Closing without buying forgets the tap.
-  useEffect(() => () => void takeWantedAction(), []);
+  useEffect(() => forgetWhatCannotGoOn, []);
 }

@@ -20,6 +20,7 @@ const TEXTS = {
     events: 'The latest subscription',
     event: {
       approve: 'Approve',
+      decline: 'Decline',
       nearEnd: 'Leave two days',
       renew: 'Renew',
       cancel: 'Stop renewing',
@@ -47,6 +48,7 @@ const TEXTS = {
     events: 'Poslední předplatné',
     event: {
       approve: 'Schválit',
+      decline: 'Neschválit',
       nearEnd: 'Nechat dva dny',
       renew: 'Prodloužit',
       cancel: 'Přestat obnovovat',

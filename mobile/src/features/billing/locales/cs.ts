@@ -84,6 +84,7 @@ export const cs = {
   unlocked: 'Premium je odemčené.',
   storeFailed: 'Obchod nákup nedokončil. Zkontrolujte připojení a platební metodu.',
   storeUnreachable: 'Obchod neodpovídá. Zkontrolujte připojení.',
+  declined: 'Váš poslední nákup nebyl schválen. Nic jsme vám neúčtovali a o zkušební období nepřicházíte.',
   notCharged: '{{cause}} Nic jsme vám neúčtovali.',
   outcome: {
     trialUsed: 'Tento účet už zkušební období využil. Před nákupem si zkontrolujte cenu.',
@@ -93,6 +94,8 @@ export const cs = {
     restored: 'Vaše předplatné je obnovené.',
     nothing: 'U tohoto účtu v obchodě není co obnovit.',
     pending: 'Váš nákup stále čeká na schválení.',
+    onHold: 'Vaše předplatné jsme našli. Bude pokračovat, jakmile platba projde.',
+    paused: 'Vaše předplatné jsme našli. Bude pokračovat, jakmile ho v obchodě obnovíte.',
   },
   restore: 'Obnovit nákupy',
   manage: 'Spravovat předplatné',
@@ -116,6 +119,7 @@ export const cs = {
       title: 'Čeká se na schválení',
       line: 'Obchod vaši platbu ještě nedokončil. Jakmile se tak stane, Premium se zapne.',
       action: 'Zkontrolovat znovu',
+      giveUp: 'Žádost byla zamítnuta',
     },
     grace: {
       title: 'Platba se nezdařila',

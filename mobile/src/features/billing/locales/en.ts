@@ -88,6 +88,7 @@ export const en = {
   unlocked: 'Premium is unlocked.',
   storeFailed: 'The store could not complete the purchase. Check your connection and payment method.',
   storeUnreachable: 'The store did not answer. Check your connection.',
+  declined: 'Your last purchase was not approved. You were not charged, and no trial was used.',
   notCharged: '{{cause}} You were not charged.',
   outcome: {
     trialUsed: 'This account has already had its trial. Check the price before you subscribe.',
@@ -97,6 +98,8 @@ export const en = {
     restored: 'Your subscription is restored.',
     nothing: 'There is nothing to restore for this store account.',
     pending: 'Your purchase is still waiting for approval.',
+    onHold: 'Your subscription was found. It goes on as soon as the payment succeeds.',
+    paused: 'Your subscription was found. It goes on as soon as you resume it.',
   },
   restore: 'Restore purchases',
   manage: 'Manage subscription',
@@ -120,6 +123,7 @@ export const en = {
       title: 'Waiting for approval',
       line: 'The store has not completed your payment yet. Premium starts as soon as it does.',
       action: 'Check again',
+      giveUp: 'It was declined',
     },
     grace: {
       title: 'Your payment failed',

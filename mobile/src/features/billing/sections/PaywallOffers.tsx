@@ -9,15 +9,17 @@ import { Shimmer } from '@/components/feedback/Shimmer';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Route } from '@/constants/routes';
+import { useWithAccount } from '@/data/session/useIntent';
 import { goTo } from '@/services/navigation/goTo';
 import { PaymentTerms, TermsSummary } from '../components/PaymentTerms';
 import { PaywallPitch } from '../components/PaywallPitch';
 import type { Pitch } from '../components/pitches';
 import { PlanChoice } from '../components/PlanChoice';
 import { StoreNote } from '../components/StoreNote';
-import { useCheckout } from '../hooks/useBillingActions';
+import { useCheckout } from '../hooks/usePurchases';
 import { useOffers } from '../hooks/useOffers';
-import type { PlanSummary } from '../types';
+import { wasDeclined } from '../services/planSummary';
+import type { Offer, PlanSummary } from '../types';
 import { RestorePurchases } from './RestorePurchases';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
@@ -28,7 +30,11 @@ export function PaywallOffers({ pitch, plan }: { pitch: Pitch; plan: PlanSummary
   const { t: common } = useTranslation();
   const { data: offers, isError, isFetching, refetch } = useOffers(plan.audience);
   const [planId, choosePlan] = useState<PlanId>('yearly');
-  const { run: buy, isBusy, feedback } = useCheckout();
+  const { run: checkOut, isBusy, feedback } = useCheckout();
+  const buy = useWithAccount<Offer>('buy', (shown) => {
+    choosePlan(shown.planId);
+    checkOut(shown);
+  });
   const offer = offers?.find((each) => each.planId === planId) ?? offers?.[0];
   const buyLabel = offer?.trialDays ? t('startTrial', { count: offer.trialDays }) : t('subscribe');
 
@@ -46,6 +52,7 @@ export function PaywallOffers({ pitch, plan }: { pitch: Pitch; plan: PlanSummary
 
   return (
     <Page title={t('title')} footer={footer}>
+      {wasDeclined(plan) && <Banner kind="neutral" message={t('declined')} />}
       <PaywallPitch pitch={pitch} />
       {!offers && (isFetching || !isError) && <Shimmer rows={1} height={150} />}
       {!offers && !isFetching && isError && (

@@ -10,7 +10,8 @@ import { Banner } from '@/components/feedback/Banner';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
 import type { Glyph } from '@/components/ui/Icon';
-import { useRemedy } from '../hooks/useBillingActions';
+import { usePlan } from '../hooks/usePlan';
+import { stopAwaitingApproval, useRemedy } from '../hooks/usePurchases';
 import type { PlanProblem } from '../types';
 
 const GLYPHS: Record<PlanProblem, Glyph> = {
@@ -33,6 +34,7 @@ export function PlanProblemView({
 }): ReactElement {
   const { t } = useTranslation('billing');
   const { run, isBusy, feedback } = useRemedy(problem);
+  const isUnknownToServer = usePlan().subscription?.state !== problem;
   const shown = { glyph: GLYPHS[problem], message: t(`problem.${problem}.line`) };
   const remedy = (
     <>
@@ -42,6 +44,9 @@ export function PlanProblemView({
         isBusy={isBusy}
         onPress={run}
       />
+      {problem === 'pending' && isUnknownToServer && (
+        <Button kind="plain" label={t('problem.pending.giveUp')} onPress={stopAwaitingApproval} />
+      )}
       {feedback && <Banner {...feedback} />}
     </>
   );

@@ -2,13 +2,15 @@ import { isSubscriber } from '@castles/core/entitlement';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Route } from '@/constants/routes';
 import { goTo } from '@/services/navigation/goTo';
 import { PlanFacts } from '../components/PlanFacts';
-import { manageSubscription } from '../hooks/useBillingActions';
+import { manageSubscription } from '../hooks/usePurchases';
 import { usePlan } from '../hooks/usePlan';
+import { wasDeclined } from '../services/planSummary';
 import { PlanProblemView } from './PlanProblemView';
 import { RestorePurchases } from './RestorePurchases';
 
@@ -22,6 +24,7 @@ export function CurrentPlan(): ReactElement {
     <>
       {(hasPremium || !problem) && <PlanFacts plan={plan} />}
       {problem && <PlanProblemView problem={problem} />}
+      {!problem && wasDeclined(plan) && <Banner kind="neutral" message={t('declined')} />}
       {!problem && hasPremium && (
         <Button kind="secondary" glyph={ExternalLink} label={t('manage')} onPress={manageSubscription} />
       )}

@@ -3,8 +3,9 @@ import type { PlanId } from '@castles/core/models/plan';
 import { currentOwner } from '@/data/session/sessionStore';
 import type { BillingService, PurchaseOutcome, RestoreOutcome } from '../types';
 import { checkPlan } from '@/data/plan/planCache.service';
+import { stoppedStateOf } from './planProblem';
 import { deliverReceipt, presentReceipt } from './receipts.service';
-import { currentAudience, usePlanState } from '@/data/plan/planState';
+import { currentAudience, updatePlan } from '@/data/plan/planState';
 import { storeAdapter } from './storeAdapter';
 
 /** The store could not sell. `cause` is its own error. */
@@ -23,7 +24,7 @@ async function purchase(planId: PlanId): Promise<PurchaseOutcome> {
   );
   if (!sale || sale.outcome === 'cancelled') return 'cancelled';
   if (sale.receipt) return deliverReceipt(accountId, sale.receipt);
-  usePlanState.setState({ awaitsApproval: true });
+  updatePlan({ awaitsApproval: true });
   return 'pending';
 }
 
@@ -31,8 +32,9 @@ async function restore(): Promise<RestoreOutcome> {
   const receipts = (await fromStore(storeAdapter?.ownedReceipts(currentOwner()))) ?? [];
   const outcomes = await Promise.all(receipts.map(presentReceipt));
   // A purchase from the other platform's store has no receipt here, and is the account's all the same.
-  if ((await checkPlan()).entitlement !== 'free') return 'restored';
-  return (['pending', 'otherAccount'] as const).find((outcome) => outcomes.includes(outcome)) ?? 'nothing';
+  const { entitlement, subscription } = await checkPlan();
+  if (entitlement !== 'free') return 'restored';
+  return stoppedStateOf(subscription) ?? (outcomes.includes('otherAccount') ? 'otherAccount' : 'nothing');
 }
 
 /** The same in every build; only the store adapter behind it differs. */

@@ -1,11 +1,11 @@
 import { isSubscriber, mayStartTrial } from '@castles/core/entitlement';
 import { openWebLink } from '@/services/links/openLink';
 import { requestSignIn } from '@/data/session/requestSignIn.service';
-import type { Offer, PurchaseOutcome, RestoreOutcome } from '../types';
+import type { Offer, PurchaseOutcome } from '../types';
 import { billing } from './billing.service';
 import { problemOf } from './planProblem';
 import { resendReceipts } from './receipts.service';
-import { currentAudience, usePlanState } from '@/data/plan/planState';
+import { currentAudience, currentPlan, updatePlan } from '@/data/plan/planState';
 import { storeAdapter } from './storeAdapter';
 
 export type CheckoutOutcome = PurchaseOutcome | 'trialUsed';
@@ -22,7 +22,7 @@ async function buy(shown: Offer): Promise<CheckoutOutcome> {
   // The server is asked first, so that nobody pays twice, or pays while it is down.
   if (!(await confirmPlan())) return 'cancelled';
   if (isSubscriber(currentAudience())) return 'granted';
-  if (problemOf(usePlanState.getState(), true)) return 'cancelled';
+  if (problemOf(currentPlan(), true)) return 'cancelled';
   // A guest was shown a trial, and has signed in to an account that had one: they must see the real terms first.
   if (shown.trialDays > 0 && !mayStartTrial(currentAudience())) return 'trialUsed';
   return billing.purchase(shown.planId);
@@ -35,13 +35,14 @@ export function checkOut(shown: Offer): Promise<CheckoutOutcome> {
   return (underWay ??= buy(shown).finally(() => (underWay = undefined)));
 }
 
-export async function restorePurchases(): Promise<RestoreOutcome | 'cancelled'> {
-  return (await requestSignIn()) ? billing.restore() : 'cancelled';
+/** Apple tells nobody when a request for approval is declined, so the user has to. */
+export function stopAwaitingApproval(): void {
+  updatePlan({ awaitsApproval: false });
 }
 
 /** Opens the page of the store that sold the subscription, which need not be this phone's. */
 export function manageSubscription(): void {
-  const url = usePlanState.getState().cache?.status.subscription?.manageUrl;
+  const url = currentPlan().cache?.status.subscription?.manageUrl;
   if (url) openWebLink(url);
   else storeAdapter?.openManagement?.();
 }

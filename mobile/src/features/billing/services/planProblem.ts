@@ -1,17 +1,22 @@
 import { isSubscriber } from '@castles/core/entitlement';
-import { standingOf } from '@castles/core/planCache';
-import type { PlanProblem } from '../types';
+import type { Subscription } from '@castles/core/models/plan';
+import { accessOf } from '@castles/core/planCache';
+import type { PlanProblem, StoppedState } from '../types';
 import type { PlanState } from '@/data/plan/planState';
 
+export function stoppedStateOf(subscription: Subscription | null): StoppedState | null {
+  const { state, willRenew } = subscription ?? {};
+  // Someone who has cancelled a failing subscription is free to buy a new one.
+  return state === 'pending' || state === 'paused' || (state === 'onHold' && willRenew) ? state : null;
+}
+
 export function problemOf(plan: PlanState, hasToken: boolean): PlanProblem | null {
-  const { audience, isUnconfirmed } = standingOf(plan.cache);
-  const { state, willRenew } = plan.cache?.status.subscription ?? {};
-  if (isSubscriber(audience)) return state === 'grace' ? 'grace' : null;
+  const { audience, isUnconfirmed } = accessOf(plan.cache);
+  const subscription = plan.cache?.status.subscription ?? null;
+  if (isSubscriber(audience)) return subscription?.state === 'grace' ? 'grace' : null;
   if (isUnconfirmed || plan.hasUnsentReceipt) {
     if (!hasToken) return 'signedOut';
     return isUnconfirmed ? 'unconfirmed' : 'unsent';
   }
-  // Someone who has cancelled a failing subscription is free to buy a new one.
-  if (state === 'pending' || state === 'paused' || (state === 'onHold' && willRenew)) return state;
-  return plan.awaitsApproval ? 'pending' : null;
+  return stoppedStateOf(subscription) ?? (plan.awaitsApproval ? 'pending' : null);
 }

@@ -2,7 +2,7 @@ import type { Audience } from '@castles/core/access';
 import { DAY_MS } from '@castles/core/durations';
 import { isSubscriber } from '@castles/core/entitlement';
 import type { Subscription } from '@castles/core/models/plan';
-import { serverTimeOf, standingOf } from '@castles/core/planCache';
+import { accessOf, serverTimeOf } from '@castles/core/planCache';
 import type { PlanSummary } from '../types';
 import { problemOf } from './planProblem';
 import type { PlanState } from '@/data/plan/planState';
@@ -18,7 +18,7 @@ const endOf = (
 
 export function summarisePlan(plan: PlanState, hasToken: boolean): PlanSummary {
   const { cache } = plan;
-  const { audience } = standingOf(cache);
+  const { audience } = accessOf(cache);
   const now = cache ? serverTimeOf(cache) : new Date();
   const subscription = cache?.status.subscription ?? null;
   const endsAt = endOf(audience, subscription, cache?.status.entitlementExpiresAt ?? null);
@@ -26,10 +26,19 @@ export function summarisePlan(plan: PlanState, hasToken: boolean): PlanSummary {
   return { audience, subscription, now, endsAt, daysLeft, problem: problemOf(plan, hasToken) };
 }
 
+/** Offline, a trial that renews is believed past its end, and is then no longer ending. */
+export const isTrialEnding = ({ audience, daysLeft, endsAt, now }: PlanSummary): boolean =>
+  audience === 'trial' && daysLeft <= TRIAL_NOTICE_DAYS && new Date(endsAt ?? 0) > now;
+
+/** The latest purchase ended while it awaited approval, on an account that has never had Premium. */
+export const wasDeclined = ({ audience, subscription }: PlanSummary): boolean =>
+  audience === 'free' && subscription?.state === 'ended';
+
 export type NoticeKind = 'trialEnding' | 'lapsed' | 'grace' | 'onHold';
 
-export function noticeDue({ audience, problem, daysLeft }: PlanSummary): NoticeKind | null {
+export function noticeDue(plan: PlanSummary): NoticeKind | null {
+  const { audience, problem } = plan;
   if (problem) return problem === 'grace' || problem === 'onHold' ? problem : null;
-  if (audience === 'trial' && daysLeft <= TRIAL_NOTICE_DAYS) return 'trialEnding';
+  if (isTrialEnding(plan)) return 'trialEnding';
   return audience === 'lapsed' ? 'lapsed' : null;
 }

@@ -7,11 +7,10 @@ import type { Owner } from '@/data/session/owner';
 import { currentOwner } from '@/data/session/sessionStore';
 import type { ReceiptOutcome } from '../types';
 import { adoptStatus } from '@/data/plan/planCache.service';
-import { usePlanState } from '@/data/plan/planState';
+import { updatePlan } from '@/data/plan/planState';
+import { forgetReceipt, keepReceipt, readUnsentReceipts } from '@/data/plan/receiptStore';
+import { logError } from '@/services/errors/logError';
 import { storeAdapter } from './storeAdapter';
-
-const unsentReceipts = (owner: Owner): Promise<Receipt[]> =>
-  phoneDatabase.all('SELECT store, proof FROM unsent_receipts WHERE owner = ?', owner);
 
 /** The server's verdict on a receipt of the current user's. Throws where there is none yet. */
 export async function presentReceipt(receipt: Receipt): Promise<Exclude<ReceiptOutcome, 'unsent'>> {
@@ -31,31 +30,30 @@ export async function presentReceipt(receipt: Receipt): Promise<Exclude<ReceiptO
 
 async function send(owner: Owner, receipt: Receipt): Promise<ReceiptOutcome> {
   if (owner !== currentOwner()) return 'unsent';
-  const outcome = await presentReceipt(receipt).catch(() => 'unsent' as const);
+  const outcome = await presentReceipt(receipt).catch((error: unknown) => {
+    logError('sending a receipt', error);
+    return 'unsent' as const;
+  });
   if (outcome === 'unsent') return outcome;
-  await phoneDatabase.run(
-    'DELETE FROM unsent_receipts WHERE owner = ? AND store = ? AND proof = ?',
-    owner,
-    receipt.store,
-    receipt.proof,
-  );
+  await forgetReceipt(phoneDatabase, owner, receipt);
   // What is left unfinished, the store delivers again.
-  if (outcome !== 'invalid' && outcome !== 'pending')
-    await storeAdapter?.finish?.(receipt).catch(() => undefined);
+  if (outcome !== 'invalid' && outcome !== 'pending') {
+    await storeAdapter?.finish?.(receipt).catch((error: unknown) => logError('finishing a purchase', error));
+  }
   return outcome;
 }
 
 async function showUnsent(owner: Owner): Promise<void> {
-  const hasUnsentReceipt = (await unsentReceipts(owner)).length > 0;
-  if (owner === currentOwner()) usePlanState.setState({ hasUnsentReceipt });
+  const hasUnsentReceipt = (await readUnsentReceipts(phoneDatabase, owner)).length > 0;
+  if (owner === currentOwner()) updatePlan({ hasUnsentReceipt });
 }
 
 /** Writes a new receipt down before sending it, so that it outlives a lost connection or a restart. */
 export async function deliverReceipt(owner: Owner, receipt: Receipt): Promise<ReceiptOutcome> {
-  await phoneDatabase
-    .run('INSERT OR IGNORE INTO unsent_receipts VALUES (?, ?, ?)', owner, receipt.store, receipt.proof)
-    // A full disk must not keep a paid purchase from the server.
-    .catch(() => undefined);
+  // A full disk must not keep a paid purchase from the server.
+  await keepReceipt(phoneDatabase, owner, receipt).catch((error: unknown) =>
+    logError('keeping a receipt', error),
+  );
   const outcome = await send(owner, receipt);
   await showUnsent(owner);
   return outcome;
@@ -63,6 +61,6 @@ export async function deliverReceipt(owner: Owner, receipt: Receipt): Promise<Re
 
 export async function resendReceipts(): Promise<void> {
   const owner = currentOwner();
-  for (const receipt of await unsentReceipts(owner)) await send(owner, receipt);
+  for (const receipt of await readUnsentReceipts(phoneDatabase, owner)) await send(owner, receipt);
   await showUnsent(owner);
 }

@@ -7,10 +7,10 @@ import { useForeground } from '@/services/lifecycle/foreground';
 import { onReconnect } from '@/services/network/connection';
 import { dropServerQueries, onQueryForbidden, refetchServerQueries } from '@/services/query/serverQueries';
 import { currentOwner, useSession } from '@/data/session/sessionStore';
-import { agePlanCache, checkPlan, openPlanCache } from '@/data/plan/planCache.service';
+import { agePlanCache, checkPlan, openPlanCache, restartPlanCache } from '@/data/plan/planCache.service';
 import { problemOf } from './planProblem';
 import { deliverReceipt, resendReceipts } from './receipts.service';
-import { audienceIn, isNewSession, mayNow, usePlanState } from '@/data/plan/planState';
+import { audienceIn, currentPlan, isNewSession, mayNow, onPlanUpdate } from '@/data/plan/planState';
 import { storeAdapter } from './storeAdapter';
 import { unlock } from '@/data/plan/unlock.service';
 
@@ -20,26 +20,26 @@ const REFRESH_MS = 15 * MINUTE_MS;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let stopWatchingStore: (() => void) | undefined;
 
-/** Never fails: the plan's state shows what could not be done, and the next look tries again. */
+/** Never fails: the plan's state shows what could not be done, and the next refresh tries again. */
 async function refresh(): Promise<void> {
   if (useSession.getState().user) await Promise.allSettled([checkPlan(), resendReceipts()]);
 }
 
-function lookAtClock(): void {
+function refreshIfDue(): void {
   const cache = agePlanCache();
   if (!cache) return;
-  const plan = usePlanState.getState();
+  const plan = currentPlan();
   const isWaiting = plan.hasUnsentReceipt || problemOf(plan, true) === 'pending';
   if (isWaiting || cache.ageMs >= REFRESH_MS || timeLeftMs(cache) <= 0) void refresh();
 }
 
 /** Every minute, since timers miss a change of the clock, and at the moment when the cache runs out. */
-function scheduleLook(): void {
+function scheduleRefresh(): void {
   clearTimeout(timer);
-  const { cache } = usePlanState.getState();
+  const { cache } = currentPlan();
   if (!cache || !useForeground.getState().isInFront) return;
   const leftMs = timeLeftMs(cache);
-  timer = setTimeout(lookAtClock, leftMs > 0 ? Math.min(leftMs, MINUTE_MS) : MINUTE_MS);
+  timer = setTimeout(refreshIfDue, leftMs > 0 ? Math.min(leftMs, MINUTE_MS) : MINUTE_MS);
 }
 
 /** A guest has nobody to give a receipt to; the store delivers it again once someone signs in. */
@@ -62,13 +62,17 @@ async function answerRefusal(capability: Capability): Promise<void> {
 /** Reads the phone alone before it returns; the server's answer follows. */
 export async function startBilling(): Promise<void> {
   await openPlanCache();
-  usePlanState.subscribe((now, before) => {
+  onPlanUpdate((now, before) => {
     const [audience, earlier] = [audienceIn(now), audienceIn(before)];
     if (isSubscriber(audience) !== isSubscriber(earlier)) dropServerQueries();
     else if (audience !== earlier) refetchServerQueries();
-    if (now.cache !== before.cache) scheduleLook();
+    if (now.cache !== before.cache) scheduleRefresh();
   });
-  useSession.subscribe((now, before) => isNewSession(now, before) && startSession());
+  useSession.subscribe((now, before) => {
+    if (!isNewSession(now, before)) return;
+    restartPlanCache();
+    startSession();
+  });
   useForeground.subscribe(({ isInFront }, before) => {
     if (isInFront === before.isInFront) return;
     agePlanCache();
@@ -77,6 +81,6 @@ export async function startBilling(): Promise<void> {
   onReconnect(() => void refresh());
   onQueryForbidden(() => void refresh());
   onAppEvent('premiumRefused', ({ capability }) => void answerRefusal(capability));
-  scheduleLook();
+  scheduleRefresh();
   startSession();
 }

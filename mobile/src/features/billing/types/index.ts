@@ -21,7 +21,7 @@ export type StoreSale =
   | { outcome: 'pending'; receipt?: Receipt }
   | { outcome: 'cancelled' };
 
-/** The store's side of billing. docs/subscriptions.md says what each method must do. */
+/** The store's side of billing. docs/running/subscriptions.md says what each method must do. */
 export interface StoreAdapter {
   getOffers(): Promise<Offer[]>;
   buy(order: Order): Promise<StoreSale>;
@@ -36,19 +36,22 @@ export interface StoreAdapter {
 export type ReceiptOutcome = 'granted' | 'pending' | 'inactive' | 'otherAccount' | 'invalid' | 'unsent';
 
 export type PurchaseOutcome = ReceiptOutcome | 'cancelled';
-export type RestoreOutcome = 'restored' | 'pending' | 'nothing' | 'otherAccount';
+
+/** A subscription that exists, and gives no Premium for now. */
+export type StoppedState = 'pending' | 'onHold' | 'paused';
+export type RestoreOutcome = 'restored' | StoppedState | 'nothing' | 'otherAccount';
 
 export interface BillingService {
   /** Empty where nothing can be bought. */
   getOffers(): Promise<Offer[]>;
   purchase(planId: PlanId): Promise<PurchaseOutcome>;
-  restore(): Promise<RestoreOutcome>;
+  restore: () => Promise<RestoreOutcome>;
   /** Asks the server, and renews the phone's cache with its answer. */
   getEntitlement(): Promise<PlanStatus>;
 }
 
 /** Something to mend or wait for, which buying again would not help. */
-export type PlanProblem = 'unconfirmed' | 'signedOut' | 'unsent' | 'pending' | 'grace' | 'onHold' | 'paused';
+export type PlanProblem = 'unconfirmed' | 'signedOut' | 'unsent' | 'grace' | StoppedState;
 
 /** The plan as screens show it. */
 export interface PlanSummary {
