@@ -14,6 +14,9 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema, env = pro
   throw new OperatorError(`These settings need attention:\n${lines.join('\n')}`);
 }
 
+/** Holds the deletion log, and in local mode the embedded database. */
+export const dataDirSetting = z.string().default('.data');
+
 /** PEM text, in which `\n` may stand for a line break, as it does in a service account's JSON file. */
 export function pemSetting<Value>(
   expected: string,

@@ -6,6 +6,8 @@ export type Database = PgDatabase<PgQueryResultHKT>;
 
 export interface OpenDatabase {
   db: Database;
+  /** Where another process can open the same database. */
+  url: string;
   close(): Promise<void>;
 }
 

@@ -64,5 +64,9 @@ export async function openPostgres(
     keepAlive: true,
   });
   keepHealthy(pool, holdLimitMs);
-  return { db: drizzle({ client: pool, casing: 'snake_case' }), close: () => pool.end() };
+  return {
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    url: connectionString,
+    close: () => pool.end(),
+  };
 }

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { openEmbedded } from '../db/embedded';
-import { databaseSettings, openDatabase } from '../db/open';
+import { databaseSettings, holdDatabase } from '../db/open';
 import { photosFromSettings, photosSettings } from '../features/photos/settings';
 import { listenUntilStopped, portSetting } from '../http/listen';
 import { privateLogger } from '../http/logging';
@@ -22,7 +22,7 @@ const localSettings = z.object({
 runCommand(async () => {
   const { standin } = parseArgs({ options: { standin: { type: 'boolean' } } }).values;
   const settings = readSettings(localSettings);
-  const database = await (standin ? openEmbedded() : openDatabase(settings));
+  const database = await (standin ? openEmbedded() : holdDatabase(settings));
   const hasPreview = existsSync(PREVIEW_DIR);
   const app = await buildLocalServer({
     db: database.db,
