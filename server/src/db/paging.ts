@@ -1,11 +1,11 @@
 import { PAGE_SIZE } from '@castles/core/api/paging';
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { type Column, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 // A page starts after a time and an id, not at an offset, so that new rows neither repeat nor skip any.
 
 export function beyond(
   after: string | undefined,
-  time: Column,
+  time: SQLWrapper,
   side: '<' | '>',
   id: Column,
 ): SQL | undefined {
