@@ -4,8 +4,8 @@ import { DATE_FILLERS, MONTH_OF_WORD } from './dateWords';
 
 export interface WrittenDate {
   /** The first instant of the year, month, day or minute that the text names, in Prague. */
-  start: Date;
-  precision: 'time' | 'day' | 'month' | 'year';
+  visitedAt: string;
+  datePrecision: 'time' | 'day' | 'month' | 'year';
 }
 
 /** `ambiguous` is a date such as 10/6/2005, which an American reads as 6 October. */
@@ -117,11 +117,13 @@ export function readWrittenDate(
   const day = `${fullYear(parts.year, now)}-${padded(parts.month ?? 1)}-${padded(parts.day ?? 1)}`;
   // Some engines read 30 February as a day in March, so the date must survive the round trip.
   if (!new Date(`${day}T00:00Z`).toJSON()?.startsWith(day)) return 'noSuchDate';
-  if (!parts.day) return { start: fromPragueClock(day), precision: parts.month ? 'month' : 'year' };
 
-  const instant = clock && instantOf(day, clock);
+  const instant = clock && parts.day ? instantOf(day, clock) : null;
   if (typeof instant === 'string') return instant;
-  return instant ? { start: instant, precision: 'time' } : { start: fromPragueClock(day), precision: 'day' };
+  return {
+    visitedAt: (instant ?? fromPragueClock(day)).toISOString(),
+    datePrecision: instant ? 'time' : parts.day ? 'day' : parts.month ? 'month' : 'year',
+  };
 }
 
 /** The order that a column's dates with slashes prove, as 25/6/2005 does; undefined if none does, or both. */

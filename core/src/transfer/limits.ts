@@ -1,0 +1,13 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const TRANSFER_LIMITS = {
+  /** Files chosen at once. */
+  files: 2000,
+  /** Rows of a sheet, and visits found in one import. */
+  rows: 20_000,
+  sheetBytes: 10 * MEGABYTE,
+  gpxBytes: 100 * MEGABYTE,
+  /** An archive's diary.json, or all the parts of a workbook. */
+  unpackedBytes: 50 * MEGABYTE,
+  zipEntries: 20_000,
+} as const;
