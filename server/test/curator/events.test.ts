@@ -56,6 +56,27 @@ describe("a curator's sheet", () => {
     expect((await importFiles({ 'events.csv': czech.join('\r\n') })).output).toContain('Nothing changed.');
   });
 
+  it('reads Windows-1250', async () => {
+    const sheet =
+      'N\xe1zev;Pam\xe1tka;Za\xe8\xe1tek\r\nSample \x9aerm\xed\xf8i;Z\xe1mek Tel\xe8;3.7.2027 14:00\r\n';
+    await importFiles({ 'events.csv': Buffer.from(sheet, 'latin1') });
+    expect(await stored()).toEqual([SHEET[2]]);
+  });
+
+  it.each([
+    ['events.csv', 'title,monument,start\n'],
+    ['events.ics', calendarOf()],
+  ])('keeps the events of an emptied %s until the loss is accepted', async (name, emptied) => {
+    await importFiles({ [name]: fixture(name) });
+    const before = await stored();
+    expect((await importFiles({ [name]: emptied })).failures).toEqual([
+      expect.stringContaining('--accept-losses'),
+    ]);
+    expect(await stored()).toEqual(before);
+    await importFiles({ [name]: emptied }, [...LICENCE, '--accept-losses']);
+    expect(await stored()).toEqual([]);
+  });
+
   it('updates on a second import, and never doubles, even under another name', async () => {
     const sheet = fixture('events.csv');
     await importFiles({ 'events.csv': sheet });
@@ -126,12 +147,39 @@ describe('iCalendar', () => {
     expect((await rows())[1].description).toBe('Sample text, folded over two lines');
   });
 
+  const ALL_DAY = 'DTSTART;VALUE=DATE:20270701';
+  const WINDOWS = 'TZID=Central Europe Standard Time';
+  const DAILY = 'RRULE:FREQ=DAILY';
+  it.each([
+    [ALL_DAY, `${DAILY};COUNT=3\nEXDATE;${WINDOWS}:20270702T000000`, [1, 3]],
+    [ALL_DAY, `${DAILY};COUNT=3\nEXDATE:20270630T220000Z,20270701T220000Z`, [3]],
+    [ALL_DAY, `${DAILY};COUNT=3\nEXDATE;TZID=W. Europe Standard Time:20270702T000000`, [1, 3]],
+    [ALL_DAY, `${DAILY};INTERVAL=3;COUNT=3\nEXDATE;VALUE=DATE:20270702,20270703,20270704`, [1, 7]],
+    [ALL_DAY, 'RDATE;VALUE=DATE:20270705\nEXDATE;VALUE=DATE:20270701', [5]],
+    ['DTSTART:20270701T100000', `${DAILY};COUNT=3\nEXDATE:20270702T080000Z`, [1, 3]],
+    ['DTSTART:20270630T223000Z', `${DAILY};COUNT=3\nEXDATE;VALUE=DATE:20270702`, [1, 3]],
+    [ALL_DAY, `${DAILY};UNTIL=20270702T220000Z`, [1, 2, 3]],
+    [ALL_DAY, `${DAILY};UNTIL=20270702T215959Z`, [1, 2]],
+    [ALL_DAY, `${DAILY};UNTIL=20270702T235959Z`, [1, 2]],
+    ['DTSTART:20270701T100000', `${DAILY};UNTIL=20270702T080000Z`, [1, 2]],
+    [`DTSTART;${WINDOWS}:20270701T100000`, `${DAILY};UNTIL=20270702`, [1, 2]],
+  ])('ends and interrupts a series from %s by %j', async (start, rule, days) => {
+    await importFiles({ 'Q940492.ics': calendarOf(`${start}\n${rule}`) });
+    expect((await rows()).map(({ startsAt }) => pragueClock(startsAt).date())).toEqual(days);
+  });
+
   it('reads old line ends and stray space after a line', async () => {
     await importFiles({ 'events.ics': fixture('events.ics') });
     const untidy = fixture('events.ics').replace(/\n(?! )/g, '  \r');
     expect((await importFiles({ 'events.ics': untidy })).lists).toEqual({
       Dropped: [expect.stringMatching(/cancelled/)],
     });
+  });
+
+  it('removes a calendar’s only event when that is cancelled', async () => {
+    await importFiles({ 'Q940492.ics': calendarOf(ALL_DAY) });
+    const { failures } = await importFiles({ 'Q940492.ics': calendarOf(`${ALL_DAY}\nSTATUS:CANCELLED`) });
+    expect([failures, await stored()]).toEqual([[], []]);
   });
 
   it('bounds every repeat, and drops a bad event alone', async () => {

@@ -1,6 +1,6 @@
 import { createContext, Script } from 'node:vm';
-import { addDays } from '@castles/core/calendar';
-import { fromPragueClock } from '@castles/core/pragueTime';
+import { addDays, endOfDay } from '@castles/core/calendar';
+import { fromPragueClock, pragueClock, pragueDay } from '@castles/core/pragueTime';
 import ICAL from 'ical.js';
 import { type Horizon, ListingError, type Moment, momentAt, type Span, spanOf } from './listing';
 
@@ -14,7 +14,7 @@ const MAX_EXPANSION_MS = 3000;
 const ZONES_OF_PRAGUE = [
   ...['Prague', 'Bratislava', 'Berlin', 'Vienna', 'Warsaw'].map((city) => `Europe/${city}`),
   'CET',
-  'Central Europe Standard Time',
+  ...['Central Europe', 'Central European', 'W. Europe'].map((area) => `${area} Standard Time`),
 ];
 const change = (month: number, hour: number, from: number, to: number): string =>
   `DTSTART:1996${String(month).padStart(2, '0')}27T0${hour}0000\nRRULE:FREQ=YEARLY;BYMONTH=${month};BYDAY=-1SU\n` +
@@ -50,6 +50,29 @@ export function instantOf(time: Time): Date {
 
 const momentOf = (time: Time): Moment => (time.isDate ? { day: time.toString() } : momentAt(instantOf(time)));
 
+/** The day that a time stands for in an all-day series: as written, unless it is Prague's midnight told in UTC. */
+function dayMeantBy(time: Time): string {
+  const clock = pragueClock(instantOf(time));
+  return clock.isSame(clock.startOf('day')) ? clock.format('YYYY-MM-DD') : time.toString().slice(0, 10);
+}
+
+/** ical.js takes a date, and a time without a zone, for UTC. So a rule's end is told as the start is. */
+function inTermsOfStart(until: Time, dtstart: Time): Time {
+  if (dtstart.isDate) return ICAL.Time.fromDateString(dayMeantBy(until));
+  const last = until.isDate ? new Date(endOfDay(until.toString()).getTime() - 1) : instantOf(until);
+  return dtstart.zone.tzid === 'floating'
+    ? ICAL.Time.fromDateTimeString(pragueClock(last).format('YYYY-MM-DDTHH:mm:ss'))
+    : ICAL.Time.fromJSDate(last, true);
+}
+
+/** Calendars name an occurrence by its day or by its instant, whichever kind of start the series has. */
+function occurrencesNamed(times: readonly Time[], dtstart: Time): (span: Span) => boolean {
+  const named = new Set(
+    times.map((time) => (time.isDate || dtstart.isDate ? dayMeantBy(time) : instantOf(time).getTime())),
+  );
+  return ({ startsAt }) => named.has(startsAt.getTime()) || named.has(pragueDay(startsAt));
+}
+
 const guard = { script: new Script('work()'), context: createContext({}) };
 
 /** ical.js searches without end for a rule that nothing satisfies, such as every 30 February. */
@@ -63,8 +86,8 @@ function withinTime<Result>(work: () => Result): Result {
   }
 }
 
-/** Each time that an event takes place within the horizon, but for those that start at a `replaced` instant. */
-export function spansOfEvent(event: Component, horizon: Horizon, replaced: ReadonlySet<number>): Span[] {
+/** Each time that an event takes place within the horizon, but for the excepted and the `replaced` ones. */
+export function spansOfEvent(event: Component, horizon: Horizon, replaced: readonly Time[]): Span[] {
   const dtstart = timeOf(event, 'dtstart');
   if (!dtstart) throw new ListingError('it has no start');
   const dtend = timeOf(event, 'dtend');
@@ -89,18 +112,24 @@ export function spansOfEvent(event: Component, horizon: Horizon, replaced: Reado
 
   const hasRule = event.hasProperty('rrule');
   if (!hasRule && !event.hasProperty('rdate')) return [spanFrom(dtstart)];
+  const excepted = event.getAllProperties('exdate').flatMap((dates) => dates.getValues() as Time[]);
+  const isLeftOut = occurrencesNamed([...excepted, ...replaced], dtstart);
+  event.removeAllProperties('exdate');
+  for (const rule of event.getAllProperties('rrule').map((property) => property.getFirstValue())) {
+    if (rule instanceof ICAL.Recur) rule.until &&= inTermsOfStart(rule.until, dtstart);
+  }
   return withinTime(() => {
     // Without a rule, ical.js gives the extra dates alone.
-    const spans = hasRule || replaced.has(instantOf(dtstart).getTime()) ? [] : [spanFrom(dtstart)];
+    const spans = hasRule ? [] : [spanFrom(dtstart)];
     const expansion = new ICAL.RecurExpansion({ component: event, dtstart });
     for (let next: unknown = expansion.next(); next; next = expansion.next()) {
       const span =
         next instanceof ICAL.Period ? spanBetween(next.start, next.getEnd()) : spanFrom(next as Time);
       if (span.startsAt > horizon.until) break;
-      if (span.endsAt > horizon.from && !replaced.has(span.startsAt.getTime())) spans.push(span);
+      if (span.endsAt > horizon.from) spans.push(span);
       if (spans.length > MAX_OCCURRENCES)
         throw new ListingError(`it repeats more than ${MAX_OCCURRENCES} times`);
     }
-    return spans;
+    return spans.filter((span) => !isLeftOut(span));
   });
 }

@@ -4,6 +4,7 @@ import { type EventRow, events } from '../../db/schema/events';
 import { OperatorError } from '../../operatorError';
 import type { Job, JobContext } from '../frame/job';
 import { HOW_TO_STATE_A_LICENCE } from '../frame/sourceFolder';
+import { refuseLostEvents } from './losses';
 import { readSource } from './readSource';
 import { saveEvents } from './save';
 import { eventFilesIn, feedSources, fileSources, isFeed } from './sources';
@@ -42,9 +43,13 @@ async function refresh(context: JobContext): Promise<void> {
       continue;
     }
     context.progress(origin);
-    const rows = await report.attempt(origin, () =>
-      source.read((file) => readSource(file, source, credit, { venues, horizon, report })),
-    );
+    const rows = await report.attempt(origin, async () => {
+      const content = await source.read((file) =>
+        readSource(file, source, credit, { venues, horizon, report }),
+      );
+      await refuseLostEvents(context, origin, content.namedCount);
+      return content.rows;
+    });
     if (!rows) continue;
     fresh.push(rows);
     read.add(origin);
@@ -60,9 +65,10 @@ export const eventsJob: Job = {
   name: 'events',
   usage: {
     events: 'Import events from the feeds that EVENT_FEEDS lists, or from iCalendar, OFN and CSV files',
+    'events --accept-losses': 'The same, even if a source has lost most of its upcoming events',
     'events --forget SOURCE': 'Remove the events that came from one file or feed',
   },
-  options: { forget: { type: 'string' } },
+  options: { forget: { type: 'string' }, 'accept-losses': { type: 'boolean' } },
   findsFilesIn: (folder) => eventFilesIn(folder).length > 0,
   run(context) {
     const origin = context.options.forget;

@@ -2,7 +2,7 @@ import { compile } from 'html-to-text';
 import ICAL from 'ical.js';
 import { SourceError } from '../frame/sourceError';
 import type { SourceFile } from '../frame/sourceFile';
-import { type Component, defineMissingZones, instantOf, spansOfEvent, timeOf } from './calendarTimes';
+import { type Component, defineMissingZones, spansOfEvent, timeOf } from './calendarTimes';
 import { type Horizon, type Listing, ListingError, type Reading } from './listing';
 
 const plainText = compile({ wordwrap: false, selectors: [{ selector: 'img', format: 'skip' }] });
@@ -24,7 +24,7 @@ function tidyLines(text: string): string {
 
 function eventsIn(file: SourceFile): Component[] {
   if (!isCalendar(file.text())) throw new SourceError(`${file.name} does not start with BEGIN:VCALENDAR`);
-  if (file.text().includes('\ufffd')) throw new SourceError(`${file.name} is not UTF-8 text`);
+  if (file.text().includes('\ufffd')) throw new SourceError(`${file.name} has damaged characters`);
   try {
     const parsed = ICAL.parse(tidyLines(file.text())) as unknown[];
     return (typeof parsed[0] === 'string' ? [parsed] : parsed).flatMap((data) => {
@@ -45,9 +45,9 @@ function listingOf(event: Component, kin: Component[], at: string, horizon: Hori
   if (isCancelled) throw new ListingError('it is cancelled');
   if (/^(private|confidential)$/i.test(told('class') ?? '')) throw new ListingError('it is private');
 
-  const replaced = (event.hasProperty('recurrence-id') ? [] : kin)
-    .flatMap((each) => timeOf(each, 'recurrence-id') ?? [])
-    .map((time) => instantOf(time).getTime());
+  const replaced = (event.hasProperty('recurrence-id') ? [] : kin).flatMap(
+    (each) => timeOf(each, 'recurrence-id') ?? [],
+  );
   const [lat, lon] = told('geo')?.split(',').map(Number) ?? [];
   const description = told('description') ?? '';
   return {
@@ -56,7 +56,7 @@ function listingOf(event: Component, kin: Component[], at: string, horizon: Hori
     description: MARKUP.test(description) ? plainText(description) : description,
     url: told('url'),
     places: [{ text: told('location'), position: lat && lon ? { lat, lon } : undefined }],
-    spans: spansOfEvent(event, horizon, new Set(replaced)),
+    spans: spansOfEvent(event, horizon, replaced),
   };
 }
 

@@ -20,6 +20,12 @@ export interface ImportRun {
   report: Report;
 }
 
+export interface SourceContent {
+  rows: EventRow[];
+  /** How many events it names, the cancelled and the past ones included. A series counts once. */
+  namedCount: number;
+}
+
 function cut(text: string, longest: number): string {
   return text.length > longest ? `${oneLineEach(text.slice(0, longest - 1))}…` : text;
 }
@@ -59,18 +65,20 @@ export function readSource(
   source: EventSource,
   credit: Credit,
   run: ImportRun,
-): EventRow[] {
+): SourceContent {
   const { venues, horizon, report } = run;
   const text = file.text();
   if (text.length > LIMITS.sourceCharacters)
     throw new SourceError(`${file.name} is larger than the limit of 20 MB`);
 
+  let droppedCount = 0;
   function orDrop<Result>(at: string, read: () => Result): Result[] {
     try {
       return [read()];
     } catch (error) {
       if (!(error instanceof ListingError)) throw error;
       report.note('Dropped', oneLine(`${at}: ${error.message}`));
+      droppedCount++;
       return [];
     }
   }
@@ -85,7 +93,9 @@ export function readSource(
 
   const ownVenue = ownVenueOf(source, venues);
   const rows: EventRow[] = [];
-  for (const listing of readListings()) {
+  const listings = readListings();
+  const namedCount = listings.length + droppedCount;
+  for (const listing of listings) {
     const spans = listing.spans.filter(({ endsAt }) => endsAt > horizon.from);
     const at = `${listing.at} (${cut(oneLine(listing.title), 60)})`;
     if (spans.length === 0) report.note('Left out: not upcoming', at);
@@ -97,5 +107,5 @@ export function readSource(
     if (rows.length > LIMITS.events)
       throw new SourceError(`${file.name} gives more than ${LIMITS.events} events`);
   }
-  return rows;
+  return { rows, namedCount };
 }

@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import { decodeText } from '@castles/core/decodeText';
 import { SourceError } from './sourceError';
 
 export const MAX_SOURCE_BYTES = 256 * 1024 * 1024;
@@ -15,7 +16,7 @@ export function openSourceFile(path: string, name = path): SourceFile {
     const stats = statSync(path, { throwIfNoEntry: false });
     if (!stats?.isFile()) throw new SourceError(`There is no file ${path}`);
     if (stats.size > MAX_SOURCE_BYTES) throw new SourceError(`${name} is larger than the limit of 256 MB`);
-    return new TextDecoder().decode(readFileSync(path));
+    return decodeText(readFileSync(path));
   }
   return { name, text: () => (text ??= read()) };
 }

@@ -10,7 +10,7 @@ const HEADER_WITHIN_ROWS = 30;
 const PROBLEMS_SHOWN = 20;
 // eslint-disable-next-line no-control-regex
 const UNREADABLE = /[\ufffd\u0000]/;
-const NOT_UTF8 = 'is not UTF-8 text. Save the file as "CSV UTF-8".';
+const DAMAGED = 'has damaged characters. Save the original again as "CSV UTF-8".';
 
 interface Column<Value> {
   /** The headings that mean it. Case, diacritics and punctuation do not matter. */
@@ -80,7 +80,7 @@ export function isSpreadsheetOf(file: SourceFile, columns: Columns): boolean {
 function readTable(file: SourceFile, columns: Columns): { rows: string[][]; headerIndex: number } {
   const header = findHeader(file, columns);
   if (!header) {
-    if (UNREADABLE.test(file.text())) throw new SourceError(`${file.name} ${NOT_UTF8}`);
+    if (UNREADABLE.test(file.text())) throw new SourceError(`${file.name} ${DAMAGED}`);
     const required = Object.values(columns).flatMap((each) =>
       each.isRequired ? each.names.slice(0, 1) : [],
     );
@@ -96,7 +96,7 @@ function readTable(file: SourceFile, columns: Columns): { rows: string[][]; head
 
 function readCell({ isRequired, read }: Column<unknown>, heading: string, text: string): unknown {
   if (text === '' && isRequired) throw new CellError(`${heading} is empty`);
-  if (UNREADABLE.test(text)) throw new CellError(`${heading} ${NOT_UTF8}`);
+  if (UNREADABLE.test(text)) throw new CellError(`${heading} ${DAMAGED}`);
   try {
     return text === '' ? undefined : read(text);
   } catch (error) {
@@ -115,7 +115,7 @@ export function readSpreadsheet<C extends Columns>(
   const table = readTable(file, columns);
   const headings = (table.rows[table.headerIndex] ?? []).map((heading) => heading.trim());
   if (UNREADABLE.test(headings.join())) {
-    throw new SourceError(`${file.name}, row ${table.headerIndex + 1}: the header ${NOT_UTF8}`);
+    throw new SourceError(`${file.name}, row ${table.headerIndex + 1}: the header ${DAMAGED}`);
   }
   const places = Object.entries(columns).map(([key, each]) => {
     const [index = -1, again] = headings.flatMap((heading, at) => (means(each, heading) ? at : []));

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Credit } from '@castles/core/models/credit';
 import type { StopMode } from '@castles/core/models/poi';
 import { decimalCell } from '../frame/cells';
@@ -5,7 +6,14 @@ import type { JobContext } from '../frame/job';
 import { SourceError } from '../frame/sourceError';
 import type { SourceFile } from '../frame/sourceFile';
 import type { SourceFolder } from '../frame/sourceFolder';
-import { column, isSpreadsheetOf, optionalColumn, readWholeSpreadsheet } from '../frame/spreadsheet';
+import {
+  column,
+  isSpreadsheetOf,
+  optionalColumn,
+  readWholeSpreadsheet,
+  refuseProblems,
+  type SheetRow,
+} from '../frame/spreadsheet';
 import { type Place, type PlaceSource, tidyName } from './place';
 
 const COLUMNS = {
@@ -32,6 +40,18 @@ function pragueModeOf(stopId: string): StopMode | undefined {
   return /^U\d+Z1\d\d/.test(stopId) ? 'metro' : undefined;
 }
 
+function refuseSharedIds(rows: SheetRow<typeof COLUMNS>[]): void {
+  const firstRows = new Map(rows.toReversed().map((row) => [row.values.id, row]));
+  refuseProblems(
+    rows.flatMap(({ at, values }) => {
+      const first = firstRows.get(values.id)!;
+      return isDeepStrictEqual(values, first.values)
+        ? []
+        : `${at}: stop_id "${values.id}" belongs to another stop in ${first.at}`;
+    }),
+  );
+}
+
 /** By name too, so that a damaged `stops.txt` is refused and not passed over. */
 export function gtfsFilesIn(folder: SourceFolder): SourceFile[] {
   return folder
@@ -55,6 +75,7 @@ export function readGtfsStops(
     ({ values }) =>
       (values.type ?? PLATFORM) <= STATION && !(isPrague && PRAGUE_TIMING_POINT.test(values.id)),
   );
+  refuseSharedIds(rows);
   const stops = new Map<string, Place>();
   for (const { at, values } of rows) {
     const { lat, lon } = values;
