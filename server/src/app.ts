@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { getHealth } from '@castles/core/api/health';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
@@ -7,6 +8,7 @@ import type { AccountsParts } from './features/accounts/parts';
 import { accountsRoutes } from './features/accounts/routes';
 import { type BillingParts, billingRoutes } from './features/billing/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
+import { keepDeletionLog } from './features/deletions/deletionLog';
 import { eventsRoutes } from './features/events/routes';
 import { guestbookRoutes } from './features/guestbook/routes';
 import { listsRoutes } from './features/lists/routes';
@@ -16,6 +18,7 @@ import { monumentRoutes } from './features/monument/routes';
 import { type PhotosParts, photosRoutes } from './features/photos/routes';
 import { tripFactsRoutes } from './features/tripFacts/routes';
 import { syncRoutes } from './features/sync/routes';
+import { BODY_LIMITS, limitBodies } from './http/bodyLimits';
 import { answerError } from './http/errors';
 import { guardRoutes } from './http/guard';
 import { serveOpenApi } from './http/openApi';
@@ -24,8 +27,6 @@ import { limitWrites } from './http/rateLimits';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { serve } from './http/serve';
 
-/** A route that takes more says so itself. */
-const BODY_LIMIT_BYTES = 64 * 1024;
 /** Enough for a photo on a weak signal. */
 const RECEIVE_LIMIT_MS = 120_000;
 
@@ -36,6 +37,8 @@ export interface ServerParts extends ServerContext {
   photos: PhotosParts;
   fastify?: Pick<FastifyServerOptions, 'logger' | 'trustProxy'>;
   previewDir?: string;
+  /** Where the deletion log is kept. A database in memory needs none. */
+  dataDir?: string;
   /** Adds hooks and routes ahead of the API's own. */
   extend?: (api: FastifyInstance) => void;
 }
@@ -43,7 +46,7 @@ export interface ServerParts extends ServerContext {
 /** The whole server, not yet listening. */
 export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
   const app = Fastify({
-    bodyLimit: BODY_LIMIT_BYTES,
+    bodyLimit: BODY_LIMITS.bytes,
     requestTimeout: RECEIVE_LIMIT_MS,
     // A request that arrives on an open connection during shutdown is served like any other.
     return503OnClosing: false,
@@ -57,12 +60,14 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
     parts.accounts.sendMail({ ...mail, to: parts.accounts.curatorEmail }),
   );
 
+  if (parts.dataDir) await keepDeletionLog(app, parts, join(parts.dataDir, 'deletions'));
   addSecurityHeaders(app);
   await serveOpenApi(app);
 
   await app.register(async (api) => {
     guardRoutes(api, parts);
     limitWrites(api, parts, parts.accounts.limits.writes);
+    await limitBodies(api);
     parts.extend?.(api);
     serve(api, getHealth, async () => {
       await parts.db.execute(sql`select 1`);

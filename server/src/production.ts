@@ -8,7 +8,7 @@ import { photosFromSettings, photosSettings } from './features/photos/settings';
 import { listenUntilStopped, portSetting } from './http/listen';
 import { privateLogger } from './http/logging';
 import { runCommand } from './operatorError';
-import { readSettings } from './settings';
+import { dataDirSetting, readSettings } from './settings';
 
 /** The app has given up after 10 s; a connection that is held much longer than that has gone silent. */
 const HOLD_LIMIT_MS = 15_000;
@@ -19,6 +19,7 @@ const proxySchema = z.union([z.enum(PRIVATE_RANGES), z.ipv4(), z.ipv6(), z.cidrv
 const serverSettings = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  DATA_DIR: dataDirSetting,
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting,
   // Proxies on this machine or a private network are believed about a client's address; the internet is not.
@@ -51,8 +52,9 @@ runCommand(async () => {
     ...parts,
     db,
     now: () => new Date(),
+    dataDir: settings.DATA_DIR,
     fastify: { logger: privateLogger(settings.LOG_LEVEL), trustProxy: settings.TRUSTED_PROXIES },
   });
-  app.addHook('onClose', close);
-  console.log(`Castle Visit Tracker is at ${await listenUntilStopped(app, settings.HOST, settings.PORT)}`);
+  const address = await listenUntilStopped(app, { host: settings.HOST, port: settings.PORT }, close);
+  console.log(`Castle Visit Tracker is at ${address}`);
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LANGUAGES } from '../models/primitives';
+import { instantSchema, LANGUAGES } from '../models/primitives';
 import {
   type BrowserProvider,
   displayNameSchema,
@@ -46,6 +46,7 @@ export const createSession = {
     language: z.enum(LANGUAGES).default('en'),
     /** From this device's last sign-in. An account that the server has lost gets its old id back with it. */
     recoveryKey: z.uuid().nullish(),
+    allowRepeat: z.boolean().optional().describe('Should the reply be lost, the same call may be made again'),
   }),
   reply: z.object({ accessToken: z.string(), user: userSchema, recoveryKey: z.uuid() }),
 } satisfies Endpoint;
@@ -77,4 +78,19 @@ export const deleteMe = {
   path: '/me',
   summary: 'Delete the account and all its data, at once',
   access: 'account',
+} satisfies Endpoint;
+
+export const ACCOUNTS_PER_CHECK = 50;
+
+/** It needs no token: a deleted account has none, and neither has a phone that signed out. */
+export const findDeletedAccounts = {
+  method: 'POST',
+  path: '/auth/deleted',
+  summary: 'Which of these accounts were deleted, so that a phone can erase its copy',
+  access: 'signIn',
+  body: z.object({ ids: z.array(z.guid()).max(ACCOUNTS_PER_CHECK) }),
+  reply: z.object({
+    deleted: z.array(z.object({ id: z.string(), deletedAt: instantSchema })),
+    checkedAt: instantSchema,
+  }),
 } satisfies Endpoint;

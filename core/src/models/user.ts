@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { userText } from '../text';
+import { publicName, textSchema } from '../textRules';
 import { instantSchema } from './primitives';
 
 /** The providers that sign a user in on a page of their own. */
@@ -13,11 +13,10 @@ export const ENTITLEMENTS = ['free', 'trial', 'premium'] as const;
 
 export const DISPLAY_NAME_MAX_CHARACTERS = 40;
 
-/** Others see it, so it is one line that shows something and cannot reverse the text around it. */
-export const displayNameSchema = userText(DISPLAY_NAME_MAX_CHARACTERS)
-  .trim()
-  .refine((name) => /[\p{L}\p{N}]/u.test(name), 'Needs a letter or a digit')
-  .refine((name) => !/[\p{Cc}\u2028-\u202e\u2066-\u2069]/u.test(name), 'Must be one line of plain text');
+export const displayNameSchema = textSchema(publicName(DISPLAY_NAME_MAX_CHARACTERS)).refine(
+  (name) => /[\p{L}\p{N}]/u.test(name),
+  'Needs a letter or a digit',
+);
 
 export const emailAddressSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 

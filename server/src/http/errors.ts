@@ -1,5 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage } from '../db/outage';
+import { sendErrorPage } from './errorPage';
+import { wantsPage } from './page';
 
 /** A refusal that the caller is told of, as `{error: {code, message}}`. */
 export class Refusal extends Error {
@@ -37,5 +39,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   if (statusCode >= 500 && refusal !== error) request.log.error({ err: error }, 'request failed');
   if (retryAfterSeconds) void reply.header('retry-after', retryAfterSeconds);
   if (statusCode === 401) void reply.header('www-authenticate', 'Bearer');
-  void reply.status(statusCode).send({ error: { code, message } });
+  void reply.status(statusCode);
+  if (wantsPage(request)) void sendErrorPage(reply);
+  else void reply.send({ error: { code, message } });
 }

@@ -56,7 +56,7 @@ export function guardRoutes(api: FastifyInstance, { db, now }: ServerContext): v
     const { authorization } = request.headers;
     const { access } = request.routeOptions.config;
     if (authorization !== undefined && !ignoresAccessToken(access)) {
-      request.user = await findUserByToken(db, accessTokenOf(request));
+      request.user = await findUserByToken({ db, now }, accessTokenOf(request));
       if (!request.user) throw new Refusal(401, 'unauthorized', 'The access token is not valid');
       request.audience = audienceOf(request.user, now());
     }

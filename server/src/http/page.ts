@@ -1,5 +1,5 @@
-import type { Language } from '@castles/core/models/primitives';
-import type { FastifyReply } from 'fastify';
+import { type Language, LANGUAGES } from '@castles/core/models/primitives';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 /** Markup that is safe to send. */
 export class Html {
@@ -54,3 +54,22 @@ export function sendPage(
     </html>`;
   return reply.type('text/html; charset=utf-8').header('content-security-policy', POLICY).send(page.source);
 }
+
+/** The language that the address names, or else the browser's own. */
+export function languageOf(request: FastifyRequest): Language {
+  const { language } = request.query as { language?: unknown };
+  const readsCzech = /^(cs|sk)\b/i.test(request.headers['accept-language'] ?? '');
+  return LANGUAGES.find((known) => known === language) ?? (readsCzech ? 'cs' : 'en');
+}
+
+export function sendMessagePage(
+  reply: FastifyReply,
+  language: Language,
+  { title, message }: { title: string; message: string },
+): FastifyReply {
+  return sendPage(reply, language, title, html`<p>${message}</p>`);
+}
+
+/** Whether a browser is showing the reply to a person. */
+export const wantsPage = (request: FastifyRequest): boolean =>
+  Boolean(request.headers.accept?.includes('text/html'));

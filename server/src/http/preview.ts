@@ -2,6 +2,7 @@ import fastifyCompress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './errors';
+import { wantsPage } from './page';
 
 /** Expo puts a hash of the content in the name of every script and asset. */
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
@@ -21,8 +22,7 @@ export async function servePreview(app: FastifyInstance, directory: string | und
       });
     }
     preview.setNotFoundHandler((request, reply) => {
-      const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
-      if (directory && wantsPage) return reply.sendFile('index.html');
+      if (directory && request.method === 'GET' && wantsPage(request)) return reply.sendFile('index.html');
       throw notFound('route');
     });
   });

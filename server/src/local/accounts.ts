@@ -24,7 +24,13 @@ export function localAccounts(context: ServerContext): StandIn<AccountsParts> {
       sendMail: async (sent) => void (mail = [sent, ...mail].slice(0, MAIL_KEPT)),
       curatorEmail: 'curator@example.org',
       providers: { google: google.parts, apple: apple.parts },
-      limits: { ...RATE_LIMITS, mailPerClient: LOOSE, signInPerClient: LOOSE, writes: LOOSE },
+      limits: {
+        ...RATE_LIMITS,
+        mailPerClient: LOOSE,
+        signInPerClient: LOOSE,
+        mistakesPerClient: LOOSE,
+        writes: LOOSE,
+      },
     },
     routes(api) {
       google.routes(api);

@@ -12,11 +12,13 @@ import {
   type IdentityProvider,
   identityProvider,
 } from '../features/accounts/identityProviders';
-import { languageOf, pageRoute } from '../features/accounts/pages';
-import { html, sendPage } from '../http/page';
+import { pageRoute } from '../features/accounts/pages';
+import { html, languageOf, sendPage } from '../http/page';
 import type { StandIn } from './standIn';
 
 const CLIENT_ID = 'local';
+/** Never called: `backChannel` answers in its place, and browsers are sent to our own origin. */
+const ORIGIN = 'https://provider.invalid';
 
 const PROVIDERS = {
   google: { name: 'Google', issuer: GOOGLE_ISSUER, cancelled: 'access_denied' },
@@ -59,9 +61,13 @@ async function signIdToken(issuer: string, email: string, nonce: string): Promis
 }
 
 /** Answers the server's own calls to a provider. The code that the page gave is the signed token itself. */
-async function backChannel(url: string, { body }: RequestInit): Promise<Response> {
+async function backChannel(url: string, { body }: { body: unknown }): Promise<Response> {
   if (url.endsWith('keys')) return Response.json({ keys: [await exportJWK((await keys()).publicKey)] });
-  return Response.json({ id_token: (body as URLSearchParams).get('code') });
+  return Response.json({
+    id_token: (body as URLSearchParams).get('code'),
+    access_token: 'unused',
+    token_type: 'Bearer',
+  });
 }
 
 async function authorizePage(api: FastifyInstance, provider: BrowserProvider, path: string): Promise<void> {
@@ -96,16 +102,21 @@ async function authorizePage(api: FastifyInstance, provider: BrowserProvider, pa
 
 /** A page in the provider's place. The server's real code exchanges its code and verifies its token. */
 export function localIdentityProvider(provider: BrowserProvider): StandIn<IdentityProvider> {
-  const authorizeUrl = `/local/${provider}/authorize`;
+  const path = `/local/${provider}/authorize`;
+  const real = identityProvider(provider, {
+    authorizeUrl: ORIGIN + path,
+    tokenUrl: `${ORIGIN}/token`,
+    keysUrl: `${ORIGIN}/keys`,
+    clientId: CLIENT_ID,
+    clientSecret: async () => '',
+    fetch: backChannel,
+  });
   return {
-    parts: identityProvider(provider, {
-      authorizeUrl,
-      tokenUrl: 'local:token',
-      keysUrl: 'local:keys',
-      clientId: CLIENT_ID,
-      clientSecret: async () => '',
-      fetch: backChannel,
-    }),
-    routes: (api) => void api.register((pages) => authorizePage(pages, provider, authorizeUrl)),
+    parts: {
+      ...real,
+      authorizeUrl: (request) =>
+        real.authorizeUrl(request).replace(ORIGIN, new URL(request.callbackUrl).origin),
+    },
+    routes: (api) => void api.register((pages) => authorizePage(pages, provider, path)),
   };
 }

@@ -29,10 +29,13 @@ runCommand(async () => {
     now: () => new Date(),
     fastify: { logger: privateLogger('warn') },
     previewDir: hasPreview ? PREVIEW_DIR : undefined,
-    ...(standin ? { samples: true } : { photos: photosFromSettings(settings) }),
+    ...(standin ? { samples: true } : { photos: photosFromSettings(settings), dataDir: settings.DATA_DIR }),
   });
-  app.addHook('onClose', () => database.close());
-  const address = await listenUntilStopped(app, settings.LOCAL_HOST, settings.PORT);
+  const address = await listenUntilStopped(
+    app,
+    { host: settings.LOCAL_HOST, port: settings.PORT },
+    database.close,
+  );
   console.log(`Castle Visit Tracker${standin ? ' stand-in' : ''} is at ${address}`);
   if (!hasPreview) console.log('This is the API alone; `npm run build -- preview` adds the app.');
 });

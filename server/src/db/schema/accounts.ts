@@ -57,8 +57,8 @@ export const sessions = pgTable(
 );
 
 /** Why someone is proving who they are, and for which device. */
-const errandColumns = () => ({
-  purpose: text({ enum: ['signIn', 'deletion'] }).notNull(),
+const proofRequestColumns = () => ({
+  purpose: text({ enum: ['signIn', 'deletion', 'deleted'] }).notNull(),
   /** Null where no device is bound: on the deletion page, and for a local token. */
   challenge: text(),
   redirectUri: text(),
@@ -72,7 +72,7 @@ export const handoffs = pgTable('handoffs', {
   provider: text({ enum: BROWSER_PROVIDERS }).notNull(),
   nonce: text().notNull(),
   appState: text(),
-  ...errandColumns(),
+  ...proofRequestColumns(),
 });
 
 /** An identity that whoever holds the code has proved. */
@@ -86,7 +86,7 @@ export const proofs = pgTable('proofs', {
   refreshToken: text(),
   /** Of the session that the code has opened. The same device may use it again, should the reply be lost. */
   sessionHash: text(),
-  ...errandColumns(),
+  ...proofRequestColumns(),
 });
 export type ProofRow = typeof proofs.$inferSelect;
 
@@ -98,4 +98,11 @@ export const rateCounts = pgTable('rate_counts', {
   keyHash: text().primaryKey(),
   count: integer().notNull(),
   expiresAt: instant().notNull(),
+});
+
+/** The rate limits' counts, which all instances share. rate-limiter-flexible sets the columns and their order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull(),
+  expire: bigint({ mode: 'number' }),
 });

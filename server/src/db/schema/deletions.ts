@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
 export const DELETION_KINDS = ['account', 'visit', 'photo', 'list', 'entry'] as const;
@@ -15,15 +15,15 @@ export const deletions = pgTable(
     userId: uuid().notNull(),
     /** Whatever the kind needs to delete the same records again, such as their ids. */
     records: json().$type<unknown[]>().notNull(),
+    recordCount: integer().notNull().default(0),
     deletedAt: instant().notNull().defaultNow(),
     isCopied: boolean().notNull().default(false),
   },
   (table) => [
-    index('deletions_account_index')
-      .on(table.userId)
-      .where(sql`kind = 'account'`),
+    index().on(table.userId, table.deletedAt),
     index('deletions_uncopied_index')
       .on(table.deletedAt)
       .where(sql`not is_copied`),
   ],
 );
+export type Deletion = Omit<typeof deletions.$inferSelect, 'recordCount' | 'isCopied'>;

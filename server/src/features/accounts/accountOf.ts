@@ -1,20 +1,22 @@
 import { createHash, randomInt, randomUUID } from 'node:crypto';
 import type { Language } from '@castles/core/models/primitives';
+import { hasOffensiveWord } from '@castles/core/wordFilter';
 import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { identities, type UserRow, users } from '../../db/schema/accounts';
+import { deletedAccounts } from './deletion';
 import type { Identity } from './proofs';
 import { TEXTS } from './texts';
 
-interface Newcomer {
+interface NewAccount {
   language: Language;
   recoveryKey?: string | null;
 }
 
 const provedEmailOf = (identity: Identity): string | null => (identity.isEmailProved ? identity.email : null);
 
-const handleOf = (identity: Identity): string =>
+const identityKeyOf = (identity: Identity): string =>
   provedEmailOf(identity) ?? `${identity.provider} ${identity.subject}`;
 
 /** The account of this identity, or else of another that has proved the same address. */
@@ -37,48 +39,54 @@ export async function findAccount(db: Database, identity: Identity): Promise<Use
  */
 function accountId(recoveryKey: string, identity: Identity): string {
   const hex = createHash('sha256')
-    .update(`${recoveryKey} ${handleOf(identity)}`)
+    .update(`${recoveryKey} ${identityKeyOf(identity)}`)
     .digest('hex');
   return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 }
 
 /** Others see the name, so it is never an address, even where a provider offers one as the name. */
 function firstDisplayName({ name }: Identity, language: Language): string {
-  return name && !name.includes('@') ? name : `${TEXTS[language].visitor} ${randomInt(1000, 10_000)}`;
+  return name && !name.includes('@') && !hasOffensiveWord(name)
+    ? name
+    : `${TEXTS[language].visitor} ${randomInt(1000, 10_000)}`;
 }
 
 async function createAccount(
   context: ServerContext,
   identity: Identity,
-  newcomer: Newcomer,
+  ifNew: NewAccount,
 ): Promise<UserRow> {
-  const recoveryKey = newcomer.recoveryKey ?? randomUUID();
+  const recoveryKey = ifNew.recoveryKey ?? randomUUID();
+  const id = accountId(recoveryKey, identity);
+  const withNewKey = (): Promise<UserRow> => createAccount(context, identity, { language: ifNew.language });
+  // With its old id, a deleted account would get its diary back from the phone.
+  if ((await deletedAccounts(context.db, [id])).length > 0) return withNewKey();
   const [user] = await context.db
     .insert(users)
     .values({
-      id: accountId(recoveryKey, identity),
+      id,
       recoveryKey,
-      displayName: firstDisplayName(identity, newcomer.language),
+      displayName: firstDisplayName(identity, ifNew.language),
       email: identity.email,
       provider: identity.provider,
       createdAt: context.now(),
     })
     .onConflictDoNothing()
     .returning();
-  return user ?? createAccount(context, identity, { language: newcomer.language });
+  return user ?? withNewKey();
 }
 
 /** Finds or makes the account and records the identity on it. Call it inside a transaction. */
 export async function accountOf(
   context: ServerContext,
   identity: Identity,
-  newcomer: Newcomer,
+  ifNew: NewAccount,
 ): Promise<UserRow> {
   const { db } = context;
   const { provider, subject, email } = identity;
   // Two first sign-ins at once must make one account.
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext(${handleOf(identity)}))`);
-  const user = (await findAccount(db, identity)) ?? (await createAccount(context, identity, newcomer));
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext(${identityKeyOf(identity)}))`);
+  const user = (await findAccount(db, identity)) ?? (await createAccount(context, identity, ifNew));
   const latest = { provedEmail: provedEmailOf(identity), refreshToken: identity.refreshToken ?? undefined };
   await db
     .insert(identities)

@@ -5,14 +5,14 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { UserRow } from '../../db/schema/accounts';
 import { Refusal } from '../../http/errors';
-import { html, sendPage } from '../../http/page';
+import { html, languageOf, sendMessagePage, sendPage } from '../../http/page';
 import { findAccount } from './accountOf';
 import { deleteAccount } from './deletion';
 import { codeSchema, type MailLink } from './emailLink';
 import { handOff } from './handoff';
-import { languageOf, pageRoute, sendExpiredPage, sendMessagePage } from './pages';
+import { pageRoute, sendExpiredPage } from './pages';
 import type { AccountsContext } from './parts';
-import { type Errand, readProof } from './proofs';
+import { type ProofRequest, readProof } from './proofs';
 import { TEXTS } from './texts';
 
 const PATH = '/delete-account';
@@ -54,9 +54,16 @@ function sendQuestion(reply: FastifyReply, language: Language, user: UserRow, co
 export function deletionPageRoutes(api: FastifyInstance, context: AccountsContext, mailLink: MailLink): void {
   const pages = api.withTypeProvider<ZodTypeProvider>();
 
-  function errandOf(request: FastifyRequest): Errand {
+  function deletionRequestOf(request: FastifyRequest): ProofRequest {
     const redirectUri = context.accounts.publicUrl(request) + CONFIRM_PATH;
     return { purpose: 'deletion', challenge: null, redirectUri, language: languageOf(request) };
+  }
+
+  /** For a code that deletes nothing: it has done so already, as after a double tap, or it has expired. */
+  async function sendOutcome(reply: FastifyReply, code: string): Promise<FastifyReply> {
+    const used = await readProof(context, code, 'deleted');
+    if (!used) return sendExpiredPage(reply, languageOf(reply.request));
+    return sendMessagePage(reply, used.language, TEXTS[used.language].deletion.done);
   }
 
   pages.get(PATH, pageRoute('The web page for deleting an account', {}), (request, reply) =>
@@ -67,15 +74,15 @@ export function deletionPageRoutes(api: FastifyInstance, context: AccountsContex
     PATH,
     pageRoute('Start proving whose account it is', { body: choiceSchema }),
     async (request, reply) => {
-      const errand = errandOf(request);
-      const { language } = errand;
+      const asked = deletionRequestOf(request);
+      const { language } = asked;
       const { provider, email: typed } = request.body;
-      if (provider) return handOff(context, reply, provider, errand);
+      if (provider) return handOff(context, reply, provider, asked);
       const { problem, sent } = TEXTS[language].deletion;
       const email = emailAddressSchema.safeParse(typed).data;
       if (!email) return sendChoice(reply.status(400), language, problem.address, typed);
       try {
-        await mailLink(request, email, errand, CONFIRM_PATH);
+        await mailLink(request, email, asked, CONFIRM_PATH);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const text = error.code === 'mail_refused' ? problem.address : problem.later;
@@ -93,7 +100,7 @@ export function deletionPageRoutes(api: FastifyInstance, context: AccountsContex
       // Back from a provider without an identity.
       if (!code) return reply.redirect(PATH, 303);
       const proof = await readProof(context, code, 'deletion');
-      if (!proof) return sendExpiredPage(reply, languageOf(request));
+      if (!proof) return sendOutcome(reply, code);
       const user = await findAccount(context.db, proof);
       if (user) return sendQuestion(reply, proof.language, user, code);
       return sendChoice(reply, proof.language, TEXTS[proof.language].deletion.problem.noAccount);
@@ -104,9 +111,8 @@ export function deletionPageRoutes(api: FastifyInstance, context: AccountsContex
     const { code } = request.body;
     const proof = await readProof(context, code, 'deletion');
     const user = proof && (await findAccount(context.db, proof));
-    if (!proof || !user) return sendExpiredPage(reply, languageOf(request));
-    // This also removes the proof, and revokes the token that Apple gave with it.
-    await deleteAccount(context, user.id, request.log);
-    return sendMessagePage(reply, proof.language, TEXTS[proof.language].deletion.done);
+    // This also spends the proof, and revokes the token that Apple gave with it.
+    if (user) await deleteAccount(context, user.id, request.log);
+    return sendOutcome(reply, code);
   });
 }

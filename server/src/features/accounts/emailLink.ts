@@ -3,12 +3,12 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { Refusal } from '../../http/errors';
-import { html, sendPage } from '../../http/page';
+import { html, languageOf, sendPage } from '../../http/page';
 import { clientOf, rateLimiter } from '../../http/rateLimits';
 import { serve } from '../../http/serve';
-import { languageOf, pageRoute, sendExpiredPage } from './pages';
+import { pageRoute, sendExpiredPage } from './pages';
 import type { AccountsContext } from './parts';
-import { checkRedirect, type Errand, issueProof, readProof } from './proofs';
+import { checkRedirect, type ProofRequest, issueProof, readProof } from './proofs';
 import { TEXTS } from './texts';
 
 const LINK_PATH = '/auth/link';
@@ -19,7 +19,7 @@ export const codeSchema = z.object({ code: z.string().default('') });
 export type MailLink = (
   request: FastifyRequest,
   email: string,
-  errand: Errand,
+  asked: ProofRequest,
   path: string,
 ) => Promise<void>;
 
@@ -29,17 +29,17 @@ export function linkMailer(context: AccountsContext): MailLink {
   const countForClient = rateLimiter(context, 'mailPerClient', limits.mailPerClient);
   const countForRecipient = rateLimiter(context, 'mailPerRecipient', limits.mailPerRecipient);
 
-  return async (request, email, errand, path) => {
+  return async (request, email, asked, path) => {
     await countForClient(clientOf(request));
     // eva+1@ and eva+2@ are one person's mailbox.
     await countForRecipient(email.replace(/\+[^@]*/, ''));
     const code = await issueProof(
       context,
       { provider: 'email', subject: email, email, isEmailProved: true },
-      errand,
+      asked,
     );
     const link = `${publicUrl(request)}${path}?code=${code}`;
-    const { subject, lead, action, closing } = TEXTS[errand.language].mail[errand.purpose];
+    const { subject, lead, action, closing } = TEXTS[asked.language].mail[asked.purpose];
     const text = [lead, link, closing].join('\n\n');
     const body = html`<p>${lead}</p>
       <p><a href="${link}">${action}</a></p>

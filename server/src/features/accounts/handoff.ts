@@ -7,10 +7,11 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { handoffs } from '../../db/schema/accounts';
+import { languageOf } from '../../http/page';
 import { hashOf, newToken } from '../../tokens';
-import { languageOf, pageRoute, sendExpiredPage } from './pages';
+import { pageRoute, sendExpiredPage } from './pages';
 import type { AccountsContext } from './parts';
-import { checkRedirect, type Errand, expiryFrom, issueProof } from './proofs';
+import { checkRedirect, type ProofRequest, expiryFrom, issueProof } from './proofs';
 
 /** Google's and Apple's words for a user who backed out. */
 const CANCELLED = ['access_denied', 'user_cancelled_authorize'];
@@ -28,22 +29,22 @@ const answerSchema = z
 
 export const callbackPath = (provider: BrowserProvider): string => `/auth/${provider}/callback`;
 
-/** Sends the browser to a provider's page. It comes back to the errand's `redirectUri` with a proof's code. */
+/** Sends the browser to a provider's page. It comes back to `redirectUri` with a proof's code. */
 export async function handOff(
   { db, now, accounts }: AccountsContext,
   reply: FastifyReply,
   provider: BrowserProvider,
-  errand: Errand & { appState?: string },
+  asked: ProofRequest & { appState?: string },
 ): Promise<FastifyReply> {
   const [state, nonce] = [newToken(), newToken()];
   await db
     .insert(handoffs)
-    .values({ ...errand, stateHash: hashOf(state), provider, nonce, expiresAt: expiryFrom(now()) });
+    .values({ ...asked, stateHash: hashOf(state), provider, nonce, expiresAt: expiryFrom(now()) });
   const callbackUrl = accounts.publicUrl(reply.request) + callbackPath(provider);
   return reply.redirect(accounts.providers[provider].authorizeUrl({ callbackUrl, state, nonce }), 303);
 }
 
-async function takeBack(
+async function answerCallback(
   context: AccountsContext,
   provider: BrowserProvider,
   request: FastifyRequest,
@@ -103,7 +104,7 @@ export function handoffRoutes(api: FastifyInstance, context: AccountsContext): v
       ...pageRoute('Take the provider’s answer, and send the browser back with a code for /auth/session', {}),
       method: ['GET', 'POST'],
       url: callbackPath(provider),
-      handler: (request, reply) => takeBack(context, provider, request, reply),
+      handler: (request, reply) => answerCallback(context, provider, request, reply),
     });
   }
 }

@@ -1,17 +1,20 @@
 import { MINUTE_MS } from '@castles/core/durations';
 import { lte } from 'drizzle-orm';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
-import { handoffs, proofs, rateCounts, revocations } from '../../db/schema/accounts';
+import { handoffs, proofs, rateLimits, revocations } from '../../db/schema/accounts';
+import { repeatUntilClosed } from '../../http/repeat';
 import { revokeTokens } from './deletion';
 import type { AccountsContext } from './parts';
+import { closeUnusedSessions } from './sessions';
 
 const EVERY_MS = 10 * MINUTE_MS;
 
 /** Drops what has expired, and tries Apple again. Several instances may run it at once. */
 export async function tidyAccounts(context: AccountsContext, log: FastifyBaseLogger): Promise<void> {
   const { db, now } = context;
-  for (const table of [handoffs, proofs, rateCounts])
-    await db.delete(table).where(lte(table.expiresAt, now()));
+  for (const table of [handoffs, proofs]) await db.delete(table).where(lte(table.expiresAt, now()));
+  await db.delete(rateLimits).where(lte(rateLimits.expire, now().getTime()));
+  await closeUnusedSessions(context);
   const queued = await db.select().from(revocations);
   await revokeTokens(
     context,
@@ -21,8 +24,5 @@ export async function tidyAccounts(context: AccountsContext, log: FastifyBaseLog
 }
 
 export function keepAccountsTidy(api: FastifyInstance, context: AccountsContext): void {
-  const round = (): void =>
-    void tidyAccounts(context, api.log).catch((err: unknown) => api.log.warn({ err }, 'housekeeping failed'));
-  const timer = setInterval(round, EVERY_MS).unref();
-  api.addHook('onClose', () => clearInterval(timer));
+  repeatUntilClosed(api, 'housekeeping', EVERY_MS, () => tidyAccounts(context, api.log));
 }

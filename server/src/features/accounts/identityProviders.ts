@@ -1,9 +1,9 @@
 import { type BrowserProvider, displayNameSchema, emailAddressSchema } from '@castles/core/models/user';
-import { createRemoteJWKSet, customFetch, type JWTPayload, jwtVerify } from 'jose';
+import * as openid from 'openid-client';
 import { z } from 'zod';
 import type { Identity } from './proofs';
 
-const TIMEOUT_MS = 8000;
+const TIMEOUT_SECONDS = 8;
 
 /** Where a provider is, and who we are to it. */
 export interface ProviderAccess {
@@ -13,11 +13,11 @@ export interface ProviderAccess {
   revokeUrl?: string;
   clientId: string;
   clientSecret(): Promise<string>;
-  fetch?: (url: string, init: RequestInit) => Promise<Response>;
+  fetch?: openid.CustomFetch;
 }
 
 /** What the provider sent to our callback, and what we had sent to it. */
-interface Answer {
+interface ProviderAnswer {
   code: string;
   callbackUrl: string;
   nonce: string;
@@ -28,15 +28,15 @@ interface Answer {
 export interface IdentityProvider {
   authorizeUrl(request: { callbackUrl: string; state: string; nonce: string }): string;
   /** Throws unless the provider vouches for an identity in a token that was made for this very sign-in. */
-  identify(answer: Answer): Promise<Identity>;
+  identify(answer: ProviderAnswer): Promise<Identity>;
   revoke(refreshToken: string): Promise<void>;
 }
 
-interface Dialect {
-  issuers: string[];
+interface ProviderRules {
+  issuer: string;
   parameters: Record<string, string>;
-  vouchesFor(email: string, claims: JWTPayload): boolean;
-  nameOf(claims: JWTPayload, answer: Answer): string | undefined;
+  vouchesFor(email: string, claims: openid.IDToken): boolean;
+  nameOf(claims: openid.IDToken, answer: ProviderAnswer): unknown;
 }
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
@@ -52,84 +52,74 @@ function appleFirstName(user: string | undefined): string | undefined {
   }
 }
 
-const DIALECTS: Record<BrowserProvider, Dialect> = {
+const RULES: Record<BrowserProvider, ProviderRules> = {
   google: {
-    issuers: [GOOGLE_ISSUER, 'accounts.google.com'],
+    issuer: GOOGLE_ISSUER,
     parameters: { scope: 'openid email profile', prompt: 'select_account' },
     // Any other address was checked once, long ago, and may have changed hands.
     vouchesFor: (email, { email_verified, hd }) =>
       email_verified === true && (email.endsWith('@gmail.com') || Boolean(hd)),
-    nameOf: ({ given_name }) => z.string().safeParse(given_name).data,
+    nameOf: ({ given_name }) => given_name,
   },
   apple: {
-    issuers: [APPLE_ISSUER],
+    issuer: APPLE_ISSUER,
     parameters: { scope: 'name email', response_mode: 'form_post' },
-    vouchesFor: (_email, { email_verified }) => String(email_verified) === 'true',
+    vouchesFor: (_email, { email_verified }) => email_verified === true || email_verified === 'true',
     nameOf: (_claims, { user }) => appleFirstName(user),
   },
 };
 
-const tokensSchema = z.object({ id_token: z.string(), refresh_token: z.string().optional() });
+function configure(issuer: string, access: ProviderAccess): openid.Configuration {
+  const server = {
+    issuer,
+    authorization_endpoint: access.authorizeUrl,
+    token_endpoint: access.tokenUrl,
+    jwks_uri: access.keysUrl,
+    revocation_endpoint: access.revokeUrl,
+  };
+  // Apple's secret is a short-lived token, so it is made for each call.
+  const config = new openid.Configuration(server, access.clientId, {}, async (_server, _client, body) => {
+    body.set('client_id', access.clientId);
+    body.set('client_secret', await access.clientSecret());
+  });
+  config.timeout = TIMEOUT_SECONDS;
+  if (access.fetch) config[openid.customFetch] = access.fetch;
+  // Only a mock on loopback is reached without TLS.
+  if (new URL(access.tokenUrl).hostname === '127.0.0.1') openid.allowInsecureRequests(config);
+  openid.enableNonRepudiationChecks(config);
+  return config;
+}
 
 /** OpenID Connect's code flow, as Google or Apple speaks it. */
 export function identityProvider(provider: BrowserProvider, access: ProviderAccess): IdentityProvider {
-  const dialect = DIALECTS[provider];
-  const send = access.fetch ?? fetch;
-  const keys = createRemoteJWKSet(new URL(access.keysUrl), {
-    [customFetch]: send,
-    timeoutDuration: TIMEOUT_MS,
-  });
-
-  async function post(url: string, fields: Record<string, string>): Promise<string> {
-    const client = { client_id: access.clientId, client_secret: await access.clientSecret() };
-    const body = new URLSearchParams({ ...client, ...fields });
-    const response = await send(url, { method: 'POST', body, signal: AbortSignal.timeout(TIMEOUT_MS) });
-    const text = await response.text();
-    if (response.ok) return text;
-    // Logs keep an error's code alone; `invalid_client` there points at our settings.
-    const code = /"error":\s*"(\w+)"/.exec(text)?.[1] ?? `HTTP ${response.status}`;
-    throw Object.assign(new Error(`${provider} answered ${code}`), { code });
-  }
+  const rules = RULES[provider];
+  const config = configure(rules.issuer, access);
 
   return {
     authorizeUrl({ callbackUrl, state, nonce }) {
-      const url = new URL(access.authorizeUrl, callbackUrl);
-      const ours = {
-        client_id: access.clientId,
-        redirect_uri: callbackUrl,
-        response_type: 'code',
-        state,
-        nonce,
-      };
+      const parameters = { redirect_uri: callbackUrl, state, nonce, ...rules.parameters };
       // %20 means a space to every parser, and a plus only to some.
-      url.search = new URLSearchParams({ ...ours, ...dialect.parameters }).toString().replaceAll('+', '%20');
-      return url.href;
+      return openid.buildAuthorizationUrl(config, parameters).href.replaceAll('+', '%20');
     },
 
     async identify(answer) {
-      const grant = { grant_type: 'authorization_code', code: answer.code, redirect_uri: answer.callbackUrl };
-      const tokens = tokensSchema.parse(JSON.parse(await post(access.tokenUrl, grant)));
-      const { payload: claims } = await jwtVerify(tokens.id_token, keys, {
-        algorithms: ['RS256'],
-        issuer: dialect.issuers,
-        audience: access.clientId,
-        requiredClaims: ['exp'],
-        clockTolerance: 30,
-      });
-      const { sub } = z.object({ sub: z.string().min(1), nonce: z.literal(answer.nonce) }).parse(claims);
+      const callback = new URL(answer.callbackUrl);
+      callback.searchParams.set('code', answer.code);
+      const tokens = await openid.authorizationCodeGrant(config, callback, { expectedNonce: answer.nonce });
+      const claims = tokens.claims()!;
       const email = emailAddressSchema.safeParse(claims.email).data ?? null;
       return {
         provider,
-        subject: sub,
+        subject: z.string().min(1).parse(claims.sub),
         email,
-        isEmailProved: email !== null && dialect.vouchesFor(email, claims),
-        name: displayNameSchema.safeParse(dialect.nameOf(claims, answer)).data,
+        isEmailProved: email !== null && rules.vouchesFor(email, claims),
+        name: displayNameSchema.safeParse(rules.nameOf(claims, answer)).data,
         refreshToken: access.revokeUrl && tokens.refresh_token,
       };
     },
 
     async revoke(token) {
-      if (access.revokeUrl) await post(access.revokeUrl, { token, token_type_hint: 'refresh_token' });
+      if (access.revokeUrl) await openid.tokenRevocation(config, token, { token_type_hint: 'refresh_token' });
     },
   };
 }

@@ -29,7 +29,7 @@ const en = {
   },
   deletion: {
     title: 'Delete your account',
-    what: 'Deleting removes your account with its visits, photos, lists and visitors’ book entries from our server at once. It cannot be undone. To remove the copy on a phone, remove the app.',
+    what: 'Deleting removes your account with its visits, photos, lists and visitors’ book entries from our server at once. It cannot be undone. Each of your phones erases its copy when the app next has a connection.',
     how: 'First show that the account is yours, in the way that you sign in. You will be asked once more before anything is deleted.',
     email: 'E-mail address',
     sendLink: 'Send me a link',
@@ -75,7 +75,7 @@ const cs: typeof en = {
   },
   deletion: {
     title: 'Smazání účtu',
-    what: 'Účet i s návštěvami, fotkami, seznamy a zápisy v návštěvní knize ihned odstraníme z našeho serveru. Nelze to vrátit. Kopii v telefonu smažete odstraněním aplikace.',
+    what: 'Účet i s návštěvami, fotkami, seznamy a zápisy v návštěvní knize ihned odstraníme z našeho serveru. Nelze to vrátit. Každý váš telefon svou kopii smaže, jakmile bude mít aplikace připojení.',
     how: 'Nejdřív prokažte, že je účet váš, a to stejně, jako se přihlašujete. Před smazáním se ještě jednou zeptáme.',
     email: 'E-mailová adresa',
     sendLink: 'Poslat odkaz',
