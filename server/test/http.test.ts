@@ -41,6 +41,15 @@ describe('the HTTP layer', () => {
     expect(replies[4].body.error.message).toContain('provider');
   });
 
+  it.each(['/nowhere', '/auth/google/start', '/monuments/%E0%A4%A'])(
+    'shows a browser a page for %s',
+    async (path) => {
+      expect(`${(await server.guest.get(path, { accept: 'text/html' })).body}`).toContain(
+        'This page cannot be opened',
+      );
+    },
+  );
+
   it('describes its routes from the shared schemas', async () => {
     const { body } = await server.guest.get('/openapi.json');
     expect(body.paths['/auth/session'].post.requestBody.content['application/json'].schema.required).toEqual(
@@ -64,6 +73,15 @@ describe('the fault switch', () => {
   it('drops connections while offline', async () => {
     await server.guest.put('/local/fault', { mode: 'offline' });
     await expect(server.guest.get('/health')).rejects.toThrow('fetch failed');
+  });
+
+  it('shows a browser a page in its language while refusing, and no JSON', async () => {
+    await server.guest.put('/local/fault', { mode: 'refusing' });
+    for (const path of ['/delete-account', '/auth/link?code=x', '/auth/google/start']) {
+      const page = await server.guest.get(path, { accept: 'text/html,*/*', 'accept-language': 'cs' });
+      expect([page.status, page.headers.get('content-type')]).toEqual([503, 'text/html; charset=utf-8']);
+      expect(`${page.body}`).toContain('Náš server není dostupný');
+    }
   });
 
   it('answers 503 while refusing', async () => {

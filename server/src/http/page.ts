@@ -57,7 +57,7 @@ export function sendPage(
 
 /** The language that the address names, or else the browser's own. */
 export function languageOf(request: FastifyRequest): Language {
-  const { language } = request.query as { language?: unknown };
+  const { language } = (request.query ?? {}) as { language?: unknown };
   const readsCzech = /^(cs|sk)\b/i.test(request.headers['accept-language'] ?? '');
   return LANGUAGES.find((known) => known === language) ?? (readsCzech ? 'cs' : 'en');
 }

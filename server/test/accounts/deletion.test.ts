@@ -69,7 +69,7 @@ async function fillEveryTable(userId) {
 }
 
 describe('deleting an account', () => {
-  it('leaves no row of the user in any table, and all of another user’s', async () => {
+  it('leaves only the note that its id is deleted, and all of another user’s', async () => {
     const [email, subject] = ['leaver@example.org', randomUUID()];
     const [phone, tablet] = [await server.signIn({ email, subject }), await server.signIn({ email })];
     const other = await server.signIn();
@@ -81,7 +81,8 @@ describe('deleting an account', () => {
     expect(await tablesHolding(server.db, phone.user.id)).toEqual(holdingOther);
 
     expect((await phone.delete('/me')).status).toBe(204);
-    expect(await tablesHolding(server.db, phone.user.id, email, subject)).toEqual([]);
+    expect(await tablesHolding(server.db, email, subject)).toEqual([]);
+    expect(await tablesHolding(server.db, phone.user.id)).toEqual(['deletions']);
     expect(await tablesHolding(server.db, other.user.id)).toEqual(holdingOther);
     expect((await tablet.get('/me')).status).toBe(401);
     expect((await server.signIn({ email, subject })).user.id).not.toBe(phone.user.id);
@@ -97,7 +98,18 @@ describe('deleting an account', () => {
     expect(named.length).toBeGreaterThan(2);
     expect(
       named.filter(({ table, column }) => !keys.some((key) => key.child === table && column in key.columns)),
-    ).toEqual([]);
+    ).toEqual([{ table: 'deletions', column: 'user_id' }]);
+  });
+
+  it('is told to a phone without a token, and never gives that phone the old id again', async () => {
+    const [gone, living] = [await server.byEmail('gone@example.org'), await server.signIn()];
+    await clientOf(gone).delete('/me');
+    const { body } = await apiClient(server.url, gone.accessToken).post('/auth/deleted', {
+      ids: [gone.user.id, living.user.id, randomUUID()],
+    });
+    expect(body.deleted).toEqual([{ id: gone.user.id, deletedAt: expect.any(String) }]);
+    const afresh = await server.byEmail('gone@example.org', { recoveryKey: gone.recoveryKey });
+    expect(afresh.user.id).not.toBe(gone.user.id);
   });
 
   it('revokes Apple’s token', async () => {
@@ -133,7 +145,21 @@ describe('the deletion page', () => {
 
     expect((await server.postForm('/delete-account/confirm', { code })).status).toBe(200);
     expect((await client.get('/me')).status).toBe(401);
-    expect((await server.postForm('/delete-account/confirm', { code })).status).toBe(410);
+  });
+
+  it('says that it is deleted after a double tap, and leaves a later account alone', async () => {
+    const email = 'twice@example.org';
+    await server.signIn({ email });
+    await server.postForm('/delete-account', { email });
+    const { path, code } = server.lastMail();
+    const confirm = async () => (await server.postForm('/delete-account/confirm', { code })).text();
+    const pages = await Promise.all([confirm(), confirm()]);
+    expect(await tablesHolding(server.db, email)).toEqual([]);
+
+    const later = await server.signIn({ email });
+    pages.push(await confirm(), `${(await server.guest.get(path)).body}`);
+    for (const page of pages) expect(page).toContain('Your account is deleted');
+    expect((await later.get('/me')).status).toBe(200);
   });
 
   it('deletes after signing in with Apple', async () => {

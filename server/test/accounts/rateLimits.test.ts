@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { RATE_LIMITS } from '../../src/http/rateLimits';
 import { localAccounts } from '../../src/local/accounts';
 import { buildLocalServer } from '../../src/local/server';
@@ -7,19 +7,20 @@ import { openTestDatabase } from '../support/testDatabase';
 import { APP_RETURN, newDevice } from './support/accountsServer';
 
 // Two instances with production's limits, on one database and behind one proxy. The clock stands still.
-let time = Date.UTC(2027, 5, 1);
+vi.useFakeTimers({ toFake: ['Date'], now: Date.UTC(2027, 5, 1) });
+const wait = (ms) => void vi.setSystemTime(Date.now() + ms);
 let database, apps, urls;
 
 beforeAll(async () => {
   database = await openTestDatabase();
-  const context = { db: database.db, now: () => new Date(time) };
+  const context = { db: database.db, now: () => new Date() };
   const accounts = { ...localAccounts(context).parts, limits: RATE_LIMITS };
   const build = () => buildLocalServer({ ...context, accounts, fastify: { trustProxy: 'loopback' } });
   apps = [await build(), await build()];
   urls = await Promise.all(apps.map((app) => app.listen({ host: '127.0.0.1', port: 0 })));
 });
 afterAll(() => Promise.all(apps.map((app) => app.close())).then(database.close));
-beforeEach(() => void (time += 3_600_000));
+beforeEach(() => wait(3_600_000));
 
 const post = (turn, path, body, from) =>
   apiClient(urls[turn % 2]).call('POST', path, body, { 'x-forwarded-for': from });
@@ -35,11 +36,11 @@ async function allowed(call) {
 
 it('sends one mailbox 5 links in 15 minutes, whoever asks, and says when to try again', async () => {
   expect(await allowed((turn) => mail(turn, `Eva+${turn}@example.org`, `192.0.2.${turn}`))).toBe(5);
-  time += 60_000;
+  wait(60_000);
   const refused = await mail(0, 'eva@example.org', '192.0.2.99');
   expect([refused.body.error.code, refused.headers.get('retry-after')]).toEqual(['rate_limited', '840']);
   expect((await mail(0, 'adam@example.org', '192.0.2.99')).status).toBe(204);
-  time += 840_000;
+  wait(840_000);
   expect((await mail(0, 'eva@example.org', '192.0.2.99')).status).toBe(204);
 });
 

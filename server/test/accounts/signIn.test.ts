@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { generateKeyPair } from 'jose';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { users } from '../../src/db/schema/accounts';
-import { smtpMailer } from '../../src/features/accounts/mail';
+import { sessions, users } from '../../src/db/schema/accounts';
+import { tidyAccounts } from '../../src/features/accounts/housekeeping';
+import { smtpMailer } from '../../src/mail';
 import { apiClient } from '../support/apiClient';
 import { APP_RETURN, newDevice, startAccountsServer } from './support/accountsServer';
 import { tablesHolding } from './support/everyRow';
@@ -114,6 +115,19 @@ describe.each(['google', 'apple'])('signing in with %s', (provider) => {
     expect((await server.redeem(provider, back.code, device)).status).toBe(401);
   });
 
+  it('can be repeated by its device after a lost reply, which ends the session that never arrived', async () => {
+    const device = newDevice();
+    const { code } = await server.visitProvider(provider, device, { sub: randomUUID() });
+    const redeem = (who) => server.redeem(provider, code, who, { allowRepeat: true });
+    const [lost, repeated] = [await redeem(device), await redeem(device)].map(({ body }) =>
+      apiClient(server.url, body.accessToken ?? 'none'),
+    );
+    expect([(await lost.get('/me')).status, (await repeated.get('/me')).status]).toEqual([401, 200]);
+    expect((await redeem(newDevice())).status).toBe(401);
+    await repeated.delete('/auth/session');
+    expect((await redeem(device)).status).toBe(401);
+  });
+
   it.each([
     ['another issuer', { iss: 'https://other.example' }],
     ['another audience', { aud: 'other-app' }],
@@ -215,7 +229,19 @@ describe('an account', () => {
 
   it('takes a new display name of one line and up to 40 characters', async () => {
     const client = await server.signIn();
-    for (const displayName of ['', '  ', '\u200b', 'a\nb', 'a\u202eb', 'a\0', 'x'.repeat(41)]) {
+    for (const displayName of [
+      '',
+      '  ',
+      '\u200b',
+      'a\nb',
+      'a\u202eb',
+      'a\0',
+      '\u3164',
+      'a\u001b[2J',
+      `a${'\u0301'.repeat(9)}`,
+      'Fuck off',
+      'x'.repeat(41),
+    ]) {
       expect((await client.patch('/me', { displayName })).status).toBe(400);
     }
     await client.patch('/me', { displayName: ' Eliška 🏰 ', entitlement: 'premium' });
@@ -232,6 +258,22 @@ describe('an account', () => {
     ];
     expect((await phone.delete('/auth/session')).status).toBe(204);
     expect([(await phone.get('/me')).status, (await tablet.get('/me')).status]).toEqual([401, 200]);
+  });
+
+  it('keeps a device that is used signed in for years, and not one that lay unused for 400 days', async () => {
+    const [used, unused] = [
+      await server.signIn({ subject: 'idle' }),
+      await server.signIn({ subject: 'idle' }),
+    ];
+    for (let year = 0; year < 3; year++) {
+      server.advanceClock(399 * 24 * 60 * MINUTE);
+      expect((await used.get('/me')).status).toBe(200);
+    }
+    expect((await unused.get('/me')).status).toBe(401);
+    await tidyAccounts(server, server.app.log);
+    expect(await server.db.$count(sessions, eq(sessions.userId, used.user.id))).toBe(1);
+    server.advanceClock(400 * 24 * 60 * MINUTE);
+    expect((await used.get('/me')).status).toBe(401);
   });
 
   it('is never mixed up with another whose request arrives at the same moment', async () => {

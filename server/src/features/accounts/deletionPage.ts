@@ -8,11 +8,11 @@ import { Refusal } from '../../http/errors';
 import { html, languageOf, sendMessagePage, sendPage } from '../../http/page';
 import { findAccount } from './accountOf';
 import { deleteAccount } from './deletion';
-import { codeSchema, type MailLink } from './emailLink';
+import { codeSchema, type LinkRequest, type MailLink } from './emailLink';
 import { handOff } from './handoff';
 import { pageRoute, sendExpiredPage } from './pages';
 import type { AccountsContext } from './parts';
-import { type ProofRequest, readProof } from './proofs';
+import { readProof } from './proofs';
 import { TEXTS } from './texts';
 
 const PATH = '/delete-account';
@@ -54,7 +54,7 @@ function sendQuestion(reply: FastifyReply, language: Language, user: UserRow, co
 export function deletionPageRoutes(api: FastifyInstance, context: AccountsContext, mailLink: MailLink): void {
   const pages = api.withTypeProvider<ZodTypeProvider>();
 
-  function deletionRequestOf(request: FastifyRequest): ProofRequest {
+  function deletionRequestOf(request: FastifyRequest): LinkRequest {
     const redirectUri = context.accounts.publicUrl(request) + CONFIRM_PATH;
     return { purpose: 'deletion', challenge: null, redirectUri, language: languageOf(request) };
   }
@@ -107,12 +107,17 @@ export function deletionPageRoutes(api: FastifyInstance, context: AccountsContex
     },
   );
 
-  pages.post(CONFIRM_PATH, pageRoute('Delete the account', { body: codeSchema }), async (request, reply) => {
-    const { code } = request.body;
-    const proof = await readProof(context, code, 'deletion');
-    const user = proof && (await findAccount(context.db, proof));
-    // This also spends the proof, and revokes the token that Apple gave with it.
-    if (user) await deleteAccount(context, user.id, request.log);
-    return sendOutcome(reply, code);
-  });
+  const confirmation = pageRoute('Delete the account', { body: codeSchema });
+  pages.post(
+    CONFIRM_PATH,
+    { ...confirmation, config: { ...confirmation.config, deletes: true } },
+    async (request, reply) => {
+      const { code } = request.body;
+      const proof = await readProof(context, code, 'deletion');
+      const user = proof && (await findAccount(context.db, proof));
+      // This also spends the proof, and revokes the token that Apple gave with it.
+      if (user) await deleteAccount(context, user.id, request.log);
+      return sendOutcome(reply, code);
+    },
+  );
 }

@@ -15,11 +15,13 @@ const LINK_PATH = '/auth/link';
 
 export const codeSchema = z.object({ code: z.string().default('') });
 
+export type LinkRequest = ProofRequest & { purpose: 'signIn' | 'deletion' };
+
 /** Mails a link to the page at `path`, with a code that proves the address. */
 export type MailLink = (
   request: FastifyRequest,
   email: string,
-  asked: ProofRequest,
+  asked: LinkRequest,
   path: string,
 ) => Promise<void>;
 

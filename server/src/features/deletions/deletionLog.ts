@@ -7,6 +7,13 @@ import { repeatUntilClosed } from '../../http/repeat';
 import { catchUpOnDeletions } from './deleteAgain';
 import { appendToLog, dropLogBefore, prepareLog, readLog } from './logFiles';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** For a route that deletes by a method other than DELETE. */
+    deletes?: boolean;
+  }
+}
+
 const COPY_EVERY_MS = 1000;
 /** Three times as long as a backup may be kept. */
 const KEPT_MS = 90 * DAY_MS;
@@ -52,5 +59,9 @@ export async function keepDeletionLog(
     copyNewDeletions(context, directory),
   );
   app.addHook('onClose', copy);
+  // No phone remembers that an account or an entry was deleted, so these are in the log before the reply leaves.
+  app.addHook('onRoute', (route) => {
+    if (route.method === 'DELETE' || route.config?.deletes) route.onSend = [copy, route.onSend ?? []].flat();
+  });
   repeatUntilClosed(app, 'forgetting old deletions', HOUR_MS, () => forgetOldDeletions(context, directory));
 }

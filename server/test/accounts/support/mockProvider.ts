@@ -39,7 +39,14 @@ export async function startMockProvider() {
     const isRight = body.grant_type === 'authorization_code' && grant?.redirectUri === body.redirect_uri;
     return isRight ? grant.tokens : reply.status(400).send({ error: 'invalid_grant' });
   });
-  app.post('/auth/revoke', async ({ body }) => `${state.revoked.push(body.token) && ''}`);
+  app.post('/auth/revoke', async ({ body, headers }, reply) => {
+    const isForm = headers['content-type'].startsWith('application/x-www-form-urlencoded');
+    const isHintRight = body.token_type_hint === 'refresh_token' && body.token?.startsWith('refresh-');
+    if (!isForm || !isHintRight || body.client_id !== 'apple-client')
+      return reply.status(400).send({ error: 'invalid_request' });
+    state.revoked.push(body.token);
+    return reply.send();
+  });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   /** The user agrees on the page at `authorizeUrl`. Gives the fields that the provider sends to the callback. */
@@ -51,7 +58,13 @@ export async function startMockProvider() {
       .setProtectedHeader({ alg, kid: 'one' })
       .sign(key);
     const code = randomUUID();
-    const tokens = { id_token: idToken, refresh_token: `refresh-${claims.sub}` };
+    const tokens = {
+      access_token: randomUUID(),
+      token_type: 'Bearer',
+      expires_in: 3600,
+      id_token: idToken,
+      refresh_token: `refresh-${claims.sub}`,
+    };
     grants.set(code, { redirectUri: asked.redirect_uri, tokens });
     return { code, state: asked.state };
   }

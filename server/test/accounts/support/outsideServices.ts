@@ -1,4 +1,7 @@
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { startMockProvider } from './mockProvider';
@@ -27,8 +30,8 @@ async function startMailServer() {
       mailbox.mail.push({
         to: envelope.rcptTo.map(({ address }) => address),
         message,
-        path: path[1],
-        code: path[2],
+        path: path?.[1],
+        code: path?.[2],
       });
       done();
     },
@@ -40,15 +43,17 @@ async function startMailServer() {
 /** Mail and identity on loopback, with the settings that point production's own code at them. */
 export async function startOutsideServices() {
   const [smtp, provider] = await Promise.all([startMailServer(), startMockProvider()]);
+  const dataDir = await mkdtemp(join(tmpdir(), 'castles-'));
   return {
     provider,
     mailbox: smtp.mailbox,
     settings: {
       ...provider.settings,
       PUBLIC_URL,
+      DATA_DIR: dataDir,
       SMTP_URL: smtp.url,
       MAIL_FROM: 'Castles <hello@castles.example>',
     },
-    close: () => Promise.all([smtp.close(), provider.close()]),
+    close: () => Promise.all([smtp.close(), provider.close(), rm(dataDir, { recursive: true })]),
   };
 }
