@@ -93,13 +93,6 @@ export type ProofRow = typeof proofs.$inferSelect;
 /** Deleted accounts' tokens that Apple has yet to hear of. */
 export const revocations = pgTable('revocations', { refreshToken: text().primaryKey() });
 
-/** The rate limits' counts, which all instances share. */
-export const rateCounts = pgTable('rate_counts', {
-  keyHash: text().primaryKey(),
-  count: integer().notNull(),
-  expiresAt: instant().notNull(),
-});
-
 /** The rate limits' counts, which all instances share. rate-limiter-flexible sets the columns and their order. */
 export const rateLimits = pgTable('rate_limits', {
   key: text().primaryKey(),
