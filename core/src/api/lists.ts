@@ -1,12 +1,20 @@
 import { z } from 'zod';
 import { listIdSchema, ownListSchema, publicListSchema } from '../models/list';
+import { instantSchema } from '../models/primitives';
 import type { Endpoint } from './endpoint';
 import { nextPageSchema, pageQuerySchema } from './paging';
 
 /** A digest of the list's content. */
 const versionSchema = z.string();
 
-const storedListSchema = z.object({ version: versionSchema, list: ownListSchema });
+const storedListSchema = z.object({
+  version: versionSchema,
+  list: ownListSchema,
+  /** The server's time, by which a device corrects a change that it dated in the future. */
+  checkedAt: instantSchema,
+  /** The code of the reason why only a part of the device's copy was taken. */
+  refusal: z.string().optional(),
+});
 export type StoredList = z.infer<typeof storedListSchema>;
 
 export const getListVersions = {

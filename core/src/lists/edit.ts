@@ -1,8 +1,17 @@
 import type { OwnList, Revised } from '../models/list';
 import { tidyList } from './merge';
+import { reviseAt } from './revisions';
 
 export function revise<Value>(field: Revised<Value>, value: Value): Revised<Value> {
   return value === field.value ? field : { value, revision: field.revision + 1 };
+}
+
+export function renameList(list: OwnList, name: string, now: Date): OwnList {
+  return { ...list, name: reviseAt(list.name, name, now) };
+}
+
+export function setListPublic(list: OwnList, isPublic: boolean, now: Date): OwnList {
+  return { ...list, isPublic: reviseAt(list.isPublic, isPublic, now) };
 }
 
 interface Positioned {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { userText } from '../text';
+import { publicName } from '../textRules';
 import { instantSchema, recordIdSchema } from './primitives';
-import { requiredText } from './requiredText';
 
 export const FAVOURITES_ID = 'favourites';
 /** Notable follows from the catalogue, so it is neither stored nor synced. */
@@ -10,14 +11,26 @@ export const NOTABLE_ID = 'notable';
 export const LIST_LIMITS = { nameCharacters: 60, customLists: 50, monuments: 1000 } as const;
 
 /** What the server takes. Devices that each keep to the limits can exceed them together. */
-export const LIST_CEILINGS = { lists: 200, deletedLists: 500, items: 5000, removals: 5000 } as const;
+export const LIST_CEILINGS = {
+  lists: 200,
+  /** Deleted ones count, since each is remembered for good. */
+  listsEverMade: 5000,
+  items: 5000,
+  removals: 5000,
+  /** In one list. A phone can know a few that a restored server does not. */
+  unknownMonuments: 100,
+  /** All of an account's lists as JSON. */
+  accountBytes: 10_000_000,
+} as const;
 
 export const listIdSchema = z.union([z.literal(FAVOURITES_ID), z.uuid().toLowerCase()]);
-export const listNameSchema = requiredText(LIST_LIMITS.nameCharacters);
+export const LIST_NAME_RULE = publicName(LIST_LIMITS.nameCharacters);
 
-const counterSchema = z.int().min(0).max(1e9);
+/** Released phones refuse a list with a higher one. */
+export const MAX_REVISION = 1e9;
+const counterSchema = z.int().min(0).max(MAX_REVISION);
 
-/** A value and how often it was changed. Counting needs no clock, so a wrong one decides nothing. */
+/** Of two copies of a value, the one with the higher revision wins. See `lists/revisions.ts`. */
 export interface Revised<Value> {
   value: Value;
   revision: number;
@@ -37,7 +50,7 @@ export type ListItem = z.infer<typeof listItemSchema>;
 /** One of a user's own lists, in the form that any two copies can be merged in. */
 export const ownListSchema = z.object({
   /** Empty for Favourites and for a deleted list. */
-  name: revised(z.union([z.literal(''), listNameSchema])),
+  name: revised(userText(LIST_LIMITS.nameCharacters).trim()),
   isPublic: revised(z.boolean()),
   /** Among the user's custom lists. */
   position: revised(counterSchema),

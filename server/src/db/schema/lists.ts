@@ -1,8 +1,10 @@
-import type { OwnList } from '@castles/core/models/list';
+import { LIST_LIMITS, type OwnList } from '@castles/core/models/list';
 import { sql } from 'drizzle-orm';
-import { boolean, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, json, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { userReference } from './accounts';
+
+const FIRST_MONUMENTS = `$.items[0 to ${LIST_LIMITS.monuments - 1}].monumentId`;
 
 export const lists = pgTable(
   'lists',
@@ -17,6 +19,17 @@ export const lists = pgTable(
     /** Set while the list is public and not empty. */
     publishedAt: instant(),
     hidden: boolean().notNull().default(false),
+    // These follow from `content`, which can be too large to read for a page of lists or for a sum.
+    name: text()
+      .notNull()
+      .generatedAlwaysAs(sql`content -> 'name' ->> 'value'`),
+    firstMonumentIds: jsonb()
+      .$type<string[]>()
+      .notNull()
+      .generatedAlwaysAs(sql.raw(`jsonb_path_query_array(content::jsonb, '${FIRST_MONUMENTS}')`)),
+    bytes: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`octet_length(content::text)`),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

@@ -10,7 +10,8 @@ import type { ServerContext } from '../../context';
 import { notFound } from '../../http/errors';
 import { userOf } from '../../http/guard';
 import { serve } from '../../http/serve';
-import { readListVersions, readOwnList, storeList } from './ownLists';
+import { readListVersions, readOwnList } from './listRows';
+import { storeList } from './ownLists';
 import { findPublicLists } from './publicLists';
 
 /** Room for a list that is at both of its ceilings. */
@@ -22,7 +23,7 @@ export function listsRoutes(api: FastifyInstance, { db, now }: ServerContext): v
   serve(api, getOwnList, async (request) => {
     const stored = await readOwnList(db, userOf(request).id, request.params.id);
     if (!stored) throw notFound('list');
-    return stored;
+    return { ...stored, checkedAt: now().toISOString() };
   });
 
   serve(

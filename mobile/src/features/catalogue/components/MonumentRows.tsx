@@ -43,6 +43,7 @@ export function MonumentRows(props: MonumentRowsProps): ReactElement {
           monument={place}
           isVisited={visited.has(place.id)}
           aside={distanceM === undefined ? undefined : formats.distance(distanceM)}
+          note={noteOf?.(place)}
           hasThumbnail={hasThumbnails}
           onPress={() => onOpen(place.id)}
         />

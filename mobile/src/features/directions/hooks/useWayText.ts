@@ -6,7 +6,7 @@ import { useFormats } from '@/hooks/useFormats';
 
 /** Says where `to` lies, seen from `from`, in a straight line: "570 m south-west". */
 export function useWayText(): (from: Position, to: Position) => string {
-  const { t } = useTranslation('gettingThere');
+  const { t } = useTranslation('directions');
   const formats = useFormats();
   return useCallback(
     (from, to) => {

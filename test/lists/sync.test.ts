@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { removeFromList, revise } from '@castles/core/lists/edit';
+import { removeFromList, renameList, revise, setListPublic } from '@castles/core/lists/edit';
 import { DELETED_LIST, EMPTY_LIST, monumentIdsOf } from '@castles/core/lists/merge';
-import { LIST_CEILINGS } from '@castles/core/models/list';
+import { LIST_CEILINGS, LIST_LIMITS } from '@castles/core/models/list';
+import { STARTER_MONUMENTS } from '@castles/core/test/places';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { putList, readList } from '@/data/lists/listStore';
+import { putList, readList, readListStates } from '@/data/lists/listStore';
 import { ownedLists } from '@/data/lists/ownedLists';
 import { syncLists } from '@/data/lists/syncLists.service';
 import { createCall } from '@/services/api/transport';
 import { migrateDatabase } from '@/services/database/migrate';
 import { sqlDatabase } from '@/services/database/sqlDatabase';
-import { sqliteDriver } from '../mobile/test/support/sqliteDriver';
-import { lists } from '../server/src/db/schema/lists';
-import { customList, putCustomList, withMonuments } from '../server/test/support/community';
-import { startTestServer } from '../server/test/support/testServer';
+import { sqliteDriver } from '../../mobile/test/support/sqliteDriver';
+import { lists } from '../../server/src/db/schema/lists';
+import { customList, putCustomList, withMonuments } from '../../server/test/support/community';
+import { startTestServer } from '../../server/test/support/testServer';
 
 const DAY_MS = 86_400_000;
 let server;
@@ -143,6 +144,114 @@ it('refuses a custom list without Premium, a bad name, and one list too many', a
   const row = () => ({ userId: owner.user.id, id: randomUUID(), content: EMPTY_LIST, version: '' });
   await server.db.insert(lists).values(Array.from({ length: LIST_CEILINGS.lists }, row));
   expect(await put(owner, customList('More'))).toBe(409);
+});
+
+const secondsOn = (seconds) => new Date(server.now().getTime() + seconds * 1000);
+
+async function sharedList(description?) {
+  const [a, b, account] = await twoPhones({ state: 'premium' });
+  const id = await putCustomList(account, 'Trip', description);
+  await syncInTurn(a, b);
+  const both = async (field) => [(await a.read(id))[field].value, (await b.read(id))[field].value];
+  return { a, b, account, id, both };
+}
+
+it.each([['ab'], ['ba']])('lets the later rename and privacy change win, synced in the order %s', async (order) => {
+  const { a, b, id, both } = await sharedList({ isPublic: true });
+  await a.edit((list) => renameList(list, 'Autumn', secondsOn(-30)), id);
+  await b.edit((list) => renameList(list, 'Winter', secondsOn(-22)), id);
+  await a.edit((list) => setListPublic(list, false, secondsOn(-20)), id);
+  await a.edit((list) => setListPublic(list, true, secondsOn(-15)), id);
+  await b.edit((list) => setListPublic(list, false, secondsOn(-10)), id);
+  await syncInTurn(...(order === 'ab' ? [a, b, a] : [b, a, b]));
+  expect([await both('name'), await both('isPublic')]).toEqual([
+    ['Winter', 'Winter'],
+    [false, false],
+  ]);
+});
+
+it('does not let a clock that runs a year ahead win from then on', async () => {
+  const { a, b, id, both } = await sharedList();
+  await a.edit((list) => renameList(list, 'Fast', secondsOn(365 * 86_400)), id);
+  await a.sync();
+  expect(await a.unsent()).toBe(0);
+  await b.edit((list) => renameList(list, 'Right', secondsOn(5)), id);
+  await syncInTurn(b, a);
+  expect(await both('name')).toEqual(['Right', 'Right']);
+});
+
+it('takes a rename from a released phone, which only counts up from what it saw', async () => {
+  const { a, b, account, id, both } = await sharedList();
+  await a.edit((list) => renameList(list, 'New app', secondsOn(0)), id);
+  await a.sync();
+  const { list } = (await account.get(`/me/lists/${id}`)).body;
+  expect(list.name).toEqual({ value: 'New app', revision: expect.toSatisfy((count) => count <= 1e9) });
+  await account.put(`/me/lists/${id}`, { ...list, name: revise(list.name, 'Old app') });
+  await syncInTurn(a, b);
+  expect(await both('name')).toEqual(['Old app', 'Old app']);
+});
+
+it('knows that others still see a list until the server has heard of the change, even after a lost answer', async () => {
+  const { a, account, id } = await sharedList();
+  const mayBeSeen = async () => (await readListStates(a.db, account.user.id)).get(id).isPublicOnServer;
+  await a.edit((list) => setListPublic(list, true, secondsOn(0)), id);
+  expect(await mayBeSeen()).toBe(false);
+  await expect(a.sync((method) => method === 'PUT' && Promise.reject(new Error('lost')))).rejects.toThrow();
+  await a.edit((list) => setListPublic(list, false, secondsOn(1)), id);
+  expect(await mayBeSeen()).toBe(true);
+  await a.sync();
+  expect(await mayBeSeen()).toBe(false);
+});
+
+it('keeps a list deleted against a stale phone, however many were deleted since', async () => {
+  const { a, b, account, id } = await sharedList();
+  await a.edit(() => DELETED_LIST, id);
+  await a.sync();
+  const tombstone = { userId: account.user.id, content: DELETED_LIST, version: '', deletedAt: secondsOn(1) };
+  await server.db.insert(lists).values(Array.from({ length: 600 }, () => ({ ...tombstone, id: randomUUID() })));
+  await account.put(`/me/lists/${randomUUID()}`, DELETED_LIST);
+  await b.edit((list) => withMonuments(list, 'Q940492'), id);
+  await b.sync();
+  expect((await b.read(id)).deleted).toBe(true);
+});
+
+it('serves others neither invented monuments nor more than a list may hold', async () => {
+  const [owner, reader] = [await server.signIn({ state: 'premium' }), await server.signIn({ state: 'trial' })];
+  const invented = (count) => Array.from({ length: count }, (_, at) => `Invented${at}`);
+  const real = STARTER_MONUMENTS.slice(0, LIST_LIMITS.monuments + 50).map(({ id }) => id);
+  const flood = await owner.put(
+    `/me/lists/${randomUUID()}`,
+    customList('Flood', { isPublic: true, monumentIds: invented(500) }),
+  );
+  expect([flood.status, flood.body.error?.code]).toEqual([400, 'unknown_monuments']);
+  await putCustomList(owner, 'Hollow', { isPublic: true, monumentIds: invented(3) });
+  await putCustomList(owner, 'Long', { isPublic: true, monumentIds: [...invented(1), ...real] });
+  const served = (await reader.get('/lists/public')).body.lists.filter(({ ownerId }) => ownerId === owner.user.id);
+  expect(served).toMatchObject([{ name: 'Long', monumentIds: real.slice(0, LIST_LIMITS.monuments - 1) }]);
+  await owner.delete('/me');
+});
+
+it('refuses a new name that hides, steers or, in public, offends; and never holds up making a list private', async () => {
+  const owner = await server.signIn({ state: 'premium' });
+  const put = (list, id = randomUUID()) => owner.put(`/me/lists/${id}`, list);
+  for (const name of ['\u3164', 'a\u202eb', 'a\u001b[2J', `a${'\n'.repeat(38)}b`])
+    expect((await put(customList(name))).status).toBe(400);
+  expect((await put(customList('Fuck'))).status).toBe(200);
+  expect((await put(customList('Fuck', { isPublic: true }))).body.error?.code).toBe('offensive_text');
+
+  const id = await putCustomList(owner, 'Fine', { isPublic: true });
+  const { list } = (await owner.get(`/me/lists/${id}`)).body;
+  const { body } = await put(setListPublic(renameList(list, 'a\nb', secondsOn(0)), false, secondsOn(0)), id);
+  expect([body.list.name.value, body.list.isPublic.value, body.refusal]).toEqual(['Fine', false, 'bad_name']);
+});
+
+it('refuses to let an account grow past its room for lists, and lets it shrink', async () => {
+  const { a, account, id } = await sharedList();
+  const content = { ...EMPTY_LIST, filler: 'x'.repeat(LIST_CEILINGS.accountBytes) };
+  await server.db.insert(lists).values({ userId: account.user.id, id: randomUUID(), content, version: '' });
+  const put = async (list) => (await account.put(`/me/lists/${id}`, list)).body.error?.code;
+  expect(await put(withMonuments(await a.read(id), 'Q940492'))).toBe('too_many');
+  expect(await put(removeFromList(await a.read(id), () => true))).toBeUndefined();
 });
 
 it('after a lapse takes earlier edits, withdrawal and deletion, and keeps the rest on the phone', async () => {
