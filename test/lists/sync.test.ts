@@ -156,19 +156,22 @@ async function sharedList(description?) {
   return { a, b, account, id, both };
 }
 
-it.each([['ab'], ['ba']])('lets the later rename and privacy change win, synced in the order %s', async (order) => {
-  const { a, b, id, both } = await sharedList({ isPublic: true });
-  await a.edit((list) => renameList(list, 'Autumn', secondsOn(-30)), id);
-  await b.edit((list) => renameList(list, 'Winter', secondsOn(-22)), id);
-  await a.edit((list) => setListPublic(list, false, secondsOn(-20)), id);
-  await a.edit((list) => setListPublic(list, true, secondsOn(-15)), id);
-  await b.edit((list) => setListPublic(list, false, secondsOn(-10)), id);
-  await syncInTurn(...(order === 'ab' ? [a, b, a] : [b, a, b]));
-  expect([await both('name'), await both('isPublic')]).toEqual([
-    ['Winter', 'Winter'],
-    [false, false],
-  ]);
-});
+it.each([['ab'], ['ba']])(
+  'lets the later rename and privacy change win, synced in the order %s',
+  async (order) => {
+    const { a, b, id, both } = await sharedList({ isPublic: true });
+    await a.edit((list) => renameList(list, 'Autumn', secondsOn(-30)), id);
+    await b.edit((list) => renameList(list, 'Winter', secondsOn(-22)), id);
+    await a.edit((list) => setListPublic(list, false, secondsOn(-20)), id);
+    await a.edit((list) => setListPublic(list, true, secondsOn(-15)), id);
+    await b.edit((list) => setListPublic(list, false, secondsOn(-10)), id);
+    await syncInTurn(...(order === 'ab' ? [a, b, a] : [b, a, b]));
+    expect([await both('name'), await both('isPublic')]).toEqual([
+      ['Winter', 'Winter'],
+      [false, false],
+    ]);
+  },
+);
 
 it('does not let a clock that runs a year ahead win from then on', async () => {
   const { a, b, id, both } = await sharedList();
@@ -208,7 +211,9 @@ it('keeps a list deleted against a stale phone, however many were deleted since'
   await a.edit(() => DELETED_LIST, id);
   await a.sync();
   const tombstone = { userId: account.user.id, content: DELETED_LIST, version: '', deletedAt: secondsOn(1) };
-  await server.db.insert(lists).values(Array.from({ length: 600 }, () => ({ ...tombstone, id: randomUUID() })));
+  await server.db
+    .insert(lists)
+    .values(Array.from({ length: 600 }, () => ({ ...tombstone, id: randomUUID() })));
   await account.put(`/me/lists/${randomUUID()}`, DELETED_LIST);
   await b.edit((list) => withMonuments(list, 'Q940492'), id);
   await b.sync();
@@ -216,7 +221,10 @@ it('keeps a list deleted against a stale phone, however many were deleted since'
 });
 
 it('serves others neither invented monuments nor more than a list may hold', async () => {
-  const [owner, reader] = [await server.signIn({ state: 'premium' }), await server.signIn({ state: 'trial' })];
+  const [owner, reader] = [
+    await server.signIn({ state: 'premium' }),
+    await server.signIn({ state: 'trial' }),
+  ];
   const invented = (count) => Array.from({ length: count }, (_, at) => `Invented${at}`);
   const real = STARTER_MONUMENTS.slice(0, LIST_LIMITS.monuments + 50).map(({ id }) => id);
   const flood = await owner.put(
@@ -226,7 +234,9 @@ it('serves others neither invented monuments nor more than a list may hold', asy
   expect([flood.status, flood.body.error?.code]).toEqual([400, 'unknown_monuments']);
   await putCustomList(owner, 'Hollow', { isPublic: true, monumentIds: invented(3) });
   await putCustomList(owner, 'Long', { isPublic: true, monumentIds: [...invented(1), ...real] });
-  const served = (await reader.get('/lists/public')).body.lists.filter(({ ownerId }) => ownerId === owner.user.id);
+  const served = (await reader.get('/lists/public')).body.lists.filter(
+    ({ ownerId }) => ownerId === owner.user.id,
+  );
   expect(served).toMatchObject([{ name: 'Long', monumentIds: real.slice(0, LIST_LIMITS.monuments - 1) }]);
   await owner.delete('/me');
 });

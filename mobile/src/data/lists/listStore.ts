@@ -1,4 +1,4 @@
-import { tidyList } from '@castles/core/lists/merge';
+import { monumentIdsOf, tidyList } from '@castles/core/lists/merge';
 import type { OwnList } from '@castles/core/models/list';
 import type { Sql } from '@/services/database/sqlDatabase';
 import { QueryRoot } from '@/services/query/queryClient';
@@ -27,6 +27,17 @@ export async function readLists(db: Sql, owner: Owner): Promise<KeptList[]> {
   return rows
     .map(({ id, content }) => ({ ...(JSON.parse(content) as OwnList), id }))
     .sort((a, b) => a.position.value - b.position.value);
+}
+
+export interface ListContents {
+  id: string;
+  name: string;
+  monumentIds: string[];
+}
+
+export async function readListContents(db: Sql, owner: Owner): Promise<ListContents[]> {
+  const lists = await readLists(db, owner);
+  return lists.map((list) => ({ id: list.id, name: list.name.value, monumentIds: monumentIdsOf(list) }));
 }
 
 /** Without the server's `version`, the list waits to be sent. */
@@ -78,5 +89,7 @@ export async function readListStates(db: Sql, owner: Owner): Promise<Map<string,
     'SELECT id, version, refusal, public_on_server AS isPublic FROM lists WHERE owner = ?',
     owner,
   );
-  return new Map(rows.map(({ id, isPublic, ...state }) => [id, { ...state, isPublicOnServer: isPublic === 1 }]));
+  return new Map(
+    rows.map(({ id, isPublic, ...state }) => [id, { ...state, isPublicOnServer: isPublic === 1 }]),
+  );
 }

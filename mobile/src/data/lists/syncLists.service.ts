@@ -11,7 +11,10 @@ function take({ db, owner, signal }: SyncRun, id: string, theirs: StoredList): P
   return db.transaction(async (tx) => {
     if (signal.aborted) return false;
     const ours = (await readList(tx, owner, id)) ?? theirs.list;
-    const merged = mergeLists(withoutFutureRevisions(ours, theirs.list, new Date(theirs.checkedAt)), theirs.list);
+    const merged = mergeLists(
+      withoutFutureRevisions(ours, theirs.list, new Date(theirs.checkedAt)),
+      theirs.list,
+    );
     const isAhead = !isSameList(merged, theirs.list);
     await putList(tx, owner, id, merged, isAhead ? null : theirs.version);
     const refusal = (isAhead && theirs.refusal) || null;
@@ -53,7 +56,9 @@ export async function syncLists(run: SyncRun): Promise<void> {
     if (ours ? ours.version === theirs?.version : theirs?.deleted) continue;
     try {
       const isAhead =
-        !theirs || ours?.version === null || (await take(run, id, await call(getOwnList, { params: { id }, signal })));
+        !theirs ||
+        ours?.version === null ||
+        (await take(run, id, await call(getOwnList, { params: { id }, signal })));
       if (isAhead) await send(run, id, theirs !== undefined);
     } finally {
       void readAgain(LISTS_KEY);

@@ -1,18 +1,12 @@
 import type { Catalogue } from '@castles/core/catalogue';
-import { monumentIdsOf } from '@castles/core/lists/merge';
 import { FAVOURITES_ID, NOTABLE_ID } from '@castles/core/models/list';
 import type { Monument } from '@castles/core/models/monument';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { currentOwner } from '@/data/session/sessionStore';
-import { phoneDatabase } from '@/services/database/phoneDatabase';
-import { type KeptList, LISTS_KEY, readLists } from './listStore';
+import { type ListOverview, listsQuery, monumentsOf, notableIn } from './listsQuery';
 
-export interface CustomList {
-  id: string;
-  name: string;
-  isPublic: boolean;
+export interface CustomList extends ListOverview {
   monuments: Monument[];
 }
 
@@ -22,30 +16,24 @@ export interface OwnLists {
   custom: CustomList[];
 }
 
-/** Retired monuments stay, and two that were merged show as one. */
-export function monumentsOf(ids: readonly string[], catalogue: Catalogue): Monument[] {
-  return [...new Set(ids.flatMap((id) => catalogue.byId(id) ?? []))];
+function withMonuments(overviews: ListOverview[], catalogue: Catalogue): OwnLists {
+  const lists = overviews.map((list) => ({ ...list, monuments: monumentsOf(list.monumentIds, catalogue) }));
+  return {
+    favourites: lists.find(({ id }) => id === FAVOURITES_ID)?.monuments ?? [],
+    notable: notableIn(catalogue),
+    custom: lists.filter(({ id }) => id !== FAVOURITES_ID),
+  };
 }
 
-export function useOwnLists(): UseQueryResult<OwnLists> {
+type OwnListsQuery = Pick<UseQueryResult, 'error' | 'isFetching' | 'refetch'> & {
+  data: OwnLists | undefined;
+};
+
+export function useOwnLists(): OwnListsQuery {
   const catalogue = useCatalogue();
-  const select = useCallback(
-    (kept: KeptList[]): OwnLists => {
-      const lists = kept.map((list) => ({
-        id: list.id,
-        name: list.name.value,
-        isPublic: list.isPublic.value,
-        monuments: monumentsOf(monumentIdsOf(list), catalogue),
-      }));
-      return {
-        favourites: lists.find(({ id }) => id === FAVOURITES_ID)?.monuments ?? [],
-        notable: catalogue.monuments.filter(({ notable }) => notable),
-        custom: lists.filter(({ id }) => id !== FAVOURITES_ID),
-      };
-    },
-    [catalogue],
-  );
-  return useQuery({ queryKey: LISTS_KEY, queryFn: () => readLists(phoneDatabase, currentOwner()), select });
+  const { data: overviews, error, isLoading, refetch } = useQuery(listsQuery);
+  const data = useMemo(() => overviews && withMonuments(overviews, catalogue), [overviews, catalogue]);
+  return { data, error, isFetching: isLoading, refetch };
 }
 
 /** The monuments of a custom list, of Favourites or of Notable, in order. Undefined until read, or if it is gone. */

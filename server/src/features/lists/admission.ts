@@ -56,9 +56,11 @@ async function demandRoom(db: Database, { user, isCustom, stored, merged }: List
     .from(lists)
     .where(eq(lists.userId, user.id));
   const { all, deleted, bytes } = held!;
-  if (bytes + growth > LIST_CEILINGS.accountBytes) throw tooMany(`${LIST_CEILINGS.accountBytes / 1e6} MB of lists`);
+  if (bytes + growth > LIST_CEILINGS.accountBytes)
+    throw tooMany(`${LIST_CEILINGS.accountBytes / 1e6} MB of lists`);
   if (stored || !isCustom) return;
-  if (all >= LIST_CEILINGS.listsEverMade) throw tooMany(`${LIST_CEILINGS.listsEverMade} lists, with deleted ones`);
+  if (all >= LIST_CEILINGS.listsEverMade)
+    throw tooMany(`${LIST_CEILINGS.listsEverMade} lists, with deleted ones`);
   if (!merged.deleted && all - deleted >= LIST_CEILINGS.lists) throw tooMany(`${LIST_CEILINGS.lists} lists`);
 }
 

@@ -29,7 +29,13 @@ export async function readOwnList(
   return row;
 }
 
-export async function writeList(tx: Database, userId: string, id: string, list: OwnList, now: Date): Promise<void> {
+export async function writeList(
+  tx: Database,
+  userId: string,
+  id: string,
+  list: OwnList,
+  now: Date,
+): Promise<void> {
   const isShown = list.isPublic.value && list.items.length > 0;
   const change = { content: list, version: versionOf(list), deletedAt: list.deleted ? now : null };
   await tx
@@ -37,6 +43,9 @@ export async function writeList(tx: Database, userId: string, id: string, list: 
     .values({ userId, id, ...change, publishedAt: isShown ? now : null })
     .onConflictDoUpdate({
       target: [lists.userId, lists.id],
-      set: { ...change, publishedAt: isShown ? sql`coalesce(${lists.publishedAt}, excluded.published_at)` : null },
+      set: {
+        ...change,
+        publishedAt: isShown ? sql`coalesce(${lists.publishedAt}, excluded.published_at)` : null,
+      },
     });
 }

@@ -34,7 +34,11 @@ export function storeList(
 
     const refusal = await refusalOf(tx, { user, isCustom, stored, merged, now });
     const isWithdrawn = stored?.isPublic.value && !merged.isPublic.value;
-    if (refusal && !isWithdrawn) throw refusal;
+    if (refusal && !isWithdrawn) {
+      // After a lapse, a device that holds an unsent edit still learns what the others did.
+      if (row && refusal.statusCode === 403) return { ...row, checkedAt, refusal: refusal.code };
+      throw refusal;
+    }
     const list = refusal && stored ? { ...stored, isPublic: merged.isPublic } : merged;
     await writeList(tx, user.id, id, list, now);
     if (isWithdrawn || (stored && list.deleted)) await recordWithdrawal(tx, user.id, id, list);

@@ -25,7 +25,14 @@ export async function findPublicLists(
   const { rows, next } = await readPage(
     (limit) =>
       db
-        .select({ id: publicId, ownerId: userId, ownerName: users.displayName, name, firstMonumentIds, publishedAt })
+        .select({
+          id: publicId,
+          ownerId: userId,
+          ownerName: users.displayName,
+          name,
+          firstMonumentIds,
+          publishedAt,
+        })
         .from(lists)
         .innerJoin(users, eq(users.id, userId))
         .where(wanted)
@@ -34,17 +41,15 @@ export async function findPublicLists(
     (row) => row.publishedAt,
   );
   const known = await readPositions(db);
-  const shown = rows.map(
-    (row): PublicList => ({
-      id: row.id,
-      ownerId: row.ownerId,
-      ownerName: row.ownerName,
-      kind: 'custom',
-      name: tidyText(row.name, LIST_NAME_RULE),
-      isPublic: true,
-      monumentIds: [...new Set(row.firstMonumentIds)].filter((monumentId) => known.has(monumentId)),
-    }),
-  );
+  const shown = rows.map((row): PublicList => ({
+    id: row.id,
+    ownerId: row.ownerId,
+    ownerName: row.ownerName,
+    kind: 'custom',
+    name: tidyText(row.name, LIST_NAME_RULE),
+    isPublic: true,
+    monumentIds: [...new Set(row.firstMonumentIds)].filter((monumentId) => known.has(monumentId)),
+  }));
   // A name can get past the filter by being older than it, or when one device renames while another publishes.
   return { lists: shown.filter((list) => list.monumentIds.length > 0 && !hasOffensiveWord(list.name)), next };
 }

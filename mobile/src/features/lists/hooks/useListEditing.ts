@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listChanges, ListLimitError } from '@/data/lists/changeLists.service';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 
-type Change = (lists: typeof listChanges) => Promise<void>;
+type Change = (lists: typeof listChanges) => Promise<unknown>;
 
 export interface ListEditing {
   apply(change: Change, onDone?: () => void): void;

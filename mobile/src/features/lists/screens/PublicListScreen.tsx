@@ -9,7 +9,7 @@ import { goBack } from '@/services/navigation/goTo';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { ReportButton } from '@/features/moderation/sections/ReportButton';
-import { monumentsOf } from '@/data/lists/useLists';
+import { monumentsOf } from '@/data/lists/listsQuery';
 import { usePublicList } from '../hooks/usePublicLists';
 import { ListedMonuments } from '../sections/ListedMonuments';
 
