@@ -1,0 +1,3 @@
+ALTER TABLE "lists" ADD COLUMN "name" text GENERATED ALWAYS AS (content -> 'name' ->> 'value') STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "lists" ADD COLUMN "first_monument_ids" jsonb GENERATED ALWAYS AS (jsonb_path_query_array(content::jsonb, '$.items[0 to 999].monumentId')) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "lists" ADD COLUMN "bytes" integer GENERATED ALWAYS AS (octet_length(content::text)) STORED NOT NULL;
