@@ -6,13 +6,14 @@ import type { Database } from './database';
 const ROWS_A_STATEMENT = 5000;
 
 /**
- * Inserts or replaces many rows of a table whose key is `id`. They travel as one JSON text, which is several
+ * Inserts or replaces many rows of a table whose key is one column. They travel as one JSON text, which is several
  * times faster than a parameter for each cell. Every row must have the keys of the first.
  */
 export async function upsertRows<Table extends PgTable>(
   db: Database,
   table: Table,
   rows: readonly Table['$inferInsert'][],
+  primaryKey: keyof Table['$inferInsert'] & string = 'id',
 ): Promise<void> {
   const keys = Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)] as const);
   const columns = sql.raw(keys.map(([, name]) => `"${name}"`).join(', '));
@@ -24,6 +25,6 @@ export async function upsertRows<Table extends PgTable>(
     await db.execute(sql`
       insert into ${table} (${columns})
       select ${columns} from json_populate_recordset(null::${table}, ${records}::text::json)
-      on conflict (id) do update set ${assignments}`);
+      on conflict (${sql.identifier(toSnakeCase(primaryKey))}) do update set ${assignments}`);
   }
 }

@@ -1,11 +1,14 @@
 import type { MonumentRow } from '../../db/schema/catalogue';
+import { readStarter } from '../../features/catalogue/starterFiles';
 import { Report } from '../frame/report';
 import { SourceError } from '../frame/sourceError';
 import { type Correction, readStarterCorrections } from './corrections';
-import { describeSite, type Entry } from './describeSite';
+import { describeSite } from './describeSite';
+import { fameOf } from './fame';
 import { matchHeritage } from './heritage';
 import { type Identities, identify } from './identities';
-import type { Memory } from './memory';
+import { type Entry, entryOf, type Memory } from './memory';
+import { markNamesakes } from './namesakes';
 import { findSites, type Site } from './sites';
 import { type Boundaries, locator } from './whereabouts';
 
@@ -90,9 +93,7 @@ export function assemble(
   const locate = locator(boundaries, memory);
   const entries = new Map<string, Entry>();
   // Each stays as it was, and retired, unless a site describes it below.
-  for (const { cover, updatedAt, changedIn, ...entry } of rows.values()) {
-    entries.set(entry.id, { ...entry, retired: true, mergedInto: survivors.get(entry.id) ?? null });
-  }
+  for (const [id, row] of rows) entries.set(id, { ...entryOf(row), retired: true, mergedInto: survivors.get(id) ?? null });
   for (const [id, site] of sites) {
     if (survivors.has(id)) continue;
     const before = rows.get(id);
@@ -112,6 +113,8 @@ export function assemble(
   const current = [...entries.values()].filter((entry) => !entry.retired);
   const isFixed = (id: string): boolean => !!corrections.get(id)?.some((each) => each.notable !== undefined);
   addHeritage(current, sites, memory, new Set([...corrections.keys()].filter(isFixed)));
+  for (const entry of current) entry.fame = Math.max(entry.fame, fameOf(entry));
+  markNamesakes(current, readStarter('stops').flatMap(({ places }) => places));
   const currentSites = new Map([...sites].filter(([id]) => entries.get(id)?.retired === false));
   for (const [id, { name, elements, article }] of memory.osm || memory.articles ? currentSites : []) {
     const isConfirmed = elements.length > 0 || article || entries.get(id)?.heritageId;

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+import type { AccessKind } from '@castles/core/models/background';
 import type { Credit } from '@castles/core/models/credit';
 import type { Condition, MonumentType } from '@castles/core/models/monument';
 import { OSM_CREDIT } from '../clients/overpass';
@@ -5,7 +7,6 @@ import { CellError, type CellReader, choiceCell, webAddressCell, yesNoCell } fro
 import type { Report } from '../frame/report';
 import { openSourceFile, type SourceFile } from '../frame/sourceFile';
 import { column, optionalColumn, readSpreadsheet, refuseProblems, type ValuesOf } from '../frame/spreadsheet';
-import { join } from 'node:path';
 import { SERVER_DATA_DIR } from '../../paths';
 import { latCell, lonCell } from './czechia';
 import { oneLine } from './names';
@@ -32,6 +33,7 @@ const idCell: CellReader<string> = (text) => (/^q\d+$/i.test(text) ? text.toUppe
 const COLUMNS = {
   id: column(['id', 'monument', 'monument_id', 'wikidata', 'památka', 'id památky'], idCell),
   name: optionalColumn(['name', 'název'], nameCell),
+  aliases: optionalColumn(['aliases', 'další názvy'], (text) => text.split('|').map(nameCell)),
   type: optionalColumn(
     ['type', 'typ'],
     choiceCell<MonumentType>({ castle: ['hrad'], chateau: ['zámek'], ruin: ['zřícenina'] }),
@@ -43,6 +45,10 @@ const COLUMNS = {
       limited: ['omezený', 'omezeně', 'omezený přístup'],
       ruin: ['closed', 'zřícenina', 'nepřístupný', 'nepřístupné', 'zavřeno'],
     }),
+  ),
+  access: optionalColumn(
+    ['access', 'vstup'],
+    choiceCell<AccessKind>({ ticketed: ['placený'], free: ['volný'] }),
   ),
   lat: optionalColumn(['lat', 'latitude', 'šířka', 'zeměpisná šířka'], latCell),
   lon: optionalColumn(['lon', 'lng', 'longitude', 'délka', 'zeměpisná délka'], lonCell),
@@ -103,8 +109,19 @@ export function withoutUndefined<Values extends object>(values: Values): Partial
   ) as Partial<Values>;
 }
 
-/** What the rules cannot mend in the facts from which the starter is built. */
+/** A curator who changes the colour of a marker also withdraws the access that belongs to another colour. */
+export function correctedAccess(found: AccessKind | null, { access, condition }: Partial<Correction>): AccessKind | null {
+  if (access) return access;
+  return !condition || condition === (found === 'ticketed' ? 'accessible' : 'ruin') ? found : null;
+}
+
+/** What the rules cannot mend in the facts from which the starter is built, and the names that the facts lack. */
 export function readStarterCorrections(report: Report): Correction[] {
-  const name = 'starter-corrections.csv';
-  return readCorrections(openSourceFile(join(SERVER_DATA_DIR, name), name), report);
+  const byId = new Map<string, Correction>();
+  for (const name of ['starter-aliases.csv', 'starter-corrections.csv']) {
+    for (const row of readCorrections(openSourceFile(join(SERVER_DATA_DIR, name), name), report)) {
+      byId.set(row.id, { ...byId.get(row.id), ...row });
+    }
+  }
+  return [...byId.values()];
 }

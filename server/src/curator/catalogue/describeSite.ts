@@ -1,15 +1,16 @@
+import type { AccessKind, Background } from '@castles/core/models/background';
 import type { Credit } from '@castles/core/models/credit';
 import type { Condition, MonumentType } from '@castles/core/models/monument';
 import type { MonumentRow } from '../../db/schema/catalogue';
 import { OSM_CREDIT } from '../clients/overpass';
-import type { Correction } from './corrections';
+import { type Correction, correctedAccess } from './corrections';
 import { PRAGUE, rounded } from './czechia';
-import { isRuin, visitingOf } from './osmTags';
+import type { Entry } from './memory';
+import { aliasesFrom } from './names';
+import { isRuin, otherNamesOf, visitingOf } from './osmTags';
 import type { Site } from './sites';
 import type { Locator } from './whereabouts';
-
-/** All of a monument's row that the sources and corrections decide. */
-export type Entry = Omit<MonumentRow, 'cover' | 'updatedAt' | 'changedIn'>;
+import { articleAddress } from './wikiAddresses';
 
 export interface Described {
   id: string;
@@ -39,6 +40,30 @@ function conditionOf({ starter, elements, article }: Site, type: MonumentType): 
   return type === 'ruin' || isClosed ? 'ruin' : 'limited';
 }
 
+function accessOf({ starter, elements }: Site, type: MonumentType): AccessKind | null {
+  const signs = elements.map(({ tags }) => visitingOf(tags));
+  const admission = signs.find((each) => each.admission)?.admission;
+  if (admission && admission !== 'no') return 'ticketed';
+  if (signs.some((each) => each.isClosed)) return null;
+  if (!admission) return starter?.access ?? null;
+  // A building that charges nothing may still be locked.
+  return type === 'ruin' ? 'free' : null;
+}
+
+function backgroundOf({ starter, article }: Site): Background {
+  if (!article) return starter?.background ?? {};
+  const { title, englishTitle } = article;
+  const articles = { cs: articleAddress('cs', title), ...(englishTitle && { en: articleAddress('en', englishTitle) }) };
+  return { ...starter?.background, articles };
+}
+
+const labelsOf = ({ starter, elements, article }: Site): string[] => [
+  ...(starter?.aliases ?? []),
+  article?.englishTitle ?? '',
+  article?.germanTitle ?? '',
+  ...elements.flatMap(({ tags }) => otherNamesOf(tags)),
+];
+
 function practical(
   field: 'openingHours' | 'admission' | 'website',
   { site, corrections }: Described,
@@ -49,7 +74,8 @@ function practical(
     const value = visitingOf(tags)[field];
     if (value) return [value, { ...OSM_CREDIT, sourceUrl: `https://www.openstreetmap.org/${id}` }];
   }
-  return [null, null];
+  const { website, websiteCredit } = site.starter ?? {};
+  return field === 'website' && website && websiteCredit ? [website, websiteCredit] : [null, null];
 }
 
 /** A site's entry, or the reason why a new site gets none. */
@@ -69,6 +95,7 @@ export function describeSite(described: Described, locate: Locator, hasReadOsm: 
     region === PRAGUE.region ? PRAGUE.municipality : (tags?.['addr:city'] ?? tags?.['addr:place']);
   const municipality =
     official.municipality ?? uncorrected.municipality ?? starter?.municipality ?? addressed;
+  const name = corrected.name ?? site.name;
   const type = corrected.type ?? typeOfSite(site);
   const [openingHours, openingHoursCredit] = practical('openingHours', described);
   const [admission, admissionCredit] = practical('admission', described);
@@ -76,14 +103,19 @@ export function describeSite(described: Described, locate: Locator, hasReadOsm: 
   return {
     id,
     osmId: elements[0]?.id ?? (hasReadOsm ? null : (starter?.osmId ?? null)),
-    name: corrected.name ?? site.name,
+    name,
+    aliases: aliasesFrom(name, [...(corrected.aliases ?? []), ...labelsOf(site)]),
     type,
     condition: corrected.condition ?? conditionOf(site, type),
     ...position,
     region,
     municipality: corrected.municipality ?? municipality ?? before?.municipality ?? '',
     notable: corrected.notable ?? starter?.notable ?? false,
-    ...{ district: null, near: null, aliases: [], fame: 0, access: null, background: {} },
+    district: null,
+    near: null,
+    fame: starter?.fame ?? 0,
+    access: correctedAccess(accessOf(site, type), corrected),
+    background: backgroundOf(site),
     heritageId: starter?.heritageId ?? null,
     ...{ openingHours, openingHoursCredit, admission, admissionCredit, website, websiteCredit },
     retired: corrected.retired ?? (!!starter?.retired || hasVanished(site)),

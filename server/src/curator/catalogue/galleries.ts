@@ -4,7 +4,8 @@ import { type Counter, withoutNamespace } from '../clients/mediaWiki';
 import type { WikipediaReading } from '../clients/wikipedia';
 import type { Report } from '../frame/report';
 import type { Assembled } from './assemble';
-import { photoIdOf, wikiPath } from './photoRows';
+import { photoIdOf } from './photoRows';
+import { articleAddress } from './wikiAddresses';
 
 const PHOTOS_A_MONUMENT = 12;
 
@@ -61,7 +62,7 @@ export async function fetchGalleries(
   return photos;
 }
 
-export function descriptionsOf({ sites }: Assembled, { introductions }: WikipediaReading): TextBlockRow[] {
+export function descriptionsOf({ sites }: Pick<Assembled, 'sites'>, { introductions }: WikipediaReading): TextBlockRow[] {
   return [...sites].flatMap(([monumentId, { article }]) =>
     (introductions.get(article?.pageId ?? 0) ?? []).map(({ language, title, body }) => ({
       id: `${monumentId}-${language}`,
@@ -71,7 +72,7 @@ export function descriptionsOf({ sites }: Assembled, { introductions }: Wikipedi
       author: 'Wikipedia contributors',
       source: 'Wikipedia',
       licence: 'CC BY-SA 4.0',
-      sourceUrl: `https://${language}.wikipedia.org/wiki/${wikiPath(title)}`,
+      sourceUrl: articleAddress(language, title),
       licenceUrl: 'https://creativecommons.org/licenses/by-sa/4.0',
     })),
   );

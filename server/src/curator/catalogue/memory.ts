@@ -1,30 +1,17 @@
 import type { Region } from '@castles/core/models/monument';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { curatorMemory, type MonumentRow, monuments, photos } from '../../db/schema/catalogue';
+import { curatorMemory, type MonumentRow, monuments, type PhotoRow, photos } from '../../db/schema/catalogue';
 import type { HeritageRecord, NpuList } from '../clients/npu';
 import type { OsmElement } from '../clients/overpass';
 import type { Article } from '../clients/wikipedia';
 import type { Correction } from './corrections';
 import { fileNameOf } from './photoRows';
 
-/** A monument as it was seeded, before any source or correction. */
-export type StarterEntry = Pick<
-  MonumentRow,
-  | 'id'
-  | 'osmId'
-  | 'name'
-  | 'type'
-  | 'condition'
-  | 'lat'
-  | 'lon'
-  | 'region'
-  | 'municipality'
-  | 'notable'
-  | 'heritageId'
-  | 'retired'
-  | 'mergedInto'
->;
+/** All of a monument's row that the starter, the sources and the corrections decide. */
+export type Entry = Omit<MonumentRow, 'cover' | 'updatedAt' | 'changedIn'>;
+
+export const entryOf = ({ cover, updatedAt, changedIn, ...entry }: MonumentRow): Entry => entry;
 
 /** Where official boundaries put a position. A null region is abroad. */
 export interface Whereabouts {
@@ -37,7 +24,8 @@ export interface Whereabouts {
  * which is why a failing source keeps its data, a correction outlives a refresh, and a second run changes nothing.
  */
 export interface Memory {
-  starter: StarterEntry[];
+  /** Each monument as the starter has it, before any source or correction. */
+  starter: Entry[];
   /** The file name of each starter monument's photo. */
   starterCovers: Record<string, string>;
   osm?: OsmElement[];
@@ -59,34 +47,16 @@ export interface Stored {
   covers: Record<string, string>;
 }
 
-function asStarterEntry(row: MonumentRow): StarterEntry {
-  const { id, osmId, name, type, condition, lat, lon, region, municipality, notable, heritageId } = row;
-  const { retired, mergedInto } = row;
-  return {
-    id,
-    osmId,
-    name,
-    type,
-    condition,
-    lat,
-    lon,
-    region,
-    municipality,
-    notable,
-    heritageId,
-    retired,
-    mergedInto,
-  };
-}
+export const fileNamesOf = (covers: PhotoRow[]): Record<string, string> =>
+  Object.fromEntries(covers.map((photo) => [photo.monumentId, fileNameOf(photo) ?? '']));
 
 export async function readStored(db: Database): Promise<Stored> {
   // The revision is read first: whatever is written after it makes this run's save fail.
   const [saved] = await db.select().from(curatorMemory);
   const rows = (await db.select().from(monuments)).sort((a, b) => (a.id < b.id ? -1 : 1));
-  const firstPhotos = await db.select().from(photos).where(eq(photos.order, 0));
-  const covers = Object.fromEntries(firstPhotos.map((photo) => [photo.monumentId, fileNameOf(photo) ?? '']));
+  const covers = fileNamesOf(await db.select().from(photos).where(eq(photos.order, 0)));
   const memory = (saved?.memory as Memory | undefined) ?? {
-    starter: rows.map(asStarterEntry),
+    starter: rows.map(entryOf),
     starterCovers: covers,
     heritage: {},
     whereabouts: {},

@@ -78,3 +78,15 @@ export function typeInName(name: string): MonumentType | undefined {
   if (/\b(zamek|zamecek|letohradek)\b/.test(folded)) return 'chateau';
   return /\b(hrad|hradek|tvrz|pevnost)\b/.test(folded) ? 'castle' : undefined;
 }
+
+const MOST_ALIASES = 12;
+const LONGEST_ALIAS = 80;
+
+/** The labels that differ from the name and from each other, without their notes in brackets. */
+export function aliasesFrom(name: string, labels: string[]): string[] {
+  const seen = new Set(['', fold(name)]);
+  return labels
+    .map((label) => oneLine(label.replace(/\([^)]*\)/g, '')))
+    .filter((alias) => alias.length <= LONGEST_ALIAS && nameKey(alias) && !seen.has(fold(alias)) && seen.add(fold(alias)))
+    .slice(0, MOST_ALIASES);
+}

@@ -1,5 +1,7 @@
 import { basename } from 'node:path';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { textBlocks } from '../../db/schema/catalogue';
 import type { Counter } from '../clients/mediaWiki';
 import {
   fetchHeritageList,
@@ -11,7 +13,7 @@ import {
 import { osmFilesIn, readOsmFile } from '../clients/osmFiles';
 import type { OsmElement } from '../clients/overpass';
 import { areaFilesIn, fetchAreas, readAreaFile, RUIAN_LAYERS } from '../clients/ruian';
-import { readWikipedia, type WikipediaReading } from '../clients/wikipedia';
+import { wikipediaClient, type WikipediaReading } from '../clients/wikipedia';
 import type { JobContext } from '../frame/job';
 import { serviceUrl } from '../frame/settings';
 import { SourceError } from '../frame/sourceError';
@@ -22,6 +24,7 @@ import { relevantRecords } from './heritage';
 import type { Memory } from './memory';
 import { articleTitleOf, monumentElements, MONUMENTS_QUERY } from './osmTags';
 import { asRegions, type Boundaries } from './whereabouts';
+import { articleTitleAt } from './wikiAddresses';
 
 const base = serviceUrl.transform((url) => url.replace(/\/$/, ''));
 
@@ -105,14 +108,20 @@ async function takeHeritage(
 
 const LISTS = Object.keys(NPU_LISTS) as NpuList[];
 
+/** The memory with OpenStreetMap's castles as they are now. */
+export async function withLiveMap(stored: Memory, context: JobContext): Promise<Memory> {
+  const memory = { ...stored };
+  await takeOsm(memory, () => context.overpass.query(MONUMENTS_QUERY), context);
+  return memory;
+}
+
 export async function readLiveSources(
   stored: Memory,
   settings: SourceSettings,
   context: JobContext,
 ): Promise<Readings> {
-  const { http, overpass, report, progress } = context;
-  const memory = { ...stored };
-  await takeOsm(memory, () => overpass.query(MONUMENTS_QUERY), context);
+  const { db, http, report, progress } = context;
+  const memory = await withLiveMap(stored, context);
   progress('Reading RÚIAN');
   const boundaries = await report.attempt('RÚIAN', async () => ({
     regions: asRegions(await fetchAreas(http, settings.RUIAN_URL, RUIAN_LAYERS.regions)),
@@ -122,8 +131,12 @@ export async function readLiveSources(
     await takeHeritage(memory, list, () => fetchHeritageList(http, settings.NPU_URL, list), context);
   const wikipedia = await report.attempt('Wikipedia', async () => {
     const tagged = memory.osm?.flatMap(({ tags }) => articleTitleOf(tags) ?? []) ?? [];
-    const urlOf = (language: string): string => settings.WIKIPEDIA_URL.replace('{language}', language);
-    const reading = await readWikipedia(http, urlOf, tagged, counterFor(context));
+    // The fill finds articles by the starter's titles, and some of those are in no category of ours.
+    const described = await db.select({ address: textBlocks.sourceUrl }).from(textBlocks).where(eq(textBlocks.language, 'cs'));
+    const reading = await wikipediaClient(http, settings.WIKIPEDIA_URL, counterFor(context)).everything([
+      ...tagged,
+      ...described.map(({ address }) => articleTitleAt(address)),
+    ]);
     refuseShrinkage(memory.articles?.length ?? 0, reading.articles.length, context);
     memory.articles = reading.articles;
     return reading;

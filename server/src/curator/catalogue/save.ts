@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { distanceM } from '@castles/core/geo';
-import { sql } from 'drizzle-orm';
+import { inArray, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import {
   catalogueVersions,
@@ -14,15 +14,16 @@ import {
   textBlocks,
 } from '../../db/schema/catalogue';
 import { upsertRows } from '../../db/upsertRows';
-import { readStanding } from '../../features/catalogue/changes';
+import { readNewestVersion } from '../../features/catalogue/changes';
+import type { JobContext } from '../frame/job';
 import type { Report } from '../frame/report';
-import { SourceError } from '../frame/sourceError';
+import { OvertakenError } from '../frame/sourceError';
 import type { Assembled } from './assemble';
-import type { Stored } from './memory';
+import { type Entry, entryOf, type Stored } from './memory';
 import { coverOf } from './photoRows';
 
 /** Phones never get these, so a change to them alone makes no new version. */
-const PREMIUM_FIELDS = /^(openingHours|admission|website)/;
+const PREMIUM_FIELDS = /^(openingHours|admission|website|access|background)/;
 
 export interface Outcome extends Assembled {
   /** Undefined where the source was not read: what is stored then stays. */
@@ -31,6 +32,7 @@ export interface Outcome extends Assembled {
 }
 
 type Row = Omit<MonumentRow, 'updatedAt' | 'changedIn'>;
+type Context = Pick<JobContext, 'report' | 'now'>;
 
 function reportChange(
   row: Row,
@@ -53,14 +55,15 @@ function reportChange(
   report.note('Changed', `${item}: ${[...new Set(described)].join(', ')}`);
 }
 
-/** Makes a table hold exactly `wanted`, and writes only the difference. */
+/** Makes a table, or the part of it within `scope`, hold exactly `wanted`, and writes only the difference. */
 async function replaceRows<Table extends typeof photos | typeof textBlocks>(
   tx: Database,
   table: Table,
   wanted: Table['$inferSelect'][],
   note: (change: string, id: string) => void,
+  scope?: SQL,
 ): Promise<void> {
-  const rows: { id: string }[] = await tx.select().from(table as typeof photos);
+  const rows: { id: string }[] = await tx.select().from(table as typeof photos).where(scope);
   const stored = new Map(rows.map((row) => [row.id, row]));
   const changed = wanted.filter((row) => !isDeepStrictEqual(row, stored.get(row.id)));
   for (const { id } of changed) note(stored.has(id) ? 'changed' : 'added', id);
@@ -73,31 +76,28 @@ async function replaceRows<Table extends typeof photos | typeof textBlocks>(
   await upsertRows(tx, table, changed);
 }
 
+const lockCatalogue = (tx: Database): Promise<unknown> => tx.execute(sql`select pg_advisory_xact_lock(hashtext('catalogue'))`);
+
 async function saveMemory(tx: Database, { memory }: Outcome, stored: Stored): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('catalogue'))`);
   const [saved] = await tx.select({ revision: curatorMemory.revision }).from(curatorMemory);
-  if ((saved?.revision ?? 0) !== stored.revision) {
-    throw new SourceError(
-      'Another run changed the catalogue meanwhile, so nothing was saved. Run this again.',
-    );
-  }
+  if ((saved?.revision ?? 0) !== stored.revision) throw new OvertakenError('the catalogue');
   await upsertRows(tx, curatorMemory, [{ id: 1, revision: stored.revision + 1, memory }]);
 }
 
-export async function saveCatalogue(
+/** Writes the entries that differ from `held`, under a new version if phones must hear of it. */
+async function saveMonuments(
   tx: Database,
-  outcome: Outcome,
-  stored: Stored,
-  { report, now }: { report: Report; now: () => Date },
+  entries: Iterable<Entry>,
+  held: MonumentRow[],
+  gallery: PhotoRow[] | undefined,
+  { report, now }: Context,
 ): Promise<void> {
-  await saveMemory(tx, outcome, stored);
-  const next = { updatedAt: now(), changedIn: (await readStanding(tx)).number + 1 };
-  const covers =
-    outcome.photos &&
-    new Map(outcome.photos.flatMap((each) => (each.order === 0 ? [[each.monumentId, coverOf(each)]] : [])));
+  const next = { updatedAt: now(), changedIn: (await readNewestVersion(tx)).number + 1 };
+  const rows = new Map(held.map((row) => [row.id, row]));
+  const covers = gallery && new Map(gallery.flatMap((each) => (each.order === 0 ? [[each.monumentId, coverOf(each)]] : [])));
   const changed: MonumentRow[] = [];
-  for (const entry of outcome.entries.values()) {
-    const before = stored.rows.get(entry.id);
+  for (const entry of entries) {
+    const before = rows.get(entry.id);
     const row: Row = { ...entry, cover: (covers ? covers.get(entry.id) : before?.cover) ?? null };
     const fields = (Object.keys(row) as (keyof Row)[]).filter(
       (key) => !isDeepStrictEqual(row[key], before?.[key]),
@@ -118,10 +118,28 @@ export async function saveCatalogue(
       .insert(catalogueVersions)
       .values({ number: next.changedIn, version: randomBytes(8).toString('hex') });
   }
-  if (outcome.photos)
-    await replaceRows(tx, photos, outcome.photos, (change, id) => report.note(`Photos ${change}`, id));
+}
+
+const savePhotos = (tx: Database, wanted: PhotoRow[], { report }: Context, scope?: SQL): Promise<void> =>
+  replaceRows(tx, photos, wanted, (change, id) => report.note(`Photos ${change}`, id), scope);
+
+export async function saveCatalogue(tx: Database, outcome: Outcome, stored: Stored, context: Context): Promise<void> {
+  await lockCatalogue(tx);
+  await saveMemory(tx, outcome, stored);
+  // Read again, since a gallery may have brought a new cover without touching the memory.
+  const held = await tx.select().from(monuments);
+  await saveMonuments(tx, outcome.entries.values(), held, outcome.photos, context);
+  if (outcome.photos) await savePhotos(tx, outcome.photos, context);
   if (outcome.texts)
     await replaceRows(tx, textBlocks, outcome.texts, (change, id) =>
-      report.note(`Descriptions ${change}`, id),
+      context.report.note(`Descriptions ${change}`, id),
     );
+}
+
+/** Replaces the photos, and so the covers, of a few monuments. */
+export async function saveGalleries(tx: Database, ids: string[], gallery: PhotoRow[], context: Context): Promise<void> {
+  await lockCatalogue(tx);
+  const held = await tx.select().from(monuments).where(inArray(monuments.id, ids));
+  await saveMonuments(tx, held.map(entryOf), held, gallery, context);
+  await savePhotos(tx, gallery, context, inArray(photos.monumentId, ids));
 }

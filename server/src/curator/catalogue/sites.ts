@@ -5,7 +5,7 @@ import type { Article } from '../clients/wikipedia';
 import type { Report } from '../frame/report';
 import type { Correction } from './corrections';
 import { mayLieInCzechia, rounded } from './czechia';
-import type { Memory, StarterEntry } from './memory';
+import type { Entry, Memory } from './memory';
 import { displayName, nameKey, otherThing } from './names';
 import { NearbyGrid } from './nearbyGrid';
 import { articleTitleOf, isTownPalace, labelOf, nameOf, typeOf } from './osmTags';
@@ -25,7 +25,7 @@ export interface Site extends Position {
   name: string;
   type: MonumentType;
   wikidata?: string;
-  starter?: StarterEntry;
+  starter?: Entry;
   /** The best first. */
   elements: OsmElement[];
   article?: Article;

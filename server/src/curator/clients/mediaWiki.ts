@@ -15,7 +15,7 @@ export const pageSchema = z.object({
   pageid: z.number().optional(),
   coordinates: z.array(z.object({ lat: latSchema, lon: lonSchema })).optional(),
   pageprops: z.object({ wikibase_item: z.string().optional() }).optional(),
-  langlinks: titled.optional(),
+  langlinks: z.array(z.object({ lang: z.string(), title: z.string() })).optional(),
   extract: z.string().optional(),
   pageimage: z.string().optional(),
   images: titled.optional(),
@@ -85,6 +85,7 @@ export class MediaWiki {
         pages.set(page.title, {
           ...page,
           ...known,
+          langlinks: [...(known?.langlinks ?? []), ...(page.langlinks ?? [])],
           images: [...(known?.images ?? []), ...(page.images ?? [])],
         });
       }

@@ -25,6 +25,8 @@ const INTRODUCTION = { exintro: '1', explaintext: '1', exlimit: 'max' };
 export interface Article {
   pageId: number;
   title: string;
+  englishTitle?: string;
+  germanTitle?: string;
   wikidata?: string;
   position?: Position;
   /** Absent for an article that only a map tag led to. */
@@ -82,11 +84,17 @@ export function introductionOf(page: WikiPage | undefined, language: Language): 
   return page && body.length > 0 ? [{ language, title: page.title, body: body.join('\n') }] : [];
 }
 
-function articleOf(page: WikiPage, marks: Marks | undefined): Article {
+/** Empty where there is none, or only a section of some other article. */
+const titleIn = (language: string, { langlinks }: WikiPage): string =>
+  langlinks?.find(({ lang, title }) => lang === language && !title.includes('#'))?.title ?? '';
+
+function articleOf(page: WikiPage, english: WikiPage | undefined, marks: Marks | undefined): Article {
   const images = (page.images ?? []).map(({ title }) => withoutNamespace(title));
   return {
     pageId: page.pageid ?? 0,
     title: page.title,
+    englishTitle: english?.title,
+    germanTitle: titleIn('de', page) || undefined,
     wikidata: page.pageprops?.wikibase_item,
     position: page.coordinates?.[0],
     ...marks,
@@ -94,47 +102,50 @@ function articleOf(page: WikiPage, marks: Marks | undefined): Article {
   };
 }
 
-/** The articles in the categories of castles, chateaux and ruins, and those of `furtherTitles`. */
-export async function readWikipedia(
-  http: PoliteHttp,
-  urlOf: (language: Language) => string,
-  furtherTitles: string[],
-  counter: (what: string) => Counter,
-): Promise<WikipediaReading> {
-  const czech = new MediaWiki(http, urlOf('cs'));
-  const marks = await walkCategories(czech, counter('Wikipedia categories'));
-  const pages = await czech.pages([...marks.keys(), ...furtherTitles], {
-    batchSize: BATCH_SIZE,
-    onBatch: counter('Czech articles'),
-    properties: {
-      prop: 'coordinates|pageprops|langlinks|pageimages|images|extracts',
-      ...{
-        colimit: 'max',
-        ppprop: 'wikibase_item',
-        lllang: 'en',
-        lllimit: 'max',
-        piprop: 'name',
-        imlimit: 'max',
+export interface WikipediaClient {
+  /** The articles in the categories of castles, chateaux and ruins, and those of `furtherTitles`. */
+  everything(furtherTitles: string[]): Promise<WikipediaReading>;
+  articles(titles: string[]): Promise<WikipediaReading>;
+}
+
+/** `url` has `{language}` in it. */
+export function wikipediaClient(http: PoliteHttp, url: string, counter: (what: string) => Counter): WikipediaClient {
+  const wikiIn = (language: Language): MediaWiki => new MediaWiki(http, url.replace('{language}', language));
+
+  async function read(titles: string[], marks = new Map<string, Marks>()): Promise<WikipediaReading> {
+    const pages = await wikiIn('cs').pages([...marks.keys(), ...titles], {
+      batchSize: BATCH_SIZE,
+      onBatch: counter('Czech articles'),
+      properties: {
+        prop: 'coordinates|pageprops|langlinks|pageimages|images|extracts',
+        ...{ colimit: 'max', ppprop: 'wikibase_item', lllimit: 'max', piprop: 'name', imlimit: 'max' },
+        ...INTRODUCTION,
       },
-      ...INTRODUCTION,
-    },
-  });
-  const distinct = [...new Map([...pages.values()].map((page) => [page.pageid, page])).values()].filter(
-    ({ title, extract = '' }) => marks.has(title) || !ABOUT_A_VILLAGE.test(extract),
-  );
-  const englishTitle = (page: WikiPage): string => page.langlinks?.[0]?.title ?? '';
-  const english = await new MediaWiki(http, urlOf('en')).pages(distinct.map(englishTitle), {
-    batchSize: BATCH_SIZE,
-    onBatch: counter('English articles'),
-    properties: { prop: 'pageprops|extracts', ppprop: 'wikibase_item', ...INTRODUCTION },
-  });
-  const introductions = distinct.map((page): [number, Introduction[]] => {
-    // An English title often redirects to the village, which is another item.
-    const twin = english.get(englishTitle(page));
-    const isSame = twin?.pageprops?.wikibase_item === page.pageprops?.wikibase_item;
-    return [page.pageid ?? 0, [...introductionOf(page, 'cs'), ...(isSame ? introductionOf(twin, 'en') : [])]];
-  });
-  // A categorised redirect leads to some other subject, so marks go by the page's own title.
-  const articles = distinct.map((page) => articleOf(page, marks.get(page.title)));
-  return { articles: articles.sort((a, b) => a.pageId - b.pageId), introductions: new Map(introductions) };
+    });
+    const distinct = [...new Map([...pages.values()].map((page) => [page.pageid, page])).values()].filter(
+      ({ title, extract = '' }) => marks.has(title) || !ABOUT_A_VILLAGE.test(extract),
+    );
+    const english = await wikiIn('en').pages(distinct.map((page) => titleIn('en', page)), {
+      batchSize: BATCH_SIZE,
+      onBatch: counter('English articles'),
+      properties: { prop: 'pageprops|extracts', ppprop: 'wikibase_item', ...INTRODUCTION },
+    });
+    const reading: WikipediaReading = { articles: [], introductions: new Map() };
+    for (const page of distinct) {
+      // An English title often redirects to the village, which is another item.
+      const linked = english.get(titleIn('en', page));
+      const twin = linked?.pageprops?.wikibase_item === page.pageprops?.wikibase_item ? linked : undefined;
+      // A categorised redirect leads to some other subject, so marks go by the page's own title.
+      const article = articleOf(page, twin, marks.get(page.title));
+      reading.articles.push(article);
+      reading.introductions.set(article.pageId, [...introductionOf(page, 'cs'), ...introductionOf(twin, 'en')]);
+    }
+    reading.articles.sort((a, b) => a.pageId - b.pageId);
+    return reading;
+  }
+
+  return {
+    everything: async (furtherTitles) => read(furtherTitles, await walkCategories(wikiIn('cs'), counter('Wikipedia categories'))),
+    articles: (titles) => read(titles),
+  };
 }

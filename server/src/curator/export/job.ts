@@ -4,7 +4,7 @@ import type { Credit } from '@castles/core/models/credit';
 import type { Database } from '../../db/database';
 import { monuments } from '../../db/schema/catalogue';
 import { surroundings } from '../../db/schema/surroundings';
-import { readStanding } from '../../features/catalogue/changes';
+import { readNewestVersion } from '../../features/catalogue/changes';
 import { OperatorError } from '../../operatorError';
 import { OSM_CREDIT } from '../clients/overpass';
 import type { Job } from '../frame/job';
@@ -55,7 +55,7 @@ export const exportJob: Job = {
   async run({ db, args: [path], isDryRun, print }) {
     if (!path) throw new OperatorError('Name the file to write: export castles.geojson');
     const [{ version }, groups] = await db.transaction(
-      async (tx) => [await readStanding(tx), await featuresOf(tx)] as const,
+      async (tx) => [await readNewestVersion(tx), await featuresOf(tx)] as const,
       {
         isolationLevel: 'repeatable read',
       },

@@ -14,6 +14,13 @@ export class TransientError extends SourceError {
   }
 }
 
+/** Another run saved between this one's reading and its saving. */
+export class OvertakenError extends SourceError {
+  constructor(what: string) {
+    super(`Another run changed ${what} meanwhile, so nothing was saved. Run this again.`);
+  }
+}
+
 export function parseJson(text: string, origin: string): unknown {
   try {
     return JSON.parse(text);

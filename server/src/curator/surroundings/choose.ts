@@ -39,13 +39,13 @@ const choiceOf = (records: Group): Choice => ({ place: mergeGroup(records), reco
 
 function bestAround(monument: Position, kind: PoiKind, index: PlaceIndex<Place>): Choice[] {
   const { usualM, keep } = RULES[kind];
-  const isNear = index.nearest(monument, usualM, 1).length > 0;
+  const isNear = index(monument, usualM, 1).length > 0;
   const radiusM = isNear ? usualM : POI_REACH_M[kind];
   // The margin takes in the far pieces of a place at the edge.
-  const records = index.nearest(monument, radiusM + SAME_NAME_M, RECORDS_CONSIDERED);
+  const records = index(monument, radiusM + SAME_NAME_M, RECORDS_CONSIDERED);
   const wanted = isNear ? keep : KEPT_WHEN_REMOTE;
   const ranked: { choice: Choice; costM: number }[] = [];
-  for (const group of groupPlaces(records.map(({ place }) => place))) {
+  for (const group of groupPlaces(records)) {
     // Groups come nearest first, and none costs less than its distance.
     if (distanceM(monument, group[0]) > Math.min(radiusM, ranked[wanted - 1]?.costM ?? Infinity)) break;
     const choice = choiceOf(group);
@@ -77,12 +77,10 @@ export function chooserFor(places: readonly Place[]): (monument: Position) => Ch
 
   function stopsAndStation(monument: Position): Choice[] {
     const chosen = bestAround(monument, 'stop', stops);
-    const station = stations.nearest(monument, STATION_REACH_M, 1)[0]?.place;
+    const station = stations(monument, STATION_REACH_M, 1)[0];
     const isChosen = (place: Place): boolean => chosen.some(({ records }) => records.includes(place));
     if (!station || isChosen(station)) return chosen;
-    const beside = stops
-      .nearest(station, SAME_NAME_M, RECORDS_CONSIDERED)
-      .map(({ place }) => place)
+    const beside = stops(station, SAME_NAME_M, RECORDS_CONSIDERED)
       .filter((place) => place !== station && !isChosen(place));
     const [records] = groupPlaces([station, ...beside]);
     return [...chosen, choiceOf(records!)];

@@ -13,7 +13,7 @@ function coversWherePlacesLie(places: readonly Place[]): Covers {
   const indexes: Partial<Record<PoiKind, PlaceIndex<Place>>> = {};
   return (monument, kind) => {
     const index = (indexes[kind] ??= indexPlaces(places.filter((place) => place.kind === kind)));
-    const around = index.within(monument, POI_REACH_M[kind] * SURROUNDING_REACHES).map(({ place }) => place);
+    const around = index(monument, POI_REACH_M[kind] * SURROUNDING_REACHES);
     const reach = boxAround(monument, POI_REACH_M[kind]);
     const quarters = new Set(around.map(({ lat, lon }) => `${lat > monument.lat} ${lon > monument.lon}`));
     return (

@@ -1,18 +1,19 @@
 import type { Position } from '@castles/core/geo';
 import { POI_KINDS, POI_REACH_M, type PoiKind } from '@castles/core/models/poi';
-import { isNull, sql } from 'drizzle-orm';
+import { isNull } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { monuments } from '../../db/schema/catalogue';
 import { OperatorError } from '../../operatorError';
 import { osmFilesIn } from '../clients/osmFiles';
-import type { Job, JobContext } from '../frame/job';
+import { ACCEPT_LOSSES, type Job, type JobContext } from '../frame/job';
 import { SourceError } from '../frame/sourceError';
 import { HOW_TO_STATE_A_LICENCE, type SourceFolder } from '../frame/sourceFolder';
 import { gtfsFilesIn, readGtfsStops } from './gtfsStops';
-import { matchSurroundings, type Surroundings } from './match';
-import { mentionsPlaces, queryOverpass, readSavedReply } from './osmSources';
+import type { Surroundings } from './match';
+import { mentionsPlaces, readSavedReply, survey, surveyAreasOf, withoutSuperseded } from './osmSources';
 import type { PlaceSource } from './place';
-import { forgetSource, readSources, refuseSuspicious, saveSource, saveSurroundings } from './store';
+import { replaceSources } from './replaceSources';
+import { type SourcesChange, SurroundingsStore } from './store';
 
 const PLURALS: Record<PoiKind, string> = { parking: 'Car parks', stop: 'Stops', viewpoint: 'Viewpoints' };
 
@@ -42,58 +43,45 @@ function readFolder(folder: SourceFolder, context: JobContext): PlaceSource[] {
 
 function coverageLines(matched: Surroundings[]): string[] {
   return POI_KINDS.map((kind) => {
-    const found = matched.filter(({ pois }) => pois.some((poi) => poi.kind === kind)).length;
-    const surveyed = matched.filter((row) => row.surveyed.includes(kind)).length;
-    const none = `${surveyed - found} have none within ${POI_REACH_M[kind] / 1000} km`;
-    return `${PLURALS[kind]}: ${found} monuments have some, ${none}, ${matched.length - surveyed} are not surveyed`;
+    const without = matched.filter(({ pois }) => !pois.some((poi) => poi.kind === kind));
+    const unknown = without.filter((row) => !row.surveyed.includes(kind)).length;
+    const none = `${without.length - unknown} have none within ${POI_REACH_M[kind] / 1000} km`;
+    return `${PLURALS[kind]}: ${matched.length - without.length} monuments have some, ${none}, ${unknown} are not surveyed`;
   });
 }
 
-/** In one transaction: changes the stored sources, then matches every monument against all of them. */
-async function rematch(
-  { write, progress, print, report }: JobContext,
-  change: (tx: Database, sources: Map<string, PlaceSource>) => Promise<void>,
-): Promise<void> {
-  await write(async (tx) => {
-    // Two runs at once would each match without the other's source.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('surroundings'))`);
-    const sources = new Map((await readSources(tx)).map((source) => [source.id, source]));
-    await change(tx, sources);
-    const catalogue = await monumentsToSurvey(tx);
-    const records = [...sources.values()].reduce((count, { places }) => count + places.length, 0);
+/** Changes the stored sources, then matches every monument against all of them. */
+async function rematch({ db, write, progress, print, report }: JobContext, change: SourcesChange): Promise<void> {
+  const catalogue = await monumentsToSurvey(db);
+  const announced: SourcesChange = (held) => {
+    const sources = withoutSuperseded(change(held), surveyAreasOf(catalogue));
+    const records = sources.reduce((count, { places }) => count + places.length, 0);
     progress(`Matching ${catalogue.length} monuments against ${records} places`);
-    const matched = matchSurroundings(catalogue, [...sources.values()]);
-    const names = new Map(catalogue.map(({ id, name }) => [id, `${name} (${id})`]));
-    for (const { monumentId } of await saveSurroundings(tx, matched)) {
-      report.note('Changed', names.get(monumentId)!);
-    }
-    for (const line of coverageLines(matched)) print(line);
-  });
+    return sources;
+  };
+  const { matched, changed } = await new SurroundingsStore(db).update(catalogue, announced, write);
+  const names = new Map(catalogue.map(({ id, name }) => [id, `${name} (${id})`]));
+  for (const { monumentId } of changed) report.note('Changed', names.get(monumentId)!);
+  for (const line of coverageLines(matched)) print(line);
+}
+
+async function surveyCountry(context: JobContext): Promise<PlaceSource[]> {
+  const areas = surveyAreasOf(await monumentsToSurvey(context.db));
+  const sources: PlaceSource[] = [];
+  for (const area of areas) {
+    context.progress(`Asking Overpass for area ${sources.length + 1} of ${areas.length}`);
+    sources.push(await survey(area, context));
+  }
+  return sources;
 }
 
 async function importSources(context: JobContext): Promise<void> {
-  const { db, folder, options, report } = context;
-  const incoming = folder
-    ? readFolder(folder, context)
-    : [await queryOverpass(await monumentsToSurvey(db), context)];
-  await rematch(context, async (tx, sources) => {
-    for (const source of incoming) {
-      const before = sources.get(source.id);
-      if (before && !options['accept-losses']) refuseSuspicious(source, before);
-    }
-    for (const source of incoming) {
-      if (source.places.length === 0 && !sources.has(source.id)) {
-        report.note('Passed over: no car park, stop or viewpoint', source.id);
-        continue;
-      }
-      sources.set(source.id, source);
-      await saveSource(tx, source);
-    }
-  });
+  const incoming = context.folder ? readFolder(context.folder, context) : await surveyCountry(context);
+  await rematch(context, (held) => replaceSources(held, incoming, context));
 }
 
 async function listSources({ db, print }: JobContext): Promise<void> {
-  const sources = await readSources(db);
+  const sources = await new SurroundingsStore(db).sources();
   if (sources.length === 0) print('No source has been imported.');
   for (const { id, places, asOf, credit } of sources) {
     print(`"${id}": ${places.length} places as of ${asOf.slice(0, 10)}, ${credit.licence}`);
@@ -101,10 +89,10 @@ async function listSources({ db, print }: JobContext): Promise<void> {
 }
 
 function forget(context: JobContext, id: string): Promise<void> {
-  return rematch(context, async (tx, sources) => {
-    if (!sources.delete(id))
+  return rematch(context, (held) => {
+    if (!held.some((source) => source.id === id))
       throw new SourceError(`There is no source "${id}". "surroundings sources" lists them.`);
-    await forgetSource(tx, id);
+    return held.filter((source) => source.id !== id);
   });
 }
 
@@ -117,12 +105,12 @@ export const surroundingsJob: Job = {
     'surroundings sources': 'List the stored sources',
     'surroundings forget SOURCE': 'Remove one source and what only it supplied',
   },
-  options: { 'accept-losses': { type: 'boolean' } },
+  options: { [ACCEPT_LOSSES]: { type: 'boolean' } },
   findsFilesIn: (folder) => osmFilesIn(folder).some(mentionsPlaces) || gtfsFilesIn(folder).length > 0,
   run(context) {
     const [action, ...words] = context.args;
     if (action === undefined) return importSources(context);
-    if (action === 'match') return rematch(context, () => Promise.resolve());
+    if (action === 'match') return rematch(context, (held) => held);
     if (action === 'sources') return listSources(context);
     if (action === 'forget') return forget(context, words.join(' '));
     throw new OperatorError(`surroundings has no action "${action}". See --help.`);

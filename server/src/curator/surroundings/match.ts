@@ -1,16 +1,17 @@
 import { createHash } from 'node:crypto';
-import type { Position } from '@castles/core/geo';
+import { distanceM, type Position } from '@castles/core/geo';
 import type { Credit } from '@castles/core/models/credit';
-import type { Poi, PoiKind } from '@castles/core/models/poi';
+import { isRailway, type Poi, POI_REACH_M, type PoiKind } from '@castles/core/models/poi';
 import { type Choice, chooserFor } from './choose';
 import { surveyorFor } from './coverage';
-import { type Box, isFromFeed, type Place, type PlaceSource } from './place';
-import { boxAround, holds } from './placeIndex';
+import { type Box, originOf, type Place, type PlaceSource } from './place';
+import { liesIn } from './placeIndex';
 
 export interface Surroundings {
   monumentId: string;
   pois: Poi[];
   surveyed: PoiKind[];
+  stationDistanceM: number | null;
 }
 
 const idOf = (ref: string): string => createHash('sha256').update(ref).digest('base64url').slice(0, 12);
@@ -26,7 +27,7 @@ function currentPlaces(sources: readonly PlaceSource[]): Map<Place, Credit> {
   for (const { places, ruledOut, credit, coverage } of latestFirst) {
     for (const place of places) {
       // A later live query would have found it, had it not left the map.
-      const isGone = !isFromFeed(place) && mappedSince.some((box) => holds(box, boxAround(place, 0)));
+      const isGone = originOf(place) !== 'feed' && mappedSince.some((box) => liesIn(box, place));
       if (!seen.has(place.ref) && !isGone) current.set(place, credit);
       seen.add(place.ref);
     }
@@ -51,10 +52,22 @@ export function matchSurroundings(
   }
 
   return monuments.map((monument) => {
-    const pois = choose(monument).map((choice): Poi => {
+    const choices = choose(monument);
+    const pois = choices.map((choice): Poi => {
       const { ref, ...place } = choice.place;
       return { id: idOf(ref), monumentId: monument.id, ...place, credits: creditsOf(choice) };
     });
-    return { monumentId: monument.id, pois, surveyed: surveyedAround(monument, pois) };
+    // Neither the starter's few stops nor a distant station show that anyone has looked around here.
+    const lookedFor = choices
+      .filter(({ records }) => records.some((record) => originOf(record) !== 'starter'))
+      .map(({ place }) => place)
+      .filter((place) => distanceM(monument, place) <= POI_REACH_M[place.kind]);
+    const station = pois.find(isRailway);
+    return {
+      monumentId: monument.id,
+      pois,
+      surveyed: surveyedAround(monument, lookedFor),
+      stationDistanceM: station ? Math.round(distanceM(monument, station)) : null,
+    };
   });
 }

@@ -22,49 +22,48 @@ const SELECTORS = [
   '[tourism=viewpoint]',
 ];
 
-/** Boxes that hold each monument's whole reach, which may lie across the border. */
-function boxesAround(monuments: readonly Position[]): Box[] {
-  const tiles = new Map<string, Box>();
-  for (const monument of monuments) {
-    const tile = `${Math.floor(monument.lat / TILE_DEGREES.lat)} ${Math.floor(monument.lon / TILE_DEGREES.lon)}`;
-    const reach = boxAround(monument, MARGIN_M);
-    const box = tiles.get(tile) ?? reach;
-    tiles.set(tile, {
-      south: Math.min(box.south, reach.south),
-      west: Math.min(box.west, reach.west),
-      north: Math.max(box.north, reach.north),
-      east: Math.max(box.east, reach.east),
-    });
-  }
-  return [...tiles.values()];
+/** What one query asks for. Its box holds each monument's whole reach, which may lie across the border. */
+export interface SurveyArea<Monument = Position> {
+  /** Also the id of the source that the reply becomes. */
+  id: string;
+  box: Box;
+  monuments: Monument[];
 }
 
-export async function queryOverpass(
-  monuments: readonly Position[],
-  { overpass, progress, now }: JobContext,
-): Promise<PlaceSource> {
-  const boxes = boxesAround(monuments);
-  const places = new Map<string, Place>();
-  for (const [done, { south, west, north, east }] of boxes.entries()) {
-    const area = [south, west, north, east].map((degrees) => degrees.toFixed(4)).join(',');
-    progress(`Asking Overpass for area ${done + 1} of ${boxes.length}; ${places.size} places so far`);
-    const selection = SELECTORS.map((selector) => `nwr${selector}(${area});`).join('');
-    const elements = await overpass.query(`(${selection});out center;`);
-    // No 10 km square of the country is without a stop, and taking this for true would promise "none".
-    if (elements.length === 0) throw new SourceError(`Overpass found nothing at all in the area ${area}`);
-    for (const element of elements) {
-      const place = placeFromOsm(element);
-      if (place) places.set(place.ref, place);
-    }
+export function surveyAreasOf<Monument extends Position>(monuments: readonly Monument[]): SurveyArea<Monument>[] {
+  const areas = new Map<string, SurveyArea<Monument>>();
+  const cornerOf = (degrees: number, step: number): number => Math.floor(degrees / step) * step;
+  for (const monument of monuments) {
+    const id = `Overpass ${cornerOf(monument.lat, TILE_DEGREES.lat)}N ${cornerOf(monument.lon, TILE_DEGREES.lon)}E`;
+    const reach = boxAround(monument, MARGIN_M);
+    const area = areas.get(id) ?? { id, box: reach, monuments: [] };
+    area.monuments.push(monument);
+    area.box = {
+      south: Math.min(area.box.south, reach.south),
+      west: Math.min(area.box.west, reach.west),
+      north: Math.max(area.box.north, reach.north),
+      east: Math.max(area.box.east, reach.east),
+    };
+    areas.set(id, area);
   }
-  return {
-    id: 'Overpass',
-    credit: OSM_CREDIT,
-    places: [...places.values()],
-    ruledOut: [],
-    asOf: now().toISOString(),
-    coverage: boxes,
-  };
+  return [...areas.values()];
+}
+
+export async function survey({ id, box }: SurveyArea, { overpass, now }: JobContext): Promise<PlaceSource> {
+  const bounds = [box.south, box.west, box.north, box.east].map((degrees) => degrees.toFixed(4)).join(',');
+  const selection = SELECTORS.map((selector) => `nwr${selector}(${bounds});`).join('');
+  const elements = await overpass.query(`(${selection});out center;`);
+  // No 10 km square of the country is without a stop, and taking this for true would promise "none".
+  if (elements.length === 0) throw new SourceError(`Overpass found nothing at all in the area ${bounds}`);
+  const places = elements.flatMap((element) => placeFromOsm(element) ?? []);
+  return { id, credit: OSM_CREDIT, places, ruledOut: [], asOf: now().toISOString(), coverage: [box] };
+}
+
+/** Once every area has its own source, an earlier live survey has nothing to add. */
+export function withoutSuperseded(sources: PlaceSource[], areas: readonly SurveyArea[]): PlaceSource[] {
+  const isOfAnArea = ({ id }: PlaceSource): boolean => areas.some((area) => area.id === id);
+  if (sources.filter(isOfAnArea).length < areas.length) return sources;
+  return sources.filter((source) => isOfAnArea(source) || !Array.isArray(source.coverage));
 }
 
 const PLACE_TAG = /"(parking|bus_stop|bus_station|platform|station|halt|tram_stop|viewpoint)"\s*[,}]/;

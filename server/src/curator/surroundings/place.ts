@@ -4,7 +4,7 @@ import type { PoiFacts, PoiKind } from '@castles/core/models/poi';
 
 /** One record of one source: a platform, a piece of a car park, a viewpoint. */
 export interface Place extends Position, PoiFacts {
-  /** `node/1` or `way/1` for OpenStreetMap, the same in every reply; `gtfs/…` for a feed. */
+  /** `node/1` or `way/1` for OpenStreetMap, the same in every reply; `gtfs/…` for a feed; `starter/…`. */
   ref: string;
   kind: PoiKind;
   name: string;
@@ -38,7 +38,12 @@ export interface PlaceSource {
 /** Records that are one place on the ground. The first stands for it on the map. */
 export type Group = [Place, ...Place[]];
 
-export const isFromFeed = (place: Place): boolean => place.ref.startsWith('gtfs/');
+export function originOf({ ref }: Place): 'feed' | 'starter' | 'map' {
+  if (ref.startsWith('gtfs/')) return 'feed';
+  return ref.startsWith('starter/') ? 'starter' : 'map';
+}
+
+export const isStarterSource = ({ places: [first] }: PlaceSource): boolean => !!first && originOf(first) === 'starter';
 
 /** Timetables write "Lety,,Karlštejnská". A decimal comma, as in "rozcestí (1,0 km)", stays. */
 export function tidyName(name = ''): string {

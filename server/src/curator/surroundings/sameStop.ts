@@ -1,6 +1,6 @@
 import { isRailway } from '@castles/core/models/poi';
 import { fold } from '@castles/core/text';
-import { isFromFeed, type Place } from './place';
+import { originOf, type Place } from './place';
 
 /** A stop's two directions can lie 350 m apart; two villages' stops of one name lie farther. */
 export const SAME_NAME_M = 400;
@@ -48,6 +48,6 @@ export function isSameStop(a: Place, b: Place, apartM: number): boolean {
   const spelt = (matches: typeof isSameSpelling): boolean =>
     spellingsOf(a).some((one) => spellingsOf(b).some((other) => matches(one, other)));
   if (modesDiffer) return apartM <= SIMILAR_NAME_M && spelt(isSameSpelling);
-  if (apartM <= SAME_SPOT_M && isFromFeed(a) !== isFromFeed(b)) return true;
+  if (apartM <= SAME_SPOT_M && originOf(a) !== originOf(b)) return true;
   return spelt(apartM <= SIMILAR_NAME_M ? isSimilarSpelling : isSameSpelling);
 }

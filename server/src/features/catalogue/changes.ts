@@ -59,10 +59,22 @@ export async function readStanding(db: Database, heldVersion = ''): Promise<Stan
   return standing;
 }
 
+/** The same without a prepared statement, which the curator cannot have on a shared embedded database. */
+export async function readNewestVersion(db: Database): Promise<Omit<Standing, 'since'>> {
+  const [newest] = await db.select().from(catalogueVersions).orderBy(desc(catalogueVersions.number)).limit(1);
+  return newest!;
+}
+
+/** Of instances that start together, one records a starter's version; the others wait for it, and get false. */
+export async function claimVersion(tx: Database, number: number, version: string): Promise<boolean> {
+  const claimed = await tx.insert(catalogueVersions).values({ number, version }).onConflictDoNothing().returning();
+  return claimed.length > 0;
+}
+
 export function readChanges(db: Database, since: number): Promise<CatalogueChanges> {
   return db.transaction(
     async (tx) => {
-      const { version } = await readStanding(tx);
+      const { version } = await readNewestVersion(tx);
       const rows = await tx
         .select()
         .from(monuments)

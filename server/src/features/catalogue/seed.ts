@@ -1,25 +1,31 @@
+import { rowsOfStarter, upgradeStarter } from '../../curator/starter/upgrade';
+import { matchSurroundings } from '../../curator/surroundings/match';
 import type { Database } from '../../db/database';
 import { catalogueVersions, monuments, photos } from '../../db/schema/catalogue';
+import { placeSources, surroundings } from '../../db/schema/surroundings';
 import { upsertRows } from '../../db/upsertRows';
-import { readStarter } from './starterFiles';
+import { claimVersion } from './changes';
+import { readStarter, type Starter } from './starterFiles';
 
-/** Gives an empty database the starter catalogue, under the version that the app's own copy has. */
-export async function seedCatalogue(db: Database): Promise<void> {
-  if ((await db.$count(catalogueVersions)) > 0) return;
-  const { catalogue, covers } = await readStarter();
-  const rows = [
-    ...catalogue.monuments.map((monument) => ({ ...monument, retired: false, mergedInto: null })),
-    ...catalogue.retired.map((monument) => ({ ...monument, retired: true })),
-  ].map((row) => ({ ...row, updatedAt: new Date(row.updatedAt) }));
+async function fillEmptyDatabase(db: Database, starter: Starter): Promise<void> {
+  const { catalogue, covers, stops } = starter;
   await db.transaction(async (tx) => {
-    // Of instances that start together, one inserts this row; the others wait here until it has finished.
-    const claimed = await tx
-      .insert(catalogueVersions)
-      .values({ number: 0, version: catalogue.version })
-      .onConflictDoNothing()
-      .returning();
-    if (claimed.length === 0) return;
+    if (!(await claimVersion(tx, 0, catalogue.version))) return;
+    const rows = rowsOfStarter(starter);
     await upsertRows(tx, monuments, rows);
     await upsertRows(tx, photos, covers);
+    await upsertRows(tx, placeSources, stops.map((content) => ({ id: content.id, content })));
+    const unmerged = rows.filter((row) => !row.mergedInto);
+    await upsertRows(tx, surroundings, matchSurroundings(unmerged, stops), 'monumentId');
   });
+}
+
+/** Gives the database this release's starter, unless it has had it. An empty one takes the app's own version. */
+export async function seedCatalogue(db: Database): Promise<void> {
+  const catalogue = readStarter('catalogue');
+  const versions = await db.select().from(catalogueVersions).orderBy(catalogueVersions.number);
+  if (versions.some(({ version }) => version === catalogue.version)) return;
+  const starter = { catalogue, covers: readStarter('covers'), details: readStarter('details'), stops: readStarter('stops') };
+  const [lowest] = versions;
+  return lowest ? upgradeStarter(db, starter, lowest.number - 1) : fillEmptyDatabase(db, starter);
 }

@@ -1,0 +1,36 @@
+import { POI_KINDS } from '@castles/core/models/poi';
+import { ACCEPT_LOSSES, type JobContext } from '../frame/job';
+import { SourceError } from '../frame/sourceError';
+import type { Place, PlaceSource } from './place';
+
+/** Below this many, a source can lose half of a kind by ordinary change. */
+const TOO_FEW_TO_JUDGE = 10;
+
+/** By name where there is one, since a feed may renumber its stops. */
+const identityOf = (place: Place): string => `${place.kind} ${place.name || place.ref}`;
+
+/** Refuses a cut-off download, and another area's file that happens to have the same name. */
+function refuseSuspicious(source: PlaceSource, before: PlaceSource): void {
+  const now = new Set(source.places.map(identityOf));
+  for (const kind of POI_KINDS) {
+    const had = before.places.filter((place) => place.kind === kind);
+    const kept = had.filter((place) => now.has(identityOf(place))).length;
+    if (kept >= had.length / 2 || (had.length < TOO_FEW_TO_JUDGE && now.size > 0)) continue;
+    throw new SourceError(
+      `"${source.id}" has only ${kept} of the ${had.length} ${kind} records that it had, so nothing was changed. ` +
+        'If it is another source, rename its file. If the loss is real, add --accept-losses.',
+    );
+  }
+}
+
+/** Each incoming source takes the place of the one of its id. */
+export function replaceSources(held: PlaceSource[], incoming: PlaceSource[], { options, report }: JobContext): PlaceSource[] {
+  const sources = new Map(held.map((source) => [source.id, source]));
+  for (const source of incoming) {
+    const before = sources.get(source.id);
+    if (before && !options[ACCEPT_LOSSES]) refuseSuspicious(source, before);
+    if (before || source.places.length > 0 || Array.isArray(source.coverage)) sources.set(source.id, source);
+    else report.note('Passed over: no car park, stop or viewpoint', source.id);
+  }
+  return [...sources.values()];
+}
