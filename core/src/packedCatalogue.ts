@@ -12,7 +12,7 @@ type Row = [
   cover?: [id: string, credit: number],
 ];
 
-/** The catalogue at a third of its size: a row names what many monuments share by its place in a table. */
+/** The catalogue at under half of its size: a row names what many monuments share by its place in a table. */
 export interface PackedCatalogue {
   version: string;
   traits: Omit<Monument, 'id' | 'name' | 'municipality' | 'lat' | 'lon' | 'fame' | 'cover'>[];
@@ -47,7 +47,13 @@ export function packCatalogue({ version, monuments, retired }: CatalogueChanges)
   return packed;
 }
 
-export function unpackCatalogue({ version, traits, credits, rows, retired }: PackedCatalogue): CatalogueChanges {
+export function unpackCatalogue({
+  version,
+  traits,
+  credits,
+  rows,
+  retired,
+}: PackedCatalogue): CatalogueChanges {
   const monuments = rows.map(([id, name, municipality, lat, lon, fame, at, cover]): Monument => ({
     id,
     name,

@@ -13,7 +13,7 @@ export async function upsertRows<Table extends PgTable>(
   db: Database,
   table: Table,
   rows: readonly Table['$inferInsert'][],
-  primaryKey: keyof Table['$inferInsert'] & string = 'id',
+  primaryKey = 'id',
 ): Promise<void> {
   const keys = Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)] as const);
   const columns = sql.raw(keys.map(([, name]) => `"${name}"`).join(', '));

@@ -93,7 +93,8 @@ export function assemble(
   const locate = locator(boundaries, memory);
   const entries = new Map<string, Entry>();
   // Each stays as it was, and retired, unless a site describes it below.
-  for (const [id, row] of rows) entries.set(id, { ...entryOf(row), retired: true, mergedInto: survivors.get(id) ?? null });
+  for (const [id, row] of rows)
+    entries.set(id, { ...entryOf(row), retired: true, mergedInto: survivors.get(id) ?? null });
   for (const [id, site] of sites) {
     if (survivors.has(id)) continue;
     const before = rows.get(id);
@@ -114,7 +115,10 @@ export function assemble(
   const isFixed = (id: string): boolean => !!corrections.get(id)?.some((each) => each.notable !== undefined);
   addHeritage(current, sites, memory, new Set([...corrections.keys()].filter(isFixed)));
   for (const entry of current) entry.fame = Math.max(entry.fame, fameOf(entry));
-  markNamesakes(current, readStarter('stops').flatMap(({ places }) => places));
+  markNamesakes(
+    current,
+    readStarter('stops').flatMap(({ places }) => places),
+  );
   const currentSites = new Map([...sites].filter(([id]) => entries.get(id)?.retired === false));
   for (const [id, { name, elements, article }] of memory.osm || memory.articles ? currentSites : []) {
     const isConfirmed = elements.length > 0 || article || entries.get(id)?.heritageId;

@@ -110,7 +110,10 @@ export function withoutUndefined<Values extends object>(values: Values): Partial
 }
 
 /** A curator who changes the colour of a marker also withdraws the access that belongs to another colour. */
-export function correctedAccess(found: AccessKind | null, { access, condition }: Partial<Correction>): AccessKind | null {
+export function correctedAccess(
+  found: AccessKind | null,
+  { access, condition }: Partial<Correction>,
+): AccessKind | null {
   if (access) return access;
   return !condition || condition === (found === 'ticketed' ? 'accessible' : 'ruin') ? found : null;
 }

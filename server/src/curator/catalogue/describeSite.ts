@@ -53,7 +53,10 @@ function accessOf({ starter, elements }: Site, type: MonumentType): AccessKind |
 function backgroundOf({ starter, article }: Site): Background {
   if (!article) return starter?.background ?? {};
   const { title, englishTitle } = article;
-  const articles = { cs: articleAddress('cs', title), ...(englishTitle && { en: articleAddress('en', englishTitle) }) };
+  const articles = {
+    cs: articleAddress('cs', title),
+    ...(englishTitle && { en: articleAddress('en', englishTitle) }),
+  };
   return { ...starter?.background, articles };
 }
 

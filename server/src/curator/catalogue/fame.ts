@@ -1,13 +1,17 @@
 import type { Entry } from './memory';
 
-export interface FameSigns extends Pick<Entry, 'notable' | 'condition' | 'access' | 'website' | 'aliases' | 'background'> {
+export interface FameSigns extends Pick<
+  Entry,
+  'notable' | 'condition' | 'access' | 'website' | 'aliases' | 'background'
+> {
   isRunByNpu?: boolean;
   isNational?: boolean;
   hasPhoto?: boolean;
 }
 
 /** Half of the scale: 250 visitors a year earn nothing, and each tenfold rise earns a quarter of it. */
-const pointsForVisitors = (count: number): number => Math.min(50, Math.max(0, 12.5 * Math.log10(count / 250)));
+const pointsForVisitors = (count: number): number =>
+  Math.min(50, Math.max(0, 12.5 * Math.log10(count / 250)));
 
 /** How well known a monument is, from 0 to 100. It orders places, and is never shown. */
 export function fameOf(signs: FameSigns): number {

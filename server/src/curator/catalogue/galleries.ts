@@ -62,7 +62,10 @@ export async function fetchGalleries(
   return photos;
 }
 
-export function descriptionsOf({ sites }: Pick<Assembled, 'sites'>, { introductions }: WikipediaReading): TextBlockRow[] {
+export function descriptionsOf(
+  { sites }: Pick<Assembled, 'sites'>,
+  { introductions }: WikipediaReading,
+): TextBlockRow[] {
   return [...sites].flatMap(([monumentId, { article }]) =>
     (introductions.get(article?.pageId ?? 0) ?? []).map(({ language, title, body }) => ({
       id: `${monumentId}-${language}`,

@@ -3,7 +3,7 @@ import { photos as photosTable } from '../../db/schema/catalogue';
 import { OperatorError } from '../../operatorError';
 import { readSettings } from '../../settings';
 import { commonsClient } from '../clients/commons';
-import type { Job, JobContext } from '../frame/job';
+import { ACCEPT_LOSSES, type Job, type JobContext } from '../frame/job';
 import { Report } from '../frame/report';
 import { SourceError } from '../frame/sourceError';
 import { openSourceFile, type SourceFile } from '../frame/sourceFile';
@@ -13,7 +13,6 @@ import { CORRECTIONS_FILE, readCorrections } from './corrections';
 import { descriptionsOf, fetchGalleries } from './galleries';
 import { type Memory, readStored, type Stored } from './memory';
 import {
-  ACCEPT_LOSSES,
   counterFor,
   holdsSources,
   readLiveSources,

@@ -87,6 +87,9 @@ export function aliasesFrom(name: string, labels: string[]): string[] {
   const seen = new Set(['', fold(name)]);
   return labels
     .map((label) => oneLine(label.replace(/\([^)]*\)/g, '')))
-    .filter((alias) => alias.length <= LONGEST_ALIAS && nameKey(alias) && !seen.has(fold(alias)) && seen.add(fold(alias)))
+    .filter(
+      (alias) =>
+        alias.length <= LONGEST_ALIAS && nameKey(alias) && !seen.has(fold(alias)) && seen.add(fold(alias)),
+    )
     .slice(0, MOST_ALIASES);
 }

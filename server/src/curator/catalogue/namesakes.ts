@@ -4,14 +4,20 @@ import type { Place } from '../surroundings/place';
 import type { Entry } from './memory';
 import { articleTitleAt } from './wikiAddresses';
 
-type Namesake = Pick<Entry, 'name' | 'type' | 'municipality' | 'region' | 'lat' | 'lon' | 'background' | 'district' | 'near'>;
+type Namesake = Pick<
+  Entry,
+  'name' | 'type' | 'municipality' | 'region' | 'lat' | 'lon' | 'background' | 'district' | 'near'
+>;
 
 /** Wikipedia tells them apart too: "Petrovice (zámek, okres Benešov)". */
 const districtOf = ({ background }: Namesake): string | undefined =>
   /okres ([^,)]+)/.exec(articleTitleAt(background.articles?.cs))?.[1];
 
-const nearestOf = (places: readonly Place[]) => (monument: Namesake): string | undefined =>
-  nearestFirst(places, monument, STATION_REACH_M).find(({ place }) => place.name !== monument.municipality)?.place.name;
+const nearestOf =
+  (places: readonly Place[]) =>
+  (monument: Namesake): string | undefined =>
+    nearestFirst(places, monument, STATION_REACH_M).find(({ place }) => place.name !== monument.municipality)
+      ?.place.name;
 
 /** Gives `district` or `near` to the monuments that a list would show alike. */
 export function markNamesakes(monuments: readonly Namesake[], stops: readonly Place[]): void {
@@ -30,7 +36,8 @@ export function markNamesakes(monuments: readonly Namesake[], stops: readonly Pl
       // A list shows the region of a monument that is named after its municipality.
       const isToldByRegion = monument.name === monument.municipality && own(({ region }) => region);
       monument.district = own(districtOf);
-      if (!monument.district && !isToldByRegion) monument.near = own(nearestOf(stations)) ?? own(nearestOf(stops));
+      if (!monument.district && !isToldByRegion)
+        monument.near = own(nearestOf(stations)) ?? own(nearestOf(stops));
     }
   }
 }

@@ -9,11 +9,14 @@ export const MONUMENTS_QUERY = `area["ISO3166-1"="CZ"][admin_level=2]->.cz;
  nwr[historic=ruins][castle_type](area.cz););
 out center;`;
 
-const OTHER_NAMES = 'name:en name:de alt_name alt_name:cs loc_name official_name short_name old_name old_name:de'.split(' ');
+const OTHER_NAMES =
+  'name:en name:de alt_name alt_name:cs loc_name official_name short_name old_name old_name:de'.split(' ');
 
 const TAGS_USED =
   `historic castle_type ruins name name:cs wikidata wikipedia wikimedia_commons ref:npu access fee
-  charge opening_hours tourism amenity office website contact:website addr:city addr:place`.split(/\s+/).concat(OTHER_NAMES);
+  charge opening_hours tourism amenity office website contact:website addr:city addr:place`
+    .split(/\s+/)
+    .concat(OTHER_NAMES);
 
 type Tags = OsmElement['tags'];
 
@@ -38,7 +41,8 @@ export const articleTitleOf = ({ wikipedia }: Tags): string | undefined =>
 
 export const labelOf = (tags: Tags): string => tags['name:cs'] ?? tags.name ?? '';
 
-export const otherNamesOf = (tags: Tags): string[] => OTHER_NAMES.flatMap((key) => tags[key]?.split(';') ?? []);
+export const otherNamesOf = (tags: Tags): string[] =>
+  OTHER_NAMES.flatMap((key) => tags[key]?.split(';') ?? []);
 
 /** A label such as "Horní tvrz" is completed from the article's title or the address. Empty if nothing names it. */
 export function nameOf(tags: Tags): string {

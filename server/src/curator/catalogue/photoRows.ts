@@ -12,7 +12,8 @@ const FILE_PATHS = 'https://commons.wikimedia.org/wiki/Special:FilePath/';
 export const starterOriginOf = (fileName: string): string =>
   `${FILE_PATHS}${wikiPath(fileName)}?width=${Math.max(...PHOTO_WIDTHS)}`;
 
-export const isFromStarter = ({ originUrl }: Pick<PhotoRow, 'originUrl'>): boolean => originUrl.startsWith(FILE_PATHS);
+export const isFromStarter = ({ originUrl }: Pick<PhotoRow, 'originUrl'>): boolean =>
+  originUrl.startsWith(FILE_PATHS);
 
 export const filePageOf = (fileName: string): string => FILE_PAGES + wikiPath(fileName);
 

@@ -14,7 +14,7 @@ import { osmFilesIn, readOsmFile } from '../clients/osmFiles';
 import type { OsmElement } from '../clients/overpass';
 import { areaFilesIn, fetchAreas, readAreaFile, RUIAN_LAYERS } from '../clients/ruian';
 import { wikipediaClient, type WikipediaReading } from '../clients/wikipedia';
-import type { JobContext } from '../frame/job';
+import { ACCEPT_LOSSES, type JobContext } from '../frame/job';
 import { serviceUrl } from '../frame/settings';
 import { SourceError } from '../frame/sourceError';
 import type { SourceFile } from '../frame/sourceFile';
@@ -39,7 +39,6 @@ export const sourceSettings = z.object({
 });
 export type SourceSettings = z.output<typeof sourceSettings>;
 
-export const ACCEPT_LOSSES = 'accept-losses';
 /** A source that shrinks by more than this share, and more than a handful, was probably cut short. */
 const LIKELY_SHRINKAGE = 0.1;
 const A_HANDFUL = 10;
@@ -132,7 +131,10 @@ export async function readLiveSources(
   const wikipedia = await report.attempt('Wikipedia', async () => {
     const tagged = memory.osm?.flatMap(({ tags }) => articleTitleOf(tags) ?? []) ?? [];
     // The fill finds articles by the starter's titles, and some of those are in no category of ours.
-    const described = await db.select({ address: textBlocks.sourceUrl }).from(textBlocks).where(eq(textBlocks.language, 'cs'));
+    const described = await db
+      .select({ address: textBlocks.sourceUrl })
+      .from(textBlocks)
+      .where(eq(textBlocks.language, 'cs'));
     const reading = await wikipediaClient(http, settings.WIKIPEDIA_URL, counterFor(context)).everything([
       ...tagged,
       ...described.map(({ address }) => articleTitleAt(address)),

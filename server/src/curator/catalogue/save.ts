@@ -63,7 +63,10 @@ async function replaceRows<Table extends typeof photos | typeof textBlocks>(
   note: (change: string, id: string) => void,
   scope?: SQL,
 ): Promise<void> {
-  const rows: { id: string }[] = await tx.select().from(table as typeof photos).where(scope);
+  const rows: { id: string }[] = await tx
+    .select()
+    .from(table as typeof photos)
+    .where(scope);
   const stored = new Map(rows.map((row) => [row.id, row]));
   const changed = wanted.filter((row) => !isDeepStrictEqual(row, stored.get(row.id)));
   for (const { id } of changed) note(stored.has(id) ? 'changed' : 'added', id);
@@ -76,7 +79,8 @@ async function replaceRows<Table extends typeof photos | typeof textBlocks>(
   await upsertRows(tx, table, changed);
 }
 
-const lockCatalogue = (tx: Database): Promise<unknown> => tx.execute(sql`select pg_advisory_xact_lock(hashtext('catalogue'))`);
+const lockCatalogue = (tx: Database): Promise<unknown> =>
+  tx.execute(sql`select pg_advisory_xact_lock(hashtext('catalogue'))`);
 
 async function saveMemory(tx: Database, { memory }: Outcome, stored: Stored): Promise<void> {
   const [saved] = await tx.select({ revision: curatorMemory.revision }).from(curatorMemory);
@@ -94,7 +98,9 @@ async function saveMonuments(
 ): Promise<void> {
   const next = { updatedAt: now(), changedIn: (await readNewestVersion(tx)).number + 1 };
   const rows = new Map(held.map((row) => [row.id, row]));
-  const covers = gallery && new Map(gallery.flatMap((each) => (each.order === 0 ? [[each.monumentId, coverOf(each)]] : [])));
+  const covers =
+    gallery &&
+    new Map(gallery.flatMap((each) => (each.order === 0 ? [[each.monumentId, coverOf(each)]] : [])));
   const changed: MonumentRow[] = [];
   for (const entry of entries) {
     const before = rows.get(entry.id);
@@ -123,7 +129,12 @@ async function saveMonuments(
 const savePhotos = (tx: Database, wanted: PhotoRow[], { report }: Context, scope?: SQL): Promise<void> =>
   replaceRows(tx, photos, wanted, (change, id) => report.note(`Photos ${change}`, id), scope);
 
-export async function saveCatalogue(tx: Database, outcome: Outcome, stored: Stored, context: Context): Promise<void> {
+export async function saveCatalogue(
+  tx: Database,
+  outcome: Outcome,
+  stored: Stored,
+  context: Context,
+): Promise<void> {
   await lockCatalogue(tx);
   await saveMemory(tx, outcome, stored);
   // Read again, since a gallery may have brought a new cover without touching the memory.
@@ -137,7 +148,12 @@ export async function saveCatalogue(tx: Database, outcome: Outcome, stored: Stor
 }
 
 /** Replaces the photos, and so the covers, of a few monuments. */
-export async function saveGalleries(tx: Database, ids: string[], gallery: PhotoRow[], context: Context): Promise<void> {
+export async function saveGalleries(
+  tx: Database,
+  ids: string[],
+  gallery: PhotoRow[],
+  context: Context,
+): Promise<void> {
   await lockCatalogue(tx);
   const held = await tx.select().from(monuments).where(inArray(monuments.id, ids));
   await saveMonuments(tx, held.map(entryOf), held, gallery, context);

@@ -8,4 +8,5 @@ export const articleAddress = (language: Language, title: string): string =>
   `https://${language}.wikipedia.org/wiki/${wikiPath(title)}`;
 
 /** Empty without an address. */
-export const articleTitleAt = (address?: string | null): string => titleInPath(address?.split('/wiki/')[1] ?? '');
+export const articleTitleAt = (address?: string | null): string =>
+  titleInPath(address?.split('/wiki/')[1] ?? '');

@@ -109,7 +109,11 @@ export interface WikipediaClient {
 }
 
 /** `url` has `{language}` in it. */
-export function wikipediaClient(http: PoliteHttp, url: string, counter: (what: string) => Counter): WikipediaClient {
+export function wikipediaClient(
+  http: PoliteHttp,
+  url: string,
+  counter: (what: string) => Counter,
+): WikipediaClient {
   const wikiIn = (language: Language): MediaWiki => new MediaWiki(http, url.replace('{language}', language));
 
   async function read(titles: string[], marks = new Map<string, Marks>()): Promise<WikipediaReading> {
@@ -125,11 +129,14 @@ export function wikipediaClient(http: PoliteHttp, url: string, counter: (what: s
     const distinct = [...new Map([...pages.values()].map((page) => [page.pageid, page])).values()].filter(
       ({ title, extract = '' }) => marks.has(title) || !ABOUT_A_VILLAGE.test(extract),
     );
-    const english = await wikiIn('en').pages(distinct.map((page) => titleIn('en', page)), {
-      batchSize: BATCH_SIZE,
-      onBatch: counter('English articles'),
-      properties: { prop: 'pageprops|extracts', ppprop: 'wikibase_item', ...INTRODUCTION },
-    });
+    const english = await wikiIn('en').pages(
+      distinct.map((page) => titleIn('en', page)),
+      {
+        batchSize: BATCH_SIZE,
+        onBatch: counter('English articles'),
+        properties: { prop: 'pageprops|extracts', ppprop: 'wikibase_item', ...INTRODUCTION },
+      },
+    );
     const reading: WikipediaReading = { articles: [], introductions: new Map() };
     for (const page of distinct) {
       // An English title often redirects to the village, which is another item.
@@ -138,14 +145,18 @@ export function wikipediaClient(http: PoliteHttp, url: string, counter: (what: s
       // A categorised redirect leads to some other subject, so marks go by the page's own title.
       const article = articleOf(page, twin, marks.get(page.title));
       reading.articles.push(article);
-      reading.introductions.set(article.pageId, [...introductionOf(page, 'cs'), ...introductionOf(twin, 'en')]);
+      reading.introductions.set(article.pageId, [
+        ...introductionOf(page, 'cs'),
+        ...introductionOf(twin, 'en'),
+      ]);
     }
     reading.articles.sort((a, b) => a.pageId - b.pageId);
     return reading;
   }
 
   return {
-    everything: async (furtherTitles) => read(furtherTitles, await walkCategories(wikiIn('cs'), counter('Wikipedia categories'))),
+    everything: async (furtherTitles) =>
+      read(furtherTitles, await walkCategories(wikiIn('cs'), counter('Wikipedia categories'))),
     articles: (titles) => read(titles),
   };
 }

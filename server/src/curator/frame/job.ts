@@ -5,6 +5,9 @@ import type { PoliteHttp } from './politeHttp';
 import type { Report } from './report';
 import type { SourceFolder } from './sourceFolder';
 
+/** The option that lets a job save what looks like a loss of data. */
+export const ACCEPT_LOSSES = 'accept-losses';
+
 export interface JobContext extends ServerContext {
   /** The words after the job's name. */
   args: string[];

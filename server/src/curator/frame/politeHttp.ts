@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import pRetry, { type RetryContext } from 'p-retry';
 import { OperatorError } from '../../operatorError';
 import { bodyWithin, retryAfterMs, userAgent } from '../../outbound';
 import type { ReplyCache } from './replyCache';
@@ -6,7 +7,7 @@ import type { CuratorSettings } from './settings';
 import { SourceError, TransientError } from './sourceError';
 import { MAX_SOURCE_BYTES } from './sourceFile';
 
-const ATTEMPTS = 4;
+const RETRIES = 3;
 const LONGEST_WAIT_MS = 15 * 60_000;
 /** Wikimedia asks for a pause of 5 s after a call that took over a second. */
 const SLOW_CALL_MS = 1000;
@@ -22,9 +23,9 @@ export interface SourceRequest<Result> {
   parse(text: string): Result;
 }
 
-/** Every call to an outside source: identified, one at a time, paced, retried and cached. */
+/** Every call to an outside source: identified, one at a time for each host, paced, retried and cached. */
 export class PoliteHttp {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queues = new Map<string, Promise<unknown>>();
   private readonly quietUntil = new Map<string, number>();
 
   constructor(
@@ -35,8 +36,9 @@ export class PoliteHttp {
 
   /** Rejects with SourceError once the source has had its chances. */
   request<Result>(request: SourceRequest<Result>): Promise<Result> {
-    const result = this.queue.then(() => this.cachedOrFetched(request));
-    this.queue = result.catch(() => undefined);
+    const { host } = new URL(request.url);
+    const result = Promise.resolve(this.queues.get(host)).then(() => this.cachedOrFetched(request));
+    this.queues.set(host, Promise.allSettled([result]));
     return result;
   }
 
@@ -44,22 +46,27 @@ export class PoliteHttp {
     const key = JSON.stringify([request.url, request.form]);
     const cached = await this.cache.get(key);
     if (cached !== undefined) return request.parse(cached);
-    for (let attempt = 1; ; attempt++) {
-      try {
-        const text = await this.fetchText(request);
-        const result = request.parse(text);
-        await this.cache.put(key, text);
-        return result;
-      } catch (error) {
-        if (!(error instanceof TransientError) || attempt === ATTEMPTS) throw error;
-        const waitMs = error.retryAfterMs ?? this.settings.CURATOR_RETRY_MS * 2 ** (attempt - 1);
-        const wait = `${Math.ceil(waitMs / 1000)} s`;
-        if (waitMs > LONGEST_WAIT_MS)
-          throw new SourceError(`${error.message}, and asks for a wait of ${wait}`);
-        this.progress(`${error.message}; trying again in ${wait}`);
-        await sleep(waitMs);
-      }
-    }
+    const attempt = async (): Promise<Result> => {
+      const text = await this.fetchText(request);
+      const result = request.parse(text);
+      await this.cache.put(key, text);
+      return result;
+    };
+    return pRetry(attempt, {
+      retries: RETRIES,
+      minTimeout: 0,
+      shouldRetry: (failure) => this.waitOut(failure),
+    });
+  }
+
+  /** False for a failure that waiting does not mend. A source's own Retry-After outranks our back-off. */
+  private async waitOut({ error, retriesConsumed }: RetryContext): Promise<boolean> {
+    if (!(error instanceof TransientError)) return false;
+    const waitMs = error.retryAfterMs ?? this.settings.CURATOR_RETRY_MS * 2 ** retriesConsumed;
+    const wait = `${Math.ceil(waitMs / 1000)} s`;
+    if (waitMs > LONGEST_WAIT_MS) throw new SourceError(`${error.message}, and asks for a wait of ${wait}`);
+    this.progress(`${error.message}; trying again in ${wait}`);
+    return sleep(waitMs, true);
   }
 
   private async fetchText({ url, form, patience = 1 }: SourceRequest<unknown>): Promise<string> {

@@ -1,7 +1,14 @@
 import { type Correction, correctedAccess } from '../catalogue/corrections';
 import { PRAGUE, rounded } from '../catalogue/czechia';
 import type { Entry } from '../catalogue/memory';
-import { aliasesFrom, capitalised, displayName, otherThing, tellingWords, typeInName } from '../catalogue/names';
+import {
+  aliasesFrom,
+  capitalised,
+  displayName,
+  otherThing,
+  tellingWords,
+  typeInName,
+} from '../catalogue/names';
 import { NearbyGrid } from '../catalogue/nearbyGrid';
 import { isTwin, TWINS_WITHIN_M } from '../catalogue/sites';
 import { articleTitleAt } from '../catalogue/wikiAddresses';

@@ -24,7 +24,11 @@ const PLACE_COLUMNS = {
   // A castle rebuilt as a chateau looks like a chateau today.
   type: column(
     ['kind'],
-    choiceCell<MonumentType>({ castle: ['hrad', 'tvrz', 'pevnost'], chateau: ['zamek', 'hradozamek', 'hospital'], ruin: ['zricenina'] }),
+    choiceCell<MonumentType>({
+      castle: ['hrad', 'tvrz', 'pevnost'],
+      chateau: ['zamek', 'hradozamek', 'hospital'],
+      ruin: ['zricenina'],
+    }),
   ),
   lat: column(['lat'], latCell),
   lon: column(['lon'], lonCell),
@@ -111,16 +115,18 @@ export function readPlaces(folder: SourceFolder, report: Report): PlaceFacts[] {
     return undefined;
   }
 
-  return readWholeSpreadsheet(fileIn(folder, 'places'), PLACE_COLUMNS).map(({ values: { isTicketed, ...place } }) => {
-    const known = details.get(place.id);
-    return {
-      ...place,
-      // Of the two files, details.csv is the newer.
-      access: known?.access ?? (isTicketed ? 'ticketed' : null),
-      website: known?.website ?? null,
-      background: backgroundOf(known),
-      photo: photoOf(place.id),
-      gone: gone.get(place.id)?.why,
-    };
-  });
+  return readWholeSpreadsheet(fileIn(folder, 'places'), PLACE_COLUMNS).map(
+    ({ values: { isTicketed, ...place } }) => {
+      const known = details.get(place.id);
+      return {
+        ...place,
+        // Of the two files, details.csv is the newer.
+        access: known?.access ?? (isTicketed ? 'ticketed' : null),
+        website: known?.website ?? null,
+        background: backgroundOf(known),
+        photo: photoOf(place.id),
+        gone: gone.get(place.id)?.why,
+      };
+    },
+  );
 }

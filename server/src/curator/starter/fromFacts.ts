@@ -33,12 +33,21 @@ function photoRowOf({ id, photo }: CleanPlace): PhotoRow | undefined {
 function monumentOf(place: CleanPlace, updatedAt: Date): Monument {
   const photo = photoRowOf(place);
   const fame = place.gone ? 0 : fameOf({ ...place, hasPhoto: !!photo });
-  return publicMonument({ ...place, fame, osmId: null, heritageId: null, cover: photo ? coverOf(photo) : null, updatedAt });
+  return publicMonument({
+    ...place,
+    fame,
+    osmId: null,
+    heritageId: null,
+    cover: photo ? coverOf(photo) : null,
+    updatedAt,
+  });
 }
 
 /** The same facts give the same version, whenever they are read. */
 function versionOf(content: object): string {
-  const timeless = JSON.stringify(content, (key, value: unknown) => (key === 'updatedAt' ? undefined : value));
+  const timeless = JSON.stringify(content, (key, value: unknown) =>
+    key === 'updatedAt' ? undefined : value,
+  );
   return createHash('sha256').update(timeless).digest('hex').slice(0, 16);
 }
 
@@ -46,12 +55,19 @@ export const inOrderOfIds = <Item extends { id: string }>(items: Item[]): Item[]
   items.toSorted((a, b) => (a.id < b.id ? -1 : 1));
 
 export function starterFromFacts(folder: SourceFolder, { report, now }: JobContext): Starter {
-  const { places, mergedInto } = cleanPlaces(readPlaces(folder, report), readStarterCorrections(report), report);
+  const { places, mergedInto } = cleanPlaces(
+    readPlaces(folder, report),
+    readStarterCorrections(report),
+    report,
+  );
   const stops = readStops(folder);
   const standing = places.filter((place) => !place.gone);
   const gone = places.filter((place) => place.gone);
   for (const place of gone) report.note(`Retired: ${place.gone}`, `${place.id} ${place.name}`);
-  markNamesakes(standing, stops.flatMap((source) => source.places));
+  markNamesakes(
+    standing,
+    stops.flatMap((source) => source.places),
+  );
 
   // A diary may name whatever an earlier starter held.
   const earlier = readStarter('catalogue');
@@ -60,15 +76,27 @@ export function starterFromFacts(folder: SourceFolder, { report, now }: JobConte
 
   const updatedAt = now();
   const monuments = standing.map((place) => monumentOf(place, updatedAt));
-  const retired = inOrderOfIds([...gone.map((place) => monumentOf(place, updatedAt)), ...dropped]).map((monument) => ({
-    ...monument,
-    mergedInto: mergedInto.get(monument.id) ?? null,
-  }));
+  const retired = inOrderOfIds([...gone.map((place) => monumentOf(place, updatedAt)), ...dropped]).map(
+    (monument) => ({
+      ...monument,
+      mergedInto: mergedInto.get(monument.id) ?? null,
+    }),
+  );
   const covers = [
     ...places.flatMap((place) => photoRowOf(place) ?? []),
     ...readStarter('covers').filter(({ monumentId }) => !ids.has(monumentId)),
   ];
-  const details = standing.map(({ id, access, website, background }) => ({ id, access, website, background }));
+  const details = standing.map(({ id, access, website, background }) => ({
+    id,
+    access,
+    website,
+    background,
+  }));
   const version = versionOf({ monuments, retired, covers, details, stops });
-  return { catalogue: version === earlier.version ? earlier : { version, monuments, retired }, covers, details, stops };
+  return {
+    catalogue: version === earlier.version ? earlier : { version, monuments, retired },
+    covers,
+    details,
+    stops,
+  };
 }

@@ -4,7 +4,12 @@ import { packCatalogue } from '@castles/core/packedCatalogue';
 import { eq } from 'drizzle-orm';
 import { photos } from '../../db/schema/catalogue';
 import { FROM_THE_START, readChanges } from '../../features/catalogue/changes';
-import { BUNDLED_CATALOGUE_FILE, readStarter, type Starter, STARTER_FILES } from '../../features/catalogue/starterFiles';
+import {
+  BUNDLED_CATALOGUE_FILE,
+  readStarter,
+  type Starter,
+  STARTER_FILES,
+} from '../../features/catalogue/starterFiles';
 import type { Job, JobContext } from '../frame/job';
 import { inOrderOfIds, starterFromFacts } from './fromFacts';
 
@@ -29,7 +34,12 @@ function objectInLines(object: object): string {
   return `{${members.join(',')}}`;
 }
 
-function textsOf({ catalogue: { version, monuments, retired }, covers, details, stops }: Starter): Record<string, string> {
+function textsOf({
+  catalogue: { version, monuments, retired },
+  covers,
+  details,
+  stops,
+}: Starter): Record<string, string> {
   const catalogue = { version, monuments: inOrderOfIds(monuments), retired: inOrderOfIds(retired) };
   return {
     [STARTER_FILES.catalogue]: objectInLines(catalogue),
@@ -56,7 +66,10 @@ export const starterJob: Job = {
     for (const [file, text] of Object.entries(textsOf(starter))) {
       const path = out ? join(out, basename(file)) : file;
       if (!isDryRun) await writeFile(path, `${text}\n`);
-      report.note(`Files with ${starter.catalogue.monuments.length} monuments and ${starter.covers.length} covers`, path);
+      report.note(
+        `Files with ${starter.catalogue.monuments.length} monuments and ${starter.covers.length} covers`,
+        path,
+      );
     }
   },
 };

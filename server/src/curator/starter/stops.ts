@@ -15,7 +15,10 @@ const COLUMNS = {
 };
 
 /** The stops were read in this collection. */
-const COLLECTION = { source: 'jrunify-ext-geodata', sourceUrl: 'https://github.com/Sap1k/jrunify-ext-geodata' };
+const COLLECTION = {
+  source: 'jrunify-ext-geodata',
+  sourceUrl: 'https://github.com/Sap1k/jrunify-ext-geodata',
+};
 
 /** The others state no licence, so none is claimed for them. */
 const OPEN_DATA_PUBLISHERS = ['PID', 'Liberecký kraj', 'Jihočeský kraj'];
@@ -40,7 +43,14 @@ export function readStops(folder: SourceFolder): PlaceSource[] {
     const { name, lat, lon, mode, publisher } = values;
     const source = sources.get(publisher) ?? sourceOf(publisher);
     sources.set(publisher, source);
-    source.places.push({ ref: `starter/${lat},${lon}/${mode ?? ''}`, kind: 'stop', name, lat, lon, ...(mode && { modes: [mode] }) });
+    source.places.push({
+      ref: `starter/${lat},${lon}/${mode ?? ''}`,
+      kind: 'stop',
+      name,
+      lat,
+      lon,
+      ...(mode && { modes: [mode] }),
+    });
   }
   return [...sources.values()];
 }

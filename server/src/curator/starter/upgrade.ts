@@ -30,7 +30,9 @@ export function rowsOfStarter({ catalogue, details }: Starter): MonumentRow[] {
 function withStarter({ memory, rows }: Stored, starter: Starter): Memory {
   // An entry that an earlier release remembered lacks the fields added since.
   const earlier = memory.starter.map((entry) => ({ ...entryOf(rows.get(entry.id)!), ...entry }));
-  const entries = new Map([...earlier, ...rowsOfStarter(starter).map(entryOf)].map((entry) => [entry.id, entry]));
+  const entries = new Map(
+    [...earlier, ...rowsOfStarter(starter).map(entryOf)].map((entry) => [entry.id, entry]),
+  );
   return {
     ...memory,
     starter: [...entries.values()].sort((a, b) => (a.id < b.id ? -1 : 1)),
@@ -43,7 +45,8 @@ async function newCovers(db: Database, { memory }: Stored, { covers }: Starter):
   const held = await db.select({ monumentId: photos.monumentId, originUrl: photos.originUrl }).from(photos);
   const refreshed = new Set(held.filter((photo) => !isFromStarter(photo)).map((photo) => photo.monumentId));
   return covers.filter(
-    (cover) => !refreshed.has(cover.monumentId) && memory.starterCovers[cover.monumentId] !== fileNameOf(cover),
+    (cover) =>
+      !refreshed.has(cover.monumentId) && memory.starterCovers[cover.monumentId] !== fileNameOf(cover),
   );
 }
 
@@ -52,7 +55,9 @@ export async function upgradeStarter(db: Database, starter: Starter, versionNumb
   const context = { report: new Report(), now: () => new Date() };
   const stored = await readStored(db);
   const assembled = assemble(withStarter(stored, starter), {}, stored.rows, context.report);
-  const covers = (await newCovers(db, stored, starter)).filter((cover) => assembled.entries.has(cover.monumentId));
+  const covers = (await newCovers(db, stored, starter)).filter((cover) =>
+    assembled.entries.has(cover.monumentId),
+  );
   const surroundings = await new SurroundingsStore(db).plan(
     [...assembled.entries.values()].filter((entry) => !entry.mergedInto),
     (sources) => [...sources.filter((source) => !isStarterSource(source)), ...starter.stops],
@@ -60,7 +65,12 @@ export async function upgradeStarter(db: Database, starter: Starter, versionNumb
   await db.transaction(async (tx) => {
     if (!(await claimVersion(tx, versionNumber, starter.catalogue.version))) return;
     await saveCatalogue(tx, assembled, stored, context);
-    await saveGalleries(tx, covers.map((cover) => cover.monumentId), covers, context);
+    await saveGalleries(
+      tx,
+      covers.map((cover) => cover.monumentId),
+      covers,
+      context,
+    );
     await surroundings.save(tx);
   });
 }

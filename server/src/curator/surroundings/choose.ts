@@ -80,8 +80,9 @@ export function chooserFor(places: readonly Place[]): (monument: Position) => Ch
     const station = stations(monument, STATION_REACH_M, 1)[0];
     const isChosen = (place: Place): boolean => chosen.some(({ records }) => records.includes(place));
     if (!station || isChosen(station)) return chosen;
-    const beside = stops(station, SAME_NAME_M, RECORDS_CONSIDERED)
-      .filter((place) => place !== station && !isChosen(place));
+    const beside = stops(station, SAME_NAME_M, RECORDS_CONSIDERED).filter(
+      (place) => place !== station && !isChosen(place),
+    );
     const [records] = groupPlaces([station, ...beside]);
     return [...chosen, choiceOf(records!)];
   }

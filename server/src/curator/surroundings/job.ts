@@ -51,7 +51,10 @@ function coverageLines(matched: Surroundings[]): string[] {
 }
 
 /** Changes the stored sources, then matches every monument against all of them. */
-async function rematch({ db, write, progress, print, report }: JobContext, change: SourcesChange): Promise<void> {
+async function rematch(
+  { db, write, progress, print, report }: JobContext,
+  change: SourcesChange,
+): Promise<void> {
   const catalogue = await monumentsToSurvey(db);
   const announced: SourcesChange = (held) => {
     const sources = withoutSuperseded(change(held), surveyAreasOf(catalogue));

@@ -30,7 +30,9 @@ export interface SurveyArea<Monument = Position> {
   monuments: Monument[];
 }
 
-export function surveyAreasOf<Monument extends Position>(monuments: readonly Monument[]): SurveyArea<Monument>[] {
+export function surveyAreasOf<Monument extends Position>(
+  monuments: readonly Monument[],
+): SurveyArea<Monument>[] {
   const areas = new Map<string, SurveyArea<Monument>>();
   const cornerOf = (degrees: number, step: number): number => Math.floor(degrees / step) * step;
   for (const monument of monuments) {

@@ -43,7 +43,8 @@ export function originOf({ ref }: Place): 'feed' | 'starter' | 'map' {
   return ref.startsWith('starter/') ? 'starter' : 'map';
 }
 
-export const isStarterSource = ({ places: [first] }: PlaceSource): boolean => !!first && originOf(first) === 'starter';
+export const isStarterSource = ({ places: [first] }: PlaceSource): boolean =>
+  !!first && originOf(first) === 'starter';
 
 /** Timetables write "Lety,,Karlštejnská". A decimal comma, as in "rozcestí (1,0 km)", stays. */
 export function tidyName(name = ''): string {

@@ -28,5 +28,6 @@ export function indexPlaces<Item extends Position>(items: readonly Item[]): Plac
   const tree = new KDBush(items.length);
   for (const { lat, lon } of items) tree.add(lon, lat);
   tree.finish();
-  return ({ lat, lon }, radiusM, limit) => around(tree, lon, lat, limit, radiusM / 1000).map((at) => items[at]!);
+  return ({ lat, lon }, radiusM, limit) =>
+    around(tree, lon, lat, limit, radiusM / 1000).map((at) => items[at]!);
 }

@@ -1,10 +1,8 @@
 import { POI_KINDS } from '@castles/core/models/poi';
 import { ACCEPT_LOSSES, type JobContext } from '../frame/job';
+import { isSuspiciousLoss } from '../frame/losses';
 import { SourceError } from '../frame/sourceError';
 import type { Place, PlaceSource } from './place';
-
-/** Below this many, a source can lose half of a kind by ordinary change. */
-const TOO_FEW_TO_JUDGE = 10;
 
 /** By name where there is one, since a feed may renumber its stops. */
 const identityOf = (place: Place): string => `${place.kind} ${place.name || place.ref}`;
@@ -15,7 +13,8 @@ function refuseSuspicious(source: PlaceSource, before: PlaceSource): void {
   for (const kind of POI_KINDS) {
     const had = before.places.filter((place) => place.kind === kind);
     const kept = had.filter((place) => now.has(identityOf(place))).length;
-    if (kept >= had.length / 2 || (had.length < TOO_FEW_TO_JUDGE && now.size > 0)) continue;
+    // A source that still holds anything may lose the last few of one kind.
+    if (!isSuspiciousLoss(had.length, kept || Math.min(now.size, 1))) continue;
     throw new SourceError(
       `"${source.id}" has only ${kept} of the ${had.length} ${kind} records that it had, so nothing was changed. ` +
         'If it is another source, rename its file. If the loss is real, add --accept-losses.',
@@ -24,7 +23,11 @@ function refuseSuspicious(source: PlaceSource, before: PlaceSource): void {
 }
 
 /** Each incoming source takes the place of the one of its id. */
-export function replaceSources(held: PlaceSource[], incoming: PlaceSource[], { options, report }: JobContext): PlaceSource[] {
+export function replaceSources(
+  held: PlaceSource[],
+  incoming: PlaceSource[],
+  { options, report }: JobContext,
+): PlaceSource[] {
   const sources = new Map(held.map((source) => [source.id, source]));
   for (const source of incoming) {
     const before = sources.get(source.id);

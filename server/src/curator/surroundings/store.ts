@@ -27,10 +27,16 @@ export interface SurroundingsPlan {
 }
 
 const readRevisions = (db: Database): Promise<Omit<SourceRow, 'content'>[]> =>
-  db.select({ id: placeSources.id, revision: placeSources.revision }).from(placeSources).orderBy(placeSources.id);
+  db
+    .select({ id: placeSources.id, revision: placeSources.revision })
+    .from(placeSources)
+    .orderBy(placeSources.id);
 
-const contentOf = ({ pois = [], surveyed = [], stationDistanceM = null }: Partial<Surroundings> = {}): string =>
-  JSON.stringify([pois, surveyed, stationDistanceM]);
+const contentOf = ({
+  pois = [],
+  surveyed = [],
+  stationDistanceM = null,
+}: Partial<Surroundings> = {}): string => JSON.stringify([pois, surveyed, stationDistanceM]);
 
 async function thoseChanged(db: Database, matched: Surroundings[]): Promise<Surroundings[]> {
   const changed: Surroundings[] = [];
@@ -54,7 +60,10 @@ export class SurroundingsStore {
     const rows: SourceRow[] = [];
     for (const { id, revision } of await readRevisions(this.db)) {
       const known = this.lastRead.get(id);
-      const [row] = known?.revision === revision ? [known] : await this.db.select().from(placeSources).where(eq(placeSources.id, id));
+      const [row] =
+        known?.revision === revision
+          ? [known]
+          : await this.db.select().from(placeSources).where(eq(placeSources.id, id));
       if (!row) continue;
       this.lastRead.set(id, row);
       rows.push(row);
@@ -74,7 +83,9 @@ export class SurroundingsStore {
     const matched = matchSurroundings(monuments, sources);
     const changed = await thoseChanged(this.db, matched);
     const gone = held.map(({ id }) => id).filter((id) => !sources.some((source) => source.id === id));
-    const fresh = sources.filter((source) => !held.includes(source)).map((content) => ({ id: content.id, content, revision: randomUUID() }));
+    const fresh = sources
+      .filter((source) => !held.includes(source))
+      .map((content) => ({ id: content.id, content, revision: randomUUID() }));
     const save = async (tx: Database): Promise<void> => {
       await tx.execute(sql`select pg_advisory_xact_lock(hashtext('surroundings'))`);
       const planned = rows.map(({ id, revision }) => ({ id, revision }));
@@ -90,7 +101,11 @@ export class SurroundingsStore {
   }
 
   /** Plans and saves, and does so again if another run has saved in between. */
-  update(monuments: readonly Located[], change: SourcesChange, write: JobContext['write']): Promise<SurroundingsPlan> {
+  update(
+    monuments: readonly Located[],
+    change: SourcesChange,
+    write: JobContext['write'],
+  ): Promise<SurroundingsPlan> {
     const attempt = async (): Promise<SurroundingsPlan> => {
       const plan = await this.plan(monuments, change);
       await write(plan.save);

@@ -67,7 +67,11 @@ export async function readNewestVersion(db: Database): Promise<Omit<Standing, 's
 
 /** Of instances that start together, one records a starter's version; the others wait for it, and get false. */
 export async function claimVersion(tx: Database, number: number, version: string): Promise<boolean> {
-  const claimed = await tx.insert(catalogueVersions).values({ number, version }).onConflictDoNothing().returning();
+  const claimed = await tx
+    .insert(catalogueVersions)
+    .values({ number, version })
+    .onConflictDoNothing()
+    .returning();
   return claimed.length > 0;
 }
 

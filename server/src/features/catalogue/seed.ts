@@ -14,7 +14,11 @@ async function fillEmptyDatabase(db: Database, starter: Starter): Promise<void> 
     const rows = rowsOfStarter(starter);
     await upsertRows(tx, monuments, rows);
     await upsertRows(tx, photos, covers);
-    await upsertRows(tx, placeSources, stops.map((content) => ({ id: content.id, content })));
+    await upsertRows(
+      tx,
+      placeSources,
+      stops.map((content) => ({ id: content.id, content })),
+    );
     const unmerged = rows.filter((row) => !row.mergedInto);
     await upsertRows(tx, surroundings, matchSurroundings(unmerged, stops), 'monumentId');
   });
@@ -25,7 +29,12 @@ export async function seedCatalogue(db: Database): Promise<void> {
   const catalogue = readStarter('catalogue');
   const versions = await db.select().from(catalogueVersions).orderBy(catalogueVersions.number);
   if (versions.some(({ version }) => version === catalogue.version)) return;
-  const starter = { catalogue, covers: readStarter('covers'), details: readStarter('details'), stops: readStarter('stops') };
+  const starter = {
+    catalogue,
+    covers: readStarter('covers'),
+    details: readStarter('details'),
+    stops: readStarter('stops'),
+  };
   const [lowest] = versions;
   return lowest ? upgradeStarter(db, starter, lowest.number - 1) : fillEmptyDatabase(db, starter);
 }

@@ -83,20 +83,22 @@ export async function addMonumentSamples({ db }: ServerContext): Promise<void> {
   await db
     .update(monuments)
     .set({
-      openingHours: 'Apr-Oct Tu-Su 09:00-17:00 "Sample"; Nov-Mar Sa,Su,PH 10:00-15:00 "Sample"',
+      openingHours: 'Apr-Oct Tu-Su 09:00-17:00 open "Sample"; Nov-Mar Sa,Su,PH 10:00-15:00 open "Sample"',
       openingHoursCredit: CREDIT,
       admission: '200 CZK (Sample)',
       admissionCredit: CREDIT,
     })
     .where(eq(monuments.id, KARLSTEJN));
-  await db.insert(surroundings).values({
-    monumentId: KARLSTEJN,
-    pois: PLACES.map((place, at) => ({
-      ...place,
-      id: `sample-place-${at}`,
-      monumentId: KARLSTEJN,
-      credits: [CREDIT],
-    })),
-    surveyed: [...POI_KINDS],
-  });
+  await db
+    .update(surroundings)
+    .set({
+      pois: PLACES.map((place, at) => ({
+        ...place,
+        id: `sample-place-${at}`,
+        monumentId: KARLSTEJN,
+        credits: [CREDIT],
+      })),
+      surveyed: [...POI_KINDS],
+    })
+    .where(eq(surroundings.monumentId, KARLSTEJN));
 }
