@@ -6,6 +6,7 @@ import {
   type RequestOf,
 } from '@castles/core/api/endpoint';
 import { CallFailure, type FailureKind } from './failure';
+import { readBody } from './readBody';
 
 const TIMEOUT_MS = 10_000;
 
@@ -30,15 +31,12 @@ export type Call = <E extends Endpoint>(
   request: RequestOf<E> & CallOptions,
 ) => Promise<ReplyOf<E>>;
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+interface Answer {
+  status: number;
+  content: unknown;
 }
 
-function readReply(endpoint: Endpoint, status: number, content: unknown): unknown {
+function readReply(endpoint: Endpoint, { status, content }: Answer): unknown {
   if (status === 204 && !endpoint.reply) return undefined;
   if (status === 200) {
     const reply = endpoint.reply?.safeParse(content);
@@ -55,35 +53,39 @@ function readReply(endpoint: Endpoint, status: number, content: unknown): unknow
 export function createCall(baseUrl: string, send: typeof fetch = (...args) => fetch(...args)): Call {
   return async <E extends Endpoint>(endpoint: E, request: RequestOf<E> & CallOptions) => {
     const { token, signal, jpeg, body, timeoutMs = TIMEOUT_MS } = request as CallOptions & { body?: unknown };
+    const url = baseUrl + pathOf(endpoint, request as object);
+    const init: RequestInit = {
+      method: endpoint.method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(jpeg && { 'content-type': 'image/jpeg' }),
+      },
+      body: jpeg ?? JSON.stringify(body),
+    };
+
     const attempt = new AbortController();
     const abort = (): void => attempt.abort();
+    // Expo's fetch can leave a broken body pending for ever, even after an abort.
+    const aborted = new Promise<never>((_, reject) => attempt.signal.addEventListener('abort', reject));
     const timer = setTimeout(abort, timeoutMs);
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
-    let answer: { status: number; content: unknown };
+    async function ask(): Promise<Answer> {
+      const response = await send(url, { ...init, signal: attempt.signal });
+      return { status: response.status, content: await readBody(response) };
+    }
+
+    let answer: Answer;
     try {
-      const response = await send(baseUrl + pathOf(endpoint, request as object), {
-        method: endpoint.method,
-        headers: {
-          ...(token && { authorization: `Bearer ${token}` }),
-          ...(body !== undefined && { 'content-type': 'application/json' }),
-          ...(jpeg && { 'content-type': 'image/jpeg' }),
-        },
-        body: jpeg ?? JSON.stringify(body),
-        signal: attempt.signal,
-      });
-      const isJpeg = response.headers.get('content-type') === 'image/jpeg';
-      const content = isJpeg
-        ? new Uint8Array(await response.arrayBuffer())
-        : parseJson(await response.text());
-      answer = { status: response.status, content };
+      answer = await Promise.race([aborted, ask()]);
     } catch {
       throw new CallFailure(attempt.signal.aborted ? 'timeout' : 'unreachable');
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);
     }
-    return readReply(endpoint, answer.status, answer.content) as ReplyOf<E>;
+    return readReply(endpoint, answer) as ReplyOf<E>;
   };
 }
