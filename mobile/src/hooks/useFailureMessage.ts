@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { CallFailure, type FailureKind } from '@/services/api/failure';
+import { isDiskFull } from '@/services/errors/isDiskFull';
 import { useConnection } from '@/services/network/connection';
 
 /** `offline` is the phone's lack of a network; `unreachable` is a network on which the server does not answer. */
 export type FailureCause = FailureKind | 'offline' | 'diskFull' | 'unknown';
 
-export const isDiskFull = (error: unknown): boolean =>
-  /disk is full|SQLITE_FULL|ENOSPC|quota/i.test(String(error));
+export { isDiskFull };
 
 export function useFailureCause(): (error: unknown) => FailureCause {
   const hasNetwork = useConnection((connection) => connection.hasNetwork);

@@ -1,60 +1,54 @@
 import { PHOTO_LIMITS } from '@castles/core/api/media';
 import { randomUUID } from 'expo-crypto';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
-import type { PickedPhotos } from './types';
+import { logError } from '@/services/errors/logError';
+import { isDiskFull } from '@/services/errors/isDiskFull';
+import { chooseImages } from '@/services/images/chooseImages';
+import { shrinkToJpeg } from '@/services/images/shrinkToJpeg';
 import { holdFile, releaseFiles } from './fileKeeping';
 import { photoFiles } from './photoFiles';
+import type { PickedPhotos } from './types';
 
-/** The address of a temporary JPEG within the size limit; undefined if the asset is no readable image. */
-async function shrink({ uri, width, height }: ImagePickerAsset): Promise<string | undefined> {
-  const context = ImageManipulator.manipulate(uri);
-  const side = PHOTO_LIMITS.sidePx;
-  if (Math.max(width, height) > side) context.resize(width >= height ? { width: side } : { height: side });
-  const image = await context.renderAsync().catch(() => undefined);
+const JPEG = { sidePx: PHOTO_LIMITS.sidePx, quality: 0.85 };
+
+/** Keeps a JPEG of this image under a new id, which the caller must release. An unreadable image gives none. */
+export async function holdPhoto(uri: string): Promise<string | undefined> {
+  const jpegUri = await shrinkToJpeg(uri, JPEG).catch((error: unknown) => {
+    if (isDiskFull(error)) throw error;
+    logError('reading a photo', error);
+  });
+  if (!jpegUri) return undefined;
+  const id = randomUUID();
   try {
-    return (await image?.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 }))?.uri;
+    await holdFile(id, await photoFiles.readTemporary(jpegUri));
+    return id;
+  } catch (error) {
+    await releaseFiles([id]);
+    throw error;
   } finally {
-    image?.release();
-    context.release();
+    photoFiles.dropTemporary(jpegUri);
   }
 }
 
 /** Lets the user choose up to `room` photos from the gallery. Whoever gets their ids must release them. */
 export async function pickPhotos(room: number): Promise<PickedPhotos> {
-  const result = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsMultipleSelection: true,
-    orderedSelection: true,
-    selectionLimit: room,
-  });
-  const assets = result.assets ?? [];
-  const temporary = assets.map(({ uri }) => uri);
+  const uris = await chooseImages(room);
   const picked: PickedPhotos = { ids: [], unreadableCount: 0, surplusCount: 0 };
-
   try {
     // One at a time: a decoded photo takes tens of megabytes.
-    for (const asset of assets) {
-      // Browsers and older Android pickers ignore the limit.
+    for (const uri of uris) {
       if (picked.ids.length === room) {
         picked.surplusCount++;
         continue;
       }
-      const uri = await shrink(asset);
-      if (!uri) {
-        picked.unreadableCount++;
-        continue;
-      }
-      temporary.push(uri);
-      const id = randomUUID();
-      picked.ids.push(id);
-      await holdFile(id, await photoFiles.readTemporary(uri));
+      const id = await holdPhoto(uri);
+      if (id) picked.ids.push(id);
+      else picked.unreadableCount++;
     }
     return picked;
   } catch (error) {
     await releaseFiles(picked.ids);
     throw error;
   } finally {
-    for (const uri of new Set(temporary)) photoFiles.dropTemporary(uri);
+    for (const uri of new Set(uris)) photoFiles.dropTemporary(uri);
   }
 }
