@@ -62,6 +62,16 @@ export const cs = {
       remedy: 'Zapněte této aplikaci přesnou polohu v nastavení.',
     },
   },
+  fault: {
+    title: 'Toto se nepodařilo zobrazit',
+    message:
+      'Chyba je v aplikaci. Váš deník je v bezpečí. Pokud se bude opakovat, sdílejte záznam chyb na kartě Účet.',
+  },
+  errorLog: {
+    share: 'Sdílet záznam chyb',
+    contents: 'Neobsahuje polohu, e-mail ani přihlašovací údaje.',
+    empty: 'Žádná chyba není zaznamenána.',
+  },
   start: {
     failed: 'Deník se nepodařilo otevřít',
     otherTab: 'Aplikace je možná otevřená v jiné kartě. Zavřete ji a načtěte tuto stránku znovu.',

@@ -73,6 +73,16 @@ export const en = {
       remedy: 'Turn on precise location for this app in the settings.',
     },
   },
+  fault: {
+    title: 'This could not be shown',
+    message:
+      'The app made a mistake. Your diary is safe. If it happens again, share the error log from Account.',
+  },
+  errorLog: {
+    share: 'Share the error log',
+    contents: 'It holds no position, e-mail address or sign-in data.',
+    empty: 'No error has been logged.',
+  },
   start: {
     failed: 'Your diary could not be opened',
     otherTab: 'The app may be open in another tab. Close that one and reload this page.',

@@ -1,7 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FaultBoundary, FaultNotice } from '@/components/feedback/FaultBoundary';
 import { QuestionSheet } from '@/components/feedback/QuestionSheet';
-import { IsModalContext } from '@/components/ui/Page';
+import { IsModalContext, Page } from '@/components/ui/Page';
 import { WhileFocused } from './WhileFocused';
 
 export function ScreenFrame({
@@ -11,11 +13,22 @@ export function ScreenFrame({
   isModal?: boolean;
   children: ReactNode;
 }): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useRoute();
   const isFocused = useIsFocused();
   return (
     <IsModalContext value={isModal}>
       <WhileFocused role="main">
-        {children}
+        <FaultBoundary
+          where={`${name} screen`}
+          fallback={(retry) => (
+            <Page title={t('appName')}>
+              <FaultNotice onRetry={retry} />
+            </Page>
+          )}
+        >
+          {children}
+        </FaultBoundary>
         {isFocused && <QuestionSheet />}
       </WhileFocused>
     </IsModalContext>

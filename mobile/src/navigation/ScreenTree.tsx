@@ -4,8 +4,9 @@ import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { colors } from '@/constants/theme';
+import { useSession } from '@/data/session/sessionStore';
 import { setNavigator } from '@/services/navigation/goTo';
-import { appNavigator, linking, navigationRef, TABS_SCREEN } from './appNavigator';
+import { appNavigator, linking, navigationRef, resetOtherTabs, TABS_SCREEN } from './appNavigator';
 import { RootScreenFrame } from './RootScreenFrame';
 import { ScreenFrame } from './ScreenFrame';
 import { SCREENS } from './screens';
@@ -22,6 +23,15 @@ export function ScreenTree(): ReactElement {
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.setAttribute('lang', i18n.language);
   }, [i18n.language]);
+
+  // What was open in the other tabs, such as a visit or a list, left with the account.
+  useEffect(
+    () =>
+      useSession.subscribe((now, before) => {
+        if (before.user && now.user?.id !== before.user.id) resetOtherTabs();
+      }),
+    [],
+  );
 
   return (
     <NavigationContainer

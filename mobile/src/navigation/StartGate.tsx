@@ -4,11 +4,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { FaultBoundary, FaultNotice } from '@/components/feedback/FaultBoundary';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { startApp } from '@/providers/startApp';
 import { NewerDatabaseError } from '@/services/database/migrate';
+import { keepErrorLog } from '@/services/errors/keepErrorLog';
 import { ScreenTree } from './ScreenTree';
 
 void preventAutoHideAsync();
@@ -18,9 +20,16 @@ export function StartGate(): ReactElement | null {
   const { t } = useTranslation();
   const messageOf = useFailureMessage();
   const { mutate: start, isSuccess, error } = useMutation({ mutationFn: startApp, onSettled: () => hide() });
+  useEffect(() => void keepErrorLog(), []);
   useEffect(() => start(), [start]);
 
-  if (isSuccess) return <ScreenTree />;
+  if (isSuccess) {
+    return (
+      <FaultBoundary where="app" fallback={(retry) => <FaultNotice onRetry={retry} />}>
+        <ScreenTree />
+      </FaultBoundary>
+    );
+  }
   if (!error) return null;
   const isWeb = Platform.OS === 'web';
   const cause = isWeb ? t('start.otherTab') : messageOf(error);

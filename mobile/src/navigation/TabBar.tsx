@@ -7,6 +7,7 @@ import Map from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { FaultBoundary } from '@/components/feedback/FaultBoundary';
 import { type Glyph, Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { TAB_ROUTES, type TabRoute } from '@/constants/routes';
@@ -31,7 +32,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View role="navigation" className="bg-ground" style={{ paddingBottom: insets.bottom }}>
-      <PlanNotice />
+      <FaultBoundary where="plan notice" fallback={() => null}>
+        <PlanNotice />
+      </FaultBoundary>
       <View role="tablist" className="flex-row border-t border-line">
         {state.routes.map((route, index) => {
           const tab = TAB_ROUTES[index] ?? TAB_ROUTES[0];

@@ -5,6 +5,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
   type ParamListBase,
+  StackActions,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { type RouteName, TAB_ROUTES, type TabRoute } from '@/constants/routes';
@@ -40,6 +41,15 @@ export const appNavigator: AppNavigator = {
     if (navigationRef.canGoBack()) navigationRef.goBack();
   },
 };
+
+/** Returns every tab but the current one to its first screen. */
+export function resetOtherTabs(): void {
+  const tabs = navigationRef.getRootState()?.routes[0]?.state;
+  for (const { name, state } of tabs?.routes ?? []) {
+    if (name === stackOf(currentTab()) || !state || state.routes.length < 2) continue;
+    navigationRef.dispatch({ ...StackActions.popToTop(), target: state.key });
+  }
+}
 
 // Every tab's stack holds the same screens, so an address names the screen on top and not the way to it.
 const FLAT = { screens: Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])) };
