@@ -1,77 +1,92 @@
-import type { Monument } from '../models/monument';
-import { fileEntries, type SearchEntry } from './entries';
+import { typeHintOf } from './describingWords';
+import type { IndexedName, NameIndex } from './nameIndex';
+import { namingWordsOf } from './query';
+import { similarWordFinder } from './similarWords';
 
 const MOST_OFFERED = 10;
 const SHORTEST_WORD = 3;
 
-const slipsAllowed = (word: string): number => (word.length >= 7 ? 2 : word.length >= 4 ? 1 : 0);
+// In letters, as likeness is counted. None of them alone outweighs a slip, which costs two.
+const WHOLE_WORD_POINTS = 0.5;
+const IN_NAME_POINTS = 0.5;
+const WHOLE_NAME_POINTS = 0.5;
+const POINTS_PER_FAME = 0.012;
 
-/** A bit for each letter that a word holds. */
-function lettersOf(word: string): number {
-  let bits = 0;
-  for (let at = 0; at < word.length; at++) bits |= 1 << (word.charCodeAt(at) % 32);
-  return bits;
+export interface NearMiss {
+  name: IndexedName;
+  /** Each typed word is a word of the name but for a slip, and no essential word is missing. */
+  isWholeName: boolean;
 }
 
-/** Whether `typed`, from `t` on, is at most `slips` wrong, extra, missing or swapped letters from `word`'s start. */
-function startsNear(typed: string, word: string, slips: number, t = 0, w = 0): boolean {
-  for (; t < typed.length && typed[t] === word[w]; t++) w++;
-  if (typed.length - t <= slips) return true;
-  if (slips === 0) return false;
-  const isSwap = typed[t] === word[w + 1] && typed[t + 1] === word[w];
-  return (
-    startsNear(typed, word, slips - 1, t + 1, w + 1) ||
-    startsNear(typed, word, slips - 1, t + 1, w) ||
-    startsNear(typed, word, slips - 1, t, w + 1) ||
-    (isSwap && startsNear(typed, word, slips - 1, t + 2, w + 2))
-  );
-}
-
-/** How many letters of `typed` a word accounts for, less two for each slip; 0 when it is not near. */
-function likeness(typed: string, word: string): number {
-  for (let slips = 0; slips <= slipsAllowed(typed); slips++) {
-    if (startsNear(typed, word, slips))
-      return typed.length - 2 * slips + (word.length === typed.length ? 0.5 : 0);
-  }
-  return word.includes(typed) ? typed.length - 2 : 0;
+interface Tally {
+  score: number;
+  /** A bit for each word of the name that was typed whole. */
+  whole: number;
+  wholeCount: number;
 }
 
 /** Finds what a query that matches nothing may have meant: a typo, the middle of a word, a word too many. */
-export function nearMissFinder(entries: readonly SearchEntry[]): (words: readonly string[]) => Monument[] {
-  const vocabulary = [...fileEntries(entries, (word) => [word])];
-  const letters = vocabulary.map(([word]) => lettersOf(word));
+export function nearMissFinder(index: NameIndex): (words: readonly string[]) => NearMiss[] {
+  const similarTo = similarWordFinder(index.vocabulary);
+  const holders = index.vocabulary.map((): IndexedName[] => []);
+  for (const name of index.names) for (const number of new Set(name.words)) holders[number]!.push(name);
 
-  function likenesses(typed: string): Map<SearchEntry, number> {
-    const wanted = lettersOf(typed);
-    const slips = slipsAllowed(typed);
-    const best = new Map<SearchEntry, number>();
-    for (let index = 0; index < letters.length; index++) {
-      // Each slip explains one missing letter at most, which rules out nearly every word at once.
-      let missing = wanted & ~letters[index]!;
-      if (slips > 0) missing &= missing - 1;
-      if (slips > 1) missing &= missing - 1;
-      if (missing !== 0) continue;
-      const [word, holders] = vocabulary[index]!;
-      const score = likeness(typed, word);
-      if (score === 0) continue;
-      for (const entry of holders) {
-        const inName = entry.name.includes(word) ? 0.25 : 0;
-        best.set(entry, Math.max(best.get(entry) ?? 0, score + inName));
+  function tallyWord(typed: string): Map<IndexedName, Tally> {
+    const forms = index
+      .formsOf(typed)
+      .map((number) => ({ number, likeness: typed.length - 2, isWhole: true }));
+    const best = new Map<IndexedName, Tally>();
+    for (const { number, likeness, isWhole } of [...similarTo(typed), ...forms]) {
+      for (const name of holders[number]!) {
+        const at = name.words.indexOf(number);
+        const score =
+          likeness + (isWhole ? WHOLE_WORD_POINTS : 0) + (at < name.nameLength ? IN_NAME_POINTS : 0);
+        if (score <= (best.get(name)?.score ?? 0)) continue;
+        best.set(name, { score, whole: isWhole ? 1 << at : 0, wholeCount: Number(isWhole) });
       }
     }
     return best;
   }
 
-  return (words) => {
-    const totals = new Map<SearchEntry, number>();
+  function tallyWords(words: readonly string[]): Map<IndexedName, Tally> {
+    const totals = new Map<IndexedName, Tally>();
     for (const typed of words) {
-      if (typed.length < SHORTEST_WORD) continue;
-      likenesses(typed).forEach((score, entry) => totals.set(entry, (totals.get(entry) ?? 0) + score));
+      tallyWord(typed).forEach((tally, name) => {
+        const total = totals.get(name);
+        if (!total) return void totals.set(name, tally);
+        total.score += tally.score;
+        total.whole |= tally.whole;
+        total.wholeCount += tally.wholeCount;
+      });
     }
-    const wholeness = ({ nameWords }: SearchEntry): number => Number(nameWords === words.length);
-    return [...totals]
-      .sort(([a, scoreA], [b, scoreB]) => scoreB - scoreA || wholeness(b) - wholeness(a) || a.rank - b.rank)
-      .slice(0, MOST_OFFERED)
-      .map(([entry]) => entry.monument);
+    return totals;
+  }
+
+  return (words) => {
+    const naming = namingWordsOf(words).filter(({ length }) => length >= SHORTEST_WORD);
+    const hint = typeHintOf(words);
+    const isTyped = (name: IndexedName, whole: number): boolean =>
+      name.words.every(
+        (number, at) =>
+          (name.essentials & ~whole & (1 << at)) === 0 || words.includes(index.vocabulary[number]!),
+      );
+    const ranked = [...tallyWords(naming)]
+      .map(([name, { score, whole, wholeCount }]) => {
+        const isWholeName = wholeCount === naming.length && isTyped(name, whole);
+        const renown = name.fame + (hint?.points[name.type] ?? 0) / 3;
+        return {
+          name,
+          isWholeName,
+          score: score + (isWholeName ? WHOLE_NAME_POINTS : 0) + renown * POINTS_PER_FAME,
+        };
+      })
+      .sort((a, b) => b.score - a.score);
+
+    const offered: NearMiss[] = [];
+    for (const miss of ranked) {
+      if (offered.length === MOST_OFFERED) break;
+      if (!offered.some(({ name }) => name.monument === miss.name.monument)) offered.push(miss);
+    }
+    return offered;
   };
 }

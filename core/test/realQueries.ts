@@ -1,0 +1,57 @@
+/** Queries as people type them, by kind, each with the monument that is meant (model-labelled). */
+export const REAL_QUERIES = {
+  'a type word and a slip': {
+    'hrad bezdes': 'Q1186381',
+    'zamek lednce': 'Q370990',
+    'prazksy hrad': 'Q193369',
+    'zamke lednice': 'Q370990',
+  },
+  'the wrong type word': {
+    'hrad orlik': 'Q1013458',
+    'zamek loket': 'Q1013039',
+    'zricenina tocnik': 'Q1014274',
+    'hrad hluboka': 'Q2142483',
+    'zamek kost': 'Q1012726',
+  },
+  'another name': {
+    'Prague Castle': 'Q193369',
+    Prague: 'Q193369',
+    Hradčany: 'Q193369',
+    Austerlitz: 'Q1418278',
+    Hasenburg: 'Q1592121',
+    Helfštejn: 'Q1012308',
+    'Schloss Eisgrub': 'Q370990',
+    Kuňka: 'Q1416944',
+  },
+  'an official title': {
+    'Státní hrad Bouzov': 'Q940492',
+    'hrad a zámek Bečov': 'Q13217210',
+    'Arcibiskupský zámek Kroměříž': 'Q200693',
+    'vodní hrad Švihov': 'Q366074',
+    'zřícenina hradu Rabí': 'Q366087',
+  },
+  'a Czech ending': {
+    Troskách: 'Q508519',
+    'Trojský zámek': 'Q80843',
+    'na Karlštejně': 'Q266698',
+    Lokti: 'Q1013039',
+    Žlebech: 'Q2244402',
+    'Mělnický zámek': 'Q2242554',
+    'Pražského hradu': 'Q193369',
+  },
+  'other spacing': {
+    CervenaLhota: 'Q1969206',
+    hradkost: 'Q1012726',
+    hlubokanadvltavou: 'Q2142483',
+    'Karl stejn': 'Q266698',
+    'hluboka n. vlt.': 'Q2142483',
+  },
+  'the best known of several': {
+    Slavkov: 'Q1418278',
+    ZDAR: 'Q539441',
+    Krumlov: 'Q2164919',
+    Vranov: 'Q1417125',
+    Náměšť: 'Q12041603',
+    Kokořín: 'Q1012711',
+  },
+};
