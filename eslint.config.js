@@ -12,6 +12,7 @@ const APP = 'mobile/src';
 
 /** A feature may import only those before it, so no cycle can form. One that is not listed is imported by none. */
 const FEATURE_ORDER = [
+  'errorLog',
   'billing',
   'mistakes',
   'moderation',

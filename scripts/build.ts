@@ -56,8 +56,8 @@ const TARGETS: Record<string, () => void | Promise<void>> = {
       bundle: true,
       platform: 'node',
       format: 'esm',
-      // These two carry binaries of their own.
-      external: ['sharp', '@electric-sql/pglite'],
+      // These carry binaries of their own.
+      external: ['sharp', '@electric-sql/pglite', 'fs-native-extensions'],
       banner: {
         js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);`,
       },
