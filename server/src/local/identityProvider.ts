@@ -56,6 +56,7 @@ async function signIdToken(issuer: string, email: string, nonce: string): Promis
     .setIssuer(issuer)
     .setAudience(CLIENT_ID)
     .setSubject(email)
+    .setIssuedAt()
     .setExpirationTime('5m')
     .sign((await keys()).privateKey);
 }

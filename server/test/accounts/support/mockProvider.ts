@@ -53,7 +53,13 @@ export async function startMockProvider() {
   async function approve(authorizeUrl, claims, { key = keys.privateKey, alg = 'RS256' } = {}) {
     const asked = Object.fromEntries(new URL(authorizeUrl).searchParams);
     const exp = Math.floor(Date.now() / 1000) + 600;
-    const usual = { iss: ISSUERS[asked.client_id], aud: asked.client_id, nonce: asked.nonce, exp };
+    const usual = {
+      iss: ISSUERS[asked.client_id],
+      aud: asked.client_id,
+      nonce: asked.nonce,
+      iat: exp - 600,
+      exp,
+    };
     const idToken = await new SignJWT({ ...usual, ...claims })
       .setProtectedHeader({ alg, kid: 'one' })
       .sign(key);
