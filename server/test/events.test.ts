@@ -1,4 +1,6 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { DAY_MS } from '@castles/core/durations';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { events } from '../src/db/schema/events';
 import { eventRow } from '../src/features/events/eventRow';
 import { startTestServer } from './support/testServer';
@@ -77,6 +79,19 @@ it('searches without regard to diacritics, and takes no pattern', async () => {
   expect(await found("x%z_' or 1=1")).toEqual([]);
 });
 
+it.each([
+  ['hrad karlstejn', 20],
+  ['Státní hrad Karlštejn', 20],
+  ['zamek karlstein', 20],
+  ['šermířské turnaje na Karlštejně', 1],
+  ['hrad karlstejn turnaj', 1],
+  ['hrad bouzov', 0],
+  ['bouzov turnaj', 0],
+  ['???', 0],
+])('finds events as Search finds monuments: %j gives %d', async (q, count) => {
+  expect(titlesOf(await premium.get(`/events?q=${encodeURIComponent(q)}`))).toHaveLength(count);
+});
+
 it('serves one event with its credit, and refuses what is no day or page', async () => {
   const [{ id }] = (await premium.get('/events')).body.events;
   expect((await premium.get(`/events/${id}`)).body.event).toMatchObject({ description: 'Popis', ...CREDIT });
@@ -84,4 +99,33 @@ it('serves one event with its credit, and refuses what is no day or page', async
   for (const path of ['?day=2090-02-30', '?day=0000-01-01', '?after=x', '/calendar/2090-13']) {
     expect((await premium.get(`/events${path}`)).status).toBe(400);
   }
+});
+
+describe('with five exhibitions since autumn and a concert tomorrow,', () => {
+  const BOUZOV = 'Q940492';
+  const atBouzov = (title, from, until) => ({
+    ...row(title, Date.now() + from * DAY_MS, Date.now() + until * DAY_MS),
+    monumentId: BOUZOV,
+  });
+  beforeAll(async () => {
+    const exhibitions = [1, 2, 3, 4, 5].map((number) => atBouzov(`Exhibition ${number}`, -90, 60 + number));
+    await server.db.insert(events).values([...exhibitions, atBouzov('Concert', 1, 1.1)]);
+  });
+  afterAll(() => server.db.delete(events).where(eq(events.monumentId, BOUZOV)));
+
+  it('the concert comes first', async () => {
+    for (const client of [server.guest, premium]) {
+      expect(titlesOf(await client.get('/events')).slice(0, 2)).toEqual(['Concert', 'Exhibition 1']);
+    }
+  });
+
+  it('a monument lists its own, and without Premium only those of the free five', async () => {
+    const countsAt = async (client, id) => {
+      const { body } = await client.get(`/monuments/${id}/events`);
+      return [body.events.length, body.total, body.events[0]?.description];
+    };
+    expect(await countsAt(premium, BOUZOV)).toEqual([6, 6, 'Popis']);
+    expect(await countsAt(server.guest, BOUZOV)).toEqual([5, 6, null]);
+    expect(await countsAt(server.guest, VENUE.id)).toEqual([0, 48, undefined]);
+  });
 });

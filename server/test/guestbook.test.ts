@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@castles/core/durations';
 import { STARTER_MONUMENTS } from '@castles/core/test/places';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { monuments } from '../src/db/schema/catalogue';
 import { guestbookEntries } from '../src/db/schema/guestbook';
 import { lists } from '../src/db/schema/lists';
@@ -30,6 +31,15 @@ async function write(client, monumentId, text) {
   const visitId = await syncVisit(client, monumentId);
   return { visitId, ...(await client.post(`/guestbook/${monumentId}`, { visitId, text })).body };
 }
+
+/** Puts entries straight into the database, as an earlier release or a long life would have. */
+const store = ({ user }, monumentId, texts, createdAt = server.now()) =>
+  server.db
+    .insert(guestbookEntries)
+    .values(texts.map((text) => ({ userId: user.id, visitId: randomUUID(), monumentId, text, createdAt })))
+    .returning();
+const numbered = (length) => Array.from({ length }, (_, index) => `${index}`);
+const report = (client, { id }) => client.post('/reports', { kind: 'entry', id, reason: 'spam' });
 
 const textsIn = async (client, monumentId) =>
   (await client.get(`/guestbook/${monumentId}`)).body.entries.map(({ text }) => text);
@@ -73,22 +83,15 @@ describe("the visitors' book", () => {
     const [id, author] = [unused.pop(), await premium()];
     const visitId = await syncVisit(author, id);
     const statusOf = async (text) => (await author.post(`/guestbook/${id}`, { visitId, text })).status;
-    for (const text of ['a'.repeat(301), '', ' \n\u200b', 'a\u0000']) expect(await statusOf(text)).toBe(400);
+    for (const text of ['a'.repeat(301), '', ' \n\u200b', 'a\u0000', '\u3164', 'a\u202eb', 'a\u001b[2J']) {
+      expect(await statusOf(text)).toBe(400);
+    }
     expect(await statusOf('👨‍👩‍👧‍👦'.repeat(300))).toBe(200);
   });
 
   it('gives five entries for free, and pages to Premium', async () => {
     const [id, author] = [unused.pop(), await premium()];
-    const entry = (index) => ({
-      userId: author.user.id,
-      visitId: randomUUID(),
-      monumentId: id,
-      text: `${index}`,
-    });
-    const createdAt = new Date();
-    await server.db
-      .insert(guestbookEntries)
-      .values(Array.from({ length: 27 }, (_, index) => ({ ...entry(index), createdAt })));
+    await store(author, id, numbered(27));
     const first = (await author.get(`/guestbook/${id}`)).body;
     const second = (await author.get(`/guestbook/${id}?after=${first.next}`)).body;
     expect(new Set([...first.entries, ...second.entries].map(({ text }) => text)).size).toBe(27);
@@ -98,12 +101,48 @@ describe("the visitors' book", () => {
     expect((await server.guest.get('/guestbook/Q0')).status).toBe(404);
   });
 
+  it.each([
+    ['reports', report],
+    ['blocks', (client, { userId }) => client.put(`/blocks/${userId}`)],
+  ])('shows no older entries to a free user who %s the latest', async (_, object) => {
+    const [id, reader] = [unused.pop(), await server.signIn()];
+    await store(await premium(), id, numbered(5), new Date(0));
+    for (const entry of await store(await premium(), id, numbered(5))) await object(reader, entry);
+    expect((await reader.get(`/guestbook/${id}`)).body).toEqual({ entries: [], hasMore: true, next: null });
+  });
+
+  it.each(['What a fucking climb', 'Zkurvený kopec'])('refuses %j', async (text) => {
+    expect((await write(await premium(), unused.pop(), text)).error.code).toBe('offensive_text');
+  });
+
+  it('takes 20 entries of one author in a book, also when they race or are moved there', async () => {
+    const [id, elsewhere, author] = [unused.pop(), unused.pop(), await premium()];
+    await store(author, id, numbered(19));
+    const written = await Promise.all(numbered(4).map((text) => write(author, id, text)));
+    expect(written.flatMap(({ error }) => error?.code ?? [])).toEqual(Array(3).fill('book_full'));
+    const { visitId } = await write(author, elsewhere, 'Moved');
+    await syncVisit(author, id, { id: visitId });
+    expect(await textsIn(author, elsewhere)).toEqual(['Moved']);
+  });
+
+  it.each([
+    [100, 0, 'day_full'],
+    [5000, 2, 'account_full'],
+  ])('takes %d entries of an author that are %d days old, and then says %s', async (most, days, code) => {
+    const author = await premium();
+    await store(author, unused.pop(), numbered(most - 1), new Date(server.now() - days * DAY_MS));
+    expect((await write(author, unused.pop(), 'Last')).text).toBe('Last');
+    expect((await write(author, unused.pop(), 'Too many')).error.code).toBe(code);
+  });
+
   it('follows a visit that is moved or deleted, and a monument that is merged', async () => {
     const [first, second, survivor] = unused.splice(0, 3);
     const author = await premium();
     const { visitId } = await write(author, first, 'Mine');
     await syncVisit(author, second, { id: visitId });
     expect([await textsIn(server.guest, first), await textsIn(server.guest, second)]).toEqual([[], ['Mine']]);
+    expect((await author.get(`/me/entries/${visitId}`)).body.entry).toMatchObject({ monumentId: second });
+    expect((await (await premium()).get(`/me/entries/${visitId}`)).body).toEqual({ entry: null });
     await server.db
       .update(monuments)
       .set({ retired: true, mergedInto: survivor })
@@ -137,7 +176,8 @@ describe('moderation', () => {
 
   it('lists reports as inert text, and hides or keeps each item', async () => {
     const [id, author, reader, other] = [unused.pop(), await premium(), await premium(), await premium()];
-    const entry = await write(author, id, 'Bad\u001b[2J\u009b31m\r\n\u202eline');
+    const [entry] = await store(author, id, ['Bad\u001b[2J\u009b31m\r\n\u202eline']);
+    expect(await textsIn(other, id)).toEqual(['Bad[2J31m\nline']);
     await putCustomList(author, 'Spam list', { isPublic: true });
     const list = await listNamed(reader, 'Spam list');
     for (const [kind, item] of [
@@ -164,6 +204,56 @@ describe('moderation', () => {
     expect((await curate(server.db, ['moderation'])).output).toBe('No open reports.');
     await curate(server.db, ['moderation', 'keep', list.id]);
     expect(await listNamed(other, 'Spam list')).toBeDefined();
+  });
+
+  it('mails each report to the curator once, also after the relay has failed', async () => {
+    const reader = await server.signIn();
+    const [first, second] = await store(await premium(), unused.pop(), ['Buy now', 'Buy more']);
+    const mailsAbout = async ({ id, text }) =>
+      (await server.guest.get('/local/mail')).body.mail.filter(
+        (mail) => mail.to === 'curator@example.org' && mail.text.includes(id) && mail.text.includes(text),
+      );
+    const failure = vi.spyOn(server.app, 'mailCurator').mockRejectedValue(new Error('The relay is down'));
+    await report(reader, first);
+    await expect.poll(() => JSON.stringify(failure.mock.calls)).toContain(first.id);
+    failure.mockRestore();
+    await report(reader, second);
+    await expect.poll(() => mailsAbout(second)).toHaveLength(1);
+    expect(await mailsAbout(first)).toHaveLength(1);
+  });
+
+  it('takes 100 reports a day from one account', async () => {
+    const reader = await server.signIn();
+    const [last, surplus, ...earlier] = await store(await premium(), unused.pop(), numbered(101));
+    const handled = { reporterId: reader.user.id, reason: 'spam', handled: true, createdAt: server.now() };
+    await server.db.insert(reports).values(earlier.map(({ id }) => ({ ...handled, entryId: id })));
+    expect([(await report(reader, last)).status, (await report(reader, surplus)).status]).toEqual([204, 429]);
+  });
+
+  it.each([
+    ['the entry', (author, { id, monumentId }) => author.delete(`/guestbook/${monumentId}/${id}`)],
+    [
+      'its visit',
+      (author, { visitId, monumentId }) => syncVisit(author, monumentId, { id: visitId, deleted: true }),
+    ],
+  ])('keeps a hidden entry out after its author deletes %s, until the curator relents', async (_, remove) => {
+    const [id, elsewhere, author] = [unused.pop(), unused.pop(), await premium()];
+    const entry = await write(author, id, 'Call 777 000 111');
+    await curate(server.db, ['moderation', 'hide', entry.id]);
+    await remove(author, entry);
+    expect((await author.get(`/guestbook/${id}/mine`)).body.entries).toEqual([]);
+    expect(await server.db.$count(guestbookEntries, eq(guestbookEntries.text, entry.text))).toBe(0);
+
+    for (const again of [
+      await write(author, id, 'Call me'),
+      await write(author, elsewhere, 'call 777000111!'),
+    ]) {
+      expect(again.error?.code).toBe('hidden_by_curator');
+    }
+    expect((await write(author, elsewhere, 'Nice view')).text).toBe('Nice view');
+    await curate(server.db, ['moderation', 'keep', entry.id]);
+    await write(author, id, 'Sorry');
+    expect(await textsIn(server.guest, id)).toEqual(['Sorry']);
   });
 
   it("deletes an account's entries, lists, reports and blocks with it", async () => {

@@ -7,10 +7,11 @@ import { nextPageSchema, pageQuerySchema } from './paging';
 export const getEventPage = {
   method: 'GET',
   path: '/events',
-  summary: 'Events that have not ended, soonest first. Without Premium: the first five, whatever the query',
+  summary:
+    'Events that have not ended, soonest first; one that began before today counts by its end. Without Premium: the first five, whatever the query',
   access: 'browse',
   query: pageQuerySchema.extend({
-    /** Words that must all occur in the title, the description, the monument's name or its municipality. */
+    /** A monument as Search finds it, words of the title or the description, or both. */
     q: z.string().max(100).optional(),
     /** Those of one Prague day instead, ended or not. */
     day: z.iso
@@ -19,6 +20,16 @@ export const getEventPage = {
       .optional(),
   }),
   reply: z.object({ events: z.array(eventSchema), next: nextPageSchema }),
+} satisfies Endpoint;
+
+export const getMonumentEvents = {
+  method: 'GET',
+  path: '/monuments/:id/events',
+  summary:
+    "A monument's next events, and how many it has. Without Premium: only those among the first five of all",
+  access: 'browse',
+  params: z.object({ id: recordIdSchema }),
+  reply: z.object({ events: z.array(eventSchema), total: z.int() }),
 } satisfies Endpoint;
 
 export const getEventCalendar = {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { entryTextSchema, guestbookEntrySchema, ownEntrySchema } from '../models/guestbook';
+import { ENTRY_RULE, guestbookEntrySchema, ownEntrySchema } from '../models/guestbook';
 import { recordIdSchema } from '../models/primitives';
+import { textSchema } from '../textRules';
 import type { Endpoint } from './endpoint';
 import { nextPageSchema, pageQuerySchema } from './paging';
 
@@ -21,6 +22,7 @@ export const getGuestbook = {
   }),
 } satisfies Endpoint;
 
+/** Phones of the first release ask this. */
 export const getOwnEntries = {
   method: 'GET',
   path: '/guestbook/:monumentId/mine',
@@ -30,13 +32,32 @@ export const getOwnEntries = {
   reply: z.object({ entries: z.array(ownEntrySchema) }),
 } satisfies Endpoint;
 
+export const getEntryOfVisit = {
+  method: 'GET',
+  path: '/me/entries/:visitId',
+  summary: "The entry of one of the caller's visits, in whichever book it is",
+  access: 'writeGuestbook',
+  params: z.object({ visitId: z.uuid() }),
+  reply: z.object({ entry: ownEntrySchema.nullable() }),
+} satisfies Endpoint;
+
+export const EntryRefusal = {
+  noSuchVisit: 'no_such_visit',
+  alreadyWritten: 'already_written',
+  hidden: 'hidden_by_curator',
+  bookFull: 'book_full',
+  dayFull: 'day_full',
+  accountFull: 'account_full',
+} as const;
+
 export const createEntry = {
   method: 'POST',
   path: '/guestbook/:monumentId',
-  summary: 'Write the entry for one of your synced visits. 404 no_such_visit; 409 already_written',
+  summary:
+    'Write the entry for one of your synced visits. 404 no_such_visit; 409 already_written, hidden_by_curator or a limit',
   access: 'writeGuestbook',
   params,
-  body: z.object({ visitId: z.uuid(), text: entryTextSchema }),
+  body: z.object({ visitId: z.uuid(), text: textSchema(ENTRY_RULE) }),
   reply: guestbookEntrySchema,
 } satisfies Endpoint;
 

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { publicText } from '../textRules';
 import { instantSchema, recordIdSchema } from './primitives';
-import { requiredText } from './requiredText';
 
-export const ENTRY_MAX_CHARACTERS = 300;
-export const entryTextSchema = requiredText(ENTRY_MAX_CHARACTERS);
+export const ENTRY_RULE = publicText(300);
+
+/** How many entries one author may have. */
+export const ENTRY_LIMITS = { perBook: 20, perDay: 100, perAccount: 5000 } as const;
 
 /** All that a reader learns of an entry and its author. */
 export const guestbookEntrySchema = z.object({

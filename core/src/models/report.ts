@@ -14,6 +14,7 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+export const MAX_REPORTS_PER_DAY = 100;
 export const MAX_BLOCKED_USERS = 1000;
 
 export const blockedUserSchema = userSchema.pick({ id: true, displayName: true });

@@ -56,7 +56,6 @@ describe('an App Store receipt', () => {
   it.each([
     ['for another app', { bundleId: 'com.example.other' }],
     ['for another product', { productId: 'coins' }],
-    ['from the sandbox', { environment: 'Sandbox' }],
     ['from Xcode', { environment: 'Xcode' }],
     ['with no end', { expiresDate: undefined }],
   ])('is refused when it is %s', async (_, given) => {
@@ -64,12 +63,26 @@ describe('an App Store receipt', () => {
     expect([refusalOf(reply), await entitlementOf(user)]).toEqual([[422, 'bad_receipt'], 'free']);
   });
 
-  it('from the sandbox is checked there, once test purchases are accepted', async () => {
+  it('from the sandbox unlocks Premium for a reviewer by the day, seven times at most', async () => {
+    const { user, subscription, receipt } = await subscriber({ environment: 'Sandbox' });
+    const seen = [await entitlementOf(user)];
+    for (let day = 1; day <= 8; day++) {
+      server.advanceClock(DAY_MS);
+      await notify('DID_RENEW', subscription);
+      expect(await statusOf(user)).toMatchObject({ entitlement: 'free', subscription: { state: 'ended' } });
+      seen.push((await submit(user, receipt)).body.status.entitlement);
+    }
+    expect(seen).toEqual([...Array(7).fill('premium'), 'free', 'free']);
+  });
+
+  it('from the sandbox counts in full on a server for testers', async () => {
     const testing = await startWithStores({ ...apple.env, ACCEPT_TEST_PURCHASES: 'true' });
     const user = await testing.signIn();
-    const receipt = await apple.receiptOf(apple.sell(user, { environment: 'Sandbox' }));
+    const sale = apple.sell(user, { environment: 'Sandbox' });
+    const receipt = await apple.receiptOf(sale);
     const { body } = await submit(user, receipt).finally(testing.close);
     expect(body.status).toMatchObject({ entitlement: 'premium', subscription: { willRenew: true } });
+    expect(Date.parse(body.status.entitlementExpiresAt)).toBe(sale.transaction.expiresDate);
   });
 
   it('grants nothing once it has expired', async () => {

@@ -1,5 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@castles/core/durations';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { billingFromSettings, billingSettings } from '../../src/features/billing/settings';
+import { readSettings } from '../../src/settings';
 import { mockPlayStore, rsaKeys } from './support/mockPlayStore';
 import { entitlementOf, refusalOf, startWithStores, statusOf } from './support/mockStore';
 
@@ -54,11 +56,38 @@ describe('a Google Play purchase', () => {
     },
   );
 
-  it('that was never paid leaves the trial unused', async () => {
-    const { user, purchase } = await subscriber(inState('PENDING'));
-    await notify(Object.assign(purchase, inState('PENDING_PURCHASE_CANCELED')));
-    expect((await statusOf(user)).entitlementExpiresAt).toBeNull();
+  it.each([inState('PENDING_PURCHASE_CANCELED'), inState('EXPIRED'), { isGone: true }])(
+    'that was never paid ends, and leaves the trial unused (%j)',
+    async (outcome) => {
+      const { user, purchase } = await subscriber(inState('PENDING'));
+      Object.assign(purchase, outcome);
+      server.advanceClock(HOUR_MS);
+      expect(await statusOf(user)).toMatchObject({
+        entitlementExpiresAt: null,
+        subscription: { state: 'ended' },
+      });
+    },
+  );
+
+  it('by a licence tester is acknowledged, and gives a day', async () => {
+    const { user, purchase } = await subscriber({ testPurchase: {} });
+    expect([await entitlementOf(user), purchase.acknowledgementState]).toEqual(['premium', ACKNOWLEDGED]);
+    server.advanceClock(DAY_MS);
+    expect((await statusOf(user)).entitlement).toBe('free');
   });
+
+  it.each([['drop'], ['portal'], [[400, { error: 'invalid_grant' }]]])(
+    'waits, after one call, while Google gives no access token (%j)',
+    async (outage) => {
+      const { stores } = billingFromSettings(readSettings(billingSettings, play.env));
+      const [{ token }, asked] = [play.sell(), play.requests];
+      play.outage = outage;
+      await expect(stores.google.lookUp(token)).rejects.toMatchObject({ code: 'store_unavailable' });
+      expect(play.requests).toBe(asked + 1);
+      play.outage = undefined;
+      expect(await stores.google.lookUp(token)).toMatchObject({ state: 'active' });
+    },
+  );
 
   it('is acknowledged later if the first try fails', async () => {
     const { user, purchase, reply } = await subscriber({ failsToAcknowledge: true });
@@ -72,14 +101,13 @@ describe('a Google Play purchase', () => {
     expect(purchase.acknowledgementState).toBe(ACKNOWLEDGED);
   });
 
-  it('is refused when unknown, long gone, malformed, a test or another product', async () => {
+  it('is refused when unknown, long gone, malformed or another product', async () => {
     const user = await server.signIn();
     for (const purchase of [
       { token: 'made-up' },
       { token: '..' },
       { token: 'a/b' },
       play.sell(user, { isGone: true }),
-      play.sell(user, { testPurchase: {} }),
       play.sell(user, {}, { productId: 'coins' }),
     ]) {
       expect(refusalOf(await submit(user, purchase))).toEqual([422, 'bad_receipt']);

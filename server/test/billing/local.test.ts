@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@castles/core/durations';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { entitlementHistory } from '../../src/features/billing/periods';
+import { offlineAllowance } from '../../src/features/billing/offlineAllowance';
+import { customList } from '../support/community';
 import { startTestServer } from '../support/testServer';
 
 let server;
@@ -43,7 +44,7 @@ describe('a local grant', () => {
   });
 });
 
-describe('the history of entitlement', () => {
+describe('the offline allowance', () => {
   it('covers each period with a day to either side, and not the gap between', async () => {
     const user = await server.signIn({ state: 'premium' });
     const start = server.now().getTime();
@@ -55,16 +56,57 @@ describe('the history of entitlement', () => {
       server.advanceClock(afterDays * DAY_MS);
       await user.put('/local/entitlement', { state });
     }
-    const wasEntitled = await entitlementHistory(server.db, user.user.id);
+    const wasEntitled = await offlineAllowance(server.db, user.user.id, server.now());
     const days = [-1.1, -0.9, 3, 5.9, 6.1, 10, 13.9, 16, 17.9, 18.1];
     expect(days.filter((day) => wasEntitled(new Date(start + day * DAY_MS)))).toEqual([
       -0.9, 3, 5.9, 16, 17.9,
     ]);
   });
 
+  async function subscriberWhoBackdates() {
+    const user = await server.signIn({ state: 'trial' });
+    const madeAt = server.now().toISOString();
+    const visit = {
+      monumentId: 'Q266698',
+      method: 'manual',
+      visitedAt: madeAt,
+      createdAt: madeAt,
+      updatedAt: madeAt,
+      deleted: false,
+    };
+    async function sendBackdated() {
+      const sync = await user.post('/sync', { cursor: null, visits: [{ ...visit, id: randomUUID() }] });
+      const list = await user.put(`/me/lists/${randomUUID()}`, customList('Late', { editedAt: madeAt }));
+      return [sync.body.rejected[0]?.code, list.body.error?.code];
+    }
+    return { user, sendBackdated };
+  }
+  const [ACCEPTED, REFUSED] = [
+    [undefined, undefined],
+    ['premium_required', 'premium_required'],
+  ];
+
+  it('closes 30 days after a phone has heard of the lapse', async () => {
+    const { user, sendBackdated } = await subscriberWhoBackdates();
+    server.advanceClock(15 * DAY_MS);
+    await statusOf(user);
+    server.advanceClock(29 * DAY_MS);
+    expect(await sendBackdated()).toEqual(ACCEPTED);
+    server.advanceClock(2 * DAY_MS);
+    expect(await sendBackdated()).toEqual(REFUSED);
+  });
+
+  it('waits for a phone that was switched off for months, and then closes too', async () => {
+    const { sendBackdated } = await subscriberWhoBackdates();
+    server.advanceClock(80 * DAY_MS);
+    expect(await sendBackdated()).toEqual(ACCEPTED);
+    server.advanceClock(31 * DAY_MS);
+    expect(await sendBackdated()).toEqual(REFUSED);
+  });
+
   it.each([undefined, 'lapsed'])('is empty for an account that never had Premium (%s)', async (state) => {
     const { user } = await server.signIn({ state });
-    expect((await entitlementHistory(server.db, user.id))(server.now())).toBe(false);
+    expect((await offlineAllowance(server.db, user.id, server.now()))(server.now())).toBe(false);
   });
 });
 
@@ -110,6 +152,17 @@ describe('the pretend store', () => {
       ['premium', 'active', false],
       ['free', 'ended', false],
     ]);
+  });
+
+  it.each(['decline', 'lapse'])('leaves the trial unused when a pending one ends by a %s', async (event) => {
+    const user = await server.signIn();
+    await subscribe(user, { isPending: true });
+    await cause(user, event);
+    expect(await statusOf(user)).toMatchObject({
+      entitlementExpiresAt: null,
+      subscription: { state: 'ended' },
+    });
+    expect((await subscribe(user)).body.status.entitlement).toBe('trial');
   });
 
   it('turns a trial into Premium when its time is up', async () => {

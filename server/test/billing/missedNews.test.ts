@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@castles/core/durations';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-import { entitlementHistory } from '../../src/features/billing/periods';
+import { offlineAllowance } from '../../src/features/billing/offlineAllowance';
 import { mockPlayStore } from './support/mockPlayStore';
 import { entitlementOf, startWithStores, statusOf } from './support/mockStore';
 
@@ -94,7 +94,9 @@ describe('asking for the status, before any sweep,', () => {
     purchase.subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
     world.server.advanceClock(HOUR_MS);
     expect((await statusOf(user)).entitlement).toBe('free');
-    expect((await entitlementHistory(world.server.db, user.user.id))(duringOutage)).toBe(true);
+    expect((await offlineAllowance(world.server.db, user.user.id, world.server.now()))(duringOutage)).toBe(
+      true,
+    );
   });
 
   it('stops believing after 30 days', async () => {

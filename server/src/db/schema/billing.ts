@@ -1,5 +1,5 @@
 import { PLAN_IDS, type Price, SUBSCRIPTION_STATES } from '@castles/core/models/plan';
-import { boolean, index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { userReference } from './accounts';
 
@@ -20,6 +20,9 @@ export const subscriptions = pgTable(
     accessUntil: instant(),
     /** A later purchase took its place, whatever the store still says of it. */
     isReplaced: boolean().notNull().default(false),
+    /** For a purchase by a test account: when its current day of Premium ends, and how many it has had. */
+    testUntil: instant(),
+    testDays: integer().notNull().default(0),
     checkedAt: instant().notNull(),
     nextCheckAt: instant(),
   },
@@ -34,6 +37,12 @@ export type SubscriptionRow = typeof subscriptions.$inferSelect;
 /** The unbroken stretches of time in which the server granted a user Premium. */
 export const entitlementPeriods = pgTable(
   'entitlement_periods',
-  { userId: userReference(), startsAt: instant().notNull(), endsAt: instant().notNull() },
+  {
+    userId: userReference(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    /** Until when phones may still send what they made in it. Null until the account is heard from after its end. */
+    catchUpEndsAt: instant(),
+  },
   (table) => [primaryKey({ columns: [table.userId, table.startsAt] })],
 );

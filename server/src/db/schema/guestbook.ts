@@ -13,6 +13,8 @@ export const guestbookEntries = pgTable(
     monumentId: monumentReference(),
     text: text().notNull(),
     hidden: boolean().notNull().default(false),
+    /** Set when the author deletes a hidden entry. The text is gone, and this knows it if it comes again. */
+    erasedDigest: text(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -9,17 +9,20 @@ import { lists } from './lists';
 export const reports = pgTable(
   'reports',
   {
+    id: uuid().primaryKey().defaultRandom(),
     reporterId: userReference(),
     entryId: uuid().references(() => guestbookEntries.id, { onDelete: 'cascade' }),
     listId: uuid().references(() => lists.publicId, { onDelete: 'cascade' }),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     handled: boolean().notNull().default(false),
+    mailed: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
     unique().on(table.entryId, table.reporterId),
     unique().on(table.listId, table.reporterId),
     index().on(table.reporterId),
+    index().on(table.mailed),
   ],
 );
 

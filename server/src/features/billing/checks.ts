@@ -3,16 +3,15 @@ import { ReceiptRefusal } from '@castles/core/api/billing';
 import type { Receipt, SubscriptionState } from '@castles/core/models/plan';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
-import type { ServerContext } from '../../context';
 import { type SubscriptionRow, subscriptions } from '../../db/schema/billing';
 import { Refusal } from '../../http/errors';
-import { type PurchaseKey, recordOutage, recordSighting, recordUnknown } from './ledger';
+import { type LedgerContext, type PurchaseKey, recordOutage, recordSnapshot, recordUnknown } from './ledger';
 import { RETRY_MS } from './schedule';
 import { badReceipt, type Store, StoreOutage, type Stores } from './stores/store';
 
 const CHECKS_AT_ONCE = 5;
 
-export interface BillingContext extends ServerContext {
+export interface BillingContext extends LedgerContext {
   stores: Stores;
   log: FastifyBaseLogger;
 }
@@ -40,7 +39,7 @@ export async function checkPurchase(
   const at = context.now();
   const purchase = await store.lookUp(key.purchaseId);
   if (!purchase) return undefined;
-  const row = await recordSighting(context, key.store, { purchase, at }, claimantId);
+  const row = await recordSnapshot(context, key.store, { purchase, at }, claimantId);
   if (row && purchase.needsAcknowledging) {
     // If this fails, the row's next check is soon and tries again.
     await store.acknowledge?.(purchase).catch((error: unknown) => noteOutage(context, key.store, error));
@@ -58,7 +57,7 @@ export async function redeemReceipt(
   const row = await checkPurchase(context, key, userId).catch(async (error: unknown) => {
     noteOutage(context, store, error);
     if (!signed) throw error;
-    const recorded = await recordSighting(context, store, signed, userId);
+    const recorded = await recordSnapshot(context, store, signed, userId);
     await recordOutage(context, key);
     return recorded;
   });

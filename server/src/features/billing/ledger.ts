@@ -1,4 +1,5 @@
 /** Writes what the stores say: whose a purchase is, and what it gives. */
+import { grantsPremium } from '@castles/core/models/plan';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
@@ -7,7 +8,13 @@ import { users } from '../../db/schema/accounts';
 import { type SubscriptionRow, subscriptions } from '../../db/schema/billing';
 import { settleEntitlement } from './periods';
 import { accessDuringOutage, accessUntil, nextCheckAt, RETRY_MS } from './schedule';
-import type { Sighting } from './stores/store';
+import type { PurchaseSnapshot } from './stores/store';
+import { NOT_A_TEST, testAccess, withinTestAccess } from './testPurchases';
+
+export interface LedgerContext extends ServerContext {
+  /** Test purchases count as paid ones, as suits a server for testers alone. */
+  trustsTestPurchases?: boolean;
+}
 
 export interface PurchaseKey {
   store: string;
@@ -28,7 +35,8 @@ async function existingUserId(tx: Database, accountId: string | undefined): Prom
   return id && (await tx.select({ id: users.id }).from(users).where(eq(users.id, id)))[0]?.id;
 }
 
-async function save(tx: Database, row: SubscriptionRow): Promise<void> {
+async function save(tx: Database, given: SubscriptionRow): Promise<void> {
+  const row = withinTestAccess(given);
   await tx
     .insert(subscriptions)
     .values(row)
@@ -46,16 +54,16 @@ function replaced(row: SubscriptionRow, now: Date): SubscriptionRow {
 }
 
 /**
- * Records a sighting, unless a later one is known. The purchase goes to the account that bought it, else stays
+ * Records a snapshot, unless a later one is known. The purchase goes to the account that bought it, else stays
  * where it is, else goes to `claimantId`: that is how it outlives a deleted account. Gives nothing if it has no owner.
  */
-export function recordSighting(
-  { db, now }: ServerContext,
+export function recordSnapshot(
+  { db, now, trustsTestPurchases }: LedgerContext,
   store: string,
-  { purchase, at, isPartial }: Sighting,
+  { purchase, at, isPartial }: PurchaseSnapshot,
   claimantId?: string,
 ): Promise<SubscriptionRow | undefined> {
-  const { id: purchaseId, accountId, replacesId, needsAcknowledging, ...terms } = purchase;
+  const { id: purchaseId, accountId, replacesId, needsAcknowledging, isTest, ...terms } = purchase;
   return db.transaction(async (tx) => {
     const known = await lockPurchase(tx, { store, purchaseId });
     if (known && (known.isReplaced || known.checkedAt > at)) return known;
@@ -67,10 +75,13 @@ export function recordSighting(
     const time = now();
     const row: SubscriptionRow = {
       ...terms,
+      ...(isTest && !trustsTestPurchases
+        ? testAccess(known, time, claimantId === userId && grantsPremium(terms.state))
+        : NOT_A_TEST),
       store,
       purchaseId,
       userId,
-      accessUntil: accessUntil(terms, known?.accessUntil ?? null, time),
+      accessUntil: accessUntil(terms, known?.accessUntil, time),
       isReplaced: false,
       checkedAt: at,
       nextCheckAt: needsAcknowledging ? new Date(time.getTime() + RETRY_MS) : nextCheckAt(terms, time),
@@ -101,5 +112,6 @@ export function recordOutage({ db, now }: ServerContext, key: PurchaseKey): Prom
 /** The store no longer knows the purchase. What was paid for runs to its end, and no further. */
 export async function recordUnknown({ db, now }: ServerContext, row: SubscriptionRow): Promise<void> {
   const next = nextCheckAt({ ...row, state: 'ended' }, now());
-  await db.update(subscriptions).set({ nextCheckAt: next }).where(hasKey(row));
+  const state = row.state === 'pending' ? 'ended' : undefined;
+  await db.update(subscriptions).set({ state, nextCheckAt: next }).where(hasKey(row));
 }

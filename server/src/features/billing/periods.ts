@@ -27,7 +27,7 @@ export async function settleEntitlement(tx: Database, userId: string, now: Date)
 
   const continued = await tx
     .update(entitlementPeriods)
-    .set({ endsAt })
+    .set({ endsAt, catchUpEndsAt: null })
     .where(and(eq(entitlementPeriods.userId, userId), gte(entitlementPeriods.endsAt, now)))
     .returning();
   if (running.length > 0 && continued.length === 0) {

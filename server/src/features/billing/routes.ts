@@ -1,45 +1,29 @@
 import { getPlanStatus, notifyOfPurchase, submitReceipt } from '@castles/core/api/billing';
 import { MINUTE_MS } from '@castles/core/durations';
 import type { FastifyInstance } from 'fastify';
+import { workInBackground } from '../../backgroundWork';
 import type { ServerContext } from '../../context';
 import { notFound } from '../../http/errors';
 import { userOf } from '../../http/guard';
 import { serve } from '../../http/serve';
 import { type BillingContext, checkDuePurchases, checkPurchase, redeemReceipt } from './checks';
 import { readPlanStatus } from './status';
-import type { Stores } from './stores/store';
 
-export interface BillingParts {
-  stores: Stores;
+export interface BillingParts extends Pick<BillingContext, 'stores' | 'trustsTestPurchases'> {
   /** How often to look for purchases that are due a check. */
   sweepEveryMs?: number;
-}
-
-/** Finds renewals and refunds whose notification never came, also for users who are not in the app. */
-function keepSweeping(api: FastifyInstance, context: BillingContext, everyMs: number): void {
-  let isClosing = false;
-  let running: Promise<void> | undefined;
-  async function sweep(): Promise<void> {
-    while (!isClosing && (await checkDuePurchases(context)));
-  }
-  const timer = setInterval(() => {
-    running ??= sweep()
-      .catch((error: unknown) => api.log.error({ err: error }, 'the sweep of purchases failed'))
-      .finally(() => (running = undefined));
-  }, everyMs).unref();
-  api.addHook('preClose', async () => {
-    isClosing = true;
-    clearInterval(timer);
-    await running;
-  });
 }
 
 export function billingRoutes(
   api: FastifyInstance,
   { db, now, billing }: ServerContext & { billing: BillingParts },
 ): void {
-  const context: BillingContext = { db, now, stores: billing.stores, log: api.log };
-  keepSweeping(api, context, billing.sweepEveryMs ?? MINUTE_MS);
+  const { stores, trustsTestPurchases, sweepEveryMs = MINUTE_MS } = billing;
+  const context: BillingContext = { db, now, stores, trustsTestPurchases, log: api.log };
+  // This finds renewals and refunds whose notification never came, also for users who are not in the app.
+  workInBackground(api, { name: 'the sweep of purchases', everyMs: sweepEveryMs }, () =>
+    checkDuePurchases(context),
+  );
 
   serve(api, getPlanStatus, async (request) => {
     await checkDuePurchases(context, userOf(request).id);

@@ -19,14 +19,17 @@ type Terms = Pick<Purchase, 'state' | 'willRenew' | 'periodEndsAt'>;
 const isRenewalDue = ({ state, willRenew }: Terms, endMs: number, now: Date): boolean =>
   grantsPremium(state) && willRenew && endMs - now.getTime() <= RENEWAL_LEAD_MS;
 
-/** `granted` is what the purchase gave before this news. Access that stops, stops now: phones had it till now. */
-export function accessUntil(terms: Terms, granted: Date | null, now: Date): Date | null {
+/**
+ * `granted` is what the purchase gave before this news: null if it never began, undefined if it is new to us.
+ * Access that stops, stops now: phones had it till now.
+ */
+export function accessUntil(terms: Terms, granted: Date | null | undefined, now: Date): Date | null {
   const { state, periodEndsAt } = terms;
   if (grantsPremium(state) && periodEndsAt) {
     const endMs = periodEndsAt.getTime();
     return new Date(endMs + (isRenewalDue(terms, endMs, now) ? RENEWAL_LEEWAY_MS : 0));
   }
-  const end = state === 'pending' ? granted : (granted ?? periodEndsAt);
+  const end = granted === undefined && state !== 'pending' ? periodEndsAt : (granted ?? null);
   return end && (end < now ? end : now);
 }
 

@@ -77,7 +77,7 @@ export function billingFromSettings(settings: BillingSettings): BillingParts {
       roots: settings.APP_STORE_ROOT_CERTIFICATES,
       urls: {
         Production: settings.APP_STORE_API_URL,
-        Sandbox: settings.ACCEPT_TEST_PURCHASES ? settings.APP_STORE_SANDBOX_API_URL : undefined,
+        Sandbox: settings.APP_STORE_SANDBOX_API_URL,
       },
     });
   }
@@ -95,8 +95,7 @@ export function billingFromSettings(settings: BillingSettings): BillingParts {
         audience: settings.PLAY_PUSH_AUDIENCE,
         keysUrl: settings.PLAY_PUSH_KEYS_URL,
       },
-      acceptsTestPurchases: settings.ACCEPT_TEST_PURCHASES,
     });
   }
-  return { stores };
+  return { stores, trustsTestPurchases: settings.ACCEPT_TEST_PURCHASES };
 }

@@ -10,6 +10,7 @@ import { type SubscriptionRow, subscriptions } from '../../db/schema/billing';
 import { notFound } from '../../http/errors';
 import { userView } from '../accounts/userView';
 import type { BillingContext } from './checks';
+import { startCatchUp } from './offlineAllowance';
 
 const BY_IMPORTANCE: SubscriptionState[] = ['active', 'grace', 'pending', 'onHold', 'paused', 'ended'];
 
@@ -43,5 +44,6 @@ export async function readPlanStatus(context: BillingContext, userId: string): P
     latestFirst.filter((it) => it.state === state),
   );
   const { entitlement, entitlementExpiresAt } = userView(rows[0].users, now);
+  if (entitlement === 'free' && entitlementExpiresAt) await startCatchUp(context.db, userId, now);
   return { entitlement, entitlementExpiresAt, checkedAt: now.toISOString(), subscription };
 }

@@ -1,10 +1,9 @@
 import type { getEventPage } from '@castles/core/api/events';
-import type { ParsedPart, ReplyOf } from '@castles/core/api/endpoint';
+import type { ReplyOf } from '@castles/core/api/endpoint';
 import { addMonths, daysOfMonth, endOfDay } from '@castles/core/calendar';
 import type { MonumentEvent } from '@castles/core/models/event';
-import { fromPragueClock } from '@castles/core/pragueTime';
-import { fold } from '@castles/core/text';
-import { and, count, eq, gt, like, lt, type SQL, sql } from 'drizzle-orm';
+import { fromPragueClock, pragueDay } from '@castles/core/pragueTime';
+import { and, count, eq, getTableColumns, gt, lt, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { beyond, readPage } from '../../db/paging';
 import { type EventRow, events } from '../../db/schema/events';
@@ -18,26 +17,48 @@ function eventView(row: EventRow): MonumentEvent {
   return { ...row, startsAt: row.startsAt.toISOString(), endsAt: row.endsAt.toISOString() };
 }
 
+const notEnded = (now: Date): SQL => gt(events.endsAt, now);
+
+/** An event that began before the day counts by its end, so that exhibitions do not crowd out what comes next. */
+const dueAt = (dayStart: Date): SQL<Date> =>
+  sql`case when ${lt(events.startsAt, dayStart)} then ${events.endsAt} else ${events.startsAt} end`.mapWith(
+    events.startsAt,
+  );
+
+/** Those that have not ended, or those of one `day`. */
 export async function findEvents(
   db: Database,
   now: Date,
-  { q = '', day, after }: ParsedPart<typeof getEventPage, 'query'>,
-  pageSize?: number,
+  { only, day, after, pageSize }: { only?: SQL; day?: string; after?: string; pageSize?: number },
 ): Promise<ReplyOf<typeof getEventPage>> {
-  // Folding leaves only letters and digits, so no word can act as a pattern.
-  const words = fold(q).split(' ').filter(Boolean);
+  const dayStart = fromPragueClock(day ?? pragueDay(now));
+  const due = dueAt(dayStart);
   const wanted = and(
     licensed,
-    day ? touching(fromPragueClock(day), endOfDay(day)) : gt(events.endsAt, now),
-    ...words.map((word) => like(events.searchText, `%${word}%`)),
-    beyond(after, events.startsAt, '>', events.id),
+    day ? touching(dayStart, endOfDay(day)) : notEnded(now),
+    only,
+    beyond(after, due, '>', events.id),
   );
   const { rows, next } = await readPage(
-    (limit) => db.select().from(events).where(wanted).orderBy(events.startsAt, events.id).limit(limit),
-    (row) => row.startsAt,
+    (limit) =>
+      db
+        .select({ ...getTableColumns(events), due })
+        .from(events)
+        .where(wanted)
+        .orderBy(due, events.id)
+        .limit(limit),
+    (row) => row.due,
     pageSize,
   );
   return { events: rows.map(eventView), next };
+}
+
+/** A monument has the events of those that were merged into it too. */
+export const atMonument = (id: string): SQL =>
+  sql`${events.monumentId} in (select id from monuments where id = ${id} or merged_into = ${id})`;
+
+export function countEvents(db: Database, now: Date, only: SQL): Promise<number> {
+  return db.$count(events, and(licensed, notEnded(now), only));
 }
 
 export async function findEvent(db: Database, id: string): Promise<MonumentEvent | undefined> {

@@ -1,65 +1,15 @@
-import type { GuestbookEntry, OwnEntry } from '@castles/core/models/guestbook';
-import { and, desc, eq, inArray, ne, not, type SQL, sql } from 'drizzle-orm';
-import { type Database, rowsOf } from '../../db/database';
-import { beyond, readPage } from '../../db/paging';
+import { EntryRefusal } from '@castles/core/api/guestbook';
+import type { GuestbookEntry } from '@castles/core/models/guestbook';
+import { and, eq, inArray, isNull, ne, not, or } from 'drizzle-orm';
+import type { Database } from '../../db/database';
 import { type UserRow, users } from '../../db/schema/accounts';
 import { guestbookEntries as entries } from '../../db/schema/guestbook';
 import { visits } from '../../db/schema/visits';
-import { notFound, Refusal } from '../../http/errors';
-import { visibleTo } from '../moderation/visibility';
-
-/** A monument shares its book with those that were merged into it. */
-async function monumentsOfBook(db: Database, monumentId: string): Promise<string[]> {
-  const rows = await rowsOf<{ id: string }>(
-    db,
-    sql`select id from monuments where coalesce(merged_into, id) =
-          (select coalesce(merged_into, id) from monuments where id = ${monumentId})`,
-  );
-  if (rows.length === 0) throw notFound('monument');
-  return rows.map(({ id }) => id);
-}
-
-function selectEntries(db: Database, wanted: SQL | undefined) {
-  const { id, monumentId, userId, text, createdAt, visitId, hidden } = entries;
-  const { displayName } = users;
-  return db
-    .select({ id, monumentId, userId, displayName, text, createdAt, visitId, isHidden: hidden })
-    .from(entries)
-    .innerJoin(users, eq(users.id, userId))
-    .where(wanted)
-    .orderBy(desc(createdAt), desc(id));
-}
-
-const dated = <Row extends { createdAt: Date }>(
-  row: Row,
-): Omit<Row, 'createdAt'> & { createdAt: string } => ({
-  ...row,
-  createdAt: row.createdAt.toISOString(),
-});
-
-export async function readBook(
-  db: Database,
-  monumentId: string,
-  readerId: string | undefined,
-  page: { after?: string; size?: number },
-): Promise<{ entries: GuestbookEntry[]; next: string | null }> {
-  const wanted = and(
-    inArray(entries.monumentId, await monumentsOfBook(db, monumentId)),
-    visibleTo(readerId, 'entry'),
-    beyond(page.after, entries.createdAt, '<', entries.id),
-  );
-  const { rows, next } = await readPage(
-    (limit) => selectEntries(db, wanted).limit(limit),
-    (row) => row.createdAt,
-    page.size,
-  );
-  return { entries: rows.map(({ visitId, isHidden, ...shown }) => dated(shown)), next };
-}
-
-export async function readOwnEntries(db: Database, monumentId: string, userId: string): Promise<OwnEntry[]> {
-  const inBook = inArray(entries.monumentId, await monumentsOfBook(db, monumentId));
-  return (await selectEntries(db, and(eq(entries.userId, userId), inBook))).map(dated);
-}
+import { Refusal } from '../../http/errors';
+import { refuseOffensiveText } from '../moderation/offensiveText';
+import { entryView, monumentsOfBook, readOwnEntries } from './books';
+import { authorRefusal, bookRefusal } from './entryLimits';
+import { removeEntries } from './removeEntries';
 
 export function addEntry(
   db: Database,
@@ -67,42 +17,61 @@ export function addEntry(
   { monumentId, visitId, text }: { monumentId: string; visitId: string; text: string },
   now: Date,
 ): Promise<GuestbookEntry> {
+  refuseOffensiveText(text);
+  const userId = author.id;
   return db.transaction(async (tx) => {
-    const inBook = inArray(visits.monumentId, await monumentsOfBook(tx, monumentId));
-    // The lock makes a sync that deletes this visit wait, and then find the entry.
+    // Sync takes the same lock, so an entry cannot slip in behind its visit's deletion, or past a limit.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+    const book = await monumentsOfBook(tx, monumentId);
     const [visit] = await tx
       .select({ monumentId: visits.monumentId })
       .from(visits)
-      .where(and(eq(visits.userId, author.id), eq(visits.id, visitId), not(visits.deleted), inBook))
-      .for('share');
-    if (!visit)
-      throw new Refusal(404, 'no_such_visit', 'You have no synced visit with this id at this monument');
+      .where(
+        and(
+          eq(visits.userId, userId),
+          eq(visits.id, visitId),
+          not(visits.deleted),
+          inArray(visits.monumentId, book),
+        ),
+      );
+    if (!visit) {
+      throw new Refusal(
+        404,
+        EntryRefusal.noSuchVisit,
+        'You have no synced visit with this id at this monument',
+      );
+    }
+    if ((await readOwnEntries(tx, userId, { visitId })).length > 0) {
+      throw new Refusal(409, EntryRefusal.alreadyWritten, 'This visit has its entry already');
+    }
+    const refusal = (await bookRefusal(tx, userId, book)) ?? (await authorRefusal(tx, userId, text, now));
+    if (refusal) throw refusal;
     const [entry] = await tx
       .insert(entries)
-      .values({ userId: author.id, visitId, monumentId: visit.monumentId, text, createdAt: now })
+      .values({ userId, visitId, monumentId: visit.monumentId, text, createdAt: now })
       .onConflictDoNothing()
       .returning();
-    if (!entry) throw new Refusal(409, 'already_written', 'This visit has its entry already');
-    return dated({ ...entry, displayName: author.displayName });
+    if (!entry) throw new Refusal(409, EntryRefusal.hidden, 'A curator has hidden the entry of this visit');
+    return entryView({ ...entry, displayName: author.displayName });
   });
 }
 
-export async function removeEntry(db: Database, userId: string, entryId: string): Promise<void> {
-  const removed = await db
-    .delete(entries)
-    .where(and(eq(entries.id, entryId), eq(entries.userId, userId)))
-    .returning({ id: entries.id });
-  if (removed.length === 0) throw notFound('entry of yours');
-}
-
-/** An entry goes when its visit is deleted, and moves when a manual visit's monument is corrected. */
+/**
+ * An entry goes when its visit is deleted. It moves when a manual visit's monument is corrected, unless it is hidden
+ * or the other book would not take it.
+ */
 export async function alignEntriesWithVisits(tx: Database, userId: string): Promise<void> {
-  const ofEntry = and(eq(visits.userId, userId), eq(visits.id, entries.visitId));
-  const isOwn = eq(entries.userId, userId);
-  await tx.delete(entries).where(and(isOwn, sql`(select ${visits.deleted} from ${visits} where ${ofEntry})`));
-  await tx
-    .update(entries)
-    .set({ monumentId: sql`${visits.monumentId}` })
-    .from(visits)
-    .where(and(isOwn, ofEntry, ne(visits.monumentId, entries.monumentId)));
+  const hasMoved = and(ne(visits.monumentId, entries.monumentId), not(entries.hidden));
+  const outdated = await tx
+    .select({ id: entries.id, monumentId: visits.monumentId, isDeleted: visits.deleted })
+    .from(entries)
+    .innerJoin(visits, and(eq(visits.userId, userId), eq(visits.id, entries.visitId)))
+    .where(and(eq(entries.userId, userId), isNull(entries.erasedDigest), or(visits.deleted, hasMoved)));
+
+  const deletedIds = outdated.filter(({ isDeleted }) => isDeleted).map(({ id }) => id);
+  if (deletedIds.length > 0) await removeEntries(tx, userId, inArray(entries.id, deletedIds));
+  for (const { id, monumentId } of outdated.filter(({ isDeleted }) => !isDeleted)) {
+    if (await bookRefusal(tx, userId, await monumentsOfBook(tx, monumentId))) continue;
+    await tx.update(entries).set({ monumentId }).where(eq(entries.id, id));
+  }
 }

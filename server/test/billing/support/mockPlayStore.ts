@@ -18,7 +18,8 @@ export async function mockPlayStore(now) {
   async function grantToken(form) {
     const { payload } = await jwtVerify(form.get('assertion'), serviceKeys.publicKey, {
       issuer: SERVICE_EMAIL,
-      audience: `${mock.url}/token`,
+      // The assertion names Google, wherever it is sent.
+      audience: 'https://oauth2.googleapis.com/token',
     });
     const isRight =
       form.get('grant_type') === 'urn:ietf:params:oauth:grant-type:jwt-bearer' &&

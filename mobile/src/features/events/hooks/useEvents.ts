@@ -1,4 +1,4 @@
-import { getEvent, getEventCalendar, getEventPage } from '@castles/core/api/events';
+import { getEvent, getEventCalendar, getEventPage, getMonumentEvents } from '@castles/core/api/events';
 import type { MonumentEvent } from '@castles/core/models/event';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -29,6 +29,13 @@ export function useEventCounts(month: string): UseQueryResult<Record<string, num
   return useQuery({
     queryKey: [QueryRoot.server, 'eventCounts', month],
     queryFn: async () => (await callServer(getEventCalendar, { params: { month } })).days,
+  });
+}
+
+export function useMonumentEvents(id: string): UseQueryResult<{ events: MonumentEvent[]; total: number }> {
+  return useQuery({
+    queryKey: [QueryRoot.server, 'monumentEvents', id],
+    queryFn: () => callServer(getMonumentEvents, { params: { id } }),
   });
 }
 

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '@/components/feedback/Failure';
 import { Notice } from '@/components/feedback/Notice';
 import { Page } from '@/components/ui/Page';
-import { PagedList } from '@/components/ui/PagedList';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { MonthGrid } from '../components/MonthGrid';
 import { useEventCounts, useEventPages } from '../hooks/useEvents';
-import { EventRow } from '../sections/EventRow';
+import { EventList } from '../sections/EventList';
 
 function Calendar(): ReactElement {
   const { t } = useTranslation('events');
@@ -19,7 +18,7 @@ function Calendar(): ReactElement {
   const counts = useEventCounts(monthOf(day));
   const pages = useEventPages({ day });
   return (
-    <PagedList
+    <EventList
       pages={pages}
       header={
         <>
@@ -27,8 +26,6 @@ function Calendar(): ReactElement {
           {!pages.error && <FailureBanner error={counts.error} onRetry={() => void counts.refetch()} />}
         </>
       }
-      row={(event) => <EventRow event={event} />}
-      moreLabel={t('showMore')}
       empty={<Notice glyph={CalendarDays} title={t('noneThatDay')} message={t('noneThatDayHint')} />}
     />
   );

@@ -1,3 +1,4 @@
+import { distanceM } from '@castles/core/geo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/feedback/Loaded';
@@ -12,6 +13,7 @@ import { useFormats } from '@/hooks/useFormats';
 import type { ScreenProps } from '@/navigation/screenSpec';
 import { goTo } from '@/services/navigation/goTo';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
+import { useSteadyPosition } from '@/features/catalogue/hooks/useSteadyPosition';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useVisited } from '@/data/visits/diary/useVisited';
 import { useEvent } from '../hooks/useEvents';
@@ -21,6 +23,7 @@ function EventFacts({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('events');
   const formats = useFormats();
   const visited = useVisited();
+  const { origin } = useSteadyPosition();
   const query = useEvent(id);
   const monument = useCatalogue().byId(query.data?.monumentId ?? '');
   return (
@@ -30,6 +33,9 @@ function EventFacts({ id }: { id: string }): ReactElement {
           <Heading kind="title">{event.title}</Heading>
           <Card>
             <FactRow label={t('when')} value={describeEventTime(event, formats)} />
+            {monument && origin && (
+              <FactRow label={t('distance')} value={formats.distance(distanceM(origin, monument))} />
+            )}
           </Card>
           {monument && (
             <MonumentRow

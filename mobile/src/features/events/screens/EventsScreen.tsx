@@ -8,13 +8,12 @@ import { Notice } from '@/components/feedback/Notice';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Page } from '@/components/ui/Page';
-import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Route } from '@/constants/routes';
 import { goTo } from '@/services/navigation/goTo';
-import { useAccess } from '@/data/plan/useAccess';
+import { useAccess, useWithPremium } from '@/data/plan/useAccess';
 import { useEventPages, useSettledQuery } from '../hooks/useEvents';
-import { EventRow } from '../sections/EventRow';
+import { EventList } from '../sections/EventList';
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation('events');
@@ -23,6 +22,7 @@ export function EventsScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const q = useSettledQuery(isFull ? typed : '');
   const pages = useEventPages({ q });
+  const openCalendar = useWithPremium('calendar', 'eventCalendar', () => goTo(Route.Calendar));
   const offerPremium = (): void => unlock('eventCalendar');
 
   return (
@@ -34,18 +34,16 @@ export function EventsScreen(): ReactElement {
             glyph={CalendarDays}
             label={t('calendar')}
             isLocked={!isFull}
-            onPress={() => unlock('eventCalendar', () => goTo(Route.Calendar))}
+            onPress={() => openCalendar()}
           />
           {!isFull && <Chip isLocked glyph={Search} label={t('search')} onPress={offerPremium} />}
         </ChipRow>
       </View>
-      <PagedList
+      <EventList
         key={q}
         pages={
           isFull ? pages : { ...pages, data: pages.data?.slice(0, FREE_CAPS.events), loadMore: undefined }
         }
-        row={(event) => <EventRow event={event} />}
-        moreLabel={t('showMore')}
         empty={
           q ? (
             <Notice glyph={Search} title={t('noMatch')} message={t('noMatchHint')} />

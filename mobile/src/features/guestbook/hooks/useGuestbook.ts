@@ -1,4 +1,4 @@
-import { deleteEntry, getGuestbook, getOwnEntries } from '@castles/core/api/guestbook';
+import { deleteEntry, getEntryOfVisit, getGuestbook } from '@castles/core/api/guestbook';
 import type { GuestbookEntry, OwnEntry } from '@castles/core/models/guestbook';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -27,22 +27,21 @@ export function useBookPages(monumentId: string): Pages<GuestbookEntry> {
   });
 }
 
-export function useOwnEntries(monumentId: string, isWanted: boolean): UseQueryResult<OwnEntry[]> {
-  const hasToken = useSession(({ token }) => token !== null);
-  return useQuery({
-    queryKey: [QueryRoot.server, BY_PEOPLE, 'ownEntries', monumentId],
-    queryFn: async () => (await callServer(getOwnEntries, { params: { monumentId } })).entries,
-    enabled: isWanted && hasToken,
+/** Null where the visit has no entry. It is not asked for a guest. */
+export function useEntryOfVisit(visitId: string): UseQueryResult<OwnEntry | null> {
+  const query = useQuery({
+    queryKey: [QueryRoot.server, BY_PEOPLE, 'entryOfVisit', visitId],
+    queryFn: async () => (await callServer(getEntryOfVisit, { params: { visitId } })).entry,
+    enabled: useSession(({ token }) => token !== null),
     refetchOnMount: 'always',
   });
-}
-
-/** A synced change to a visit can take its entry out of a book. */
-export function useRefetchAfterSync(hasOwnEntry: boolean): void {
-  useEffect(() => {
-    if (!hasOwnEntry) return undefined;
-    return onAppEvent('visitsChanged', ({ origin }) => origin === 'server' && void refetchWhatPeopleWrote());
-  }, [hasOwnEntry]);
+  // A synced change to the visit can move its entry to another book, or take it out.
+  const mayHaveEntry = query.isEnabled && query.data !== null;
+  useEffect(
+    () => (mayHaveEntry ? onAppEvent('visitsExchanged', () => void refetchWhatPeopleWrote()) : undefined),
+    [mayHaveEntry],
+  );
+  return query;
 }
 
 export const useDisplayName = (): string => useSession(({ user }) => user?.displayName ?? '');
@@ -55,6 +54,7 @@ export function useEntryWriting(
   return useMutation({
     mutationFn: (text: string) => writeEntry(monumentId, visitId, text),
     onSuccess: () => refetchWhatPeopleWrote().then(onWritten),
+    onError: () => void refetchWhatPeopleWrote(),
   });
 }
 

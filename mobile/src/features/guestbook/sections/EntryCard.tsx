@@ -10,7 +10,7 @@ import { Words } from '@/components/ui/Words';
 import { useFormats } from '@/hooks/useFormats';
 import { askToConfirm } from '@/services/feedback/dialogs';
 import { showToast } from '@/services/feedback/toasts';
-import { useOwnAccount } from '@/features/moderation/hooks/useModeration';
+import { useOwnUserId } from '@/features/moderation/hooks/useModeration';
 import { ReportButton } from '@/features/moderation/sections/ReportButton';
 import { useEntryDeletion } from '../hooks/useGuestbook';
 
@@ -21,7 +21,7 @@ export function EntryCard({ entry }: { entry: GuestbookEntry }): ReactElement {
   const { id, userId, displayName, text, createdAt } = entry;
   const { t } = useTranslation(['guestbook', 'common']);
   const formats = useFormats();
-  const isOwn = useOwnAccount().userId === userId;
+  const isOwn = useOwnUserId() === userId;
   const deletion = useEntryDeletion(() => showToast(t('deleted')));
 
   function askToDelete(): void {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/feedback/Banner';
-import { Shimmer } from '@/components/feedback/Shimmer';
 import { Section } from '@/components/ui/Section';
-import { useOwnEntries } from '../hooks/useGuestbook';
+import { BookUnavailable } from '../components/BookUnavailable';
+import { useEntryOfVisit } from '../hooks/useGuestbook';
 import { EntryCard } from './EntryCard';
 import { EntryWriter } from './EntryWriter';
 
@@ -16,18 +16,18 @@ export function WriteEntryPrompt({
   monumentId: string;
 }): ReactElement {
   const { t } = useTranslation('guestbook');
-  const { data, isLoading, isFetched } = useOwnEntries(monumentId, true);
-  const entry = data?.find((each) => each.visitId === visitId);
+  const query = useEntryOfVisit(visitId);
+  const entry = query.data;
   return (
     <Section title={t('title')}>
       {entry?.isHidden && <Banner kind="warning" message={t('hidden')} />}
-      {entry ? (
-        <EntryCard entry={entry} />
-      ) : isLoading && !isFetched ? (
-        <Shimmer rows={1} height={48} />
-      ) : (
-        <EntryWriter key={visitId} visitId={visitId} monumentId={monumentId} />
-      )}
+      {entry && <EntryCard entry={entry} />}
+      <EntryWriter
+        key={visitId}
+        visitId={visitId}
+        monumentId={monumentId}
+        whileUnknown={<BookUnavailable query={query} />}
+      />
     </Section>
   );
 }

@@ -5,7 +5,6 @@ import { callServer } from '@/data/session/callServer';
 import { QueryRoot } from '@/services/query/queryClient';
 import { readAgain } from '@/services/query/readAgain';
 import { useSession } from '@/data/session/sessionStore';
-import { requestSignIn } from '@/data/session/requestSignIn.service';
 
 /** Follows the root in the key of every query that a report, a block or an entry can change. */
 export const BY_PEOPLE = 'byPeople';
@@ -14,30 +13,19 @@ export function refetchWhatPeopleWrote(): Promise<void> {
   return readAgain([QueryRoot.server, BY_PEOPLE]);
 }
 
-interface Account {
-  userId: string | undefined;
-  /** Runs `action` now, or once a guest has signed in. */
-  withAccount(action?: () => void): void;
-}
-
-export function useOwnAccount(): Account {
-  return {
-    userId: useSession(({ user }) => user?.id),
-    withAccount: (action) => void requestSignIn().then((isSignedIn) => isSignedIn && action?.()),
-  };
-}
+export const useOwnUserId = (): string | undefined => useSession(({ user }) => user?.id);
 
 /** Sends a report or a block. `onDone` comes before the refetch, which takes the item off the screen. */
-export function useObjection(
-  onDone: (objection: Report | BlockedUser) => void,
+export function useReportOrBlock(
+  onDone: (request: Report | BlockedUser) => void,
 ): UseMutationResult<void, Error, Report | BlockedUser> {
   return useMutation({
-    mutationFn: (objection: Report | BlockedUser) =>
-      'reason' in objection
-        ? callServer(createReport, { body: objection })
-        : callServer(blockUser, { params: { userId: objection.id } }),
-    onSuccess(_, objection) {
-      onDone(objection);
+    mutationFn: (request: Report | BlockedUser) =>
+      'reason' in request
+        ? callServer(createReport, { body: request })
+        : callServer(blockUser, { params: { userId: request.id } }),
+    onSuccess(_, request) {
+      onDone(request);
       void refetchWhatPeopleWrote();
     },
   });

@@ -10,7 +10,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Words } from '@/components/ui/Words';
-import { useBlockedUsers, useOwnAccount, useUnblocking } from '../hooks/useModeration';
+import { Route } from '@/constants/routes';
+import { goTo } from '@/services/navigation/goTo';
+import { useBlockedUsers, useOwnUserId, useUnblocking } from '../hooks/useModeration';
 
 function BlockedRow({ user: { id, displayName } }: { user: BlockedUser }): ReactElement {
   const { t } = useTranslation('moderation');
@@ -51,14 +53,14 @@ function BlockedRows(): ReactElement {
 
 export function BlockedScreen(): ReactElement {
   const { t } = useTranslation('moderation');
-  const { userId, withAccount } = useOwnAccount();
+  const userId = useOwnUserId();
   return (
     <Page title={t('blockedPeople')}>
       {userId ? (
         <BlockedRows />
       ) : (
         <Notice glyph={UserX} title={t('needsAccount')}>
-          <Button label={t('signIn')} onPress={withAccount} />
+          <Button label={t('signIn')} onPress={() => goTo(Route.SignIn)} />
         </Notice>
       )}
     </Page>

@@ -13,8 +13,9 @@ import { ChoiceChips } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Words } from '@/components/ui/Words';
+import { useWithAccount } from '@/data/session/useIntent';
 import { showToast } from '@/services/feedback/toasts';
-import { useObjection, useOwnAccount } from '../hooks/useModeration';
+import { useReportOrBlock } from '../hooks/useModeration';
 
 interface ReportButtonProps {
   kind: ReportedKind;
@@ -29,7 +30,7 @@ function ReportSheet(props: ReportButtonProps & { onClose: () => void }): ReactE
   const { t } = useTranslation('moderation');
   const [reason, setReason] = useState<ReportReason>();
   const name = author.displayName;
-  const { mutate, isPending, error } = useObjection((sent) => {
+  const { mutate, isPending, error } = useReportOrBlock((sent) => {
     showToast('reason' in sent ? t('reported') : t('blocked', { name }));
     onClose();
     onGone?.();
@@ -66,16 +67,16 @@ function ReportSheet(props: ReportButtonProps & { onClose: () => void }): ReactE
 /** The flag on what another user wrote. */
 export function ReportButton(props: ReportButtonProps): ReactElement {
   const { t } = useTranslation('moderation');
-  const { withAccount } = useOwnAccount();
   // Rows are recycled, so the sheet remembers what it was opened for.
   const [subject, setSubject] = useState<ReportButtonProps>();
+  const open = useWithAccount(`report:${props.id}`, () => setSubject(props));
   return (
     <>
       <IconButton
         glyph={Flag}
         color="muted"
         label={t('open', { name: props.author.displayName })}
-        onPress={() => withAccount(() => setSubject(props))}
+        onPress={() => open()}
       />
       {subject && <ReportSheet {...subject} onClose={() => setSubject(undefined)} />}
     </>

@@ -13,8 +13,8 @@ export interface AppleConfig {
   keyId: string;
   privateKey: KeyObject;
   roots: readonly X509Certificate[];
-  /** The API's address for each environment that is accepted. */
-  urls: { Production: string; Sandbox?: string };
+  /** The API's address for each environment that Apple signs for. */
+  urls: { Production: string; Sandbox: string };
 }
 
 const transactionSchema = z.object({
@@ -79,6 +79,7 @@ function purchaseOf(transaction: Transaction, planId: PlanId, state: Subscriptio
     renewalPrice: null,
     periodEndsAt: new Date(transaction.expiresDate),
     accountId: transaction.appAccountToken?.toLowerCase(),
+    isTest: transaction.environment !== 'Production',
   };
 }
 
@@ -119,7 +120,8 @@ export function appleStore(config: AppleConfig): Store {
       const transaction = await readSigned(proof, transactionSchema);
       if (!transaction) throw badReceipt('it is no subscription signed by the App Store');
       if (transaction.bundleId !== config.bundleId) throw badReceipt('it is for another app');
-      if (!urls.get(transaction.environment)) throw badReceipt('it is a test purchase');
+      if (!urls.get(transaction.environment))
+        throw badReceipt('it comes from neither the App Store nor its sandbox');
       const planId = planOfProduct(transaction.productId);
       if (!planId) throw badReceipt('it is for another product');
       const purchase = purchaseOf(transaction, planId, 'active');

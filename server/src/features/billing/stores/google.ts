@@ -11,7 +11,6 @@ export interface GoogleConfig {
   apiUrl: string;
   serviceAccount: ServiceAccount;
   pushSender: PushSender;
-  acceptsTestPurchases: boolean;
 }
 
 /** It becomes part of an address, where a leading dot could name another resource. */
@@ -87,6 +86,7 @@ function purchaseOf(id: string, subscription: z.infer<typeof subscriptionSchema>
     periodEndsAt: hasBegun && item.expiryTime ? new Date(item.expiryTime) : null,
     accountId: account?.obfuscatedExternalAccountId,
     replacesId: hasBegun ? subscription.linkedPurchaseToken : undefined,
+    isTest: subscription.testPurchase !== undefined,
     needsAcknowledging:
       grantsPremium(state) && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
   };
@@ -122,10 +122,7 @@ export function googleStore(config: GoogleConfig): Store {
     async lookUp(token) {
       const answer = await ask('GET', `/subscriptionsv2/tokens/${token}`);
       if (NO_SUCH_PURCHASE.includes(answer.status)) return null;
-      const subscription = expectAnswer(answer, subscriptionSchema);
-      return subscription.testPurchase && !config.acceptsTestPurchases
-        ? null
-        : purchaseOf(token, subscription);
+      return purchaseOf(token, expectAnswer(answer, subscriptionSchema));
     },
 
     // Google refunds a purchase that is not acknowledged within three days.

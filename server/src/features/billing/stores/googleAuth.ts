@@ -1,8 +1,7 @@
 import type { KeyObject } from 'node:crypto';
-import { MINUTE_MS } from '@castles/core/durations';
-import { createRemoteJWKSet, errors, jwtVerify, SignJWT } from 'jose';
-import { z } from 'zod';
-import { askStore, expectAnswer, STORE_TIMEOUT_MS } from './askStore';
+import { type gaxios, JWT } from 'google-auth-library';
+import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
+import { STORE_TIMEOUT_MS } from './askStore';
 import { badNotification, StoreOutage } from './store';
 
 export interface ServiceAccount {
@@ -18,27 +17,24 @@ export interface PushSender {
   keysUrl: string;
 }
 
-const grantSchema = z.object({ access_token: z.string(), expires_in: z.number() });
-
-/** Gives the service account's access token, which is kept until a minute before it ends. */
 export function accessTokenSource({ email, privateKey, tokenUrl }: ServiceAccount): () => Promise<string> {
-  let kept = { token: '', untilMs: 0 };
+  const client = new JWT({
+    email,
+    key: privateKey.export({ type: 'pkcs8', format: 'pem' }).toString(),
+    scopes: 'https://www.googleapis.com/auth/androidpublisher',
+    transporterOptions: {
+      // The library has no setting for the token's address.
+      fetchImplementation: (_url, request) => fetch(tokenUrl, request),
+      timeout: STORE_TIMEOUT_MS,
+      // The app is waiting, and a purchase has its own schedule of checks.
+      retryConfig: { retry: 0 },
+    },
+  });
   return async () => {
-    if (Date.now() < kept.untilMs) return kept.token;
-    const assertion = await new SignJWT({ scope: 'https://www.googleapis.com/auth/androidpublisher' })
-      .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-      .setIssuer(email)
-      .setAudience(tokenUrl)
-      .setIssuedAt()
-      .setExpirationTime('5m')
-      .sign(privateKey);
-    const body = new URLSearchParams({
-      grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
-      assertion,
+    const { token } = await client.getAccessToken().catch((error: gaxios.GaxiosError) => {
+      throw new StoreOutage(`it gave no access token (${error.status ?? error.code ?? 'no usable answer'})`);
     });
-    const grant = expectAnswer(await askStore(tokenUrl, { method: 'POST', body }), grantSchema);
-    kept = { token: grant.access_token, untilMs: Date.now() + grant.expires_in * 1000 - MINUTE_MS };
-    return kept.token;
+    return token ?? '';
   };
 }
 

@@ -24,10 +24,12 @@ export interface Purchase {
   /** The purchase that this one takes the place of. */
   replacesId?: string;
   needsAcknowledging?: boolean;
+  /** A test account bought it, for nothing. */
+  isTest?: boolean;
 }
 
 /** A purchase as it stood at an instant. */
-export interface Sighting {
+export interface PurchaseSnapshot {
   purchase: Purchase;
   at: Date;
   /** It comes from a signed receipt, which knows nothing of grace or renewal, so it may only add time. */
@@ -37,7 +39,7 @@ export interface Sighting {
 export interface Store {
   manageUrl: string | null;
   /** Names a receipt's purchase. A signed receipt also tells how that stood when it was signed. */
-  readReceipt(proof: string): Promise<{ purchaseId: string; signed?: Sighting }>;
+  readReceipt(proof: string): Promise<{ purchaseId: string; signed?: PurchaseSnapshot }>;
   /** Null if the store knows no such purchase of Premium. Throws `StoreOutage` if it cannot say. */
   lookUp(purchaseId: string): Promise<Purchase | null>;
   acknowledge?(purchase: Purchase): Promise<void>;
