@@ -11,8 +11,6 @@ const OPEN_RULES = {
   browse: EVERYONE,
   signIn: EVERYONE,
   storeNotifications: EVERYONE,
-  gpsVisits: EVERYONE,
-  favourites: EVERYONE,
   account: SIGNED_IN,
   backup: SIGNED_IN,
   writeGuestbook: SIGNED_IN,

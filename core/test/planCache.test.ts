@@ -90,6 +90,6 @@ describe('the access table', () => {
   it('leaves a lapsed user all that a free one has', () => {
     const of = (audience) => Object.keys(ACCESS_RULES).filter((capability) => may(audience, capability));
     expect(of('lapsed')).toEqual(of('free'));
-    expect(of('lapsed')).toEqual(expect.arrayContaining(['gpsVisits', 'backup']));
+    expect(of('lapsed')).toEqual(expect.arrayContaining(['browse', 'backup']));
   });
 });

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Heading, Words } from '@/components/ui/Words';
-import { type Pitch, PITCH_GLYPHS } from './pitches';
-
-const BENEFITS = ['info', 'travel', 'diary', 'events', 'lists', 'content'] as const;
+import type { Benefit, Pitch } from '../types';
+import { IconList } from './IconList';
+import { PITCH_GLYPHS } from './pitches';
 
 /** The feature that opened the Paywall, then all that comes with it. */
-export function PaywallPitch({ pitch }: { pitch: Pitch }): ReactElement {
+export function PaywallPitch({ pitch, benefits }: { pitch: Pitch; benefits: Benefit[] }): ReactElement {
   const { t } = useTranslation('billing');
   return (
     <>
@@ -23,14 +23,19 @@ export function PaywallPitch({ pitch }: { pitch: Pitch }): ReactElement {
           <Words tone="quiet">{t(`pitch.${pitch}.line`)}</Words>
         </View>
       </View>
-      <View role="list" aria-label={t('benefits.title')} className="gap-1.5 py-1">
-        {BENEFITS.map((benefit) => (
-          <View key={benefit} role="listitem" className="flex-row items-center gap-2">
-            <Icon glyph={Check} size={18} color="primary" />
-            <Words className="flex-1">{t(`benefits.${benefit}`)}</Words>
-          </View>
-        ))}
-      </View>
+      <IconList
+        label={t('benefits')}
+        glyph={Check}
+        color="primary"
+        items={benefits.map(({ name, counts }) => ({
+          title: t(`benefit.${name}`),
+          detail: counts
+            .map(({ content, count }) =>
+              t(`content.${content}`, { number: count, monuments: t('atMonuments', { count }) }),
+            )
+            .join(' · '),
+        }))}
+      />
     </>
   );
 }

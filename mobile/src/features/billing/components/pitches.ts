@@ -1,4 +1,3 @@
-import type { PremiumCapability } from '@castles/core/access';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -8,17 +7,16 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import Images from 'lucide-react-native/icons/images';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Signpost from 'lucide-react-native/icons/signpost';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import SquareParking from 'lucide-react-native/icons/square-parking';
 import Users from 'lucide-react-native/icons/users';
 import type { Glyph } from '@/components/ui/Icon';
-
-export type Pitch = PremiumCapability | 'general';
+import type { Pitch } from '../types';
 
 export const PITCH_GLYPHS: Record<Pitch, Glyph> = {
   general: Castle,
   practicalInfo: Clock,
-  gettingThere: SquareParking,
+  gettingThere: Signpost,
   fullGallery: Images,
   fullGuestbook: BookOpenText,
   filters: SlidersHorizontal,

@@ -13,13 +13,12 @@ import { useWithAccount } from '@/data/session/useIntent';
 import { goTo } from '@/services/navigation/goTo';
 import { PaymentTerms, TermsSummary } from '../components/PaymentTerms';
 import { PaywallPitch } from '../components/PaywallPitch';
-import type { Pitch } from '../components/pitches';
 import { PlanChoice } from '../components/PlanChoice';
 import { StoreNote } from '../components/StoreNote';
 import { useCheckout } from '../hooks/usePurchases';
 import { useOffers } from '../hooks/useOffers';
-import { wasDeclined } from '../services/planSummary';
-import type { Offer, PlanSummary } from '../types';
+import { usePitch } from '../hooks/usePitch';
+import type { Offer, Pitch, PlanSummary } from '../types';
 import { RestorePurchases } from './RestorePurchases';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
@@ -29,6 +28,7 @@ export function PaywallOffers({ pitch, plan }: { pitch: Pitch; plan: PlanSummary
   const { t } = useTranslation('billing');
   const { t: common } = useTranslation();
   const { data: offers, isError, isFetching, refetch } = useOffers(plan.audience);
+  const promises = usePitch(pitch);
   const [planId, choosePlan] = useState<PlanId>('yearly');
   const { run: checkOut, isBusy, feedback } = useCheckout();
   const buy = useWithAccount<Offer>('buy', (shown) => {
@@ -52,8 +52,8 @@ export function PaywallOffers({ pitch, plan }: { pitch: Pitch; plan: PlanSummary
 
   return (
     <Page title={t('title')} footer={footer}>
-      {wasDeclined(plan) && <Banner kind="neutral" message={t('declined')} />}
-      <PaywallPitch pitch={pitch} />
+      {plan.wasDeclined && <Banner kind="neutral" message={t('declined')} />}
+      <PaywallPitch {...promises} />
       {!offers && (isFetching || !isError) && <Shimmer rows={1} height={150} />}
       {!offers && !isFetching && isError && (
         <Banner kind="error" message={t('storeUnreachable')}>

@@ -41,6 +41,11 @@ export function PlanNotice(): ReactNode {
         <Words kind="meta" tone="quiet">
           {message}
         </Words>
+        {kind === 'trialEnding' && (
+          <Words kind="label" tone="deep">
+            {t('notice.seeSummary')}
+          </Words>
+        )}
       </Pressable>
       <IconButton glyph={X} color="quiet" label={t('notice.dismiss')} onPress={dismiss} />
     </View>

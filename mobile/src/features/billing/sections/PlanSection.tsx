@@ -10,9 +10,9 @@ import { goTo } from '@/services/navigation/goTo';
 import { PlanFacts } from '../components/PlanFacts';
 import { manageSubscription } from '../hooks/usePurchases';
 import { usePlan } from '../hooks/usePlan';
-import { wasDeclined } from '../services/planSummary';
 import { PlanProblemView } from './PlanProblemView';
 import { RestorePurchases } from './RestorePurchases';
+import { TrialSummary } from './TrialSummary';
 
 /** The plan and the next step with it. */
 export function CurrentPlan(): ReactElement {
@@ -23,8 +23,9 @@ export function CurrentPlan(): ReactElement {
   return (
     <>
       {(hasPremium || !problem) && <PlanFacts plan={plan} />}
+      {plan.isTrialEnding && <TrialSummary />}
       {problem && <PlanProblemView problem={problem} />}
-      {!problem && wasDeclined(plan) && <Banner kind="neutral" message={t('declined')} />}
+      {!problem && plan.wasDeclined && <Banner kind="neutral" message={t('declined')} />}
       {!problem && hasPremium && (
         <Button kind="secondary" glyph={ExternalLink} label={t('manage')} onPress={manageSubscription} />
       )}

@@ -23,22 +23,23 @@ export function summarisePlan(plan: PlanState, hasToken: boolean): PlanSummary {
   const subscription = cache?.status.subscription ?? null;
   const endsAt = endOf(audience, subscription, cache?.status.entitlementExpiresAt ?? null);
   const daysLeft = endsAt ? Math.max(1, Math.ceil((Date.parse(endsAt) - now.getTime()) / DAY_MS)) : 0;
-  return { audience, subscription, now, endsAt, daysLeft, problem: problemOf(plan, hasToken) };
+  return {
+    audience,
+    subscription,
+    now,
+    endsAt,
+    daysLeft,
+    problem: problemOf(plan, hasToken),
+    // Offline, a trial that renews is believed past its end, and is then no longer ending.
+    isTrialEnding: audience === 'trial' && daysLeft <= TRIAL_NOTICE_DAYS && new Date(endsAt ?? 0) > now,
+    wasDeclined: audience === 'free' && subscription?.state === 'ended',
+  };
 }
-
-/** Offline, a trial that renews is believed past its end, and is then no longer ending. */
-export const isTrialEnding = ({ audience, daysLeft, endsAt, now }: PlanSummary): boolean =>
-  audience === 'trial' && daysLeft <= TRIAL_NOTICE_DAYS && new Date(endsAt ?? 0) > now;
-
-/** The latest purchase ended while it awaited approval, on an account that has never had Premium. */
-export const wasDeclined = ({ audience, subscription }: PlanSummary): boolean =>
-  audience === 'free' && subscription?.state === 'ended';
 
 export type NoticeKind = 'trialEnding' | 'lapsed' | 'grace' | 'onHold';
 
-export function noticeDue(plan: PlanSummary): NoticeKind | null {
-  const { audience, problem } = plan;
+export function noticeDue({ audience, problem, isTrialEnding }: PlanSummary): NoticeKind | null {
   if (problem) return problem === 'grace' || problem === 'onHold' ? problem : null;
-  if (isTrialEnding(plan)) return 'trialEnding';
+  if (isTrialEnding) return 'trialEnding';
   return audience === 'lapsed' ? 'lapsed' : null;
 }

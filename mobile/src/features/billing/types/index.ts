@@ -1,5 +1,7 @@
-import type { Audience } from '@castles/core/access';
+import type { Audience, PremiumCapability } from '@castles/core/access';
+import type { Coverage } from '@castles/core/api/catalogue';
 import type { PlanId, PlanStatus, Price, Receipt, Subscription } from '@castles/core/models/plan';
+import type { en } from '../locales/en';
 
 export interface Offer {
   planId: PlanId;
@@ -63,10 +65,23 @@ export interface PlanSummary {
   /** When the current period ends, or the last one did. */
   endsAt: string | null;
   daysLeft: number;
+  isTrialEnding: boolean;
+  /** The only purchase of this account ended while it awaited approval. */
+  wasDeclined: boolean;
 }
 
 /** What a purchase, a restore or a check came to, in words. */
 export interface Feedback {
   kind: 'success' | 'info' | 'neutral' | 'warning' | 'error';
   message: string;
+}
+
+/** What the Paywall leads with. */
+export type Pitch = PremiumCapability | 'general';
+
+export type Content = keyof Coverage & keyof typeof en.content;
+
+export interface Benefit {
+  name: keyof typeof en.benefit;
+  counts: { content: Content; count: number }[];
 }

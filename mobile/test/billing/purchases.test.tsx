@@ -9,7 +9,7 @@ import { callServer } from '@/data/session/callServer';
 import { CallFailure } from '@/services/api/failure';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import { useSession } from '@/data/session/sessionStore';
-import { openPhoneData, renderScreen } from './support/renderApp';
+import { openPhoneData, renderScreen } from '../support/renderApp';
 
 let mockAdapter = null;
 jest.mock('@/features/billing/services/storeAdapter', () => ({
