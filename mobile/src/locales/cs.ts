@@ -34,6 +34,7 @@ export const cs = {
   district: 'okres {{district}}',
   near: 'poblíž: {{near}}',
   region: Object.fromEntries(REGIONS.map((region) => [region, region])),
+  calendar: { previousMonth: 'Předchozí měsíc', nextMonth: 'Další měsíc', weekdays: 'Po Út St Čt Pá So Ne' },
   discard: { title: 'Zahodit změny?', confirm: 'Zahodit', cancel: 'Pokračovat v úpravách' },
   failure: {
     unreachable: 'Náš server není dostupný. Zkuste to za chvíli.',

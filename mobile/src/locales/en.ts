@@ -45,6 +45,7 @@ export const en = {
     'Ústecký kraj': 'Ústí Region',
     'Zlínský kraj': 'Zlín Region',
   },
+  calendar: { previousMonth: 'Previous month', nextMonth: 'Next month', weekdays: 'Mo Tu We Th Fr Sa Su' },
   discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
   failure: {
     unreachable: 'Our server cannot be reached. Try again in a moment.',
