@@ -6,7 +6,11 @@ export const PHOTO_LIMITS = {
   perVisit: 5,
   perAccount: 5000,
   bytes: 5 * 1024 * 1024,
+  bytesPerAccount: 3 * 1024 ** 3,
   pixels: 25_000_000,
+  /** A progressive JPEG is decoded whole, at 8 bytes a pixel. The app sends none. */
+  progressivePixels: 4_000_000,
+  uploadsAtOnce: 8,
   /** The longer side of a stored photo. */
   sidePx: 1600,
 } as const;
@@ -30,13 +34,17 @@ export const putVisitPhoto = {
   reply: z.object({ remoteKey: z.string() }),
 } satisfies Endpoint;
 
+/** The server encodes every photo itself, so one that lacks the end marker was cut off on its way. */
+const isWholeJpeg = (reply: unknown): boolean =>
+  reply instanceof Uint8Array && reply[reply.length - 2] === 0xff && reply[reply.length - 1] === 0xd9;
+
 export const getVisitPhoto = {
   method: 'GET',
   path: '/media/:visitPhotoId',
   summary: 'The JPEG, for its owner only',
   access: 'backup',
   params,
-  reply: z.custom<Uint8Array<ArrayBuffer>>((reply) => reply instanceof Uint8Array),
+  reply: z.custom<Uint8Array<ArrayBuffer>>(isWholeJpeg),
 } satisfies Endpoint;
 
 export const deleteVisitPhoto = {

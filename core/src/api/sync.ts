@@ -1,8 +1,18 @@
 import { z } from 'zod';
+import { instantSchema } from '../models/primitives';
 import { visitSchema } from '../models/visit';
 import type { Endpoint } from './endpoint';
 
 export const MAX_VISITS_PER_CALL = 1000;
+
+/** What one account may store. Deleted visits count, since their tombstones are kept. */
+export const DIARY_LIMITS = {
+  visits: 200_000,
+  /** Of notes and their history. */
+  textBytes: 50 * 1024 * 1024,
+  /** GPS visits to one monument on one day. */
+  perMonumentAndDay: 100,
+} as const;
 
 export const REJECTION_CODES = [
   'invalid',
@@ -12,6 +22,8 @@ export const REJECTION_CODES = [
   'premium_required',
   'future_date',
   'too_early',
+  'account_full',
+  'day_full',
 ] as const;
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 
@@ -19,7 +31,7 @@ export const sentVisitSchema = visitSchema.extend({
   hasPhotos: z
     .boolean()
     .nullish()
-    .describe('It has photos, uploaded or not, so it is never a mere duplicate'),
+    .describe('It has photos that the caller cannot move to another visit, so it is never merged'),
 });
 export type SentVisit = z.infer<typeof sentVisitSchema>;
 
@@ -48,6 +60,14 @@ export const syncVisits = {
       .describe(
         'The caller keeps every visit: it gets no echo of its own, and an unknown cursor only `reset`',
       ),
+    knownFields: z
+      .int()
+      .min(1)
+      .max(999)
+      .optional()
+      .describe(
+        'How many fields the caller keeps of a visit. With it come histories; when it grows, all visits',
+      ),
   }),
   reply: z.object({
     cursor: z.string(),
@@ -61,3 +81,11 @@ export const syncVisits = {
 
 export type SyncRequest = z.output<typeof syncVisits.body>;
 export type SyncReply = z.output<typeof syncVisits.reply>;
+
+export const getTime = {
+  method: 'GET',
+  path: '/time',
+  summary: "The server's clock, by which a phone corrects its own",
+  access: 'browse',
+  reply: z.object({ now: instantSchema }),
+} satisfies Endpoint;

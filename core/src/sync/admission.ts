@@ -3,8 +3,10 @@ import { type RejectionCode, type SentVisit, sentVisitSchema } from '../api/sync
 import { CHECK_IN_LIMITS } from '../checkIn';
 import { distanceM, type Position } from '../geo';
 import { manualDateProblem } from '../manualVisit';
-import type { Visit } from '../models/visit';
-import { utcStamp } from './versions';
+import { NOTE_RULE, type Visit, VISIT_FIELD_LIST } from '../models/visit';
+import { textProblem } from '../textRules';
+import { isTombstone, type StoredVisit } from './storedVisit';
+import { isEditable, utcStamp } from './versions';
 
 /** Wider than the check-in radius, since a monument's position can be corrected while a visit waits. */
 const FIX_SLACK_M = 1000;
@@ -23,6 +25,8 @@ const UTC_STAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
 const stored = (time: string): string =>
   time.length === UTC_STAMP_LENGTH && time.endsWith('Z') ? time : utcStamp(time);
 
+const TIME_FIELDS = VISIT_FIELD_LIST.filter(({ type }) => type === 'instant');
+
 const compiledVisitSchema = z.compile(sentVisitSchema);
 
 /** What a caller sent, with its id and times in their stored form; null if it is no visit. */
@@ -30,9 +34,10 @@ export function readSentVisit(sent: unknown): SentVisit | null {
   const visit = compiledVisitSchema.safeParse(sent).data;
   if (!visit) return null;
   visit.id = visit.id.toLowerCase();
-  for (const field of ['visitedAt', 'createdAt', 'updatedAt'] as const) {
-    visit[field] = stored(visit[field]);
-    if (!STORABLE_YEAR.test(visit[field])) return null;
+  const values: Record<string, unknown> = visit;
+  for (const { name } of TIME_FIELDS) {
+    const time = values[name];
+    if (typeof time === 'string' && !STORABLE_YEAR.test((values[name] = stored(time)))) return null;
   }
   return visit;
 }
@@ -40,6 +45,7 @@ export function readSentVisit(sent: unknown): SentVisit | null {
 export interface AdmissionFacts {
   now: Date;
   monuments: ReadonlyMap<string, Position>;
+  /** Whether a change that needs Premium, and was made at that instant, is accepted now. */
   wasEntitled(instant: Date): boolean;
 }
 
@@ -58,14 +64,23 @@ function manualProblem(visit: Visit, isNew: boolean, facts: AdmissionFacts): Rej
 
 /** Why a version may not replace `held`, if it may not. A deletion is always admitted. */
 export function refusalOf(
-  visit: Visit,
-  held: Visit | undefined,
+  visit: StoredVisit,
+  held: StoredVisit | undefined,
   facts: AdmissionFacts,
 ): RejectionCode | null {
-  if (visit.deleted) return null;
-  // A fix is checked once, so that a note can still be edited after the monument has moved.
-  if (visit.method === 'gps' && held?.lat != null) return null;
+  if (isTombstone(visit)) return null;
+  if (visit.note && visit.note !== held?.note && textProblem(visit.note, NOTE_RULE)) return 'invalid';
+  if (held && !isTombstone(held)) {
+    const isEdited = VISIT_FIELD_LIST.some(
+      (field) => isEditable(field, held) && (visit[field.name] ?? null) !== (held[field.name] ?? null),
+    );
+    // A fix is checked once, so that a note can still be edited after the monument has moved.
+    if (visit.method === 'gps' || !isEdited) return null;
+  }
   const monument = facts.monuments.get(visit.monumentId);
   if (!monument) return 'unknown_monument';
-  return visit.method === 'gps' ? fixProblem(visit, monument) : manualProblem(visit, !held, facts);
+  if (visit.method === 'manual') return manualProblem(visit, !held, facts);
+  // A visit that was deleted and taken back has lost its fix for good.
+  const wasTakenBack = visit.lat == null && (visit.history?.edits.length ?? 0) > 2;
+  return wasTakenBack ? null : fixProblem(visit, monument);
 }

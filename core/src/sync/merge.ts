@@ -1,16 +1,19 @@
 import type { RejectionCode, SentVisit } from '../api/sync';
-import { pragueDay } from '../pragueTime';
+import type { Visit } from '../models/visit';
 import { type AdmissionFacts, latestBelievable, refusalOf } from './admission';
-import { type StoredVisit, UNWRITTEN } from './storedVisit';
-import { stampAfter, tombstoneOf, utcStamp, winsOver } from './versions';
-
-const CLAMPED_STAMPS_KEPT = 16;
-
-/** Ends `clampedStamps` when the held version's own stamp was believed. */
-const NOT_CLAMPED = '';
-
-/** Stamps from the future that are this close are taken to come from one clock, and so to be in order. */
-const OVERTAKING_MS = 3_600_000;
+import { historyOf, joinedEdits, keptNotes, knowsOf, lastEditOf, withHistory } from './history';
+import { withImpliedHistory } from './impliedHistory';
+import { dayKeyOf, type StoredVisit, UNWRITTEN } from './storedVisit';
+import {
+  isEditable,
+  isSameVersion,
+  mapFields,
+  stampAfter,
+  tombstoneOf,
+  utcStamp,
+  winsOver,
+  withAbsentKept,
+} from './versions';
 
 export interface MergeFacts extends AdmissionFacts {
   /** The sender has pulled every change up to this value of the user's counter. */
@@ -30,71 +33,72 @@ export interface Merge {
   rejected: { id: string; code: RejectionCode }[];
 }
 
-/** A clamped stamp gets a new time at each arrival, so a request that is repeated or late must be known by it. */
-function isHeardBefore(claimed: string, isFuture: boolean, held: StoredVisit, seenSeq: number): boolean {
-  const heard = held.clampedStamps;
-  if (!heard) return false;
-  // The visit as first recorded is older than any other version of it.
-  if (claimed === held.createdAt || heard.includes(claimed)) return true;
-  const mayBeLate = isFuture && held.seq > seenSeq;
-  return (
-    mayBeLate &&
-    heard.some((stamp, index) => {
-      const leadMs = Date.parse(stamp) - Date.parse(claimed);
-      return leadMs > 0 && (leadMs < OVERTAKING_MS || index === heard.length - 1);
-    })
+/** A version never loses to one that it was built on or has beaten. Between any others the stamps decide. */
+function replaces(sent: Visit, held: Visit): boolean {
+  const [sentEdit, heldEdit] = [lastEditOf(sent), lastEditOf(held)];
+  const knowsHeld = heldEdit === held.id || knowsOf(sent, heldEdit);
+  const isKnown = sentEdit === sent.id || knowsOf(held, sentEdit);
+  if (knowsHeld !== isKnown) return knowsHeld;
+  if (!isKnown) return winsOver(sent, held);
+  // They are one edit, or were judged twice because a backup was restored: the better informed one stands.
+  const lead = historyOf(sent).edits.length - historyOf(held).edits.length;
+  return lead > 0 || (lead === 0 && sent.updatedAt === held.updatedAt && winsOver(sent, held));
+}
+
+/** The winner, with every note of the loser that it did not knowingly replace. */
+function joined(winner: Visit, loser: Visit): Visit {
+  const [won, lost] = [historyOf(winner), historyOf(loser)];
+  const addedOnlyPhotos = knowsOf(loser, won.contentEdit) && !knowsOf(winner, lost.contentEdit);
+  const [source, other] =
+    addedOnlyPhotos && !winner.deleted && !loser.deleted ? [loser, winner] : [winner, loser];
+  const content = {
+    ...withAbsentKept(source, other),
+    updatedAt: winner.updatedAt,
+    history: historyOf(source),
+  };
+  return withHistory(winner.deleted ? tombstoneOf(content) : content, {
+    edits: joinedEdits(winner, loser),
+    displacedNotes: keptNotes(winner, loser),
+    deletedPhotos: [...won.deletedPhotos, ...lost.deletedPhotos],
+  });
+}
+
+/** The sent version, with what no edit may change taken from the held one. */
+function withinEditRights(sent: Visit, held: Visit): Visit {
+  return mapFields(sent, (field) =>
+    // A tombstone has lost its fix, so the edit that brings the visit back supplies it.
+    field.changedBy === 'sync' || isEditable(field, held)
+      ? sent[field.name]
+      : (held[field.name] ?? sent[field.name]),
   );
 }
 
-/** The sent version with what never changes taken from the held one. */
-function versionOf(sent: SentVisit, held: StoredVisit | undefined, updatedAt: string): StoredVisit {
-  const { method, createdAt } = held ?? sent;
-  const settled = method === 'gps' ? held : undefined;
-  const { monumentId, visitedAt } = settled ?? sent;
-  // A tombstone has lost its fix, so the edit that brings the visit back supplies it.
-  const { lat = null, lon = null, accuracyM = null } = settled?.lat == null ? sent : settled;
-  const version = {
-    id: sent.id,
-    monumentId,
-    visitedAt,
-    method,
-    lat,
-    lon,
-    accuracyM,
-    note: sent.note ?? null,
-    createdAt,
-    updatedAt,
-    deleted: false,
-    duplicate: false,
-    dayKey: method === 'gps' && !sent.deleted ? `${monumentId} ${pragueDay(visitedAt)}` : null,
-    clampedStamps: held?.clampedStamps ?? null,
-    seq: UNWRITTEN,
-  };
-  return sent.deleted ? tombstoneOf(version) : version;
+/** Its history names the edit by the stamp that was sent, so a repeated request is still recognised. */
+const restamped = (sent: Visit, updatedAt: string): Visit => ({
+  ...sent,
+  history: historyOf(sent),
+  updatedAt,
+});
+
+function unwritten(version: Visit): StoredVisit {
+  return { ...version, mergedInto: null, duplicate: false, dayKey: dayKeyOf(version), seq: UNWRITTEN };
 }
 
-/** The version that takes the place of `held`, or null if `held` stays. */
-function successorOf(
-  sent: SentVisit,
-  held: StoredVisit | undefined,
-  { now, seenSeq }: MergeFacts,
-  horizon: string,
-): StoredVisit | null {
-  // A photo can be added while its visit is being set aside as a duplicate, and must bring it back.
-  if (held?.duplicate && sent.hasPhotos && !sent.deleted) {
-    return versionOf(sent, held, stampAfter(held.updatedAt, now));
-  }
-  const isFuture = sent.updatedAt > horizon;
-  if (held && isHeardBefore(sent.updatedAt, isFuture, held, seenSeq)) return null;
-  const clamped = (): string => (held ? stampAfter(held.updatedAt, now) : utcStamp(now));
-  const version = versionOf(sent, held, isFuture ? clamped() : sent.updatedAt);
-  const heard = version.clampedStamps?.filter((stamp) => stamp !== NOT_CLAMPED);
-  if (isFuture || heard) {
-    version.clampedStamps = [...(heard ?? []), isFuture ? sent.updatedAt : NOT_CLAMPED].slice(
-      -CLAMPED_STAMPS_KEPT,
-    );
-  }
-  return !held || winsOver(version, held) ? version : null;
+/** What is stored in place of `held`; that same object if nothing changes. */
+function successorOf(sent: SentVisit, held: StoredVisit, isFuture: boolean, facts: MergeFacts): StoredVisit {
+  const isDuplicate = held.duplicate && held.dayKey !== null;
+  const rival = { ...held, history: historyOf(held), deleted: held.deleted && !isDuplicate };
+  const told = sent.history ? sent : withImpliedHistory(sent, rival, facts.seenSeq, isFuture);
+  if (!told) return held;
+  const clamped = knowsOf(rival, lastEditOf(told)) ? held.updatedAt : stampAfter(held.updatedAt, facts.now);
+  const version = withinEditRights(isFuture ? restamped(told, clamped) : told, held);
+  const result = replaces(version, rival) ? joined(version, rival) : joined(rival, version);
+
+  // An app that sends `hasPhotos` cannot move them to another visit, so its duplicate comes back.
+  const staysDuplicate = isDuplicate && !result.deleted && !sent.hasPhotos;
+  if (isSameVersion(result, rival) && staysDuplicate === isDuplicate) return held;
+  const { deleted, duplicate, mergedInto } = held;
+  return { ...unwritten(result), ...(staysDuplicate && { deleted, duplicate, mergedInto }) };
 }
 
 /** Decides, for each sent visit, between it and the stored version. Merging a batch again changes nothing. */
@@ -112,25 +116,19 @@ export function mergeVisits(
   for (const sent of batch) {
     const before = storedById.get(sent.id);
     const held = changes.get(sent.id)?.after ?? before;
-    const after = successorOf(sent, held, facts, horizon);
-    const code = after && refusalOf(after, held, facts);
+    const version = sent.deleted ? tombstoneOf(sent) : sent;
+    const isFuture = sent.updatedAt > horizon;
+    const after = held
+      ? successorOf(version, held, isFuture, facts)
+      : unwritten(isFuture ? restamped(version, utcStamp(facts.now)) : version);
+    const code = after !== held && refusalOf(after, held, facts);
     if (code) rejected.push({ id: sent.id, code });
-    else if (after) changes.set(sent.id, { sent, before, after });
-    else if (before && !isAsSent(before, sent)) upheld.add(before);
+    else if (after !== held) changes.set(sent.id, { sent, before, after });
+    else if (before && !isSameVersion(before, sent)) upheld.add(before);
   }
   return {
     changes: [...changes.values()],
     upheld: [...upheld].filter(({ id }) => !changes.has(id)),
     rejected,
   };
-}
-
-const COMPARED_FIELDS = [
-  ...['updatedAt', 'deleted', 'note', 'monumentId', 'visitedAt'],
-  ...['method', 'lat', 'lon', 'accuracyM', 'createdAt'],
-] as const;
-
-/** Whether the sender already has exactly what is stored. */
-export function isAsSent(stored: StoredVisit, sent: SentVisit): boolean {
-  return COMPARED_FIELDS.every((field) => (stored[field] ?? null) === (sent[field] ?? null));
 }

@@ -1,34 +1,114 @@
+/** One monument on one Prague day is one GPS visit, however many phones recorded it. */
+import type { Visit } from '../models/visit';
+import {
+  historyOf,
+  joinedEdits,
+  keptNotes,
+  knowsOf,
+  lastEditOf,
+  notesOf,
+  withHistory,
+  withNotesForgotten,
+} from './history';
 import type { Change } from './merge';
-import { type StoredVisit, UNWRITTEN } from './storedVisit';
-import { stampAfter, tombstoneOf } from './versions';
+import { isTombstone, type StoredVisit, UNWRITTEN } from './storedVisit';
+import { isSameVersion, stampAfter, tombstoneOf } from './versions';
 
 const isInDiary = (visit: StoredVisit | undefined): boolean => visit !== undefined && !visit.deleted;
 
-/** The day that a change adds a GPS visit to, or takes one from. */
-function dayOf({ before, after }: Change): string | null {
-  return isInDiary(before) === isInDiary(after) ? null : (after.dayKey ?? before?.dayKey ?? null);
-}
+/** The day to be settled again after a change. An edit to a visit that stays in the diary has none. */
+const dayOf = ({ before, after }: Change): string | null =>
+  isInDiary(before) && isInDiary(after) ? null : after.dayKey;
 
 export function daysAffectedBy(changes: readonly Change[]): string[] {
-  return [...new Set(changes.flatMap((change) => dayOf(change) ?? []))];
+  return [...new Set(changes.map(dayOf))].filter((day) => day !== null);
 }
 
-const carriesMore = ({ sent }: Change): boolean => Boolean(sent.note?.trim() || sent.hasPhotos);
-
-/**
- * What becomes of a day's duplicates when its last visit is deleted. One recorded after that deletion was made,
- * and unknown to the device that made it, was never a duplicate and returns. Otherwise they give up their fix.
- */
-function afterLastVisit(duplicates: StoredVisit[], deletions: Change[], seenSeq: number): StoredVisit[] {
-  const heir = duplicates.find(
-    ({ seq, updatedAt }) => seq > seenSeq && deletions.every(({ after }) => after.updatedAt < updatedAt),
+/** `survivor` with the notes of `other`. It keeps its own note, or takes the other's; any further one is displaced. */
+function withNotesOf(survivor: StoredVisit, other: StoredVisit): StoredVisit {
+  const notes = keptNotes(survivor, other);
+  const ownNoteOf = (visit: Visit): typeof notes => notes.filter(({ text }) => text === visit.note);
+  const [note] = [...ownNoteOf(survivor), ...ownNoteOf(other)];
+  const isTakenOver = note && note.text !== survivor.note;
+  return withHistory(
+    { ...survivor, note: note?.text ?? null },
+    {
+      edits: joinedEdits(survivor, other),
+      displacedNotes: notes,
+      ...(isTakenOver && { noteEdit: note.editId, contentEdit: note.editId }),
+    },
   );
-  if (!heir) return duplicates.map((visit) => ({ ...tombstoneOf(visit), dayKey: null, seq: UNWRITTEN }));
-  const updatedAt = stampAfter(heir.updatedAt, heir.updatedAt);
-  return [{ ...heir, deleted: false, duplicate: false, updatedAt, seq: UNWRITTEN }];
 }
 
-function groupByDay<Item>(items: readonly Item[], day: (item: Item) => string | null): Map<string, Item[]> {
+/** A change that the server makes as a consequence of a deletion. */
+function withServerEdit(visit: StoredVisit, updatedAt: string): StoredVisit {
+  const history = historyOf(visit);
+  const editId = `${updatedAt}+${visit.id.slice(0, 8)}`;
+  return withHistory({ ...visit, history, updatedAt }, { edits: [...history.edits, editId] });
+}
+
+function deletedWith(visit: StoredVisit, tombstone: StoredVisit): StoredVisit {
+  const gone = withHistory(tombstoneOf(visit), { displacedNotes: notesOf(visit) });
+  const updatedAt = stampAfter(visit.updatedAt, tombstone.updatedAt);
+  return withServerEdit({ ...gone, duplicate: false, mergedInto: null }, updatedAt);
+}
+
+/** A duplicate that was recorded after the day's visit was deleted, unknown to the deleter, was never a duplicate. */
+function heirAmong(duplicates: StoredVisit[], changes: Change[], seenSeq: number): StoredVisit | undefined {
+  const deletions = changes.filter(({ sent, after }) => sent.deleted && isTombstone(after));
+  const heir = duplicates.find((visit) =>
+    deletions.every(({ sent, after }) => {
+      const wasKnown = sent.history ? knowsOf(sent, lastEditOf(visit)) : visit.seq <= seenSeq;
+      return !wasKnown && after.updatedAt < visit.updatedAt;
+    }),
+  );
+  if (!heir) return undefined;
+  const returned = { ...heir, deleted: false, duplicate: false, mergedInto: null };
+  return withServerEdit(returned, stampAfter(heir.updatedAt, heir.updatedAt));
+}
+
+/** All the visits of one day as they should be. Those that are to be written first come first. */
+function settleDay(visits: StoredVisit[], changes: Change[], seenSeq: number): StoredVisit[] {
+  const tombstones = visits.filter(isTombstone);
+  const deleterOf = (visit: StoredVisit): StoredVisit | undefined =>
+    tombstones.find((tombstone) => knowsOf(tombstone, lastEditOf(visit)));
+  // A visit that is in the diary already stays, and so does one whose app cannot move its photos.
+  const mayBeMerged = ({ id, duplicate }: StoredVisit): boolean =>
+    duplicate || changes.some(({ sent }) => sent.id === id && !sent.hasPhotos);
+
+  const isArrival = ({ id }: StoredVisit): boolean => changes.some(({ sent }) => sent.id === id);
+  const live = visits.filter((visit) => isInDiary(visit) && !deleterOf(visit));
+  const duplicates = visits.filter(({ duplicate }) => duplicate);
+  let survivor =
+    live.find((visit) => !isArrival(visit)) ?? live[0] ?? heirAmong(duplicates, changes, seenSeq);
+
+  const merged: StoredVisit[] = [];
+  const gone = [...tombstones];
+  for (const visit of visits) {
+    if (isTombstone(visit) || visit.id === survivor?.id) continue;
+    const deleter = deleterOf(visit) ?? (survivor ? undefined : tombstones[0]);
+    if (deleter) gone.unshift(deletedWith(visit, deleter));
+    else if (survivor && mayBeMerged(visit)) {
+      survivor = withNotesOf(survivor, visit);
+      merged.push({ ...visit, deleted: true, duplicate: true, mergedInto: survivor.id });
+    }
+  }
+
+  // A displaced note is shown once: on the day's visit, or else on one of its tombstones.
+  for (const [place, tombstone] of gone.entries()) {
+    const keepers = gone.filter((other) => other !== tombstone && knowsOf(other, tombstone.id));
+    if (survivor && (knowsOf(survivor, tombstone.id) || knowsOf(tombstone, survivor.id))) {
+      survivor = withNotesOf(survivor, tombstone);
+      keepers.push(survivor);
+    }
+    gone[place] = withNotesForgotten(tombstone, (editId) =>
+      keepers.some((keeper) => knowsOf(keeper, editId)),
+    );
+  }
+  return [...(survivor ? [survivor] : []), ...merged, ...gone.reverse()];
+}
+
+function groupByDay<Item>(items: Iterable<Item>, day: (item: Item) => string | null): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = day(item);
@@ -37,33 +117,23 @@ function groupByDay<Item>(items: readonly Item[], day: (item: Item) => string | 
   return groups;
 }
 
-/**
- * One GPS visit to a monument on a day: a further one is set aside unless it has a note or photos. A visit that is
- * in the diary already always stays. `stored` holds the visits of `daysAffectedBy(changes)`. Gives all to be written.
- */
+/** Gives all that is to be written. `stored` holds the visits of `daysAffectedBy(changes)`. */
 export function settleDays(
   changes: readonly Change[],
   stored: readonly StoredVisit[],
   seenSeq: number,
 ): StoredVisit[] {
   const written = new Map(changes.map(({ after }) => [after.id, after]));
-  const storedByDay = groupByDay(stored, ({ dayKey }) => dayKey);
+  const visits = [...stored.filter(({ id }) => !written.has(id)), ...written.values()];
+  const crowded = [...groupByDay(visits, ({ dayKey }) => dayKey)].filter(([, ofDay]) => ofDay.length > 1);
+  const changesByDay = groupByDay(crowded.length > 0 ? changes : [], dayOf);
 
-  for (const [day, dayChanges] of groupByDay(changes, dayOf)) {
-    const known = storedByDay.get(day) ?? [];
-    const leaving = new Set(dayChanges.map(({ after }) => after.id));
-    const staying = known.filter(({ id }) => !leaving.has(id));
-    let hasVisit = staying.some(isInDiary);
-
-    for (const arrival of dayChanges.filter(({ after }) => isInDiary(after))) {
-      const { after } = arrival;
-      if (hasVisit && !carriesMore(arrival))
-        written.set(after.id, { ...after, deleted: true, duplicate: true });
-      hasVisit = true;
+  for (const [day, ofDay] of crowded) {
+    const dayChanges = changesByDay.get(day);
+    for (const visit of dayChanges ? settleDay(ofDay, dayChanges, seenSeq) : []) {
+      const isUnchanged = ofDay.some((before) => isSameVersion(before, visit));
+      if (written.delete(visit.id) || !isUnchanged) written.set(visit.id, { ...visit, seq: UNWRITTEN });
     }
-    if (hasVisit) continue;
-    const duplicates = staying.filter(({ id }) => !written.has(id));
-    for (const visit of afterLastVisit(duplicates, dayChanges, seenSeq)) written.set(visit.id, visit);
   }
   return [...written.values()];
 }

@@ -1,9 +1,14 @@
 import type { Capability } from '@castles/core/access';
+import type { Visit } from '@castles/core/models/visit';
 
 interface AppEvents {
-  /** After the commit. `local` changes are the user's own, and wait to be sent. */
+  /** Visits or photos have changed in this phone's database, so what was read of them is out of date. */
+  diaryChanged: void;
+  /** The server has taken or given visits. */
+  visitsExchanged: { pulled: readonly Visit[] };
+  /** @deprecated Nothing emits it. */
   visitsChanged: { origin: 'local' | 'server' };
-  /** Something other than a visit waits to be sent: a photo, a list. */
+  /** A change of any kind has been committed, and waits to be sent. */
   syncWanted: void;
   /** The server answered 401 to this token. */
   tokenRefused: { token: string };
@@ -14,6 +19,8 @@ interface AppEvents {
 type Listener<Name extends keyof AppEvents> = (event: AppEvents[Name]) => void;
 
 const listeners: { [Name in keyof AppEvents]: Set<Listener<Name>> } = {
+  diaryChanged: new Set(),
+  visitsExchanged: new Set(),
   visitsChanged: new Set(),
   syncWanted: new Set(),
   tokenRefused: new Set(),

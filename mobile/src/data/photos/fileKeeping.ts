@@ -1,4 +1,5 @@
 import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { logError } from '@/services/errors/logError';
 import type { Jpeg } from './types';
 import { photoFiles } from './photoFiles';
 import { fileNameOf } from './photoStore';
@@ -12,8 +13,14 @@ const held = new Set<string>();
 export async function holdFile(photoId: string, jpeg: Jpeg): Promise<void> {
   const name = fileNameOf(photoId);
   held.add(name);
-  await phoneDatabase.run('INSERT INTO unwanted_files VALUES (?)', name);
-  await photoFiles.write(name, jpeg);
+  await phoneDatabase.run('INSERT INTO unwanted_files (name) VALUES (?)', name);
+  try {
+    await photoFiles.write(name, jpeg);
+  } catch (error) {
+    // A full disk can leave half of it.
+    await photoFiles.remove(name);
+    throw error;
+  }
 }
 
 /** From now on these files stay only if a row names them. */
@@ -24,7 +31,9 @@ export function releaseFiles(photoIds: readonly string[]): Promise<void> {
 
 async function removeUnwanted(): Promise<void> {
   const listed = await phoneDatabase.all<{ entry: number; name: string; isNamed: number | null }>(
-    'SELECT rowid AS entry, name, name IN (SELECT file_name FROM visit_photos) AS isNamed FROM unwanted_files',
+    `SELECT rowid AS entry, name,
+       name IN (SELECT file_name FROM visit_photos UNION ALL SELECT file_name FROM draft_files) AS isNamed
+     FROM unwanted_files`,
   );
   const due = listed.filter(({ name }) => !held.has(name));
   if (due.length === 0) return;
@@ -39,5 +48,7 @@ let sweeping = Promise.resolve();
 
 /** Removes the files of deleted photos. After a failure they stay listed for the next sweep. */
 export function sweepFiles(): Promise<void> {
-  return (sweeping = sweeping.then(removeUnwanted).catch(() => undefined));
+  return (sweeping = sweeping
+    .then(removeUnwanted)
+    .catch((error: unknown) => logError('removing photo files', error)));
 }

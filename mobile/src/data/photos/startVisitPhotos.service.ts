@@ -3,5 +3,5 @@ import { sweepFiles } from './fileKeeping';
 
 export function startVisitPhotos(): void {
   void sweepFiles();
-  onAppEvent('visitsChanged', () => void sweepFiles());
+  onAppEvent('diaryChanged', () => void sweepFiles());
 }

@@ -2,18 +2,19 @@ import { getVisitPhoto } from '@castles/core/api/media';
 import { callServer } from '@/data/session/callServer';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import { currentOwner } from '@/data/session/sessionStore';
+import { trustedNow } from '@/data/sync/trustedTime';
 import { writeDiary } from '@/data/visits/changeVisit.service';
-import type { PickedPhotos } from './types';
+import type { Jpeg, PickedPhotos } from './types';
 import { TRANSFER_TIMEOUT_MS } from './exchangeAlbum';
 import { holdFile, releaseFiles } from './fileKeeping';
 import { photoFiles } from './photoFiles';
-import { addPhotos, fileNameOf, markPhotoDeleted, queueFailedPhotos } from './photoStore';
+import { attachPhotos, fileNameOf, markPhotoDeleted, queueFailedPhotos } from './photoStore';
 import { pickPhotos } from './pickPhotos.service';
 
 export async function pickPhotosFor(visitId: string, room: number): Promise<PickedPhotos> {
   const picked = await pickPhotos(room);
   try {
-    await writeDiary((tx, owner) => addPhotos(tx, owner, visitId, picked.ids, new Date()));
+    await writeDiary((tx, owner) => attachPhotos(tx, owner, visitId, picked.ids, trustedNow()));
   } finally {
     await releaseFiles(picked.ids);
   }
@@ -42,6 +43,12 @@ async function fetchPhoto(id: string): Promise<void> {
   } finally {
     await releaseFiles([id]);
   }
+}
+
+/** Undefined if it was deleted meanwhile. */
+export async function photoBytes(id: string): Promise<Jpeg | undefined> {
+  const read = (): Promise<Jpeg | undefined> => photoFiles.read(fileNameOf(id));
+  return (await read()) ?? fetchPhoto(id).then(read);
 }
 
 /** An address that shows the photo; null if it was deleted meanwhile. */

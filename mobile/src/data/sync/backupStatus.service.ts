@@ -1,30 +1,46 @@
-import { emitAppEvent } from '@/services/appEvents';
-import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { ownedVisitPhotos } from '@/data/photos/ownedVisitPhotos';
 import { currentOwner } from '@/data/session/sessionStore';
-import { countUnsent } from './recordKinds';
-import { readSyncMark } from '@/data/visits/exchangeStore';
-import { type LocalVisit, readVisits, retryVisit } from '@/data/visits/visitStore';
+import { readLastSync } from '@/data/visits/exchangeStore';
+import { ownedVisits } from '@/data/visits/ownedVisits';
+import { hasSyncState, type LocalVisit, readVisits } from '@/data/visits/visitStore';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { QueryRoot } from '@/services/query/queryClient';
+import { countFailed, countUnsent, queueFailedRecords } from './recordKinds';
+import { syncNow } from './startSync.service';
+
+export const BACKUP_KEY = [QueryRoot.visits, 'backup'];
+
+const FAILED_VISITS_LISTED = 5;
 
 export interface BackupStatus {
   syncedAt: string | null;
-  /** Changes of any kind that the server has not seen yet. */
+  /** Changes of any kind that will be sent unasked. */
   waiting: number;
-  refused: LocalVisit[];
+  /** Those that wait for the user's retry. */
+  failed: { visits: number; photos: number; others: number };
+  /** The first few visits that failed, or whose photos did. */
+  failedVisits: LocalVisit[];
 }
 
 export async function readBackupStatus(): Promise<BackupStatus> {
   const owner = currentOwner();
-  const refused = await readVisits(
-    phoneDatabase,
-    owner,
-    `AND sync_state <> 'synced' AND sync_state = 'failed'`,
-  );
-  const { syncedAt } = await readSyncMark(phoneDatabase, owner);
-  return { syncedAt, refused, waiting: (await countUnsent(owner)) - refused.length };
+  const hasFailed = `AND id IN (
+    SELECT id FROM visits WHERE owner = ? AND ${hasSyncState('failed')}
+    UNION SELECT visit_id FROM visit_photos WHERE owner = ? AND upload_state = 'failed' AND deleted = 0) LIMIT ?`;
+  const [{ syncedAt }, unsent, allFailed, visits, photos, failedVisits] = await Promise.all([
+    readLastSync(phoneDatabase, owner),
+    countUnsent(owner),
+    countFailed(owner),
+    ownedVisits.countFailed(phoneDatabase, owner),
+    ownedVisitPhotos.countFailed(phoneDatabase, owner),
+    readVisits(phoneDatabase, owner, hasFailed, owner, owner, FAILED_VISITS_LISTED),
+  ]);
+  const failed = { visits, photos, others: allFailed - visits - photos };
+  return { syncedAt, waiting: unsent - allFailed, failed, failedVisits };
 }
 
-/** Starts a pass, and gives refused visits another try in it. */
+/** Exchanges every kind of record, and gives those that failed another try. */
 export async function syncEverything(): Promise<void> {
-  await phoneDatabase.transaction((tx) => retryVisit(tx, currentOwner()));
-  emitAppEvent('visitsChanged', { origin: 'local' });
+  await queueFailedRecords(currentOwner());
+  await syncNow();
 }

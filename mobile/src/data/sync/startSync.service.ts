@@ -1,85 +1,87 @@
-import type { PulledVisit } from '@castles/core/api/sync';
 import { create } from 'zustand';
-import { callServer } from '@/data/session/callServer';
-import type { Call } from '@/services/api/transport';
-import { emitAppEvent, onAppEvent } from '@/services/appEvents';
-import { phoneDatabase } from '@/services/database/phoneDatabase';
-import { onForeground } from '@/services/lifecycle/foreground';
-import { onReconnect } from '@/services/network/connection';
-import { useSession } from '@/data/session/sessionStore';
 import { refreshCatalogue, useCatalogueIndex } from '@/data/catalogue/catalogue.service';
-import { syncLists } from '@/data/lists/syncLists.service';
-import { syncVisitPhotos } from '@/data/photos/syncVisitPhotos.service';
-import type { SyncRun } from './types';
-import { exchangeVisits } from '@/data/visits/exchangeVisits.service';
+import { callServer } from '@/data/session/callServer';
+import { ownerOf, useSession } from '@/data/session/sessionStore';
+import type { Call } from '@/services/api/transport';
+import { onAppEvent } from '@/services/appEvents';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { logError } from '@/services/errors/logError';
+import { onForeground, useForeground } from '@/services/lifecycle/foreground';
+import { onReconnect, useConnection } from '@/services/network/connection';
 import { passScheduler } from './passScheduler';
+import type { RecordKind } from './recordKind';
+import { RECORD_KINDS } from './recordKinds';
+import { loadClockCheck } from './trustedTime';
 
-/** Photos travel apart from visits and lists, so that a new visit never waits for an upload. */
-type Lane = 'records' | 'photos';
+/** How often an app in front asks what other phones have changed. */
+const POLL_MS = 25_000;
 
-interface LaneProgress {
+interface Progress {
   isSyncing: boolean;
   /** What stopped the last pass. */
-  error: unknown;
+  error?: unknown;
 }
 
-const AT_REST: LaneProgress = { isSyncing: false, error: null };
+/** By the name of the kind of record. */
+export const useSyncProgress = create<Record<string, Progress>>(() => ({}));
 
-export const useSyncProgress = create<Record<Lane, LaneProgress>>(() => ({
-  records: AT_REST,
-  photos: AT_REST,
-}));
-
-const setProgress = (lane: Lane, change: Partial<LaneProgress>): void =>
-  useSyncProgress.setState((lanes) => ({ [lane]: { ...lanes[lane], ...change } }));
-
-/** Aborted and replaced whenever the token changes. */
+/** Aborted and replaced whenever the account or its token changes. */
 let whileSignedIn = new AbortController();
 
-function announce(pulled: readonly PulledVisit[]): void {
-  emitAppEvent('visitsChanged', { origin: 'server' });
-  const { byId } = useCatalogueIndex.getState();
-  if (pulled.some(({ monumentId, deleted }) => !deleted && !byId(monumentId))) void refreshCatalogue();
-}
-
-async function runPass(lane: Lane, exchange: (run: SyncRun) => Promise<void>): Promise<void> {
-  const { user, token } = useSession.getState();
-  if (!user || !token) return;
+async function runPass(name: string, kind: RecordKind, pageSize: number): Promise<void> {
+  const session = useSession.getState();
+  const { user, token } = session;
+  if (!(user ? token : kind.exchangesForGuest)) return;
   const { signal } = whileSignedIn;
   const call: Call = (endpoint, request) => callServer(endpoint, { signal, ...request, token });
-  setProgress(lane, { isSyncing: true });
+  useSyncProgress.setState((kinds) => ({ [name]: { ...kinds[name], isSyncing: true } }));
   try {
-    await exchange({ db: phoneDatabase, owner: user.id, call, signal });
-    setProgress(lane, AT_REST);
+    await kind.exchange?.({ db: phoneDatabase, owner: ownerOf(session), call, signal }, pageSize);
   } catch (error) {
-    setProgress(lane, { isSyncing: false, error: signal.aborted ? null : error });
-    if (!signal.aborted) throw error;
+    if (signal.aborted) return;
+    useSyncProgress.setState({ [name]: { isSyncing: false, error } });
+    throw error;
   }
+  useSyncProgress.setState({ [name]: { isSyncing: false } });
+  void syncKindsAfter(kind);
 }
 
-const syncRecords: () => Promise<void> = passScheduler((pageSize) =>
-  runPass('records', async (run) => {
-    await exchangeVisits(run, { pageSize, onChanged: announce });
-    await syncLists(run);
-    void syncPhotos();
-  }),
-);
+const schedules = Object.entries(RECORD_KINDS)
+  .filter(([, kind]) => 'exchange' in kind)
+  .map(([name, kind]) => ({
+    waitsFor: kind.waitsFor,
+    requestPass: passScheduler((pageSize) => runPass(name, kind, pageSize), `sync of ${name}`),
+  }));
 
-// A photo can fail because the server lacks its visit, so a retry starts with the records.
-const syncPhotos = passScheduler(() => runPass('photos', syncVisitPhotos), syncRecords);
+async function syncKindsAfter(finished: RecordKind | undefined): Promise<void> {
+  const due = schedules.filter(({ waitsFor }) => waitsFor === finished);
+  await Promise.all(due.map(({ requestPass }) => requestPass()));
+}
+
+/** Exchanges every kind of record. It never rejects, and does not wait for photos. */
+export const syncNow = (): Promise<void> => syncKindsAfter(undefined);
+
+function poll(): void {
+  if (useForeground.getState().isInFront && useConnection.getState().isOnline) void syncNow();
+}
 
 export function startSync(): void {
-  const sync = (): void => void syncRecords();
+  const sync = (): void => void syncNow();
+  loadClockCheck(phoneDatabase).catch((error: unknown) => logError('reading the clock check', error));
   useSession.subscribe((now, before) => {
-    if (now.token === before.token) return;
+    if (now.token === before.token && ownerOf(now) === ownerOf(before)) return;
     whileSignedIn.abort();
     whileSignedIn = new AbortController();
-    for (const lane of ['records', 'photos'] as const) setProgress(lane, { error: null });
+    useSyncProgress.setState({}, true);
     sync();
   });
-  onAppEvent('visitsChanged', ({ origin }) => origin === 'local' && sync());
+  onAppEvent('visitsExchanged', ({ pulled }) => {
+    const { byId } = useCatalogueIndex.getState();
+    if (pulled.some(({ monumentId, deleted }) => !deleted && !byId(monumentId))) void refreshCatalogue();
+  });
   onAppEvent('syncWanted', sync);
   onReconnect(sync);
   onForeground(sync);
+  setInterval(poll, POLL_MS);
   sync();
 }

@@ -1,24 +1,36 @@
+import { queueFailedPhotos } from '@/data/photos/photoStore';
+import type { Owner } from '@/data/session/owner';
+import { currentOwner } from '@/data/session/sessionStore';
+import { trustedNow } from '@/data/sync/trustedTime';
 import { emitAppEvent } from '@/services/appEvents';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import type { Sql } from '@/services/database/sqlDatabase';
-import type { Owner } from '@/data/session/owner';
-import { currentOwner } from '@/data/session/sessionStore';
-import { deleteVisit, editVisit, retryVisit } from './visitStore';
 import { storedNote } from './note';
+import { deleteVisit, editVisit, retryVisit, survivingVisitId } from './visitStore';
 
 /** Commits a change to the current user's diary; only then do the screens and sync hear of it. */
 export async function writeDiary<Result>(work: (tx: Sql, owner: Owner) => Promise<Result>): Promise<Result> {
   const result = await phoneDatabase.transaction((tx) => work(tx, currentOwner()));
-  emitAppEvent('visitsChanged', { origin: 'local' });
+  emitAppEvent('diaryChanged', undefined);
+  emitAppEvent('syncWanted', undefined);
   return result;
 }
 
-/** False if the visit is gone. */
-export const saveNote = (id: string, note: string): Promise<boolean> =>
-  writeDiary((tx, owner) => editVisit(tx, owner, id, { note: storedNote(note) }, new Date()));
+/** A note that has arrived since `noteWhenTypingBegan` is kept as displaced. False if the visit is gone. */
+export function saveNote(id: string, typed: string, noteWhenTypingBegan?: string | null): Promise<boolean> {
+  const change = { note: storedNote(typed) };
+  return writeDiary(async (tx, owner) =>
+    editVisit(tx, owner, await survivingVisitId(tx, owner, id), change, trustedNow(), noteWhenTypingBegan),
+  );
+}
 
 export const removeVisit = (id: string): Promise<void> =>
-  writeDiary((tx, owner) => deleteVisit(tx, owner, id, new Date()));
+  writeDiary((tx, owner) => deleteVisit(tx, owner, id, trustedNow()));
 
-export const sendVisitAgain = (id: string): Promise<void> =>
-  writeDiary((tx, owner) => retryVisit(tx, owner, id));
+/** Gives a visit and its photos another try. */
+export function sendVisitAgain(id: string): Promise<void> {
+  return writeDiary(async (tx, owner) => {
+    await retryVisit(tx, owner, id);
+    await queueFailedPhotos(tx, owner, id);
+  });
+}

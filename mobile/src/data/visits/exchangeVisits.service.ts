@@ -1,22 +1,12 @@
-import {
-  MAX_VISITS_PER_CALL,
-  type PulledVisit,
-  type SentVisit,
-  type SyncReply,
-  syncVisits,
-} from '@castles/core/api/sync';
+import { MAX_VISITS_PER_CALL, type SyncReply, syncVisits } from '@castles/core/api/sync';
+import { type Visit, VISIT_FIELD_LIST } from '@castles/core/models/visit';
+import { trustedNow } from '@/data/sync/trustedTime';
 import type { SyncRun } from '@/data/sync/types';
-import { readPending, readSyncMark, storeReply } from './exchangeStore';
+import { emitAppEvent } from '@/services/appEvents';
+import { readLastSync, readPending, storeReply } from './exchangeStore';
 
-export interface ExchangeOptions {
-  /** Visits each way in one call. */
-  pageSize?: number;
-  /** Called after each commit that changed a visit. */
-  onChanged?: (pulled: readonly PulledVisit[]) => void;
-}
-
-interface Trip {
-  sent: SentVisit[];
+interface CallUnderWay {
+  sent: Visit[];
   reply: Promise<SyncReply>;
 }
 
@@ -26,11 +16,11 @@ interface Trip {
  */
 export async function exchangeVisits(
   { db, owner, call, signal }: SyncRun,
-  { pageSize = MAX_VISITS_PER_CALL, onChanged }: ExchangeOptions = {},
+  { pageSize = MAX_VISITS_PER_CALL }: { pageSize?: number } = {},
 ): Promise<void> {
-  function setOff(cursor: string | null, sent: SentVisit[]): Trip {
+  function startCall(cursor: string | null, sent: Visit[]): CallUnderWay {
     const reply = call(syncVisits, {
-      body: { cursor, visits: sent, limit: pageSize, replica: true },
+      body: { cursor, visits: sent, limit: pageSize, replica: true, knownFields: VISIT_FIELD_LIST.length },
       signal,
     });
     // A failure is met when the reply is awaited.
@@ -38,22 +28,27 @@ export async function exchangeVisits(
     return { sent, reply };
   }
 
-  let { cursor } = await readSyncMark(db, owner);
+  let { cursor } = await readLastSync(db, owner);
   let hasMore = true;
-  let next: Trip | undefined;
+  let next: CallUnderWay | undefined;
   while (!signal.aborted) {
-    const sent: SentVisit[] = next?.sent ?? (await readPending(db, owner, pageSize));
+    const sent: Visit[] = next?.sent ?? (await readPending(db, owner, pageSize));
     if (!next && !hasMore && sent.length === 0) return;
-    const trip: Trip = next ?? setOff(cursor, sent);
+    const current: CallUnderWay = next ?? startCall(cursor, sent);
     const following = sent.length === pageSize ? await readPending(db, owner, pageSize, sent) : [];
-    const reply = await trip.reply;
+    const reply = await current.reply;
     const isDownloading = reply.more && sent.length === 0;
     next =
-      !reply.reset && (isDownloading || following.length > 0) ? setOff(reply.cursor, following) : undefined;
+      !reply.reset && (isDownloading || following.length > 0)
+        ? startCall(reply.cursor, following)
+        : undefined;
     await db.transaction(async (tx) => {
-      if (!signal.aborted) await storeReply(tx, owner, sent, reply, new Date());
+      if (!signal.aborted) await storeReply(tx, owner, sent, reply, trustedNow());
     });
-    if (sent.length + reply.visits.length > 0) onChanged?.(reply.visits);
+    if (sent.length + reply.visits.length > 0) {
+      emitAppEvent('diaryChanged', undefined);
+      emitAppEvent('visitsExchanged', { pulled: reply.visits });
+    }
     cursor = reply.cursor;
     hasMore = reply.more;
   }

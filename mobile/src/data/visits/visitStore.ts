@@ -1,110 +1,134 @@
 import type { SyncState, Visit } from '@castles/core/models/visit';
-import { stampAfter, tombstoneOf, utcStamp } from '@castles/core/sync/versions';
-import type { Sql } from '@/services/database/sqlDatabase';
+import {
+  addedAgain,
+  deleted,
+  edited,
+  firstVersion,
+  type NewVisit,
+  type VisitChange,
+} from '@castles/core/sync/edits';
 import type { Owner } from '@/data/session/owner';
+import type { Sql, SqlValue } from '@/services/database/sqlDatabase';
+import { putVisits, selectVisits, selectVisitsById } from './visitRows';
 
-/** `syncError` is the server's code for a failed visit. */
-export type LocalVisit = Visit & { syncState: SyncState; syncError: string | null };
-export type NewVisit = Omit<Visit, 'createdAt' | 'updatedAt' | 'deleted'>;
-export type VisitChange = Partial<Pick<Visit, 'note' | 'monumentId' | 'visitedAt'>>;
+export { type NewVisit, putVisits, type VisitChange };
 
-/** A visit's columns under their names on the wire, all but `deleted`. */
-export const VISIT_FIELDS = `id, monument_id AS monumentId, visited_at AS visitedAt, method, lat, lon,
-  accuracy_m AS accuracyM, note, created_at AS createdAt, updated_at AS updatedAt`;
+export interface LocalVisit extends Visit {
+  syncState: SyncState;
+  /** The server's code for a failed visit. */
+  syncError: string | null;
+  /** The worst state among the visit and its photos. This is the one to show. */
+  overallState: SyncState;
+}
+
+const hasPhoto = (condition: string): string =>
+  `EXISTS (SELECT 1 FROM visit_photos p WHERE p.owner = visits.owner AND p.visit_id = visits.id AND (${condition}))`;
+
+/** A visit's `overallState`, for any query on `visits`. */
+export const OVERALL_STATE = `CASE
+  WHEN sync_state = 'failed' OR ${hasPhoto(`upload_state = 'failed' AND p.deleted = 0`)} THEN 'failed'
+  WHEN ${hasPhoto(`upload_state = 'pending' OR p.deleted = 1`)} THEN 'pending'
+  ELSE sync_state END`;
+
+const STATE_COLUMNS = [
+  'sync_state AS syncState',
+  'sync_error AS syncError',
+  `${OVERALL_STATE} AS overallState`,
+];
 
 /** Reads the visits that `clause` picks. It follows `WHERE owner = ? AND deleted = 0`. */
-export async function readVisits(
+export function readVisits(
   db: Sql,
   owner: Owner,
   clause: string,
-  ...params: (string | number)[]
+  ...params: SqlValue[]
 ): Promise<LocalVisit[]> {
-  const rows = await db.all<LocalVisit>(
-    `SELECT ${VISIT_FIELDS}, sync_state AS syncState, sync_error AS syncError
-     FROM visits WHERE owner = ? AND deleted = 0 ${clause}`,
-    owner,
-    ...params,
-  );
-  return rows.map((row) => ({ ...row, deleted: false }));
+  return selectVisits(db, owner, { clause: `AND deleted = 0 ${clause}`, params, moreColumns: STATE_COLUMNS });
 }
 
-/** Inserts visits in one statement. A row that exists is replaced if it meets `replaceIf`. */
-export function putVisits(
+/** The visit that this one was merged into, or else its own id. */
+export async function survivingVisitId(db: Sql, owner: Owner, id: string): Promise<string> {
+  const query = 'SELECT kept_id AS keptId FROM merged_visits WHERE owner = ? AND id = ?';
+  return (await db.first<{ keptId: string }>(query, owner, id))?.keptId ?? id;
+}
+
+/** An id that is in the diary is skipped, and one that was deleted comes back. */
+export async function addVisits(
   tx: Sql,
   owner: Owner,
-  visits: readonly Visit[],
-  state: SyncState,
-  replaceIf = 'true',
-): Promise<number> {
-  const rows = visits.map((visit) => [
-    ...[visit.id, visit.monumentId, visit.visitedAt, visit.method, visit.lat, visit.lon, visit.accuracyM],
-    ...[visit.note, visit.createdAt, visit.updatedAt, visit.deleted],
-  ]);
-  return tx.run(
-    `INSERT INTO visits (owner, sync_state, id, monument_id, visited_at, method, lat, lon, accuracy_m,
-       note, created_at, updated_at, deleted)
-     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
-       value ->> 7, value ->> 8, value ->> 9, value ->> 10
-     FROM json_each(?) WHERE true
-     ON CONFLICT (owner, id) DO UPDATE SET monument_id = excluded.monument_id, visited_at = excluded.visited_at,
-       method = excluded.method, lat = excluded.lat, lon = excluded.lon, accuracy_m = excluded.accuracy_m,
-       note = excluded.note, created_at = excluded.created_at, updated_at = excluded.updated_at,
-       deleted = excluded.deleted, sync_state = excluded.sync_state, sync_error = NULL
-     WHERE ${replaceIf}`,
-    owner,
-    state,
-    JSON.stringify(rows),
-  );
-}
-
-/** Saving an id a second time changes nothing. */
-export async function addVisit(tx: Sql, owner: Owner, visit: NewVisit, now: Date): Promise<void> {
-  const stamp = utcStamp(now);
-  const times = { visitedAt: utcStamp(visit.visitedAt), createdAt: stamp, updatedAt: stamp };
-  await putVisits(tx, owner, [{ ...visit, ...times, deleted: false }], 'pending', 'false');
-}
-
-async function revise(
-  tx: Sql,
-  owner: Owner,
-  id: string,
+  visits: readonly NewVisit[],
   now: Date,
-  revised: (visit: Visit) => Visit | null,
-): Promise<boolean> {
-  const [visit] = await readVisits(tx, owner, 'AND id = ?', id);
-  if (!visit) return false;
-  const next = revised(visit);
-  if (next) await putVisits(tx, owner, [{ ...next, updatedAt: stampAfter(visit.updatedAt, now) }], 'pending');
-  return true;
+): Promise<void> {
+  const known = await selectVisitsById(
+    tx,
+    owner,
+    visits.map(({ id }) => id),
+  );
+  const knownById = new Map(known.map((visit) => [visit.id, visit]));
+  const versions = visits.map((visit) => {
+    const before = knownById.get(visit.id);
+    return before ? addedAgain(before, visit, now) : firstVersion(visit, now);
+  });
+  await putVisits(tx, owner, versions, 'pending', 'deleted = 1 AND merged_into IS NULL');
+}
+
+/** For a visit that the user saves by hand. A check-in's time is corrected later if the clock proves wrong. */
+export async function addVisit(tx: Sql, owner: Owner, visit: NewVisit, now: Date): Promise<void> {
+  const isNew = (await putVisits(tx, owner, [firstVersion(visit, now)], 'pending', 'false')) > 0;
+  if (isNew && visit.method === 'gps') {
+    await tx.run('INSERT OR IGNORE INTO unchecked_times (visit_id) VALUES (?)', visit.id);
+  }
+}
+
+/** Stores what `revise` makes of each visit, to be sent. Gives how many of the visits are in the diary. */
+export async function reviseVisits(
+  tx: Sql,
+  owner: Owner,
+  ids: readonly string[],
+  revise: (visit: Visit) => Visit,
+): Promise<number> {
+  const visits = (await selectVisitsById(tx, owner, ids)).filter((visit) => !visit.deleted);
+  const changed = visits.map(revise).filter((visit, place) => visit !== visits[place]);
+  if (changed.length > 0) await putVisits(tx, owner, changed, 'pending');
+  return visits.length;
 }
 
 /** Of a GPS visit only the note changes. False if the visit is gone, so that the edit was not saved. */
-export function editVisit(
+export async function editVisit(
   tx: Sql,
   owner: Owner,
   id: string,
   change: VisitChange,
   now: Date,
+  shownNote?: string | null,
 ): Promise<boolean> {
-  return revise(tx, owner, id, now, (visit) => {
-    const allowed: VisitChange = visit.method === 'gps' ? { note: change.note } : change;
-    const { note = visit.note, monumentId = visit.monumentId } = allowed;
-    const visitedAt = utcStamp(allowed.visitedAt ?? visit.visitedAt);
-    // An edit that changes nothing must not overrule a real one from another device.
-    const isSame = note === visit.note && monumentId === visit.monumentId && visitedAt === visit.visitedAt;
-    return isSame ? null : { ...visit, note, monumentId, visitedAt };
-  });
+  return (await reviseVisits(tx, owner, [id], (visit) => edited(visit, change, now, shownNote))) > 0;
 }
 
-export async function deleteVisit(tx: Sql, owner: Owner, id: string, now: Date): Promise<void> {
-  await revise(tx, owner, id, now, tombstoneOf);
+/** The photos that this phone shows go with their visits. One that it has not heard of is displaced. */
+export async function deleteVisits(tx: Sql, owner: Owner, ids: readonly string[], now: Date): Promise<void> {
+  const albums = await tx.all<{ visitId: string; photoIds: string }>(
+    `SELECT visit_id AS visitId, group_concat(id) AS photoIds FROM visit_photos
+     WHERE owner = ? AND visit_id IN (SELECT value FROM json_each(?)) AND deleted = 0 GROUP BY visit_id`,
+    owner,
+    JSON.stringify(ids),
+  );
+  const shown = new Map(albums.map(({ visitId, photoIds }) => [visitId, photoIds.split(',')]));
+  await reviseVisits(tx, owner, ids, (visit) => deleted(visit, shown.get(visit.id) ?? [], now));
 }
+
+export const deleteVisit = (tx: Sql, owner: Owner, id: string, now: Date): Promise<void> =>
+  deleteVisits(tx, owner, [id], now);
+
+/** The first condition lets SQLite use the index of unsent visits. */
+export const hasSyncState = (state: 'pending' | 'failed'): string =>
+  `sync_state <> 'synced' AND sync_state = '${state}'`;
 
 /** Puts a refused visit back in the queue; without an id, all of them. */
 export async function retryVisit(tx: Sql, owner: Owner, id?: string): Promise<void> {
   await tx.run(
     `UPDATE visits SET sync_state = 'pending', sync_error = NULL
-     WHERE owner = ? AND sync_state <> 'synced' AND sync_state = 'failed' AND id = coalesce(?, id)`,
+     WHERE owner = ? AND ${hasSyncState('failed')} AND id = coalesce(?, id)`,
     owner,
     id ?? null,
   );

@@ -1,10 +1,17 @@
-import { VISIT_METHODS } from '@castles/core/models/visit';
-import { type SQL, sql } from 'drizzle-orm';
+import {
+  type Visit,
+  VISIT_FIELD_LIST,
+  type VISIT_FIELDS,
+  type VisitFieldName,
+} from '@castles/core/models/visit';
+import { type NotNull, type SQL, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   doublePrecision,
   index,
+  integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -12,6 +19,28 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { userReference } from './accounts';
+
+const COLUMN_TYPES = {
+  uuid: () => uuid(),
+  code: () => text(),
+  text: () => text(),
+  instant,
+  number: () => doublePrecision(),
+  boolean: () => boolean(),
+  json: () => json(),
+};
+
+type ColumnOf<Name extends VisitFieldName> = ReturnType<
+  (typeof COLUMN_TYPES)[(typeof VISIT_FIELDS)[Name]['type']]
+>;
+
+/** A column for each field that `core` declares. `monumentId` has no foreign key: a tombstone may name any monument. */
+const fieldColumns = Object.fromEntries(
+  VISIT_FIELD_LIST.map(({ name, type, schema }) => {
+    const column = COLUMN_TYPES[type]();
+    return [name, schema.safeParse(undefined).success ? column : column.notNull()];
+  }),
+) as { [Name in VisitFieldName]: undefined extends Visit[Name] ? ColumnOf<Name> : NotNull<ColumnOf<Name>> };
 
 /** One number for a user's day at a monument, so that a look-up meets neither their other days nor other users. */
 export const ownDayHash = (userId: SQL, dayKey: SQL): SQL =>
@@ -22,26 +51,11 @@ export const visits = pgTable(
   'visits',
   {
     userId: userReference(),
-    id: uuid().notNull(),
-    /** No foreign key: a tombstone is kept even if it names an unknown monument. */
-    monumentId: text().notNull(),
-    visitedAt: instant().notNull(),
-    method: text({ enum: VISIT_METHODS }).notNull(),
-    lat: doublePrecision(),
-    lon: doublePrecision(),
-    accuracyM: doublePrecision(),
-    note: text(),
-    createdAt: instant().notNull(),
-    updatedAt: instant().notNull(),
-    /** True for whatever is in no diary: a tombstone, or a duplicate. */
-    deleted: boolean().notNull(),
-    /** Set aside because the diary has this monument on this day already. */
+    ...fieldColumns,
+    // `StoredVisit` says what these three hold.
     duplicate: boolean().notNull().default(false),
-    /** The monument and Prague day of a GPS visit or duplicate. */
     dayKey: text(),
-    /** The stamps from the future that were clamped, to know a repeated request by. */
     clampedStamps: text().array(),
-    /** The user's `syncCounter` at the row's last change. */
     seq: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [
@@ -52,9 +66,16 @@ export const visits = pgTable(
   ],
 );
 
-/** Each value that a user's `syncCounter` and `syncMark` have had. A restored backup lacks the later ones. */
+/** The latest values of a user's `syncCounter` and `syncMark`. A restored backup lacks the later ones. */
 export const syncMarks = pgTable(
   'sync_marks',
   { userId: userReference(), counter: bigint({ mode: 'number' }).notNull(), mark: text().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.counter] })],
 );
+
+/** What a user's visits add up to, kept so that holding an account to its limits never reads its diary. */
+export const diarySizes = pgTable('diary_sizes', {
+  userId: userReference().primaryKey(),
+  visits: integer().notNull(),
+  textBytes: integer().notNull(),
+});

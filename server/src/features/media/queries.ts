@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { type Album, PHOTO_LIMITS } from '@castles/core/api/media';
-import { and, arrayContains, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { eachOf } from '../../db/arrayParameter';
 import type { Database } from '../../db/database';
 import { albums, visitPhotos } from '../../db/schema/media';
+import { visits } from '../../db/schema/visits';
 
 const NO_ALBUM = 'none';
 
@@ -11,15 +13,12 @@ export const remoteKeyOf = (photoId: string): string => `media/${photoId}`;
 export const onePhoto = (userId: string, id: string): SQL | undefined =>
   and(eq(visitPhotos.userId, userId), eq(visitPhotos.id, id));
 
-const ofVisits = (userId: string, visitIds: readonly string[]): SQL | undefined =>
-  and(eq(visitPhotos.userId, userId), inArray(visitPhotos.visitId, [...visitIds]));
-
 /** Tells the user's phones that their photos changed, and which one was deleted if any was. */
 export async function reviseAlbum(tx: Database, userId: string, removedId?: string): Promise<void> {
   const removedIds = sql`(array_prepend(${removedId}::uuid, ${albums.removedIds}))[1:${PHOTO_LIMITS.perAccount}::int]`;
   await tx
     .insert(albums)
-    .values({ userId })
+    .values({ userId, removedIds: removedId ? [removedId] : [] })
     .onConflictDoUpdate({
       target: albums.userId,
       set: { revision: randomUUID(), ...(removedId && { removedIds }) },
@@ -66,16 +65,35 @@ export async function readJpeg(db: Database, userId: string, id: string): Promis
   return photo?.jpeg;
 }
 
-/** Belongs in the transaction that deletes the visits, which holds the lock on the user's row. */
-export async function dropPhotosOfVisits(
-  tx: Database,
+export function readPhotosOf(
+  db: Database,
   userId: string,
-  visitIds: readonly string[],
-): Promise<void> {
-  if (visitIds.length === 0) return;
+  visitIds: string[],
+): Promise<{ id: string; visitId: string }[]> {
+  return db
+    .select({ id: visitPhotos.id, visitId: visitPhotos.visitId })
+    .from(visitPhotos)
+    .where(and(eq(visitPhotos.userId, userId), inArray(visitPhotos.visitId, visitIds)));
+}
+
+/** Gives the ids of those that were there. */
+export async function dropPhotos(tx: Database, userId: string, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
   const dropped = await tx
     .delete(visitPhotos)
-    .where(ofVisits(userId, visitIds))
+    .where(and(eq(visitPhotos.userId, userId), inArray(visitPhotos.id, sql`(select ${eachOf(ids, 'uuid')})`)))
     .returning({ id: visitPhotos.id });
   if (dropped.length > 0) await reviseAlbum(tx, userId);
+  return dropped.map(({ id }) => id);
+}
+
+export async function movePhotosOfMergedVisits(tx: Database, userId: string): Promise<void> {
+  const isItsVisit = and(eq(visits.userId, userId), eq(visits.id, visitPhotos.visitId));
+  const moved = await tx
+    .update(visitPhotos)
+    .set({ visitId: sql`${visits.mergedInto}` })
+    .from(visits)
+    .where(and(eq(visitPhotos.userId, userId), isItsVisit, isNotNull(visits.mergedInto)))
+    .returning({ id: visitPhotos.id });
+  if (moved.length > 0) await reviseAlbum(tx, userId);
 }

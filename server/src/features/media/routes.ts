@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { may } from '@castles/core/access';
 import {
   deleteVisitPhoto,
@@ -6,15 +7,30 @@ import {
   PHOTO_LIMITS,
   putVisitPhoto,
 } from '@castles/core/api/media';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../../context';
-import { notFound } from '../../http/errors';
+import { notFound, Refusal } from '../../http/errors';
 import { demand, userOf } from '../../http/guard';
 import { serve } from '../../http/serve';
-import { entitlementHistory } from '../billing/periods';
-import { cleanJpeg } from './cleanJpeg';
+import { offlineAllowance } from '../billing/offlineAllowance';
 import { readAlbum, readJpeg, readRevision, remoteKeyOf } from './queries';
 import { removePhoto, storePhoto } from './service';
+
+const RETRY_AFTER_S = 5;
+
+/** Each upload's body is held in memory until it is answered. */
+function limitUploadsAtOnce(): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
+  const underWay = new Map<FastifyRequest, string>();
+  return async (request, reply) => {
+    const { id } = userOf(request);
+    if ([...underWay.values()].filter((userId) => userId === id).length >= PHOTO_LIMITS.uploadsAtOnce) {
+      const message = `An account may send at most ${PHOTO_LIMITS.uploadsAtOnce} photos at once`;
+      throw new Refusal(429, 'rate_limited', message, RETRY_AFTER_S);
+    }
+    underWay.set(request, id);
+    finished(reply.raw, () => underWay.delete(request));
+  };
+}
 
 export function mediaRoutes(api: FastifyInstance, { db, now }: ServerContext): void {
   api.addContentTypeParser('image/jpeg', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
@@ -23,7 +39,7 @@ export function mediaRoutes(api: FastifyInstance, { db, now }: ServerContext): v
   async function demandPremium(request: FastifyRequest): Promise<void> {
     if (may(request.audience, 'visitPhotos')) return;
     const addedAt = putVisitPhoto.query.safeParse(request.query).data?.addedAt;
-    if (addedAt && (await entitlementHistory(db, userOf(request).id))(new Date(addedAt))) return;
+    if (addedAt && (await offlineAllowance(db, userOf(request).id, now()))(new Date(addedAt))) return;
     demand(request, 'visitPhotos');
   }
 
@@ -33,16 +49,11 @@ export function mediaRoutes(api: FastifyInstance, { db, now }: ServerContext): v
     async (request) => {
       const id = request.params.visitPhotoId.toLowerCase();
       const { visitId, addedAt } = request.query;
-      await storePhoto(db, {
-        userId: userOf(request).id,
-        id,
-        visitId,
-        addedAt: addedAt ? new Date(addedAt) : now(),
-        jpeg: await cleanJpeg(request.body),
-      });
+      const photo = { userId: userOf(request).id, id, visitId, addedAt: addedAt ? new Date(addedAt) : now() };
+      await storePhoto(db, photo, request.body);
       return { remoteKey: remoteKeyOf(id) };
     },
-    { bodyLimit: PHOTO_LIMITS.bytes, onRequest: demandPremium },
+    { bodyLimit: PHOTO_LIMITS.bytes, onRequest: [demandPremium, limitUploadsAtOnce()] },
   );
 
   const { path, access, summary, params } = getVisitPhoto;

@@ -11,12 +11,20 @@ export interface Head {
 export interface Cursor {
   seq: number;
   head: Head;
+  /** How many fields of a visit the device kept of what it has pulled. */
+  knownFields: number | undefined;
 }
 
-export const writeCursor = ({ seq, head }: Cursor): string => `${seq}.${head.counter}.${head.mark}`;
+export const writeCursor = ({ seq, head, knownFields }: Cursor): string =>
+  `${seq}.${head.counter}.${head.mark}${knownFields ? `.${knownFields}` : ''}`;
 
 export function readCursor(text: string): Cursor | null {
-  const [, seq, counter, mark = ''] = /^(\d{1,15})\.(\d{1,15})\.([\w-]{0,32})$/.exec(text) ?? [];
+  const [, seq, counter, mark = '', fields] =
+    /^(\d{1,15})\.(\d{1,15})\.([\w-]{0,32})(?:\.(\d{1,3}))?$/.exec(text) ?? [];
   if (!seq || Number(seq) > Number(counter)) return null;
-  return { seq: Number(seq), head: { counter: Number(counter), mark } };
+  return {
+    seq: Number(seq),
+    head: { counter: Number(counter), mark },
+    knownFields: Number(fields) || undefined,
+  };
 }

@@ -5,20 +5,25 @@ import {
   type SyncRequest,
 } from '@castles/core/api/sync';
 import { readSentVisit } from '@castles/core/sync/admission';
-import { pulledVisit, type StoredVisit } from '@castles/core/sync/storedVisit';
+import { pulledVisit, type StoredVisit, withoutHistory } from '@castles/core/sync/storedVisit';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { UserRow } from '../../db/schema/accounts';
-import { type Head, readCursor, writeCursor } from './cursor';
+import { type Cursor, type Head, readCursor, writeCursor } from './cursor';
 import { pushVisits } from './push';
 import { isPastHead, readChanges } from './queries';
 
-/** How far a cursor has pulled, or null for one that this database never gave to this user. */
-async function seqOf(db: Database, userId: string, current: Head, text: string): Promise<number | null> {
+/** Null for a cursor that this database never gave to this user. */
+async function knownCursor(
+  db: Database,
+  userId: string,
+  current: Head,
+  text: string,
+): Promise<Cursor | null> {
   const cursor = readCursor(text);
   if (!cursor) return null;
   const isCurrent = cursor.head.counter === current.counter && cursor.head.mark === current.mark;
-  return isCurrent || (await isPastHead(db, userId, cursor.head)) ? cursor.seq : null;
+  return isCurrent || (await isPastHead(db, userId, cursor.head)) ? cursor : null;
 }
 
 function readBatch(sent: readonly unknown[]): { batch: SentVisit[]; malformed: SyncReply['rejected'] } {
@@ -57,15 +62,23 @@ async function readPage(
 export async function exchangeVisits(
   context: ServerContext,
   user: UserRow,
-  { cursor, visits, limit = MAX_VISITS_PER_CALL, replica }: SyncRequest,
+  { cursor, visits, limit = MAX_VISITS_PER_CALL, replica, knownFields }: SyncRequest,
 ): Promise<SyncReply> {
   const current = { counter: user.syncCounter, mark: user.syncMark };
-  const knownSeq = cursor == null ? 0 : await seqOf(context.db, user.id, current, String(cursor));
-  const reset = knownSeq === null ? { reset: true } : undefined;
-  const seenSeq = knownSeq ?? 0;
+  const known = cursor == null ? undefined : await knownCursor(context.db, user.id, current, String(cursor));
+  const reset = known === null ? { reset: true } : undefined;
+  const seenSeq = known?.seq ?? 0;
+  // An app that has learnt a field has dropped it from every visit that it pulled before.
+  const pulledSeq = (knownFields ?? 0) > (known?.knownFields ?? 0) ? 0 : seenSeq;
   // The deletions that a backup lacks must arrive first, or a new visit could pass for a duplicate of a deleted one.
   if (reset && replica) {
-    return { cursor: writeCursor({ seq: 0, head: current }), more: true, visits: [], rejected: [], ...reset };
+    return {
+      cursor: writeCursor({ seq: 0, head: current, knownFields }),
+      more: true,
+      visits: [],
+      rejected: [],
+      ...reset,
+    };
   }
 
   const { batch, malformed } = readBatch(visits);
@@ -77,17 +90,18 @@ export async function exchangeVisits(
     user.id,
     own
       ? [
-          [seenSeq, own.afterSeq],
+          [pulledSeq, own.afterSeq],
           [own.lastSeq, head.counter],
         ]
-      : [[seenSeq, head.counter]],
+      : [[pulledSeq, head.counter]],
     Math.min(limit, MAX_VISITS_PER_CALL - upheld.length),
   );
   const onPage = new Set(page.map(({ id }) => id));
+  const pulled = [...upheld.filter(({ id }) => !onPage.has(id)), ...page].map(pulledVisit);
   return {
-    cursor: writeCursor({ seq, head }),
+    cursor: writeCursor({ seq, head, knownFields }),
     more: seq < head.counter,
-    visits: [...upheld.filter(({ id }) => !onPage.has(id)), ...page].map(pulledVisit),
+    visits: knownFields ? pulled : pulled.map(withoutHistory),
     rejected: [...malformed, ...rejected],
     ...reset,
   };

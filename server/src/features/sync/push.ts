@@ -1,14 +1,16 @@
 import type { SentVisit } from '@castles/core/api/sync';
-import { isAsSent, type Merge, mergeVisits } from '@castles/core/sync/merge';
+import { readSentVisit } from '@castles/core/sync/admission';
+import { type Merge, mergeVisits } from '@castles/core/sync/merge';
 import { daysAffectedBy, settleDays } from '@castles/core/sync/sameDay';
 import type { StoredVisit } from '@castles/core/sync/storedVisit';
+import { isSameVersion } from '@castles/core/sync/versions';
 import type { ServerContext } from '../../context';
 import { Refusal } from '../../http/errors';
-import { entitlementHistory } from '../billing/periods';
+import { offlineAllowance } from '../billing/offlineAllowance';
 import { readPositions } from '../catalogue/positions';
-import { alignEntriesWithVisits } from '../guestbook/entries';
-import { dropPhotosOfVisits } from '../media/queries';
+import { applyConsequences, nameDeletedPhotos } from './consequences';
 import type { Head } from './cursor';
+import { readDiarySize, sizeAfter, withinLimits } from './diarySize';
 import { lockHead, readByDays, readByIds } from './queries';
 import { writeVisits } from './writeVisits';
 
@@ -30,16 +32,19 @@ export async function pushVisits(
     const locked = await lockHead(tx, userId);
     if (!locked) throw new Refusal(401, 'unauthorized', 'The account has been deleted');
 
-    const ids = [...new Set(batch.map(({ id }) => id))];
-    const stored = await readByIds(tx, userId, ids);
+    const stored = await readByIds(
+      tx,
+      userId,
+      batch.map(({ id }) => id),
+    );
     const hasManual = [...batch, ...stored].some(({ method }) => method === 'manual');
-    const { changes, upheld, rejected } = mergeVisits(batch, stored, {
-      now: now(),
-      seenSeq,
-      monuments,
-      wasEntitled: hasManual ? await entitlementHistory(tx, userId) : () => false,
-    });
-    const sameDays = await readByDays(tx, userId, daysAffectedBy(changes));
+    const wasEntitled = hasManual ? await offlineAllowance(tx, userId, now()) : () => false;
+    const merge = mergeVisits(batch, stored, { now: now(), seenSeq, monuments, wasEntitled });
+    await nameDeletedPhotos(tx, userId, merge.changes, seenSeq);
+
+    const sameDays = await readByDays(tx, userId, daysAffectedBy(merge.changes));
+    const sizeBefore = await readDiarySize(tx, userId);
+    const { changes, rejected } = withinLimits(merge.changes, sizeBefore, sameDays);
     const written = settleDays(changes, sameDays, seenSeq);
 
     const sentById = new Map(changes.map(({ sent }) => [sent.id, sent]));
@@ -47,25 +52,38 @@ export async function pushVisits(
     const altered: StoredVisit[] = [];
     for (const visit of written) {
       const sent = sentById.get(visit.id);
-      (sent && isAsSent(visit, sent) ? own : altered).push(visit);
+      (sent && isSameVersion(visit, sent) ? own : altered).push(visit);
     }
-    const areAllNew = stored.length + sameDays.length === 0;
-    const head =
-      written.length > 0
-        ? await writeVisits(tx, userId, locked, [...own, ...altered], { areAllNew })
-        : locked;
 
-    const edits = changes.filter(({ before }) => before && !before.deleted);
-    if (edits.length > 0) {
-      const deletedIds = edits.flatMap(({ after }) => (after.deleted ? after.id : []));
-      await dropPhotosOfVisits(tx, userId, deletedIds);
-      await alignEntriesWithVisits(tx, userId);
+    let head = locked;
+    if (written.length > 0) {
+      const before = [...stored, ...sameDays];
+      const size = sizeAfter(sizeBefore, written, before);
+      head = await writeVisits(tx, userId, locked, [...own, ...altered], {
+        areAllNew: before.length === 0,
+        size,
+      });
+      await applyConsequences(tx, userId, { before, written });
     }
     return {
       head,
-      upheld,
-      rejected,
+      upheld: merge.upheld.filter(({ id }) => !altered.some((visit) => visit.id === id)),
+      rejected: [...merge.rejected, ...rejected],
       own: { afterSeq: locked.counter, lastSeq: locked.counter + own.length },
     };
   });
+}
+
+/** Repeats deletions that a restored backup lacks. `tombstones` is what `applyConsequences` recorded. */
+export async function deleteVisitsAgain(
+  context: ServerContext,
+  userId: string,
+  tombstones: unknown[],
+): Promise<void> {
+  await pushVisits(
+    context,
+    userId,
+    tombstones.flatMap((tombstone) => readSentVisit(tombstone) ?? []),
+    0,
+  );
 }

@@ -1,17 +1,20 @@
+import { MAX_VISITS_PER_CALL } from '@castles/core/api/sync';
 import type { StoredVisit } from '@castles/core/sync/storedVisit';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { eachOf } from '../../db/arrayParameter';
 import { type Database, rowsOf } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { ownDayHash, syncMarks } from '../../db/schema/visits';
+import { Refusal } from '../../http/errors';
 import type { Head } from './cursor';
+import { COLUMNS_AS_FIELDS } from './visitColumns';
 
 // Rows come out as one JSON value: a driver takes several times as long over a thousand rows of fields.
 
 async function readAsJson<Row>(db: Database, query: SQL): Promise<Row[]> {
   const [result] = await rowsOf<{ found: Row[] | null }>(
     db,
-    sql`select json_agg(r) as found from (${query}) r`,
+    sql`select json_strip_nulls(json_agg(r)) as found from (${query}) r`,
   );
   return result?.found ?? [];
 }
@@ -19,17 +22,22 @@ async function readAsJson<Row>(db: Database, query: SQL): Promise<Row[]> {
 /** The sub-query hides how many keys there are, or a planner without statistics would read the whole table. */
 const anyOf = (keys: SQL): SQL => sql`any(array(select ${keys}))`;
 
-const stamp = (column: string): string =>
-  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-const FIELDS =
-  sql.raw(`id, monument_id as "monumentId", ${stamp('visited_at')} as "visitedAt", method, lat, lon,
-  accuracy_m as "accuracyM", note, ${stamp('created_at')} as "createdAt", ${stamp('updated_at')} as "updatedAt",
-  deleted, duplicate, day_key as "dayKey", clamped_stamps as "clampedStamps", seq`);
+const MOST_ROWS_READ = 4 * MAX_VISITS_PER_CALL;
 
 /** `is true` keeps the planner off the user's index, on which it would compare each of their visits with each key. */
-const readOwn = (db: Database, userId: string, hasKey: SQL): Promise<StoredVisit[]> =>
-  readAsJson(db, sql`select ${FIELDS} from visits where ${hasKey} and (user_id = ${userId}) is true`);
+async function readOwn(db: Database, userId: string, hasKey: SQL): Promise<StoredVisit[]> {
+  const found = await readAsJson<StoredVisit>(
+    db,
+    sql`select ${COLUMNS_AS_FIELDS} from visits where ${hasKey} and (user_id = ${userId}) is true
+      limit ${MOST_ROWS_READ + 1}`,
+  );
+  if (found.length <= MOST_ROWS_READ) return found;
+  throw new Refusal(
+    413,
+    'too_large',
+    'These visits share their days with too many others: send fewer at once',
+  );
+}
 
 export const readByIds = (db: Database, userId: string, ids: string[]): Promise<StoredVisit[]> =>
   readOwn(db, userId, sql`id = ${anyOf(eachOf(ids, 'uuid'))}`);
@@ -51,7 +59,7 @@ export function readChanges(
 ): Promise<StoredVisit[]> {
   return readAsJson(
     db,
-    sql`select ${FIELDS} from (
+    sql`select ${COLUMNS_AS_FIELDS} from (
       select * from visits where user_id = ${userId} and seq > ${afterSeq} and seq <= ${lastSeq}
       order by seq limit ${limit}) v`,
   );

@@ -12,10 +12,11 @@ import { Route } from '@/constants/routes';
 import { useFormats } from '@/hooks/useFormats';
 import { goTo } from '@/services/navigation/goTo';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { FailedRecords } from '../components/FailedRecords';
 import { useBackup } from '../hooks/useBackup';
+import { useObstacleMessage } from '../hooks/useObstacleMessage';
 import { useRejectionReason } from '../hooks/useRejectionReason';
 
-const REFUSED_LISTED = 5;
 const TONES = { syncing: 'ink', waiting: 'warning', attention: 'danger', upToDate: 'success' } as const;
 
 /** The last sync, what is waiting and why, and "Sync now". A guest sees nothing. */
@@ -24,9 +25,10 @@ export function SyncSection(): ReactNode {
   const formats = useFormats();
   const catalogue = useCatalogue();
   const reasonOf = useRejectionReason();
+  const messageOf = useObstacleMessage();
   const backup = useBackup();
   if (!backup) return null;
-  const { state, syncedAt, waiting, refused, obstacle } = backup;
+  const { state, syncedAt, waiting, failedVisits, obstacle } = backup;
 
   return (
     <Section title={t('title')}>
@@ -35,21 +37,16 @@ export function SyncSection(): ReactNode {
         <FactRow label={t('lastSync')} value={syncedAt ? formats.dateTime(syncedAt) : t('never')} />
         {waiting > 0 && <FactRow label={t('waiting')} value={t('changes', { count: waiting })} />}
       </Card>
-      {obstacle && <Banner kind="warning" message={`${t(`obstacle.${obstacle}`)} ${t('safe')}`} />}
-      {refused.length > 0 && <Banner kind="error" message={t('refused', { count: refused.length })} />}
-      {refused.slice(0, REFUSED_LISTED).map(({ id, monumentId, syncError }) => (
+      {obstacle ? <Banner kind="warning" message={`${messageOf(obstacle)} ${t('safe')}`} /> : null}
+      <FailedRecords backup={backup} />
+      {failedVisits.map(({ id, monumentId, syncState, syncError }) => (
         <LinkRow
           key={id}
           title={catalogue.byId(monumentId)?.name ?? t('unknownMonument')}
-          detail={reasonOf(syncError)}
+          detail={syncState === 'failed' ? reasonOf(syncError) : t('photoFailed')}
           onPress={() => goTo(Route.Visit, { id })}
         />
       ))}
-      {refused.length > REFUSED_LISTED && (
-        <Words kind="meta" tone="muted">
-          {t('moreRefused', { count: refused.length - REFUSED_LISTED })}
-        </Words>
-      )}
       {backup.canSync && (
         <Button
           kind="secondary"
