@@ -18,14 +18,19 @@ const LOOKS = {
   stopped: { glyph: CloudOff, tone: 'danger' },
 } as const;
 
-/** The state of one record, of any kind. */
-export function BackupBadge({ state }: { state: BackupState }): ReactElement {
+/** The state of one record, of any kind. A quiet badge shows only its icon while all is well. */
+export function BackupBadge({ state, isQuiet }: { state: BackupState; isQuiet?: boolean }): ReactElement {
   const { t } = useTranslation('sync');
   const { glyph, tone } = LOOKS[state];
+  const isIconOnly = isQuiet && tone === 'muted';
   return (
     <View className="max-w-full flex-row items-center gap-1">
       <Icon glyph={glyph} size={14} color={tone} />
-      <Words kind="meta" tone={tone} className="shrink">
+      <Words
+        kind="meta"
+        tone={tone}
+        className={isIconOnly ? 'absolute h-px w-px overflow-hidden opacity-0' : 'shrink'}
+      >
         {t(`record.${state}`)}
       </Words>
     </View>

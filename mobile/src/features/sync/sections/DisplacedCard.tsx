@@ -7,6 +7,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { FailureBanner } from '@/components/feedback/Failure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Words } from '@/components/ui/Words';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { usePhotoUri } from '@/data/photos/usePhotoUri';
@@ -57,7 +58,7 @@ export function DisplacedCard({ displaced }: { displaced: Displaced }): ReactEle
           <View>
             <Words kind="strong">{name}</Words>
             <Words kind="meta" tone="muted">
-              {formats.visitDate(visit)}
+              {formats.date(visit.visitedAt)}
             </Words>
           </View>
         )}
