@@ -10,6 +10,7 @@ import { tripTables } from './migrations/009-trips-offline';
 import { visitHistoryTables } from './migrations/010-visit-history';
 import { importTables } from './migrations/011-imports';
 import { catalogueNames } from './migrations/012-catalogue-names';
+import { mistakeTables } from './migrations/013-mistakes';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** A released migration never changes: add the next one. */
@@ -26,6 +27,7 @@ const MIGRATIONS = [
   visitHistoryTables,
   importTables,
   catalogueNames,
+  mistakeTables,
 ];
 
 export class NewerDatabaseError extends Error {}
