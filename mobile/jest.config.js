@@ -13,6 +13,10 @@ const SHIPPED_AS_SOURCE = [
   'standard-navigation',
   'supercluster',
   'kdbush',
+  'p-retry',
+  'p-map',
+  'is-network-error',
+  '@iconify-icons',
 ];
 
 module.exports = {

@@ -19,6 +19,7 @@ import { statisticsTexts } from '@/features/statistics/locales';
 import { syncTexts } from '@/features/sync/locales';
 import { visitPhotosTexts } from '@/features/visitPhotos/locales';
 import { directionsTexts } from '@/features/directions/locales';
+import { transferTexts } from '@/features/transfer/locales';
 import { commonTexts } from '@/locales';
 
 /** One namespace for each feature. */
@@ -43,6 +44,7 @@ export const TEXTS = {
   sync: syncTexts,
   visitPhotos: visitPhotosTexts,
   directions: directionsTexts,
+  transfer: transferTexts,
 };
 
 export const RESOURCES: Resource = Object.fromEntries(
