@@ -20,13 +20,19 @@ export function isUsableFix(fix: Fix | undefined, nowMs: number): fix is UsableF
 }
 
 export interface Presence {
-  verdict: 'here' | 'tooFar' | 'tooImprecise';
+  /** `tooImprecise` is a weak fix within the radius; `uncertain` is one beyond it whose error reaches inside. */
+  verdict: 'here' | 'tooFar' | 'tooImprecise' | 'uncertain';
   distanceM: number;
+}
+
+function verdictAt(metres: number, accuracyM: number): Presence['verdict'] {
+  const isWeak = accuracyM > CHECK_IN_LIMITS.accuracyM;
+  if (metres <= CHECK_IN_LIMITS.radiusM) return isWeak ? 'tooImprecise' : 'here';
+  return isWeak && metres - accuracyM <= CHECK_IN_LIMITS.radiusM ? 'uncertain' : 'tooFar';
 }
 
 /** Whether a fix shows that its holder is at a place. */
 export function judgePresence(fix: Position & { accuracyM: number }, place: Position): Presence {
   const metres = distanceM(fix, place);
-  if (metres > CHECK_IN_LIMITS.radiusM) return { verdict: 'tooFar', distanceM: metres };
-  return { verdict: fix.accuracyM > CHECK_IN_LIMITS.accuracyM ? 'tooImprecise' : 'here', distanceM: metres };
+  return { verdict: verdictAt(metres, fix.accuracyM), distanceM: metres };
 }

@@ -1,4 +1,5 @@
 import type { Owner } from '@/data/session/owner';
+import { survivingVisitId } from '@/data/visits/visitStore';
 import type { Sql } from '@/services/database/sqlDatabase';
 
 export type DraftKind = 'note' | 'manualVisit' | 'bookEntry';
@@ -12,6 +13,8 @@ export interface DraftKey {
 /** What a user has typed into a form and not saved yet. It never leaves the phone. */
 export interface StoredDraft extends DraftKey {
   value: unknown;
+  /** Differs from `visitId` once that visit has been merged into another. */
+  survivorId: string;
 }
 
 export async function readDrafts(db: Sql, owner: Owner): Promise<StoredDraft[]> {
@@ -19,7 +22,13 @@ export async function readDrafts(db: Sql, owner: Owner): Promise<StoredDraft[]> 
     'SELECT kind, visit_id AS visitId, content FROM drafts WHERE owner = ? ORDER BY rowid',
     owner,
   );
-  return rows.map(({ content, ...key }) => ({ ...key, value: JSON.parse(content) as unknown }));
+  return Promise.all(
+    rows.map(async ({ content, ...key }) => ({
+      ...key,
+      value: JSON.parse(content) as unknown,
+      survivorId: await survivingVisitId(db, owner, key.visitId),
+    })),
+  );
 }
 
 export async function putDraft(db: Sql, owner: Owner, draft: StoredDraft, files: string[]): Promise<void> {

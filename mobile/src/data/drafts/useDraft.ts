@@ -1,53 +1,74 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { sweepFiles } from '@/data/photos/fileKeeping';
 import { fileNameOf } from '@/data/photos/photoStore';
-import { currentOwner } from '@/data/session/sessionStore';
+import { currentOwner, ownerOf, useSession } from '@/data/session/sessionStore';
+import { diaryQuery } from '@/data/visits/diary/diaryQuery';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
-import { queryClient, QueryRoot } from '@/services/query/queryClient';
+import { logError } from '@/services/errors/logError';
+import { queryClient } from '@/services/query/queryClient';
+import { readAgain } from '@/services/query/readAgain';
 import { deleteDraft, type DraftKind, putDraft, readDrafts, type StoredDraft } from './draftStore';
 
-const DRAFTS = {
-  queryKey: [QueryRoot.visits, 'drafts'],
-  queryFn: (): Promise<StoredDraft[]> => readDrafts(phoneDatabase, currentOwner()),
-};
+const DRAFTS = diaryQuery(['drafts'], readDrafts);
 
 export interface Draft<Value> {
   /** Show the form only once this is true, or typing would replace what was stored. */
   isLoaded: boolean;
   value: Value | undefined;
-  /** Why the draft could not be read or stored. What is typed stays on screen all the same. */
+  /** Why the draft could not be read or stored. */
   error: unknown;
   /** Call it at each keystroke. The files of `photoIds` are kept for as long as the draft names them. */
   set: (value: Value, photoIds?: readonly string[]) => void;
-  clear: () => void;
+  /** With `saved`, it keeps a draft that has been typed into since that value was saved. */
+  clear: (saved?: Value) => void;
 }
 
 /** What the current user has typed into a form and not saved. It outlasts the screen, a restart and signing in. */
 export function useDraft<Value>(kind: DraftKind, visitId = ''): Draft<Value> {
-  const isThis = (draft: StoredDraft): boolean => draft.kind === kind && draft.visitId === visitId;
-  const drafts = useQuery({ ...DRAFTS, select: (all) => all.find(isThis) ?? null });
-  const [lastWrite, setLastWrite] = useState<{ error?: unknown }>({});
+  const owner = useSession(ownerOf);
+  const findIn = (all: StoredDraft[] = []): StoredDraft | undefined =>
+    all.find((draft) => draft.kind === kind && draft.visitId === visitId) ??
+    all.find((draft) => draft.kind === kind && draft.survivorId === visitId);
+  const drafts = useQuery({ ...DRAFTS, select: (all) => findIn(all) ?? null });
+  const [lastWrite, setLastWrite] = useState<{ error?: unknown; unstored?: unknown }>({});
+  const held = (): StoredDraft | undefined => findIn(queryClient.getQueryData(DRAFTS.queryKey));
 
-  function replaceWith(replacement: StoredDraft[], writing: Promise<void>): void {
+  function show(draft: StoredDraft | undefined, writing: Promise<void>): void {
+    const replaced = held();
     // A read that began before this keystroke would bring back older text.
-    void queryClient.cancelQueries(DRAFTS);
-    queryClient.setQueryData<StoredDraft[]>(DRAFTS.queryKey, (all = []) => [
-      ...all.filter((draft) => !isThis(draft)),
-      ...replacement,
-    ]);
+    if (queryClient.isFetching(DRAFTS)) void readAgain(DRAFTS.queryKey);
+    queryClient.setQueryData<StoredDraft[]>(DRAFTS.queryKey, (all = []) =>
+      all.filter((other) => other !== replaced).concat(draft ?? []),
+    );
     // This also renders within the keystroke; the cache tells of it later, which would move the caret.
     setLastWrite({});
-    writing.catch((error: unknown) => setLastWrite({ error }));
+    writing.catch((error: unknown) => {
+      logError('storing a draft', error);
+      setLastWrite({ error, unstored: held()?.value });
+    });
   }
 
   return {
     isLoaded: !drafts.isPending,
-    value: drafts.data?.value as Value | undefined,
+    value: (lastWrite.unstored ?? drafts.data?.value) as Value | undefined,
     error: lastWrite.error ?? drafts.error,
     set(value, photoIds = []) {
-      const draft = { kind, visitId, value };
-      replaceWith([draft], putDraft(phoneDatabase, currentOwner(), draft, photoIds.map(fileNameOf)));
+      // Picked photos can arrive after their owner has signed out.
+      if (owner !== currentOwner()) return;
+      const draft = { kind, visitId, survivorId: visitId, ...held(), value };
+      show(draft, putDraft(phoneDatabase, owner, draft, photoIds.map(fileNameOf)));
     },
-    clear: () => replaceWith([], deleteDraft(phoneDatabase, currentOwner(), { kind, visitId })),
+    clear(saved) {
+      const draft = held();
+      if (draft && saved !== undefined && JSON.stringify(draft.value) !== JSON.stringify(saved)) return;
+      show(undefined, deleteDraft(phoneDatabase, owner, draft ?? { kind, visitId }).then(sweepFiles));
+    },
   };
 }
+
+const unsavedNotesOf = (all: StoredDraft[]): string[] =>
+  all.filter(({ kind }) => kind === 'note').map(({ visitId }) => visitId);
+
+/** The ids of the visits that have a note typed and not saved. */
+export const useUnsavedNotes = (): string[] => useQuery({ ...DRAFTS, select: unsavedNotesOf }).data ?? [];

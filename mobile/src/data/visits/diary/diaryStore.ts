@@ -1,69 +1,59 @@
-import type { Catalogue } from '@castles/core/catalogue';
+import { type Catalogue, placeIdOf } from '@castles/core/catalogue';
 import { fromPragueClock, pragueClock, pragueDay } from '@castles/core/pragueTime';
-import type { Sql } from '@/services/database/sqlDatabase';
+import type { SearchResult } from '@castles/core/search/monumentSearch';
+import { periodOf } from '@castles/core/visitDate';
+import { readPhotos } from '@/data/photos/photoStore';
 import type { Owner } from '@/data/session/owner';
-import { type LocalVisit, readVisits } from '../visitStore';
-import { countPhotos } from '@/data/photos/photoStore';
-import type { Collection, DiaryVisit } from './types';
+import type { Sql } from '@/services/database/sqlDatabase';
+import { type LocalVisit, readVisits, survivingVisitId } from '../visitStore';
+import { type Condition, searchConditions } from './diarySearch';
+import type { DiaryVisit, YearTally } from './types';
 
-const NEWEST_FIRST = 'ORDER BY visited_at DESC, id DESC LIMIT ?';
-
-export type PlaceTally = [monumentId: string, visits: number, lastVisitedAt: string];
-
-/** The id under which a visit counts: that of the monument which remains after a merge. */
-export const placeIdOf = (catalogue: Catalogue, monumentId: string): string =>
-  catalogue.byId(monumentId)?.id ?? monumentId;
-
-export async function readTallies(db: Sql, owner: Owner): Promise<PlaceTally[]> {
-  // One text for up to thousands of rows: a single trip and a single parse.
-  const row = await db.first<{ tallies: string }>(
-    `SELECT json_group_array(json_array(monument_id, visits, last_visited_at)) AS tallies
-     FROM visited_places WHERE owner = ?`,
-    owner,
-  );
-  return JSON.parse(row?.tallies ?? '[]') as PlaceTally[];
+async function withPhotos(db: Sql, owner: Owner, visits: LocalVisit[]): Promise<DiaryVisit[]> {
+  const ids = JSON.stringify(visits.map(({ id }) => id));
+  const photos = await readPhotos(db, owner, 'visit_id IN (SELECT value FROM json_each(?))', ids);
+  return visits.map((visit) => ({
+    ...visit,
+    period: periodOf(visit),
+    photoIds: photos.filter(({ visitId }) => visitId === visit.id).map(({ id }) => id),
+  }));
 }
 
-/** The ids alone, for the moment of saving, when the tallies would take several times as long to read. */
-export async function readPlaceIds(db: Sql, owner: Owner, catalogue: Catalogue): Promise<Set<string>> {
-  const row = await db.first<{ ids: string | null }>(
-    'SELECT group_concat(monument_id) AS ids FROM visited_places WHERE owner = ?',
-    owner,
-  );
-  return new Set(row?.ids?.split(',').map((id) => placeIdOf(catalogue, id)));
-}
+export type DiaryCursor = Pick<LocalVisit, 'visitedAt' | 'id'>;
 
-export function collectionOf(tallies: readonly PlaceTally[], catalogue: Catalogue): Collection {
-  const lastVisits = new Map<string, string>();
-  let visitCount = 0;
-  for (const [monumentId, visits, lastVisitedAt] of tallies) {
-    const id = placeIdOf(catalogue, monumentId);
-    visitCount += visits;
-    if (lastVisitedAt > (lastVisits.get(id) ?? '')) lastVisits.set(id, lastVisitedAt);
-  }
-  return { visitCount, lastVisits };
-}
+export const endOfYear = (year: number): DiaryCursor => ({
+  visitedAt: fromPragueClock(`${year + 1}-01-01`).toISOString(),
+  id: '',
+});
 
-async function withPhotoCounts(db: Sql, owner: Owner, visits: LocalVisit[]): Promise<DiaryVisit[]> {
-  const counts = await countPhotos(
-    db,
-    owner,
-    visits.map(({ id }) => id),
-  );
-  return visits.map((visit) => ({ ...visit, photoCount: 0, hasFailedPhoto: false, ...counts.get(visit.id) }));
-}
-
-/** Newest first, from below the visit `after`: a page costs the same however deep it lies. */
+/** Newest first, from below `after`: a page costs the same however deep it lies. */
 export async function readDiaryPage(
   db: Sql,
   owner: Owner,
   size: number,
-  after?: Pick<LocalVisit, 'visitedAt' | 'id'>,
+  after?: DiaryCursor,
+  { sql, params }: Condition = { sql: 'true', params: [] },
 ): Promise<DiaryVisit[]> {
-  const visits = await (after
-    ? readVisits(db, owner, `AND (visited_at, id) < (?, ?) ${NEWEST_FIRST}`, after.visitedAt, after.id, size)
-    : readVisits(db, owner, NEWEST_FIRST, size));
-  return withPhotoCounts(db, owner, visits);
+  const visits = await readVisits(
+    db,
+    owner,
+    `AND (${sql}) ${after ? 'AND (visited_at, id) < (?, ?)' : ''} ORDER BY visited_at DESC, id DESC LIMIT ?`,
+    ...[...params, ...(after ? [after.visitedAt, after.id] : []), size],
+  );
+  return withPhotos(db, owner, visits);
+}
+
+/** What picks the visits that a query finds. It is taken for a mistyped name only if it finds nothing as it is. */
+export async function conditionFor(
+  db: Sql,
+  owner: Owner,
+  query: string,
+  search: (query: string) => SearchResult,
+): Promise<Condition> {
+  const { exact, nearMiss } = searchConditions(query, search);
+  if (!nearMiss) return exact;
+  const found = await readVisits(db, owner, `AND (${exact.sql}) LIMIT 1`, ...exact.params);
+  return found.length > 0 ? exact : nearMiss;
 }
 
 export async function readVisitsTo(
@@ -74,21 +64,45 @@ export async function readVisitsTo(
 ): Promise<DiaryVisit[]> {
   // The plus keeps SQLite from walking the whole diary in order to save itself a sort.
   const clause = 'AND monument_id IN (SELECT value FROM json_each(?)) ORDER BY +visited_at DESC LIMIT ?';
-  return withPhotoCounts(db, owner, await readVisits(db, owner, clause, JSON.stringify(monumentIds), limit));
+  return withPhotos(db, owner, await readVisits(db, owner, clause, JSON.stringify(monumentIds), limit));
 }
 
+/** For a duplicate that was merged, the visit that remains. */
 export async function readVisit(db: Sql, owner: Owner, id: string): Promise<LocalVisit | null> {
-  return (await readVisits(db, owner, 'AND id = ?', id))[0] ?? null;
+  const [visit] = await readVisits(db, owner, 'AND id = ?', id);
+  return visit ?? (await readVisits(db, owner, 'AND id = ?', await survivingVisitId(db, owner, id)))[0] ?? null;
 }
 
-/** The GPS visits of the Prague day that holds `now`. */
-export function readCheckInsOfDay(db: Sql, owner: Owner, now: Date): Promise<LocalVisit[]> {
-  const nextDay = pragueClock(now).add(1, 'day').format('YYYY-MM-DD');
+/** The GPS visits of a day (YYYY-MM-DD) in Prague. */
+export function readCheckInsOfDay(db: Sql, owner: Owner, day: string): Promise<LocalVisit[]> {
+  const start = fromPragueClock(day);
+  const nextDay = pragueClock(start).add(1, 'day').format('YYYY-MM-DD');
   return readVisits(
     db,
     owner,
     `AND visited_at >= ? AND visited_at < ? AND method = 'gps'`,
-    fromPragueClock(pragueDay(now)).toISOString(),
-    fromPragueClock(nextDay).toISOString(),
+    ...[start.toISOString(), fromPragueClock(nextDay).toISOString()],
   );
+}
+
+export const checkInAt = (
+  placeId: string,
+  checkIns: readonly LocalVisit[],
+  catalogue: Catalogue,
+): LocalVisit | undefined => checkIns.find(({ monumentId }) => placeIdOf(catalogue, monumentId) === placeId);
+
+/** Newest first. */
+export async function readVisitsByYear(db: Sql, owner: Owner): Promise<YearTally[]> {
+  // Only in the last two hours of a UTC year can Prague be in the next, so each of those is a group of its own.
+  const groups = await db.all<{ sample: string; visits: number }>(
+    `SELECT min(visited_at) AS sample, count(*) AS visits FROM visits WHERE owner = ? AND deleted = 0
+     GROUP BY substr(visited_at, 1, CASE WHEN substr(visited_at, 6) >= '12-31T22' THEN 13 ELSE 4 END)`,
+    owner,
+  );
+  const years = new Map<number, number>();
+  for (const { sample, visits } of groups) {
+    const year = parseInt(pragueDay(sample), 10);
+    years.set(year, (years.get(year) ?? 0) + visits);
+  }
+  return [...years].map(([year, visits]) => ({ year, visits })).sort((a, b) => b.year - a.year);
 }

@@ -1,8 +1,12 @@
-import { useCollection } from './useCollection';
+import { useQuery } from '@tanstack/react-query';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { sharedPlacesOf, TOTALS } from './useCollection';
 
-const NONE: ReadonlyMap<string, string> = new Map();
+const NONE: ReadonlySet<string> = new Set();
 
-/** The time of the last visit to each visited monument, by its id. */
-export function useVisited(): ReadonlyMap<string, string> {
-  return useCollection().data?.lastVisits ?? NONE;
+/** The ids of the places that the user has visited. */
+export function useVisited(): ReadonlySet<string> {
+  const catalogue = useCatalogue();
+  const { data } = useQuery({ ...TOTALS, select: (totals) => sharedPlacesOf(totals, catalogue) });
+  return data?.size ? data : NONE;
 }

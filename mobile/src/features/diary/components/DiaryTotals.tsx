@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Words } from '@/components/ui/Words';
-import { useFormats } from '@/hooks/useFormats';
 import type { Collection } from '@/data/visits/diary/types';
+import { useFormats } from '@/hooks/useFormats';
 
 function Total({ count, unit }: { count: number; unit: 'visitUnit' | 'placeUnit' }): ReactElement {
   const { t } = useTranslation('diary');
   const [figure, words] = [useFormats().number(count), t(unit, { count })];
   return (
-    <View accessible role="group" aria-label={`${figure} ${words}`} className="max-w-full grow">
+    <View accessible role="group" aria-label={`${figure} ${words}`} className="max-w-full grow basis-[7rem]">
       <Words kind="display" tone="deep">
         {figure}
       </Words>
@@ -22,9 +22,9 @@ function Total({ count, unit }: { count: number; unit: 'visitUnit' | 'placeUnit'
 
 export function DiaryTotals({ collection }: { collection: Collection }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-6 gap-y-2 rounded-card bg-tint px-4 py-3">
+    <View className="flex-row flex-wrap gap-x-8 gap-y-2 rounded-card bg-tint px-4 py-3">
       <Total count={collection.visitCount} unit="visitUnit" />
-      <Total count={collection.lastVisits.size} unit="placeUnit" />
+      <Total count={collection.placeIds.size} unit="placeUnit" />
     </View>
   );
 }

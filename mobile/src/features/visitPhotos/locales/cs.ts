@@ -1,6 +1,9 @@
 export const cs = {
   title: 'Fotky',
   add: 'Přidat fotky',
+  open: 'Otevřít fotky',
+  previous: 'Předchozí fotka',
+  next: 'Další fotka',
   photo: 'Fotka {{number}}/{{total}}',
   state: { pending: 'čeká na nahrání', done: 'nahráno', failed: 'nahrání selhalo', notFetched: 'nenačteno' },
   unreadable_one: 'Jeden soubor nejde otevřít jako fotka, a tak jsme ho vynechali.',

@@ -1,6 +1,9 @@
 export const en = {
   title: 'Photos',
   add: 'Add photos',
+  open: 'Open the photos',
+  previous: 'Previous photo',
+  next: 'Next photo',
   photo: 'Photo {{number}} of {{total}}',
   state: {
     pending: 'waiting to upload',

@@ -7,7 +7,7 @@ import { FailureBanner } from '@/components/feedback/Failure';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import { useVisitPhotos } from '../hooks/useVisitPhotos';
+import { useVisitPhotos } from '@/data/visits/diary/useVisitPhotos';
 import { PhotoGrid } from './PhotoGrid';
 
 const EXPLAINED = ['visit_full', 'account_full', 'premium_required', 'file_missing'] as const;

@@ -4,24 +4,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
-import { useFormats } from '@/hooks/useFormats';
+import { useBackupState } from '@/data/sync/useBackupState';
 import type { LocalVisit } from '@/data/visits/visitStore';
-import { backupStateOf } from './SyncMark';
+import { useFormats } from '@/hooks/useFormats';
 
 interface VisitFactsProps {
   visit: LocalVisit;
   monument: Monument | undefined;
-  isGuest: boolean;
 }
 
-export function VisitFacts({ visit, monument, isGuest }: VisitFactsProps): ReactElement {
-  const { t } = useTranslation('diary');
+export function VisitFacts({ visit, monument }: VisitFactsProps): ReactElement {
+  const { t } = useTranslation(['diary', 'sync']);
   const formats = useFormats();
   const { lat, lon, accuracyM } = visit;
-  const state = backupStateOf(visit, isGuest);
+  const state = useBackupState()(visit.overallState);
   return (
     <Card>
-      <FactRow label={t('fact.when')} value={formats.dateTime(visit.visitedAt)} />
+      <FactRow label={t('fact.when')} value={formats.visitDate(visit)} />
       <FactRow label={t('fact.method')} value={t(`method.${visit.method}`)} />
       {monument && lat != null && lon != null && accuracyM != null && (
         <FactRow
@@ -31,7 +30,7 @@ export function VisitFacts({ visit, monument, isGuest }: VisitFactsProps): React
       )}
       <FactRow
         label={t('fact.backup')}
-        value={t(`backup.${state}`)}
+        value={t(`sync:record.${state}`)}
         tone={state === 'failed' ? 'danger' : undefined}
       />
     </Card>
