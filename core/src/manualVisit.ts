@@ -1,48 +1,53 @@
-import { fromPragueClock, type Instant, pragueClock, pragueDay } from './pragueTime';
+import { fromPragueClock, type Instant, pragueDay } from './pragueTime';
+import { readWrittenDate } from './transfer/writtenDate';
+import { hasHour, type VisitDate } from './visitDate';
 
 const EARLIEST_MS = fromPragueClock('1900-01-01').getTime();
 
-type DateProblem = 'future' | 'tooEarly';
+type RangeProblem = 'future' | 'tooEarly';
 
 /** A manual visit lies between the start of 1900 in Prague and now. */
-export function manualDateProblem(visitedAt: Instant, now: Instant): DateProblem | null {
+export function manualDateProblem(visitedAt: Instant, now: Instant): RangeProblem | null {
   const visitedMs = new Date(visitedAt).getTime();
   if (visitedMs > new Date(now).getTime()) return 'future';
   return visitedMs >= EARLIEST_MS ? null : 'tooEarly';
 }
 
-/** A date and time on Prague's clock, as typed. */
-export interface ClockFields {
-  day: string;
-  month: string;
-  year: string;
-  hour: string;
-  minute: string;
+/** A day, a month or a year, and perhaps a time on Prague's clock. */
+export interface TypedDate {
+  date: string;
+  time: string;
 }
 
-export type ClockProblem = DateProblem | 'laterToday' | 'noSuchDate' | 'shortYear' | 'noSuchTime';
+export const TIME_PROBLEMS = ['noSuchTime', 'timeWithoutDay', 'laterToday'] as const;
+export type TypedDateProblem = RangeProblem | 'unreadable' | 'noSuchDate' | (typeof TIME_PROBLEMS)[number];
 
-export function clockFieldsOf(instant: Instant): ClockFields {
-  const [day = '', month = '', year = '', hour = '', minute = ''] = pragueClock(instant)
-    .format('D M YYYY H mm')
-    .split(' ');
-  return { day, month, year, hour, minute };
+/** "14:30", "14.30", "1430", "14" or "2:30 pm", as HH:mm. */
+function readTime(typed: string): string | undefined {
+  const [, hour, minute = '00', half] =
+    /^(\d\d?)(?:[:., ]?([0-5]\d))? ?(?:([ap])m|h|hod)?\.?$/i.exec(typed) ?? [];
+  if (!hour || Number(hour) > (half ? 12 : 23)) return undefined;
+  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : hour;
+  return `${hours}:${minute}`.padStart(5, '0');
 }
 
-/** Czech dates are written "10. 6.", so a dot after a number is no mistake. */
-const twoDigits = (typed: string): string => /^\s*(\d{1,2})\.?\s*$/.exec(typed)?.[1]?.padStart(2, '0') ?? '';
+function dateOf(typed: TypedDate, now: Instant): VisitDate | TypedDateProblem {
+  // The form shows in words how it has read the date, so 10/6 needs no question.
+  const date = readWrittenDate(typed.date, now, 'dayFirst');
+  if (typeof date === 'string') return date === 'noSuchDate' ? date : 'unreadable';
+  if (typed.time.trim() === '') return date;
+  if (date.datePrecision !== 'day' && !hasHour(date)) return 'timeWithoutDay';
+  const time = readTime(typed.time.trim());
+  if (!time) return 'noSuchTime';
+  return { visitedAt: fromPragueClock(pragueDay(date.visitedAt), time).toISOString(), datePrecision: 'time' };
+}
 
-/** The instant that the fields name, or why a manual visit cannot have it. */
-export function readClockFields(fields: ClockFields, now: Instant): Date | ClockProblem {
-  const year = fields.year.trim();
-  if (/^\d{1,3}$/.test(year)) return 'shortYear';
-  const day = `${year}-${twoDigits(fields.month)}-${twoDigits(fields.day)}`;
-  // Some engines read 30 February as a day in March, so the date must survive the round trip.
-  const midnight = /^\d{4}-\d\d-\d\d$/.test(day) ? new Date(`${day}T00:00Z`).toJSON() : null;
-  if (!midnight?.startsWith(day)) return 'noSuchDate';
-  const time = `${twoDigits(fields.hour)}:${twoDigits(fields.minute.trim() || '0')}`;
-  if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) return 'noSuchTime';
-  const visitedAt = fromPragueClock(day, time);
-  const problem = manualDateProblem(visitedAt, now);
-  return problem === 'future' && day === pragueDay(now) ? 'laterToday' : (problem ?? visitedAt);
+/** The date as exactly as it was typed, or why a manual visit cannot have it. */
+export function readTypedDate(typed: TypedDate, now: Instant): VisitDate | TypedDateProblem {
+  const date = dateOf(typed, now);
+  if (typeof date === 'string') return date;
+  const problem = manualDateProblem(date.visitedAt, now);
+  return problem === 'future' && pragueDay(date.visitedAt) === pragueDay(now)
+    ? 'laterToday'
+    : (problem ?? date);
 }

@@ -60,7 +60,8 @@ export const FORMATS: Record<Language, Formats> = {
   en: formatsFor('en', {
     date: 'D\u00a0MMM\u00a0YYYY',
     dateInWords: 'dddd D\u00a0MMMM YYYY',
-    ordinalEnding: (value) => (Math.floor(value / 10) % 10 !== 1 && ['st', 'nd', 'rd'][(value % 10) - 1]) || 'th',
+    ordinalEnding: (value) =>
+      (Math.floor(value / 10) % 10 !== 1 && ['st', 'nd', 'rd'][(value % 10) - 1]) || 'th',
   }),
   cs: formatsFor('cs', {
     date: 'D.\u00a0M.\u00a0YYYY',

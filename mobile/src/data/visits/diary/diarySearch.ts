@@ -25,7 +25,8 @@ function spellingsOf(letter: string): string {
 }
 
 /** SQLite cannot fold accents, so the pattern lists them, and no note has to be read into the app. */
-const patternOf = (word: string): string => `*${[...word].map((letter) => `[${spellingsOf(letter)}]`).join('')}*`;
+const patternOf = (word: string): string =>
+  `*${[...word].map((letter) => `[${spellingsOf(letter)}]`).join('')}*`;
 
 const AT_PLACES = 'monument_id IN (SELECT value FROM json_each(?))';
 

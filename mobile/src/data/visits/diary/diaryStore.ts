@@ -70,7 +70,9 @@ export async function readVisitsTo(
 /** For a duplicate that was merged, the visit that remains. */
 export async function readVisit(db: Sql, owner: Owner, id: string): Promise<LocalVisit | null> {
   const [visit] = await readVisits(db, owner, 'AND id = ?', id);
-  return visit ?? (await readVisits(db, owner, 'AND id = ?', await survivingVisitId(db, owner, id)))[0] ?? null;
+  return (
+    visit ?? (await readVisits(db, owner, 'AND id = ?', await survivingVisitId(db, owner, id)))[0] ?? null
+  );
 }
 
 /** The GPS visits of a day (YYYY-MM-DD) in Prague. */

@@ -88,6 +88,7 @@ export async function readMeaning(
     timeHere,
     placeNumber: row?.hasSameDate ? undefined : places.size,
     isFirstInRegion:
-      region !== undefined && ![...places].some((id) => id !== placeId && catalogue.byId(id)?.region === region),
+      region !== undefined &&
+      ![...places].some((id) => id !== placeId && catalogue.byId(id)?.region === region),
   };
 }

@@ -28,9 +28,11 @@ export function useCollection(): UseQueryResult<Collection> {
   return useQuery({ ...TOTALS, select });
 }
 
-export const usePlaceTallies = (): UseQueryResult<PlaceTally[]> => useQuery(diaryQuery(['tallies'], readTallies));
+export const usePlaceTallies = (): UseQueryResult<PlaceTally[]> =>
+  useQuery(diaryQuery(['tallies'], readTallies));
 
-export const useYearTallies = (): UseQueryResult<YearTally[]> => useQuery(diaryQuery(['years'], readVisitsByYear));
+export const useYearTallies = (): UseQueryResult<YearTally[]> =>
+  useQuery(diaryQuery(['years'], readVisitsByYear));
 
 export const useCollectedPlaces = (isWanted: boolean): UseQueryResult<CollectedPlace[]> =>
   useQuery({ ...diaryQuery(['places'], readCollectedPlaces), enabled: isWanted });

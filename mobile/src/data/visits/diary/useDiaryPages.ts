@@ -1,6 +1,11 @@
 import { createMonumentSearch, type SearchResult } from '@castles/core/search/monumentSearch';
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { currentOwner } from '@/data/session/sessionStore';

@@ -1,4 +1,10 @@
-import { keepPreviousData, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { deleteDraft, readDrafts } from '@/data/drafts/draftStore';
 import { trustedNow } from '@/data/sync/trustedTime';
@@ -31,7 +37,10 @@ export interface TypedNote {
 }
 
 /** Its result is false if the visit is gone. `onSaved` is called even if the screen has closed meanwhile. */
-export function useNoteSaving(id: string, onSaved: (note: TypedNote) => void): UseMutationResult<boolean, Error, TypedNote> {
+export function useNoteSaving(
+  id: string,
+  onSaved: (note: TypedNote) => void,
+): UseMutationResult<boolean, Error, TypedNote> {
   return useMutation({
     mutationFn: ({ text, replaces }: TypedNote) => saveNote(id, text, replaces),
     async onSuccess(isSaved, note) {
@@ -47,7 +56,8 @@ export function useVisitRemoval(id: string, onRemoved: () => void): UseMutationR
   return useMutation({
     mutationFn: () =>
       writeDiary(async (tx, owner) => {
-        for (const draft of await readDrafts(tx, owner)) if (draft.survivorId === id) await deleteDraft(tx, owner, draft);
+        for (const draft of await readDrafts(tx, owner))
+          if (draft.survivorId === id) await deleteDraft(tx, owner, draft);
         await deleteVisit(tx, owner, id, trustedNow());
       }),
     onSuccess: onRemoved,

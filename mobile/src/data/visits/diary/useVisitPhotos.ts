@@ -15,7 +15,9 @@ interface VisitPhotos {
 }
 
 export function useVisitPhotos(visitId: string): VisitPhotos {
-  const photos = useQuery(diaryQuery(['photos', visitId], (db, owner) => readPhotos(db, owner, 'visit_id = ?', visitId)));
+  const photos = useQuery(
+    diaryQuery(['photos', visitId], (db, owner) => readPhotos(db, owner, 'visit_id = ?', visitId)),
+  );
   const room = PHOTO_LIMITS.perVisit - (photos.data?.length ?? 0);
   return {
     photos,

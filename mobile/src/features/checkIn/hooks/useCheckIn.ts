@@ -1,9 +1,12 @@
 import type { Fix } from '@castles/core/models/fix';
 import type { Monument } from '@castles/core/models/monument';
+import { pragueDay } from '@castles/core/pragueTime';
 import { useFocusEffect } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Route } from '@/constants/routes';
+import { useToday } from '@/data/visits/diary/useToday';
+import { logError } from '@/services/errors/logError';
 import { goTo } from '@/services/navigation/goTo';
 import { recordVisit } from '../services/recordVisit.service';
 import type { RecordedVisit } from '../types';
@@ -19,7 +22,7 @@ interface CheckIn extends Outcome {
   dismiss: () => void;
 }
 
-/** The one tap, wherever it is offered. Its outcome lasts until the screen is left. */
+/** The one tap, wherever it is offered. Its outcome lasts until the screen is left or the day ends. */
 export function useCheckIn(): CheckIn {
   const [outcome, setOutcome] = useState<Outcome>({});
   // A ref, because the second of two quick taps comes before the next render.
@@ -31,6 +34,12 @@ export function useCheckIn(): CheckIn {
   }, []);
   useFocusEffect(useCallback(() => dismiss, [dismiss]));
 
+  const today = useToday();
+  const isOldNews = outcome.recorded !== undefined && pragueDay(outcome.recorded.visitedAt) !== today;
+  useEffect(() => {
+    if (isOldNews) dismiss();
+  }, [isOldNews, dismiss]);
+
   async function record(monument: Monument, fix: Fix | undefined): Promise<void> {
     if (isTaken.current) return;
     isTaken.current = true;
@@ -39,11 +48,14 @@ export function useCheckIn(): CheckIn {
       if (recorded) {
         setOutcome({ recorded });
         // A phone without a motor has saved the visit all the same.
-        notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+        notificationAsync(NotificationFeedbackType.Success).catch((error: unknown) =>
+          logError('haptic', error),
+        );
         return;
       }
       goTo(Route.RecordVisit, { id: monument.id });
     } catch (error) {
+      logError('recording a visit', error);
       setOutcome({ error });
     }
     isTaken.current = false;

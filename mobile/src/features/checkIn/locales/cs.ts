@@ -15,10 +15,17 @@ export const cs = {
     message: 'Poodejděte od zdí a stromů. Bez mobilního signálu může první zaměření trvat i minutu.',
   },
   here: { title: 'Jste na místě', message: 'Jedním klepnutím si návštěvu uložíte do deníku.' },
-  tooFar: { title: 'Příliš daleko', message: 'Přibližte se na {{radius}}. Vzdálenost se za chůze obnovuje.' },
+  tooFar: {
+    title: 'Příliš daleko',
+    message: 'Památka leží {{way}}. Přibližte se na {{radius}}; vzdálenost se za chůze obnovuje.',
+  },
   tooImprecise: {
     title: 'Polohu nelze potvrdit',
     message: 'Potřebujeme přesnost aspoň {{accuracy}}. Vyjděte na volné prostranství, měříme dál.',
+  },
+  uncertain: {
+    title: 'Slabý signál GPS',
+    message: 'Z tak nepřesné polohy nepoznáme, zda jste na místě. Vyjděte na volné prostranství, měříme dál.',
   },
   already: {
     title: 'Dnes už zapsáno',
@@ -28,8 +35,9 @@ export const cs = {
   },
   recorded: {
     title: 'Návštěva zapsána',
-    newPlace: 'Nový přírůstek',
-    again: 'Vítejte zpátky',
+    safe: 'Signál není třeba: návštěva je bezpečně v tomto telefonu.',
+    safeUntilSent: 'Návštěva je bezpečně v tomto telefonu a zálohuje se, až bude signál.',
+    next: 'Nejbližší nenavštívené místo',
     places_one: '{{count, number}} místo ve sbírce',
     places_few: '{{count, number}} místa ve sbírce',
     places_other: '{{count, number}} míst ve sbírce',

@@ -14,11 +14,16 @@ export const en = {
   here: { title: 'You are here', message: 'One tap saves this visit to your diary.' },
   tooFar: {
     title: 'Too far',
-    message: 'Come within {{radius}} of the monument. The distance updates as you walk.',
+    message: 'It lies {{way}} of you. Come within {{radius}}; the distance updates as you walk.',
   },
   tooImprecise: {
     title: 'Too far to confirm',
     message: 'Your position must be accurate to {{accuracy}}. Step into the open while we keep listening.',
+  },
+  uncertain: {
+    title: 'Weak GPS',
+    message:
+      'Your position is too rough to tell whether you are there. Step into the open while we keep listening.',
   },
   already: {
     title: 'Already recorded today',
@@ -28,8 +33,9 @@ export const en = {
   },
   recorded: {
     title: 'Visit recorded',
-    newPlace: 'A new place for your collection',
-    again: 'Welcome back',
+    safe: 'No signal needed: this visit is safe on this phone.',
+    safeUntilSent: 'This visit is safe on this phone, and is backed up when the signal returns.',
+    next: 'Nearest place you have not visited',
     places_one: '{{count, number}} place collected',
     places_other: '{{count, number}} places collected',
     addNote: 'Add a note',

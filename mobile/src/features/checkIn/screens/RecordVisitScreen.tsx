@@ -19,12 +19,12 @@ import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { openVisit } from '@/features/diary/services/openVisit';
 import { MonumentHeading } from '../components/MonumentHeading';
 import { ReachChoice } from '../components/ReachChoice';
-import { RecordedActions, RecordedScene } from '../components/Recorded';
-import { Whereabouts } from '../components/Whereabouts';
+import { RecordedActions, RecordedScene } from '../sections/Recorded';
+import { Whereabouts } from '../sections/Whereabouts';
 import { useCheckIn } from '../hooks/useCheckIn';
 import { useInReach } from '../hooks/useInReach';
 import { useLocating } from '../hooks/useLocating';
-import { useTodaysCheckIn } from '../hooks/useTodaysCheckIn';
+import { useTodaysCheckIn } from '@/data/visits/diary/useTodaysCheckIn';
 
 function CheckIn({
   monument,
@@ -42,7 +42,7 @@ function CheckIn({
   const mayAddManually = useAccess().may('manualVisits');
 
   if (recorded) {
-    const actions = <RecordedActions recorded={recorded} onOpenVisit={openVisit} onClose={goBack} />;
+    const actions = <RecordedActions recorded={recorded} onClose={goBack} />;
     return (
       <Page title={t('record')} footer={actions}>
         <RecordedScene recorded={recorded} />

@@ -6,17 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FailureBanner } from '@/components/feedback/Failure';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
 import { Words } from '@/components/ui/Words';
 import { useFormats } from '@/hooks/useFormats';
 import { useVisited } from '@/data/visits/diary/useVisited';
-import { openVisit } from '@/features/diary/services/openVisit';
 import { ReachChoice } from '../components/ReachChoice';
-import { RecordedCard } from '../components/Recorded';
+import { PinnedCard } from '../components/PinnedCard';
+import { RecordedActions, RecordedSummary } from './Recorded';
 import { useCheckIn } from '../hooks/useCheckIn';
 import { useInReach } from '../hooks/useInReach';
-import { useTodaysCheckIn } from '../hooks/useTodaysCheckIn';
+import { useTodaysCheckIn } from '@/data/visits/diary/useTodaysCheckIn';
 import { useUsableFix } from '../hooks/useUsableFix';
 
 interface MapCheckInProps {
@@ -57,16 +56,24 @@ export function MapCheckIn({ fix: latest, preferredId }: MapCheckInProps): React
       setOffer({});
     };
     return (
-      <Card>
-        <RecordedCard recorded={recorded} onOpenVisit={openVisit} onClose={close} />
-      </Card>
+      <PinnedCard action={<RecordedActions recorded={recorded} onClose={close} />}>
+        <RecordedSummary recorded={recorded} />
+      </PinnedCard>
     );
   }
   if (!fix || !monument) return null;
 
   const isRecorded = Boolean(todaysCheckIn(monument));
+  const action = !isRecorded && (
+    <Button
+      glyph={MapPinCheck}
+      label={t('record')}
+      spokenLabel={`${t('record')}: ${monument.name}`}
+      onPress={() => record(monument, fix)}
+    />
+  );
   return (
-    <Card isSelected={!isRecorded}>
+    <PinnedCard isSelected={!isRecorded} action={action}>
       <View className="flex-row items-center gap-3">
         <MonumentSymbol monument={monument} isVisited={visited.has(monument.id)} />
         <View className="flex-1">
@@ -89,14 +96,6 @@ export function MapCheckIn({ fix: latest, preferredId }: MapCheckInProps): React
         />
       )}
       <FailureBanner error={error} />
-      {!isRecorded && (
-        <Button
-          glyph={MapPinCheck}
-          label={t('record')}
-          spokenLabel={`${t('record')}: ${monument.name}`}
-          onPress={() => record(monument, fix)}
-        />
-      )}
-    </Card>
+    </PinnedCard>
   );
 }

@@ -8,10 +8,9 @@ import { Words } from '@/components/ui/Words';
 import { useFormats } from '@/hooks/useFormats';
 import { usePosition } from '@/hooks/usePosition';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { openVisit } from '@/features/diary/services/openVisit';
-import { RecordedCard } from '../components/Recorded';
+import { RecordedActions, RecordedSummary } from './Recorded';
 import { useCheckIn } from '../hooks/useCheckIn';
-import { useTodaysCheckIn } from '../hooks/useTodaysCheckIn';
+import { useTodaysCheckIn } from '@/data/visits/diary/useTodaysCheckIn';
 import { useUsableFix } from '../hooks/useUsableFix';
 
 /** Monument Detail's footer. It listens from the start, so that the tap usually finds a fix in hand. */
@@ -24,7 +23,14 @@ export function RecordVisitButton({ monumentId }: { monumentId: string }): React
   const { recorded, error, record, dismiss } = useCheckIn();
 
   if (!monument) return null;
-  if (recorded) return <RecordedCard recorded={recorded} onOpenVisit={openVisit} onClose={dismiss} />;
+  if (recorded) {
+    return (
+      <>
+        <RecordedSummary recorded={recorded} />
+        <RecordedActions recorded={recorded} onClose={dismiss} />
+      </>
+    );
+  }
 
   const today = todaysCheckIn(monument);
   const isHere = fix && judgePresence(fix, monument).verdict === 'here';

@@ -41,7 +41,9 @@ export function MeaningBadges({ meaning, monument, isCentred }: MeaningBadgesPro
       ) : (
         <Badge
           glyph={Sparkles}
-          text={placeNumber ? t('meaning.placeNumber', { nth: ordinal(placeNumber) }) : t('meaning.firstTime')}
+          text={
+            placeNumber ? t('meaning.placeNumber', { nth: ordinal(placeNumber) }) : t('meaning.firstTime')
+          }
         />
       )}
       {isFirstInRegion && <Badge glyph={Flag} text={t('meaning.firstInRegion', { region })} />}

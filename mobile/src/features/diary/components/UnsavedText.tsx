@@ -7,14 +7,21 @@ import { Card } from '@/components/ui/Card';
 import { Heading, Words } from '@/components/ui/Words';
 import { showToast } from '@/services/feedback/toasts';
 
-/** A typed note that cannot be saved as things stand. It stays until the user lets it go. */
-export function UnsavedText({ text, onDiscard }: { text: string; onDiscard: () => void }): ReactElement {
-  const { t } = useTranslation(['diary', 'common']);
-  const copy = (): void => void setStringAsync(text).then((isCopied) => isCopied && showToast(t('note.copied')));
+interface UnsavedTextProps {
+  title: string;
+  text: string;
+  onDiscard: () => void;
+}
+
+/** Typing that cannot be saved as things stand. It stays until the user lets it go. */
+export function UnsavedText({ title, text, onDiscard }: UnsavedTextProps): ReactElement {
+  const { t } = useTranslation('diary');
+  const copy = (): void =>
+    void setStringAsync(text).then((isCopied) => isCopied && showToast(t('note.copied')));
   return (
     <Card>
       <Heading kind="label" tone="warning">
-        {t('note.unsaved')}
+        {title}
       </Heading>
       <Words selectable>{text}</Words>
       <View className="flex-row flex-wrap gap-2">

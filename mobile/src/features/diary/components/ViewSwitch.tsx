@@ -15,7 +15,11 @@ interface ViewSwitchProps {
 export function ViewSwitch({ chosen, onChoose }: ViewSwitchProps): ReactElement {
   const { t } = useTranslation('diary');
   return (
-    <View role="radiogroup" aria-label={t('view.label')} className="flex-row flex-wrap rounded-card bg-well p-0.5">
+    <View
+      role="radiogroup"
+      aria-label={t('view.label')}
+      className="flex-row flex-wrap rounded-card bg-well p-0.5"
+    >
       {VIEWS.map((view) => (
         <Tappable
           key={view}

@@ -6,7 +6,11 @@ import { colors } from '@/constants/theme';
 const pointAt = (turn: number, radius: number): string =>
   [Math.sin, Math.cos].map((side) => (-radius * side(2 * Math.PI * turn)).toFixed(1)).join(' ');
 
-function rim(count: number, start: number, piece: (at: (part: number, radius: number) => string) => string): string {
+function rim(
+  count: number,
+  start: number,
+  piece: (at: (part: number, radius: number) => string) => string,
+): string {
   const pieces = Array.from({ length: count }, (_, step) =>
     piece((part, radius) => pointAt((step + part) / count, radius)),
   );
@@ -31,7 +35,12 @@ export const STAMP_ART: Record<MonumentType, { ink: string; paper: string; rim: 
   ruin: {
     ink: '#155E75',
     paper: '#E6F5F8',
-    rim: rim(11, 44.5, (at) => `L${at(0.12, 48.5)} ${at(0.36, 45)} ${at(0.5, 47.5)} ${at(0.62, 44.5)} ${at(0.86, 48.5)} ${at(1, 44.5)}`),
+    rim: rim(
+      11,
+      44.5,
+      (at) =>
+        `L${at(0.12, 48.5)} ${at(0.36, 45)} ${at(0.5, 47.5)} ${at(0.62, 44.5)} ${at(0.86, 48.5)} ${at(1, 44.5)}`,
+    ),
   },
 };
 

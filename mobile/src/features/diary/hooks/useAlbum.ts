@@ -23,6 +23,9 @@ export function useAlbum(isShown: boolean): Album {
   const { width, fontScale } = useWindowDimensions();
   const room = width - 2 * PAGE_PADDING + GAP;
   const columns = Math.max(2, Math.floor(room / (SMALLEST_STAMP * fontScale + GAP)));
-  const lines = useMemo(() => albumLinesOf(query.data ?? [], catalogue, columns), [query.data, catalogue, columns]);
+  const lines = useMemo(
+    () => albumLinesOf(query.data ?? [], catalogue, columns),
+    [query.data, catalogue, columns],
+  );
   return { query, lines, stampSize: Math.floor(room / columns - GAP) };
 }

@@ -64,7 +64,12 @@ export function DiaryScreen({ route }: ScreenProps<'Diary'>): ReactElement {
           {isSearching ? (
             <SearchField autoFocus label={t('search.field')} value={query} onChange={setQuery} />
           ) : (
-            <Button kind="tinted" glyph={ArrowUpToLine} label={t('year.latest')} onPress={top.current.scrollToTop} />
+            <Button
+              kind="tinted"
+              glyph={ArrowUpToLine}
+              label={t('year.latest')}
+              onPress={top.current.scrollToTop}
+            />
           )}
         </View>
       )}

@@ -32,7 +32,11 @@ const AboveNote = memo(function AboveNote({ visit }: { visit: LocalVisit }): Rea
     <>
       {monument && <VisitCover visit={visit} monument={monument} />}
       {monument ? (
-        <MonumentRow monument={monument} isVisited onPress={() => goTo(Route.Monument, { id: monument.id })} />
+        <MonumentRow
+          monument={monument}
+          isVisited
+          onPress={() => goTo(Route.Monument, { id: monument.id })}
+        />
       ) : (
         <Heading>{t('unknownMonument')}</Heading>
       )}
@@ -71,7 +75,9 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
             <>
               <AboveNote visit={visit} />
               {mayEdit ? (
-                note.isLoaded && <NoteField note={note.text} autoFocus={write === 'note'} onChange={note.type} />
+                note.isLoaded && (
+                  <NoteField note={note.text} autoFocus={write === 'note'} onChange={note.type} />
+                )
               ) : (
                 <LockedNote saved={visit.note} note={note} />
               )}

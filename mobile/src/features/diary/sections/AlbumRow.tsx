@@ -46,13 +46,21 @@ function Place({ place, size }: { place: AlbumPlace; size: number }): ReactEleme
   );
 }
 
-export const AlbumRow = memo(function AlbumRow({ line, size }: { line: AlbumLine; size: number }): ReactElement {
+export const AlbumRow = memo(function AlbumRow({
+  line,
+  size,
+}: {
+  line: AlbumLine;
+  size: number;
+}): ReactElement {
   const { t } = useTranslation('diary');
   const words = useMonumentWords();
   const { heading, places } = line;
   return (
     <>
-      {heading && <GroupHeading title={words.region(heading.region)} aside={t('places', { count: heading.count })} />}
+      {heading && (
+        <GroupHeading title={words.region(heading.region)} aside={t('places', { count: heading.count })} />
+      )}
       <View className="flex-row gap-3 pb-3">
         {/* Keyed by column, so that a recycled row keeps its views. */}
         {places.map((place, column) => (

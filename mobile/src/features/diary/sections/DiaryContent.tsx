@@ -29,7 +29,9 @@ const DatedVisit = memo(function DatedVisit(line: VisitLine): ReactElement {
   const when = isFirst && formats.visitDayInWords(visit);
   return (
     <>
-      {when && <GroupHeading title={visit.datePrecision === 'year' ? t('sometimeIn', { year: when }) : when} />}
+      {when && (
+        <GroupHeading title={visit.datePrecision === 'year' ? t('sometimeIn', { year: when }) : when} />
+      )}
       <VisitRow {...line} monument={useCatalogue().byId(visit.monumentId)} />
     </>
   );

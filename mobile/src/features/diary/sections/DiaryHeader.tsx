@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Route } from '@/constants/routes';
-import { useAccess } from '@/data/plan/useAccess';
+import { useAccess, useWithPremium } from '@/data/plan/useAccess';
 import { useIsGuest } from '@/data/session/useIsGuest';
 import { useCollection } from '@/data/visits/diary/useCollection';
 import { BackupNotices } from '@/features/sync/sections/BackupNotices';
@@ -18,11 +18,6 @@ import { Shortcut } from '../components/Shortcut';
 import { type DiaryView, ViewSwitch } from '../components/ViewSwitch';
 import { DraftReminders } from './DraftReminders';
 
-const PREMIUM_SHORTCUTS = [
-  { capability: 'statistics', route: Route.Statistics, glyph: ChartColumn },
-  { capability: 'manualVisits', route: Route.ManualVisit, glyph: CirclePlus },
-] as const;
-
 interface DiaryHeaderProps {
   view: DiaryView;
   onChooseView: (view: DiaryView) => void;
@@ -31,7 +26,9 @@ interface DiaryHeaderProps {
 export const DiaryHeader = memo(function DiaryHeader({ view, onChooseView }: DiaryHeaderProps): ReactElement {
   const { t } = useTranslation('diary');
   const collection = useCollection();
-  const { may, unlock } = useAccess();
+  const { may } = useAccess();
+  const openStatistics = useWithPremium('diary:statistics', 'statistics', () => goTo(Route.Statistics));
+  const addManually = useWithPremium('diary:add', 'manualVisits', () => goTo(Route.ManualVisit));
   const isGuest = useIsGuest();
   const hasVisits = Boolean(collection.data?.visitCount);
   return (
@@ -40,15 +37,18 @@ export const DiaryHeader = memo(function DiaryHeader({ view, onChooseView }: Dia
         {(loaded) => <DiaryTotals collection={loaded} />}
       </Loaded>
       <View className="flex-row flex-wrap">
-        {PREMIUM_SHORTCUTS.map(({ capability, route, glyph }) => (
-          <Shortcut
-            key={route}
-            glyph={glyph}
-            label={t(capability)}
-            isLocked={!may(capability)}
-            onPress={() => unlock(capability, () => goTo(route))}
-          />
-        ))}
+        <Shortcut
+          glyph={ChartColumn}
+          label={t('statistics')}
+          isLocked={!may('statistics')}
+          onPress={openStatistics}
+        />
+        <Shortcut
+          glyph={CirclePlus}
+          label={t('manualVisits')}
+          isLocked={!may('manualVisits')}
+          onPress={addManually}
+        />
         <Shortcut glyph={Import} label={t('import')} onPress={() => goTo(Route.Import)} />
         <Shortcut glyph={Share} label={t('export')} onPress={() => goTo(Route.Export)} />
       </View>

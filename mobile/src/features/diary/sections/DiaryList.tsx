@@ -17,6 +17,12 @@ export function DiaryList<Line>({ subject, ...list }: DiaryListProps<Line>): Rea
   useScrollToTop(ref);
   useEffect(() => ref.current?.scrollToTop(), [subject]);
   return (
-    <LongList ref={ref} contentContainerStyle={PADDING} ItemSeparatorComponent={null} {...usePullToSync()} {...list} />
+    <LongList
+      ref={ref}
+      contentContainerStyle={PADDING}
+      ItemSeparatorComponent={null}
+      {...usePullToSync()}
+      {...list}
+    />
   );
 }

@@ -17,7 +17,12 @@ function UnsavedNote({ visitId }: { visitId: string }): ReactNode {
   const { isUnsaved } = useNoteDraft(visitId);
   if (visit === undefined || !isUnsaved) return null;
   return (
-    <LinkRow glyph={PencilLine} title={t('note.unsaved')} detail={monument?.name} onPress={() => openNoteOf(visitId)} />
+    <LinkRow
+      glyph={PencilLine}
+      title={t('note.unsaved')}
+      detail={monument?.name}
+      onPress={() => openNoteOf(visitId)}
+    />
   );
 }
 

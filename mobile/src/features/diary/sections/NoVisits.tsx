@@ -18,7 +18,9 @@ export function NoVisits(): ReactNode {
   return (
     <Notice glyph={BookOpen} title={t(`${state}.title`)} message={t(`${state}.message`)}>
       <Button label={t('empty.action')} onPress={() => goTo(Route.Map)} />
-      {state === 'empty' && <Button kind="plain" label={t('empty.import')} onPress={() => goTo(Route.Import)} />}
+      {state === 'empty' && (
+        <Button kind="plain" label={t('empty.import')} onPress={() => goTo(Route.Import)} />
+      )}
     </Notice>
   );
 }

@@ -26,7 +26,12 @@ export function VisitActions({ visitId, isMovable }: { visitId: string; isMovabl
   return (
     <View className="gap-3 pt-3">
       {isMovable && (
-        <Button kind="secondary" glyph={Pencil} label={t('edit')} onPress={() => goTo(Route.ManualVisit, { visitId })} />
+        <Button
+          kind="secondary"
+          glyph={Pencil}
+          label={t('edit')}
+          onPress={() => goTo(Route.ManualVisit, { visitId })}
+        />
       )}
       <FailureBanner error={removal.error} />
       <Button

@@ -43,7 +43,12 @@ export function VisitCover({ visit, monument }: { visit: LocalVisit; monument: M
         {meaning && <MeaningBadges meaning={meaning} monument={monument} isCentred={!photoId} />}
       </View>
       {isViewing && photoId && (
-        <PhotoViewer ids={photoIds} firstId={photoId} onRemove={removal.mutate} onClose={() => setViewing(false)} />
+        <PhotoViewer
+          ids={photoIds}
+          firstId={photoId}
+          onRemove={removal.mutate}
+          onClose={() => setViewing(false)}
+        />
       )}
     </View>
   );

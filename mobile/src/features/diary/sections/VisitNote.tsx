@@ -39,12 +39,19 @@ export function NoteActions({ note }: { note: NoteDraft }): ReactElement {
 
 /** What was typed for a visit that is gone, or that needs Premium. */
 export function StrandedNote({ note }: { note: NoteDraft }): ReactNode {
+  const { t } = useTranslation('diary');
   const discard = useDiscardQuestion(note.discard);
-  return note.isUnsaved && <UnsavedText text={note.text} onDiscard={discard} />;
+  return note.isUnsaved && <UnsavedText title={t('note.unsaved')} text={note.text} onDiscard={discard} />;
 }
 
 /** A manual visit's note after a lapse. */
-export function LockedNote({ saved, note }: { saved: string | null | undefined; note: NoteDraft }): ReactElement {
+export function LockedNote({
+  saved,
+  note,
+}: {
+  saved: string | null | undefined;
+  note: NoteDraft;
+}): ReactElement {
   const { t } = useTranslation('diary');
   return (
     <>

@@ -50,7 +50,11 @@ function mergedPlaces(places: readonly CollectedPlace[], catalogue: Catalogue): 
 }
 
 /** The fullest region comes first, and its places go by name. */
-export function albumLinesOf(places: readonly CollectedPlace[], catalogue: Catalogue, columns: number): AlbumLine[] {
+export function albumLinesOf(
+  places: readonly CollectedPlace[],
+  catalogue: Catalogue,
+  columns: number,
+): AlbumLine[] {
   return groupsOf(mergedPlaces(places, catalogue), ({ monument }) => monument.region)
     .sort(([a, inA], [b, inB]) => inB.length - inA.length || compareCzech(a, b))
     .flatMap(([region, group]) => {

@@ -1,64 +1,79 @@
-import type { Monument } from '@castles/core/models/monument';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { MonumentRow } from '@/components/ui/MonumentRow';
+import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { Words } from '@/components/ui/Words';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
-import { useVisited } from '@/data/visits/diary/useVisited';
+import { monumentsOf } from '@/data/lists/useLists';
+import { type PickerStart, TICKED } from './PlacePicker';
+import { TickablePlace, type Ticks } from './TickablePlace';
 
-const SHOWN_MATCHES = 20;
+const SHOWN = 4;
 
-interface MonumentFieldProps {
-  monumentId: string;
+interface MonumentFieldProps extends Ticks {
+  /** The place from which the form was opened. It stays on offer when it is not ticked. */
+  offeredId: string | undefined;
+  /** A saved visit has one place. */
+  isSingle: boolean;
   isFlagged: boolean;
-  onChange: (id: string) => void;
+  onOpenPicker: (start: PickerStart) => void;
 }
 
-/** The chosen monument, or a search for one. */
-export function MonumentField({ monumentId, isFlagged, onChange }: MonumentFieldProps): ReactElement {
+/** A search with its best matches to tick, and below them the places ticked before. */
+export function MonumentField(props: MonumentFieldProps): ReactElement {
+  const { ids, offeredId, isSingle, isFlagged, onOpenPicker } = props;
   const { t } = useTranslation('manualVisit');
-  const chosen = useCatalogue().byId(monumentId);
-  const visited = useVisited();
   const [query, setQuery] = useState('');
-  const { monuments } = useMonumentSearch(query);
+  const { monuments: matches } = useMonumentSearch(query);
+  const kept = monumentsOf([offeredId ?? '', ...ids.slice(0, SHOWN)], useCatalogue());
 
-  function choose({ id }: Monument): void {
+  function onChange(ticked: string[]): void {
     Keyboard.dismiss();
-    onChange(id);
+    props.onChange(ticked);
   }
 
   return (
-    <Section title={t('monument.label')}>
-      {chosen ? (
-        <MonumentRow
-          monument={chosen}
-          isVisited={visited.has(chosen.id)}
-          aside={t('monument.change')}
-          onPress={() => onChange('')}
+    <Section title={t(isSingle ? 'monument.label' : 'monument.several')}>
+      <SearchField
+        label={t('monument.search')}
+        value={query}
+        onChange={setQuery}
+        autoFocus={ids.length === 0}
+      />
+      {isFlagged && (
+        <Words role="alert" kind="meta" tone="danger">
+          {t('problem.monument')}
+        </Words>
+      )}
+      {query.trim() !== '' && matches.length === 0 && <Words tone="muted">{t('monument.none')}</Words>}
+      {[...new Set([...matches.slice(0, SHOWN), ...kept])].map((monument) => (
+        <TickablePlace key={monument.id} monument={monument} ids={ids} onChange={onChange} />
+      ))}
+      {matches.length > SHOWN && (
+        <Button
+          kind="plain"
+          label={t('monument.allMatches', { total: matches.length })}
+          onPress={() => onOpenPicker({ query })}
         />
-      ) : (
-        <>
-          <SearchField label={t('monument.search')} value={query} onChange={setQuery} />
-          {isFlagged && (
-            <Words role="alert" kind="meta" tone="danger">
-              {t('problem.monument')}
-            </Words>
-          )}
-          {monuments.slice(0, SHOWN_MATCHES).map((monument) => (
-            <MonumentRow
-              key={monument.id}
-              monument={monument}
-              isVisited={visited.has(monument.id)}
-              onPress={() => choose(monument)}
-            />
-          ))}
-          {monuments.length > SHOWN_MATCHES && <Words tone="muted">{t('monument.more')}</Words>}
-          {query.trim() !== '' && monuments.length === 0 && <Words tone="muted">{t('monument.none')}</Words>}
-        </>
+      )}
+      {ids.length > SHOWN && (
+        <Button
+          kind="plain"
+          label={t('monument.allTicked', { total: ids.length })}
+          onPress={() => onOpenPicker({ listId: TICKED })}
+        />
+      )}
+      {!isSingle && query === '' && (
+        <Button
+          kind="secondary"
+          glyph={ListChecks}
+          label={t('monument.fromList')}
+          onPress={() => onOpenPicker({})}
+        />
       )}
     </Section>
   );

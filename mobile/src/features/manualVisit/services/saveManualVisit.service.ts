@@ -1,23 +1,33 @@
+import type { VisitDate } from '@castles/core/visitDate';
+import { randomUUID } from 'expo-crypto';
+import { deleteDraft } from '@/data/drafts/draftStore';
+import { addPhotos } from '@/data/photos/photoStore';
+import { trustedNow } from '@/data/sync/trustedTime';
 import { writeDiary } from '@/data/visits/changeVisit.service';
 import { storedNote } from '@/data/visits/note';
-import { addVisit, editVisit } from '@/data/visits/visitStore';
-import { addPhotos } from '@/data/photos/photoStore';
+import { addVisits, editVisit } from '@/data/visits/visitStore';
+import type { ManualVisitValues } from '../types';
 
-interface PlaceAndTime {
-  id: string;
-  monumentId: string;
-  visitedAt: string;
-}
-
-/** The visit and its photos are saved together, or not at all. */
-export function addManualVisit(visit: PlaceAndTime, note: string, photoIds: string[]): Promise<void> {
-  const now = new Date();
+/**
+ * Gives the ids of the saved visits. They, their photos and the end of their draft commit together, so that a crash
+ * neither loses them nor offers them a second time. With `editedId`, that visit gets the monument and the date.
+ */
+export function saveManualVisits(
+  values: ManualVisitValues,
+  date: VisitDate,
+  editedId?: string,
+): Promise<string[]> {
+  const now = trustedNow();
   return writeDiary(async (tx, owner) => {
-    await addVisit(tx, owner, { ...visit, method: 'manual', note: storedNote(note) }, now);
-    await addPhotos(tx, owner, visit.id, photoIds, now);
+    await deleteDraft(tx, owner, { kind: 'manualVisit', visitId: editedId ?? '' });
+    if (editedId) {
+      await editVisit(tx, owner, editedId, { ...date, monumentId: values.monumentIds[0] }, now);
+      return [editedId];
+    }
+    const shared = { ...date, method: 'manual', note: storedNote(values.note) } as const;
+    const visits = values.monumentIds.map((monumentId) => ({ ...shared, id: randomUUID(), monumentId }));
+    await addVisits(tx, owner, visits, now);
+    await addPhotos(tx, owner, visits[0]!.id, values.photoIds, now);
+    return visits.map(({ id }) => id);
   });
-}
-
-export async function moveManualVisit({ id, ...change }: PlaceAndTime): Promise<void> {
-  await writeDiary((tx, owner) => editVisit(tx, owner, id, change, new Date()));
 }

@@ -1,77 +1,59 @@
-import { MONUMENT_TYPES, REGIONS } from '@castles/core/models/monument';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { FactRow } from '@/components/ui/FactRow';
 import { Page } from '@/components/ui/Page';
-import { Section } from '@/components/ui/Section';
-import { Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
-import { useFormats } from '@/hooks/useFormats';
-import { goTo } from '@/services/navigation/goTo';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import type { PlaceTally } from '@/data/visits/diary/types';
+import { useCollection, usePlaceTallies } from '@/data/visits/diary/useCollection';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { DiaryTotals } from '@/features/diary/components/DiaryTotals';
-import { Bar } from '../components/Bar';
+import { useFormats } from '@/hooks/useFormats';
+import { goTo } from '@/services/navigation/goTo';
 import { RegionMap } from '../components/RegionMap';
-import { TallyRow, type TallyRowProps } from '../components/TallyRow';
-import { useStatistics } from '../hooks/useStatistics';
-import { shareOf } from '../services/statistics';
-import type { Statistics } from '../types';
+import { TallyCard } from '../components/TallyRow';
+import { Breakdown, CollectedRow } from '../sections/Breakdown';
+import { Milestones } from '../sections/Milestones';
+import { shareOf, statisticsOf } from '../services/statistics';
 
-function TallyCard({ rows }: { rows: TallyRowProps[] }): ReactElement {
-  return (
-    <Card>
-      {rows.map((row) => (
-        <TallyRow key={row.name} {...row} />
-      ))}
-    </Card>
-  );
-}
-
-function Breakdown({ whole, byType, byRegion, byYear }: Statistics): ReactElement {
-  const { t } = useTranslation(['statistics', 'common']);
-  const formats = useFormats();
-  const regions = REGIONS.map((name) => ({ name, tally: byRegion[name] }));
+function Counts({ places, placeCount }: { places: PlaceTally[]; placeCount: number }): ReactElement {
+  const { t } = useTranslation('statistics');
+  const catalogue = useCatalogue();
+  const statistics = useMemo(() => statisticsOf(places, catalogue), [places, catalogue]);
+  const share = t('percent', { share: useFormats().number(shareOf(statistics.whole)) });
+  // The breakdown lies below the first screenful, which need not wait for it.
+  const breakdown = useDeferredValue<typeof statistics | null>(statistics, null);
   return (
     <>
-      <Card>
-        <FactRow label={t('share')} value={t('percent', { share: formats.number(shareOf(whole)) })} />
-        <Bar share={shareOf(whole) / 100} />
-        <Words kind="meta" tone="muted">
-          {t('collected', { ...whole })}
-        </Words>
-      </Card>
-      <Section title={t('byType')}>
-        <TallyCard
-          rows={MONUMENT_TYPES.map((type) => ({ name: t(`common:type.${type}`), tally: byType[type] }))}
-        />
-      </Section>
-      <Section title={t('byRegion')}>
-        <Card>
-          <RegionMap byRegion={byRegion} />
-        </Card>
-        <TallyCard rows={regions.sort((a, b) => b.tally.visits - a.tally.visits)} />
-      </Section>
-      <Section title={t('byYear')}>
-        <TallyCard rows={byYear.map((tally) => ({ name: String(tally.year), tally }))} />
-      </Section>
+      <TallyCard>
+        <View className="px-3 py-2">
+          <RegionMap byRegion={statistics.byRegion} />
+        </View>
+        <CollectedRow name={t('share')} figure={share} tally={statistics.whole} kind={{}} />
+      </TallyCard>
+      <Milestones statistics={statistics} placeCount={placeCount} />
+      {breakdown && <Breakdown {...breakdown} />}
     </>
   );
 }
 
+/** Read from the phone alone. The totals are the Diary's own, so the two screens cannot disagree. */
 function OwnStatistics(): ReactElement {
   const { t } = useTranslation('statistics');
+  const tallies = usePlaceTallies();
   return (
-    <Loaded query={useStatistics()}>
-      {({ collection, ...statistics }) => (
+    <Loaded query={useCollection()}>
+      {(collection) => (
         <>
           <DiaryTotals collection={collection} />
           {collection.visitCount > 0 ? (
-            <Breakdown {...statistics} />
+            <Loaded query={tallies}>
+              {(places) => <Counts places={places} placeCount={collection.placeIds.size} />}
+            </Loaded>
           ) : (
             <Notice glyph={ChartColumn} title={t('empty.title')} message={t('empty.message')}>
               <Button label={t('empty.action')} onPress={() => goTo(Route.Map)} />

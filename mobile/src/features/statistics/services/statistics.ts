@@ -1,25 +1,7 @@
 import type { Catalogue } from '@castles/core/catalogue';
 import { type Monument, MONUMENT_TYPES, REGIONS } from '@castles/core/models/monument';
-import { pragueClock } from '@castles/core/pragueTime';
-import type { Sql } from '@/services/database/sqlDatabase';
-import type { Owner } from '@/data/session/owner';
-import type { PlaceTally } from '@/data/visits/diary/diaryStore';
-import type { Statistics, Tally, YearTally } from '../types';
-
-export async function readVisitsByYear(db: Sql, owner: Owner): Promise<YearTally[]> {
-  // Only in the last two hours of a UTC year can Prague be in the next, so each of those is a group of its own.
-  const groups = await db.all<{ sample: string; visits: number }>(
-    `SELECT min(visited_at) AS sample, count(*) AS visits FROM visits WHERE owner = ? AND deleted = 0
-     GROUP BY substr(visited_at, 1, CASE WHEN substr(visited_at, 6) >= '12-31T22' THEN 13 ELSE 4 END)`,
-    owner,
-  );
-  const years = new Map<number, number>();
-  for (const { sample, visits } of groups) {
-    const year = pragueClock(sample).year();
-    years.set(year, (years.get(year) ?? 0) + visits);
-  }
-  return [...years].map(([year, visits]) => ({ year, visits })).sort((a, b) => b.year - a.year);
-}
+import type { PlaceTally } from '@/data/visits/diary/types';
+import type { Statistics, Tally } from '../types';
 
 const noVisits = (): Tally => ({ visits: 0, visited: 0, monuments: 0 });
 
@@ -28,13 +10,15 @@ function talliesFor<Key extends string>(keys: readonly Key[]): Record<Key, Tally
 }
 
 /** Visits to a retired monument still count as visits, but a share is of today's catalogue. */
-export function statisticsOf(
-  places: readonly PlaceTally[],
-  byYear: YearTally[],
-  catalogue: Catalogue,
-): Statistics {
-  const [whole, byType, byRegion] = [noVisits(), talliesFor(MONUMENT_TYPES), talliesFor(REGIONS)];
-  const talliesOf = ({ type, region }: Monument): Tally[] => [whole, byType[type], byRegion[region]];
+export function statisticsOf(places: readonly PlaceTally[], catalogue: Catalogue): Statistics {
+  const [whole, notable] = [noVisits(), noVisits()];
+  const [byType, byRegion] = [talliesFor(MONUMENT_TYPES), talliesFor(REGIONS)];
+  const talliesOf = (monument: Monument): Tally[] => [
+    whole,
+    byType[monument.type],
+    byRegion[monument.region],
+    ...(monument.notable ? [notable] : []),
+  ];
 
   const visitedIds = new Set<string>();
   for (const [monumentId, visits] of places) {
@@ -48,7 +32,7 @@ export function statisticsOf(
       if (visitedIds.has(monument.id)) tally.visited += 1;
     }
   }
-  return { whole, byType, byRegion, byYear };
+  return { whole, notable, byType, byRegion };
 }
 
 /** In percent. It is 100 only for all, and 0 only for none. */

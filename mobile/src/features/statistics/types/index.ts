@@ -8,15 +8,18 @@ export interface Tally {
   monuments: number;
 }
 
-export interface YearTally {
-  year: number;
-  visits: number;
-}
-
 export interface Statistics {
   whole: Tally;
+  notable: Tally;
   byType: Record<MonumentType, Tally>;
   byRegion: Record<Region, Tally>;
-  /** Newest first. */
-  byYear: YearTally[];
+}
+
+/** Something that is collected, with the goals along the way. */
+export interface MilestoneTrack {
+  name: 'places' | 'notable' | 'regions';
+  count: number;
+  reached: number[];
+  /** Absent once all are collected. */
+  next?: number;
 }

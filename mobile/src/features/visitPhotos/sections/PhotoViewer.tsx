@@ -87,9 +87,18 @@ export function PhotoViewer({ ids, firstId, onRemove, onClose }: PhotoViewerProp
           onIndexChange={(shown) => setShownId(ids[shown])}
           onSwipe={(direction) => direction === 'down' && onClose()}
         />
-        <View className="absolute inset-x-3 flex-row items-center justify-between" style={{ top: insets.top + 12 }}>
+        <View
+          className="absolute inset-x-3 flex-row items-center justify-between"
+          style={{ top: insets.top + 12 }}
+        >
           <IconButton isFramed glyph={X} label={t('common:close')} onPress={onClose} />
-          <IconButton isFramed glyph={Trash} color="danger" label={t('remove.action')} onPress={() => setAskedId(id)} />
+          <IconButton
+            isFramed
+            glyph={Trash}
+            color="danger"
+            label={t('remove.action')}
+            onPress={() => setAskedId(id)}
+          />
         </View>
         <View className="absolute inset-x-3 gap-2" style={{ bottom: insets.bottom + 12 }}>
           <FailureBanner error={error} onRetry={() => void refetch()} />
@@ -103,7 +112,12 @@ export function PhotoViewer({ ids, firstId, onRemove, onClose }: PhotoViewerProp
             ids.length > 1 && (
               <View className="flex-row items-center justify-between gap-2">
                 <IconButton glyph={ChevronLeft} label={t('previous')} {...stepTo(index - 1)} />
-                <Words role="status" kind="label" tone="ground" className="shrink rounded-control bg-ink px-3 py-2">
+                <Words
+                  role="status"
+                  kind="label"
+                  tone="ground"
+                  className="shrink rounded-control bg-ink px-3 py-2"
+                >
                   {title}
                 </Words>
                 <IconButton glyph={ChevronRight} label={t('next')} {...stepTo(index + 1)} />

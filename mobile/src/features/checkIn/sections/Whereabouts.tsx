@@ -1,11 +1,13 @@
 import { CHECK_IN_LIMITS, judgePresence, type UsableFix } from '@castles/core/checkIn';
 import type { Monument } from '@castles/core/models/monument';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Heading, Words } from '@/components/ui/Words';
+import { useWayText } from '@/features/directions/hooks/useWayText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormats } from '@/hooks/useFormats';
-import { RangeDial } from './RangeDial';
+import { RangeDial } from '../components/RangeDial';
 
 const ROOM_FOR_BOTH = 660;
 
@@ -22,7 +24,8 @@ export function Whereabouts({ monument, fix, isWeak }: WhereaboutsProps): ReactE
   const presence = fix && judgePresence(fix, monument);
   const state = presence?.verdict ?? (isWeak ? 'weak' : 'locating');
   const title = t(`${state}.title`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
+  const wayText = useWayText();
 
   // Whatever is over its limit is rounded up, so that "300 m" is never too far.
   const shown = (metres: number, limit: number): string =>
@@ -60,7 +63,7 @@ export function Whereabouts({ monument, fix, isWeak }: WhereaboutsProps): ReactE
           </Words>
         )}
         <Words tone="muted" className="text-center">
-          {t(`${state}.message`, limits)}
+          {t(`${state}.message`, { ...limits, way: fix ? wayText(fix, monument) : '' })}
         </Words>
       </View>
     </View>
