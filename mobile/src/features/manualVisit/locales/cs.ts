@@ -31,7 +31,6 @@ export const cs = {
     at: '{{day}}, {{time}} českého času',
   },
   shared: 'Datum a poznámku dostane každá návštěva. Fotky patří k první: {{name}}.',
-  movesEntry: 'S návštěvou se přesune i váš veřejný zápis v knize návštěv, a to k památce {{name}}.',
   problem: {
     monument: 'Vyhledejte památku a zaškrtněte ji ve výsledcích.',
     future: 'Datum nemůže být v budoucnosti.',

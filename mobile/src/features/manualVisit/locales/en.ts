@@ -30,7 +30,6 @@ export const en = {
     at: '{{day}}, {{time}} in Czechia',
   },
   shared: 'Each visit gets the date and the note. Photos go with the first: {{name}}.',
-  movesEntry: 'Your public entry in the visitors’ book moves with this visit, to the book of {{name}}.',
   problem: {
     monument: 'Search for the monument, and tick it in the results.',
     future: 'The date cannot be in the future.',

@@ -15,7 +15,7 @@ import type { LocalVisit } from '@/data/visits/visitStore';
 import { NoteField } from '@/features/diary/components/NoteField';
 import { useDiscardQuestion } from '@/features/diary/hooks/useDiscardQuestion';
 import { openVisit } from '@/features/diary/services/openVisit';
-import { useHasEntry } from '@/features/guestbook/hooks/useHasEntry';
+import { EntryMoveWarning } from '@/features/guestbook/sections/EntryMoveWarning';
 import { PhotoGrid } from '@/features/visitPhotos/sections/PhotoGrid';
 import { showToast } from '@/services/feedback/toasts';
 import { goBack, goTo } from '@/services/navigation/goTo';
@@ -53,11 +53,11 @@ function SaveButtons({ form, edited }: { form: ManualVisitForm; edited?: LocalVi
   const { byId } = useCatalogue();
   const { monumentIds } = form.values;
   const chosen = byId(monumentIds[0] ?? '');
-  const movesEntry = useHasEntry(edited?.id ?? '') && chosen && chosen !== byId(edited?.monumentId ?? '');
+  const isMoved = edited && chosen && chosen !== byId(edited.monumentId);
   const shared = { isDisabled: form.isSaving || form.addingPhotos.isPending, className: 'max-w-full grow' };
   return (
     <>
-      {movesEntry && <Banner kind="warning" message={t('movesEntry', { name: chosen.name })} />}
+      {isMoved && <EntryMoveWarning visitId={edited.id} monumentName={chosen.name} />}
       {form.showsProblems && <Banner kind="error" message={t('notSaved')} />}
       <FailureBanner error={form.error} />
       <View className="flex-row flex-wrap-reverse gap-2">
