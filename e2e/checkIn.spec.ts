@@ -1,4 +1,4 @@
-import { distanceM } from '../core/src/geo';
+import { distanceM, nearestFirst } from '../core/src/geo';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../core/test/places';
 import { expect, test } from './support/fixtures';
 import { button, moveTo, openTab, shownText } from './support/phone';
@@ -34,6 +34,7 @@ test('acceptance check 3: at 800 m it is too far, and nothing is saved', async (
   await button(page, 'Record visit').click();
   await expect(shownText(page, 'Too far')).toBeVisible();
   await expect(shownText(page, /^800\sm away/)).toBeVisible();
+  await expect(shownText(page, /^It lies 800\sm south of you/)).toBeVisible();
   await expect(button(page, 'Record visit')).toBeDisabled();
   await expect(button(page, 'Add manually')).toHaveCount(0);
   await button(page, 'Close').click();
@@ -69,6 +70,38 @@ test('the screen follows a walk up to the gate, and a double tap saves one', asy
   await expect(shownText(page, 'Visit recorded')).toBeVisible();
   await button(page, 'Done').click();
   await expectVisitCount(page, 1);
+});
+
+test('at 800 m with an accuracy of 2 km, the reason is the weak fix', async ({ newPhone }) => {
+  const page = await newPhone({ position: { ...northOf(KARLSTEJN, 800), accuracyM: 2000 }, path: RECORD });
+  await expect(page.getByRole('heading', { name: 'Weak GPS' })).toBeVisible();
+  await expect(shownText(page, /Too far/)).toHaveCount(0);
+  await expect(button(page, 'Record visit')).toBeDisabled();
+});
+
+test('a saved visit gets its stamp and its meaning, is safe offline, and leads to the next place', async ({ newPhone }) => {
+  const page = await newPhone({ position: AT_THE_GATE, path: RECORD });
+  await expect(button(page, 'Record visit')).toBeEnabled();
+  await page.context().setOffline(true);
+  await button(page, 'Record visit').click();
+  for (const text of ['KARLŠTEJN', 'Your 1st place', 'First in Central Bohemia', /safe on this phone/]) {
+    await expect(shownText(page, text)).toBeVisible();
+  }
+  const next = nearestFirst(STARTER_MONUMENTS, KARLSTEJN)[1].place;
+  await button(page, new RegExp(`not visited: ${next.name} · `)).click();
+  await expect(page).toHaveURL(`/monument/${next.id}`);
+});
+
+test("the Map does not show yesterday's news", async ({ newPhone }) => {
+  const page = await newPhone({ position: AT_THE_GATE, path: null });
+  await page.route('**/time', (route) => route.abort());
+  await page.clock.install();
+  await page.goto('/');
+  await button(page, `Record visit: ${KARLSTEJN.name}`).click();
+  await expect(shownText(page, 'Visit recorded')).toBeVisible();
+  await page.clock.fastForward('25:00:00');
+  await expect(button(page, `Record visit: ${KARLSTEJN.name}`)).toBeVisible();
+  await expect(shownText(page, 'Visit recorded')).toHaveCount(0);
 });
 
 test('without permission it says why, and carries on once that is given', async ({ newPhone }) => {
@@ -157,6 +190,7 @@ const DAYS = [
 for (const [name, timezoneId, start, end, midnight, day, nextDay] of DAYS) {
   test(`the day ends at Prague's midnight: ${name}`, async ({ newPhone }) => {
     const page = await newPhone({ timezoneId, path: null });
+    await page.route('**/time', (route) => route.abort());
     await page.clock.install({ time: start });
     await page.goto('/');
     await recordVisit(page, KARLSTEJN);
@@ -169,16 +203,17 @@ for (const [name, timezoneId, start, end, midnight, day, nextDay] of DAYS) {
     await page.clock.setSystemTime(midnight);
     await page.clock.fastForward('00:30');
     await button(page, 'Record visit').click();
-    await expect(shownText(page, 'Welcome back')).toBeVisible();
+    await expect(shownText(page, 'Your 2nd time here')).toBeVisible();
     await button(page, 'Done').click();
 
     await openTab(page, 'Diary');
-    await expect(visitRow(page, KARLSTEJN.name)).toContainText([`${nextDay} 2026, 0:0`, `${day} 2026, 0:0`]);
+    await expect(page.getByRole('heading', { name: /2026$/ })).toContainText([nextDay, day]);
+    await expect(visitRow(page, KARLSTEJN.name)).toContainText([/\D0:0\d/, /\D0:0\d/]);
     await expect(page.getByRole('group', { name: '1 place collected' })).toBeVisible();
   });
 }
 
-test('a note is limited to 500 characters, is not lost without a question, and shows in the diary', async ({
+test('a note is limited to 500 characters, outlasts its screen, and shows in the diary', async ({
   newPhone,
 }) => {
   const page = await newPhone();
@@ -195,7 +230,7 @@ test('a note is limited to 500 characters, is not lost without a question, and s
 
   await note.fill('Rain, <b>goats</b> & {{count}} steps');
   await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  await visitRow(page, KARLSTEJN.name).click();
   await button(page, 'Save note').click();
   await expect(shownText(page, 'Note saved')).toBeVisible();
   await button(page, 'Back').click();
@@ -206,4 +241,5 @@ test('a note is limited to 500 characters, is not lost without a question, and s
   await button(page, 'Delete visit').click();
   await button(page, 'Delete').click();
   await expect(shownText(page, 'No visits yet')).toBeVisible();
+  await expect(button(page, /^Unsaved note/)).toHaveCount(0);
 });

@@ -1,56 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { clockFieldsOf } from '../core/src/manualVisit';
+import { pragueDay } from '../core/src/pragueTime';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../core/test/places';
-import { picture } from '../server/test/support/photos';
+import { field, fillForm, pick, shownWidths, storedFiles, subscriber, tickPlace, tiles } from './manualVisitForm';
 import { expect, test } from './support/fixtures';
 import { button, openTab, shownText } from './support/phone';
-import { signIn } from './support/signIn';
 import { deleteVisit, expectVisitCount, openInApp, recordVisit, visitRow } from './support/visits';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const tiles = (page, state = '') => button(page, new RegExp(`^Photo \\d of \\d${state && `, ${state}$`}`));
-const storedFiles = (page) =>
-  page.evaluate(async () => (await (await caches.open('visit-photos')).keys()).length);
-const shownWidths = (page) =>
-  tiles(page).evaluateAll((all) => all.map((tile) => tile.querySelector('img')?.naturalWidth));
-
-async function subscriber(newPhone, options = {}, who = { state: 'premium' }) {
-  const page = await newPhone(options);
-  return { page, client: await signIn(page, who) };
-}
-
-async function fillForm(page, { day, month, year }) {
-  await openTab(page, 'Diary');
-  await button(page, 'Add manually').click();
-  await page.getByRole('searchbox', { name: 'Name or municipality' }).fill('karlstejn');
-  await button(page, /^Karlštejn, castle/).click();
-  for (const [name, typed] of Object.entries({
-    Day: day,
-    Month: month,
-    Year: year,
-    Hour: '14',
-    Minute: '30',
-  })) {
-    await field(page, name).fill(typed);
-  }
-}
-
-/** Picks a picture of each width; a Buffer is picked as it is. */
-async function pick(page, ...widths) {
-  const files = widths.map(async (width, index) => ({
-    name: `${index}.png`,
-    mimeType: 'image/png',
-    buffer: Buffer.isBuffer(width) ? width : await picture(width, 100).png().toBuffer(),
-  }));
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photos').click();
-  await (await chooser).setFiles(await Promise.all(files));
-}
 
 test('acceptance check 6: a manual visit of 2005-06-10 is saved with 2 photos', async ({ newPhone }) => {
   test.slow();
   const { page, client } = await subscriber(newPhone);
-  await fillForm(page, { day: '10', month: '6', year: '2005' });
+  await fillForm(page, '2005-06-10', '14:30');
   await pick(page, 3200, 300);
   await expect(tiles(page)).toHaveCount(2);
   await button(page, 'Save visit').click();
@@ -83,16 +42,19 @@ test('acceptance check 6: a manual visit of 2005-06-10 is saved with 2 photos', 
 
 test("acceptance check 7: tomorrow's date is an error, and nothing is saved", async ({ newPhone }) => {
   const { page } = await subscriber(newPhone);
-  await fillForm(page, clockFieldsOf(Date.now() + 25 * 3_600_000));
+  await fillForm(page, pragueDay(Date.now() + 25 * 3_600_000));
   await pick(page, 200);
   await expect(tiles(page)).toHaveCount(1);
   await button(page, 'Save visit').click();
   await expect(shownText(page, 'The date cannot be in the future.')).toBeVisible();
-  await field(page, 'Year').fill('1899');
+  await field(page, 'Date').fill('1899');
   await expect(shownText(page, 'The date cannot be earlier than 1 January 1900.')).toBeVisible();
   await button(page, 'Close').click();
-  await button(page, 'Discard').click();
   await expectVisitCount(page, 0);
+
+  await button(page, 'Unfinished visit').click();
+  await button(page, 'Discard draft').click();
+  await button(page, 'Discard').click();
   await expect.poll(() => storedFiles(page)).toBe(0);
 });
 
@@ -104,12 +66,11 @@ test('offline and too far, a subscriber adds 1965 with photos, and it syncs late
   await openInApp(page, `/monument/${KARLSTEJN.id}/record`);
   await page.context().setOffline(true);
   await button(page, 'Add manually').click();
-  await field(page, 'Year').fill('65');
+  await field(page, 'Date').fill('65');
   await button(page, 'Save visit').click();
   await expect(shownText(page, /four digits/)).toBeVisible();
-  for (const [name, typed] of Object.entries({ Day: '1', Month: '7', Year: '1965', Hour: '0', Minute: '' })) {
-    await field(page, name).fill(typed);
-  }
+  await field(page, 'Date').fill('1. 7. 1965');
+  await field(page, 'Time (optional)').fill('0');
   await pick(page, Buffer.from('no picture'), 101, 102, 103, 104, 105, 106);
   await expect(shownText(page, /One file is not a photo/)).toBeVisible();
   await expect(shownText(page, /holds 5 photos, so the last one was left out/)).toBeVisible();
@@ -120,7 +81,7 @@ test('offline and too far, a subscriber adds 1965 with photos, and it syncs late
   await page.context().setOffline(false);
   await expect(tiles(page, 'uploaded')).toHaveCount(5);
   await button(page, 'Change monument or date').click();
-  await field(page, 'Day').fill('2');
+  await field(page, 'Date').fill('2 July 1965');
   await button(page, 'Save visit').click();
   await expect(shownText(page, /^2\sJul\s1965, 0:00$/)).toBeVisible();
 });
@@ -145,7 +106,7 @@ test('a failed upload stays failed until the user retries', async ({ newPhone })
 
 test('after a lapse a manual visit and its photos can only be viewed or deleted', async ({ newPhone }) => {
   const { page, client } = await subscriber(newPhone);
-  await fillForm(page, { day: '10', month: '6', year: '2005' });
+  await fillForm(page, '2005-06-10', '14:30');
   await field(page, 'Note').fill('With grandmother');
   await pick(page, 200);
   await expect(tiles(page)).toHaveCount(1);
@@ -190,13 +151,11 @@ test('a long diary scrolls to its first visit, and saving in another zone moves 
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 6000);
-    await expect(shownText(page, /^19\sFeb\s2025/)).toBeInViewport({ timeout: 1000 });
+    await expect(shownText(page, / 19\sFebruary\s2025/)).toBeInViewport({ timeout: 1000 });
   }).toPass({ intervals: [100], timeout: 60_000 });
 
   await openInApp(page, `/diary/add?visitId=${visits[0].id}`);
-  await button(page, /, Change, /).click();
-  await page.getByRole('searchbox').fill('karlstejn');
-  await button(page, /^Karlštejn, castle/).click();
+  await tickPlace(page, 'karlstejn', /^Karlštejn, castle/);
   await button(page, 'Save visit').click();
   const onServer = async () =>
     (await client.post('/sync', { cursor: null, visits: [] })).body.visits.find(
@@ -207,7 +166,7 @@ test('a long diary scrolls to its first visit, and saving in another zone moves 
 
 test('deleting the account leaves no photo on the phone', async ({ newPhone }) => {
   const { page } = await subscriber(newPhone);
-  await fillForm(page, { day: '10', month: '6', year: '2005' });
+  await fillForm(page, '2005-06-10', '14:30');
   await pick(page, 200);
   await expect(tiles(page)).toHaveCount(1);
   await button(page, 'Save visit').click();
@@ -223,7 +182,7 @@ test('deleting the account leaves no photo on the phone', async ({ newPhone }) =
 test('a new visit syncs while a photo is still on its way', async ({ newPhone }) => {
   const { page, client } = await subscriber(newPhone);
   const heldUpload = new Promise((hold) => page.route('**/media/*', hold, { times: 1 }));
-  await fillForm(page, { day: '10', month: '6', year: '2005' });
+  await fillForm(page, '2005-06-10', '14:30');
   await pick(page, 200, 300);
   await expect(tiles(page)).toHaveCount(2);
   await button(page, 'Save visit').click();
@@ -233,4 +192,75 @@ test('a new visit syncs while a photo is still on its way', async ({ newPhone })
   await expect.poll(async () => (await client.post('/sync', {})).body.visits).toHaveLength(2);
   await upload.continue();
   await expect.poll(async () => (await client.get('/media')).body.album.photos).toHaveLength(2);
+});
+
+test('a year or a month is enough, the next visit keeps it, and places are ticked off a list at once', async ({ newPhone }) => {
+  const { page, client } = await subscriber(newPhone);
+  await fillForm(page, '1998');
+  await field(page, 'Note').fill('School trip');
+  await expect(shownText(page, 'Sometime in 1998')).toBeVisible();
+  await button(page, 'Save and add another').click();
+  await expect(field(page, 'Note')).toHaveValue('');
+  await expect(field(page, 'Date')).toHaveValue('1998');
+  await tickPlace(page, 'bezdez', /^Bezděz/);
+  await tickPlace(page, 'trosky', /^Trosky/);
+  await button(page, 'Save 2 visits').click();
+  await expectVisitCount(page, 3);
+
+  await button(page, 'Add manually').click();
+  await button(page, 'Tick off a list').click();
+  for (const row of [0, 2]) await page.getByRole('checkbox').nth(row).click();
+  await button(page, 'Continue with 2 places').click();
+  await field(page, 'Date').fill('červen 2005');
+  await button(page, 'Save 2 visits').click();
+  await expectVisitCount(page, 5);
+  await expect(button(page, 'Unfinished visit')).toHaveCount(0);
+
+  const { page: second } = await subscriber(newPhone, {}, { subject: client.subject });
+  await expectVisitCount(second, 5);
+  await expect(second.getByRole('heading', { level: 2 })).toHaveText(['June 2005', 'Sometime in 1998']);
+  await expect(visitRow(second, 'Karlštejn')).toHaveAccessibleName('Karlštejn, 1998, Manual, Synced, School trip');
+});
+
+test("changing a visit's monument warns that its public entry moves too", async ({ newPhone }) => {
+  const { page, client } = await subscriber(newPhone);
+  await fillForm(page, '1998');
+  await button(page, 'Save visit').click();
+  await expect(shownText(page, 'Synced')).toBeVisible();
+  const visitId = page.url().split('/').at(-1);
+  await client.post(`/guestbook/${KARLSTEJN.id}`, { visitId, text: 'Worth the climb' });
+  await page.goto(`/diary/add?visitId=${visitId}`);
+  await tickPlace(page, 'bezdez', /^Bezděz/);
+  await expect(shownText(page, /entry.*Bezděz/)).toBeVisible();
+  await client.delete('/me');
+});
+
+test('photos fill the screen, and can be swiped and zoomed', async ({ newPhone }) => {
+  const { page } = await subscriber(newPhone);
+  await fillForm(page, '1998');
+  await pick(page, 200, 300);
+  await tiles(page).first().click();
+  const second = page.getByRole('dialog').locator('img').nth(1);
+  const place = async () => {
+    const { x, width } = await second.boundingBox();
+    return [Math.round(x), Math.round(width)];
+  };
+  await expect.poll(async () => (await place())[0]).toBeGreaterThan(390);
+
+  await page.mouse.move(350, 420);
+  await page.mouse.down();
+  await page.mouse.move(30, 420, { steps: 8 });
+  await page.mouse.up();
+  await expect(shownText(page, 'Photo 2 of 2')).toBeVisible();
+  await expect.poll(place).toEqual([0, 390]);
+
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type, ...xs) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x, id) => ({ id, x, y: 420 })) });
+  await touch('touchStart', 175, 215);
+  for (let spread = 30; spread <= 150; spread += 20) await touch('touchMove', 195 - spread, 195 + spread);
+  await touch('touchEnd');
+  await expect.poll(async () => (await place())[1]).toBeGreaterThan(600);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

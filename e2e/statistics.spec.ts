@@ -16,17 +16,20 @@ test('counts by type, region and year, and shades the regions, all offline', asy
   await page.context().setOffline(true);
   await button(page, 'Statistics').click();
 
+  for (const name of [/^3 visits$/, /^3 places collected$/]) {
+    await expect(page.getByRole('group', { name })).toBeVisible();
+  }
   for (const name of [
-    /^3 visits$/,
-    /^3 places collected$/,
-    /^Castle, 1 visit, 1 of \d+ collected$/,
+    /^Castle, 1 visit, 1 of \d+ collected · \d+ left$/,
     /^Ruin, 2 visits, 2 of /,
     /^Chateau, 0 visits, 0 of /,
-    /^Středočeský kraj, 2 visits, 2 of /,
-    /^Zlínský kraj, 1 visit, 1 of /,
+    /^Central Bohemia, 2 visits, 2 of /,
+    /^Zlín Region, 1 visit, 1 of /,
     /^20\d\d, 3 visits$/,
+    '3 regions, 1 to go',
+    '5 places, 2 to go',
   ]) {
-    await expect(page.getByRole('group', { name })).toBeVisible();
+    await expect(button(page, name)).toBeVisible();
   }
   await expect(shownText(page, '0.1%')).toBeVisible();
 
@@ -34,6 +37,11 @@ test('counts by type, region and year, and shades the regions, all offline', asy
   const fills = await regions.evaluateAll((paths) => paths.map((path) => path.getAttribute('fill')));
   expect(fills).toHaveLength(14);
   expect(new Set(fills).size).toBe(3);
+
+  const left = STARTER_MONUMENTS.filter(({ region }) => region === 'Zlínský kraj').length - 1;
+  await button(page, new RegExp(`^Zlín Region, .* ${left} left$`)).click();
+  await expect(page).toHaveURL('/list');
+  await expect(shownText(page, new RegExp(`^${left} monuments`))).toBeVisible();
 });
 
 test('with no visits it says what to do', async ({ newPhone }) => {

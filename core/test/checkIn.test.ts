@@ -8,7 +8,9 @@ describe('presence', () => {
     [299.9, 100, 'here'],
     [300.1, 5, 'tooFar'],
     [299.9, 100.1, 'tooImprecise'],
-    [800, 2000, 'tooFar'],
+    [800, 2000, 'uncertain'],
+    [350, 100, 'tooFar'],
+    [5000, 2000, 'tooFar'],
   ])('at %d m with an accuracy of %d m is %s', (metres, accuracyM, verdict) => {
     const presence = judgePresence({ ...northOf(KARLSTEJN, metres), accuracyM }, KARLSTEJN);
     expect(presence).toEqual({ verdict, distanceM: expect.closeTo(metres, 2) });

@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Words } from '@/components/ui/Words';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
-import { monumentsOf } from '@/data/lists/useLists';
+import { monumentsOf } from '@/data/lists/listsQuery';
 import { type PickerStart, TICKED } from './PlacePicker';
 import { TickablePlace, type Ticks } from './TickablePlace';
 

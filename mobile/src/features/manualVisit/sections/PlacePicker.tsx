@@ -10,7 +10,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Words } from '@/components/ui/Words';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
-import { monumentsOf, useListMonuments, useOwnLists } from '@/data/lists/useLists';
+import { monumentsOf } from '@/data/lists/listsQuery';
+import { useListMonuments, useOwnLists } from '@/data/lists/useLists';
 import { TickablePlace, type Ticks } from './TickablePlace';
 
 /** Stands for the ticked places where a list's id is expected. */

@@ -1,7 +1,9 @@
 import { indexCatalogue } from '@castles/core/catalogue';
-import { KARLSTEJN } from '@castles/core/test/places';
+import { KARLSTEJN, STARTER_MONUMENTS } from '@castles/core/test/places';
+import { describe, expect, it } from 'vitest';
+import { readVisitsByYear } from '@/data/visits/diary/diaryStore';
+import { milestonesOf } from '@/features/statistics/services/milestones';
 import {
-  readVisitsByYear,
   shareOf,
   statisticsOf,
   visitRanges,
@@ -9,7 +11,7 @@ import {
 import { addVisit, deleteVisit } from '@/data/visits/visitStore';
 import { migrateDatabase } from '@/services/database/migrate';
 import { sqlDatabase } from '@/services/database/sqlDatabase';
-import { sqliteDriver } from '../support/sqliteDriver';
+import { sqliteDriver } from '../mobile/test/support/sqliteDriver';
 
 async function diaryWith(times) {
   const db = sqlDatabase(async () => sqliteDriver());
@@ -60,7 +62,7 @@ it('counts a merged monument once, and a retired or unknown one as visits only',
     ],
   );
   const places = Object.entries({ [KARLSTEJN.id]: 2, merged: 1, retired: 4, unknown: 8 });
-  const { whole, byType, byRegion } = statisticsOf(places, [], catalogue);
+  const { whole, byType, byRegion } = statisticsOf(places, catalogue);
   expect(whole).toEqual({ visits: 15, visited: 1, monuments: 2 });
   expect(byType).toEqual({
     castle: { visits: 3, visited: 1, monuments: 1 },
@@ -93,4 +95,24 @@ it.each([
       .map(({ from, to }) => `${from}-${to}`)
       .join(' '),
   ).toBe(ranges);
+});
+
+describe('milestones', () => {
+  const catalogue = indexCatalogue(STARTER_MONUMENTS, []);
+  const after = (monuments) =>
+    milestonesOf(statisticsOf(monuments.map(({ id }) => [id, 2]), catalogue), monuments.length);
+
+  it('put the nearest goal first', () => {
+    const inOneRegion = STARTER_MONUMENTS.filter(({ region, notable }) => region === 'Zlínský kraj' && !notable);
+    expect(after([KARLSTEJN, ...inOneRegion.slice(0, 9)])).toEqual([
+      { name: 'regions', count: 2, reached: [], next: 3 },
+      { name: 'notable', count: 1, reached: [], next: 5 },
+      { name: 'places', count: 10, reached: [5, 10], next: 25 },
+    ]);
+  });
+
+  it('keep a goal in sight until the last place', () => {
+    expect(after(STARTER_MONUMENTS.slice(1))[0]).toMatchObject({ name: 'places', next: STARTER_MONUMENTS.length });
+    expect(after(STARTER_MONUMENTS).map(({ next }) => next)).toEqual([undefined, undefined, undefined]);
+  });
 });
