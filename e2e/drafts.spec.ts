@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { KARLSTEJN } from '../core/test/places';
 import { field, fillForm, pick, shownWidths, storedFiles, subscriber, tiles } from './manualVisitForm';
 import { returnToForeground } from './support/billing';
@@ -54,7 +55,9 @@ test('a note stays on screen while a guest signs in to write an entry', async ({
   await recordVisit(page, KARLSTEJN);
   await beginNote(page);
   await button(page, 'Sign in to write an entry').click();
-  SIGN_IN_HERE
+  const [popup] = await Promise.all([page.waitForEvent('popup'), button(page, /with Google$/).click()]);
+  await popup.getByLabel('E-mail address').fill(`${randomUUID()}@example.org`);
+  await button(popup, 'Continue').click();
   await expect(shownText(page, 'Synced')).toBeVisible();
   await expect(field(page, 'Note')).toHaveValue(TEXT);
 });
