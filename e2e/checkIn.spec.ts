@@ -79,7 +79,9 @@ test('at 800 m with an accuracy of 2 km, the reason is the weak fix', async ({ n
   await expect(button(page, 'Record visit')).toBeDisabled();
 });
 
-test('a saved visit gets its stamp and its meaning, is safe offline, and leads to the next place', async ({ newPhone }) => {
+test('a saved visit gets its stamp and its meaning, is safe offline, and leads to the next place', async ({
+  newPhone,
+}) => {
   const page = await newPhone({ position: AT_THE_GATE, path: RECORD });
   await expect(button(page, 'Record visit')).toBeEnabled();
   await page.context().setOffline(true);

@@ -37,7 +37,9 @@ test('the diary is searched by place and by note', async ({ newPhone }) => {
   await expect(totals(page)).toBeInViewport();
 });
 
-test("it jumps to a year, keeps a day's visits together, and its tab returns to the top", async ({ newPhone }) => {
+test("it jumps to a year, keeps a day's visits together, and its tab returns to the top", async ({
+  newPhone,
+}) => {
   const page = await collector(newPhone);
   await button(page, 'Jump to a year').click();
   await button(page, '2012, 10 visits').click();

@@ -22,7 +22,9 @@ async function restart(page) {
   await page.reload();
 }
 
-test("a guest's note outlasts leaving, a restart and signing in, and no other account sees it", async ({ newPhone }) => {
+test("a guest's note outlasts leaving, a restart and signing in, and no other account sees it", async ({
+  newPhone,
+}) => {
   const page = await newPhone({ position: KARLSTEJN, path: `/monument/${KARLSTEJN.id}` });
   await expect(shownText(page, 'You are here')).toBeVisible();
   await button(page, 'Record visit').click();
@@ -62,7 +64,9 @@ test('a note stays on screen while a guest signs in to write an entry', async ({
   await expect(field(page, 'Note')).toHaveValue(TEXT);
 });
 
-test('the manual form outlasts a restart with its photos, and goes with the account', async ({ newPhone }) => {
+test('the manual form outlasts a restart with its photos, and goes with the account', async ({
+  newPhone,
+}) => {
   const { page } = await subscriber(newPhone);
   await recordVisit(page, KARLSTEJN);
   await fillForm(page, 'June 2005');
@@ -92,7 +96,9 @@ test('a note begun on a duplicate moves to the visit that survives', async ({ ne
   await second.context().setOffline(true);
   for (const page of [first, second]) await recordVisit(page, KARLSTEJN);
   const notes = async () =>
-    (await client.post('/sync', {})).body.visits.filter(({ deleted }) => !deleted).map(({ note }) => note ?? '');
+    (await client.post('/sync', {})).body.visits
+      .filter(({ deleted }) => !deleted)
+      .map(({ note }) => note ?? '');
   await expect.poll(notes).toEqual(['']);
   await beginNote(second);
 
@@ -117,7 +123,9 @@ test('a note stays readable when another phone deletes its visit', async ({ newP
   await expect(shownText(second, TEXT)).toBeVisible();
 });
 
-test("after a lapse a manual visit's open note is shown and not saved, until Premium returns", async ({ newPhone }) => {
+test("after a lapse a manual visit's open note is shown and not saved, until Premium returns", async ({
+  newPhone,
+}) => {
   const { page, client } = await subscriber(newPhone);
   await fillForm(page, '1998');
   await button(page, 'Save visit').click();

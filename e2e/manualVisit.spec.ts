@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { pragueDay } from '../core/src/pragueTime';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../core/test/places';
-import { field, fillForm, pick, shownWidths, storedFiles, subscriber, tickPlace, tiles } from './manualVisitForm';
+import {
+  field,
+  fillForm,
+  pick,
+  shownWidths,
+  storedFiles,
+  subscriber,
+  tickPlace,
+  tiles,
+} from './manualVisitForm';
 import { expect, test } from './support/fixtures';
 import { button, openTab, shownText } from './support/phone';
 import { deleteVisit, expectVisitCount, openInApp, recordVisit, visitRow } from './support/visits';
@@ -194,7 +203,9 @@ test('a new visit syncs while a photo is still on its way', async ({ newPhone })
   await expect.poll(async () => (await client.get('/media')).body.album.photos).toHaveLength(2);
 });
 
-test('a year or a month is enough, the next visit keeps it, and places are ticked off a list at once', async ({ newPhone }) => {
+test('a year or a month is enough, the next visit keeps it, and places are ticked off a list at once', async ({
+  newPhone,
+}) => {
   const { page, client } = await subscriber(newPhone);
   await fillForm(page, '1998');
   await field(page, 'Note').fill('School trip');
@@ -219,7 +230,9 @@ test('a year or a month is enough, the next visit keeps it, and places are ticke
   const { page: second } = await subscriber(newPhone, {}, { subject: client.subject });
   await expectVisitCount(second, 5);
   await expect(second.getByRole('heading', { level: 2 })).toHaveText(['June 2005', 'Sometime in 1998']);
-  await expect(visitRow(second, 'Karlštejn')).toHaveAccessibleName('Karlštejn, 1998, Manual, Synced, School trip');
+  await expect(visitRow(second, 'Karlštejn')).toHaveAccessibleName(
+    'Karlštejn, 1998, Manual, Synced, School trip',
+  );
 });
 
 test("changing a visit's monument warns that its public entry moves too", async ({ newPhone }) => {

@@ -3,7 +3,8 @@ import { button, openTab } from './support/phone';
 import { signIn } from './support/signIn';
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const tiles = (page, state = '') => button(page, new RegExp(`^Photo \\d of \\d${state && `, ${state}$`}`));
+export const tiles = (page, state = '') =>
+  button(page, new RegExp(`^Photo \\d of \\d${state && `, ${state}$`}`));
 export const storedFiles = (page) =>
   page.evaluate(async () => (await (await caches.open('visit-photos')).keys()).length);
 export const shownWidths = (page) =>
@@ -38,4 +39,3 @@ export async function pick(page, ...widths) {
   await button(page, 'Add photos').click();
   await (await chooser).setFiles(await Promise.all(files));
 }
-

@@ -6,7 +6,14 @@ import { expect, it } from 'vitest';
 import { createMonumentSearch } from '@castles/core/search/monumentSearch';
 import { readTypedDate } from '@castles/core/manualVisit';
 import { addPhotos } from '@/data/photos/photoStore';
-import { conditionFor, endOfYear, readCheckInsOfDay, readDiaryPage, readVisitsByYear, readVisitsTo } from '@/data/visits/diary/diaryStore';
+import {
+  conditionFor,
+  endOfYear,
+  readCheckInsOfDay,
+  readDiaryPage,
+  readVisitsByYear,
+  readVisitsTo,
+} from '@/data/visits/diary/diaryStore';
 import { placesOf, readCollectedPlaces, readMeaning, readTotals } from '@/data/visits/diary/placeStore';
 import { albumLinesOf, visitLinesOf } from '@/features/diary/services/diaryLines';
 import { FORMATS } from '@/services/i18n/formats';
@@ -60,7 +67,10 @@ it('counts a visit to a merged monument for the one that remains, and keeps an u
   expect(visitCount).toBe(3);
   expect(placesOf(monumentIds, catalogue)).toEqual(new Set([remains.id, 'unknown']));
   expect(albumLinesOf(await readCollectedPlaces(db, 'me'), catalogue, 3)).toMatchObject([
-    { heading: { region: remains.region, count: 1 }, places: [{ monument: remains, visits: 2, visitedAt: '2002-01-01T00:00:00.000Z' }] },
+    {
+      heading: { region: remains.region, count: 1 },
+      places: [{ monument: remains, visits: 2, visitedAt: '2002-01-01T00:00:00.000Z' }],
+    },
   ]);
 });
 
@@ -122,11 +132,32 @@ async function diaryOf(...typed) {
 }
 
 it('shows, sorts and counts each date as exactly as it is known', async () => {
-  const dates = ['1998', '1.1.1998', '1/1998', '1998', '1.1.1998 9:00', '1/1998', '31.12.1997', '2.1.1998', '1999'];
+  const dates = [
+    '1998',
+    '1.1.1998',
+    '1/1998',
+    '1998',
+    '1.1.1998 9:00',
+    '1/1998',
+    '31.12.1997',
+    '2.1.1998',
+    '1999',
+  ];
   const { db } = await diaryOf(...dates.map((date) => [KARLSTEJN, date]));
   const lines = visitLinesOf(await readDiaryPage(db, 'me', 20, endOfYear(1998)));
-  const shown = lines.map(({ visit, isFirst }) => (isFirst ? '' : '+ ') + FORMATS.en.visitDate(visit).replace(/\s/g, ' '));
-  expect(shown).toEqual(['2 Jan 1998', '1 Jan 1998, 9:00', '+ 1 Jan 1998', 'January 1998', '+ January 1998', '1998', '+ 1998', '31 Dec 1997']);
+  const shown = lines.map(
+    ({ visit, isFirst }) => (isFirst ? '' : '+ ') + FORMATS.en.visitDate(visit).replace(/\s/g, ' '),
+  );
+  expect(shown).toEqual([
+    '2 Jan 1998',
+    '1 Jan 1998, 9:00',
+    '+ 1 Jan 1998',
+    'January 1998',
+    '+ January 1998',
+    '1998',
+    '+ 1998',
+    '31 Dec 1997',
+  ]);
   expect(await readVisitsByYear(db, 'me')).toEqual([
     { year: 1999, visits: 1 },
     { year: 1998, visits: 7 },
@@ -136,13 +167,18 @@ it('shows, sorts and counts each date as exactly as it is known', async () => {
 
 it('reads a date back as either language shows it', () => {
   const days = fc.date({ min: new Date('1900-01-01'), max: NOW, noInvalidDate: true });
-  const property = fc.property(days, fc.constantFrom(4, 7, 10), fc.constantFrom('en', 'cs'), (day, length, language) => {
-    const date = readTypedDate({ date: day.toISOString().slice(0, length), time: '' }, NOW);
-    expect(readTypedDate({ date: FORMATS[language].visitDay(date), time: '' }, NOW)).toEqual({
-      visitedAt: date.visitedAt,
-      datePrecision: { 4: 'year', 7: 'month', 10: 'day' }[length],
-    });
-  });
+  const property = fc.property(
+    days,
+    fc.constantFrom(4, 7, 10),
+    fc.constantFrom('en', 'cs'),
+    (day, length, language) => {
+      const date = readTypedDate({ date: day.toISOString().slice(0, length), time: '' }, NOW);
+      expect(readTypedDate({ date: FORMATS[language].visitDay(date), time: '' }, NOW)).toEqual({
+        visitedAt: date.visitedAt,
+        datePrecision: { 4: 'year', 7: 'month', 10: 'day' }[length],
+      });
+    },
+  );
   fc.assert(property, { seed: 1900, numRuns: 500 });
 });
 

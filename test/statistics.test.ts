@@ -3,11 +3,7 @@ import { KARLSTEJN, STARTER_MONUMENTS } from '@castles/core/test/places';
 import { describe, expect, it } from 'vitest';
 import { readVisitsByYear } from '@/data/visits/diary/diaryStore';
 import { milestonesOf } from '@/features/statistics/services/milestones';
-import {
-  shareOf,
-  statisticsOf,
-  visitRanges,
-} from '@/features/statistics/services/statistics';
+import { shareOf, statisticsOf, visitRanges } from '@/features/statistics/services/statistics';
 import { addVisit, deleteVisit } from '@/data/visits/visitStore';
 import { migrateDatabase } from '@/services/database/migrate';
 import { sqlDatabase } from '@/services/database/sqlDatabase';
@@ -100,10 +96,18 @@ it.each([
 describe('milestones', () => {
   const catalogue = indexCatalogue(STARTER_MONUMENTS, []);
   const after = (monuments) =>
-    milestonesOf(statisticsOf(monuments.map(({ id }) => [id, 2]), catalogue), monuments.length);
+    milestonesOf(
+      statisticsOf(
+        monuments.map(({ id }) => [id, 2]),
+        catalogue,
+      ),
+      monuments.length,
+    );
 
   it('put the nearest goal first', () => {
-    const inOneRegion = STARTER_MONUMENTS.filter(({ region, notable }) => region === 'Zlínský kraj' && !notable);
+    const inOneRegion = STARTER_MONUMENTS.filter(
+      ({ region, notable }) => region === 'Zlínský kraj' && !notable,
+    );
     expect(after([KARLSTEJN, ...inOneRegion.slice(0, 9)])).toEqual([
       { name: 'regions', count: 2, reached: [], next: 3 },
       { name: 'notable', count: 1, reached: [], next: 5 },
@@ -112,7 +116,10 @@ describe('milestones', () => {
   });
 
   it('keep a goal in sight until the last place', () => {
-    expect(after(STARTER_MONUMENTS.slice(1))[0]).toMatchObject({ name: 'places', next: STARTER_MONUMENTS.length });
+    expect(after(STARTER_MONUMENTS.slice(1))[0]).toMatchObject({
+      name: 'places',
+      next: STARTER_MONUMENTS.length,
+    });
     expect(after(STARTER_MONUMENTS).map(({ next }) => next)).toEqual([undefined, undefined, undefined]);
   });
 });

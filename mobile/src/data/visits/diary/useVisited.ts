@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { sharedPlacesOf, TOTALS } from './useCollection';
 
 const NONE: ReadonlySet<string> = new Set();
 
 /** The ids of the places that the user has visited. */
-export function useVisited(): ReadonlySet<string> {
+export function useVisited(): ReadonlyMap<string, string> {
   const catalogue = useCatalogue();
   const { data } = useQuery({ ...TOTALS, select: (totals) => sharedPlacesOf(totals, catalogue) });
-  return data?.size ? data : NONE;
+  return useMemo(() => new Map([...(data ?? NONE)].map((id) => [id, ''])), [data]);
 }

@@ -87,7 +87,12 @@ export function Breakdown({ byType, byRegion, notable }: Statistics): ReactEleme
       <Section title={t('byRegion')}>
         <TallyCard>
           {regions.map((region) => (
-            <CollectedRow key={region} name={words.region(region)} tally={byRegion[region]} kind={{ regions: [region] }} />
+            <CollectedRow
+              key={region}
+              name={words.region(region)}
+              tally={byRegion[region]}
+              kind={{ regions: [region] }}
+            />
           ))}
         </TallyCard>
       </Section>

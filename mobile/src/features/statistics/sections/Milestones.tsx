@@ -23,9 +23,15 @@ interface MilestonesProps {
 export function Milestones({ statistics, placeCount }: MilestonesProps): ReactElement {
   const { t } = useTranslation('statistics');
   const tracks = milestonesOf(statistics, placeCount);
-  const kinds = { places: {}, notable: { isNotable: true }, regions: { regions: unvisitedRegions(statistics) } };
+  const kinds = {
+    places: {},
+    notable: { isNotable: true },
+    regions: { regions: unvisitedRegions(statistics) },
+  };
   const badges = tracks.flatMap(({ name, reached }) =>
-    reached.map((count) => <Badge key={name + count} glyph={GLYPHS[name]} text={t(`milestone.${name}`, { count })} />),
+    reached.map((count) => (
+      <Badge key={name + count} glyph={GLYPHS[name]} text={t(`milestone.${name}`, { count })} />
+    )),
   );
   return (
     <Section title={t('milestone.title')}>
