@@ -1,8 +1,10 @@
 import { addDays, monthOf } from '../core/src/calendar';
 import { pragueDay } from '../core/src/pragueTime';
+import { KARLSTEJN } from '../core/test/places';
 import { expect, test } from './support/fixtures';
 import { button, openTab, shownText } from './support/phone';
 import { signIn } from './support/signIn';
+import { openInApp } from './support/visits';
 
 const eventRows = (page) => button(page, /Sample calendar/);
 
@@ -55,4 +57,16 @@ test('Events says when the server fails, and loads on a retry', async ({ newPhon
   await server.api.put('/local/fault', { mode: 'none' });
   await button(page, 'Try again').click();
   await expect(eventRows(page)).toHaveCount(5);
+});
+
+test('an event shows its weekday and distance, and its monument lists it', async ({ newPhone }) => {
+  const page = await newPhone({
+    path: '/agenda',
+    position: { lat: KARLSTEJN.lat + 0.27, lon: KARLSTEJN.lon },
+  });
+  await expect(button(page, /^[MTWFS][a-z]{2}\s\d.*night tour Karlštejn 30\skm/)).toBeVisible();
+  await openInApp(page, `/monument/${KARLSTEJN.id}`);
+  await expect(shownText(page, 'Upcoming events')).toBeVisible();
+  await button(page, /night tour/).click();
+  await expect(page).toHaveURL('/premium?feature=eventCalendar');
 });

@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../core/src/durations';
 import { pragueClock } from '../core/src/pragueTime';
 import { signedInClient } from '../server/test/support/apiClient';
+import { putCustomList } from '../server/test/support/community';
 import {
+  continueWithGoogle,
   cutOff,
+  newAddress,
   openPaywall,
   openStatistics,
   returnToForeground,
@@ -19,17 +22,7 @@ import { openInApp } from './support/visits';
 
 const KARLSTEJN = '/monument/Q266698';
 const inDays = (days) => pragueClock(Date.now() + days * DAY_MS).format('D MMM YYYY');
-const newAddress = () => `${randomUUID().slice(0, 8)}@example.org`;
 const statusOf = async (client) => (await client.get('/billing/status')).body;
-
-async function continueWithGoogle(page, email) {
-  const [popup] = await Promise.all([
-    page.waitForEvent('popup'),
-    button(page, 'Continue with Google').click(),
-  ]);
-  await popup.getByLabel('E-mail address').fill(email);
-  await button(popup, 'Continue').click();
-}
 
 async function shopper(newPhone, { outcome, ...who } = {}) {
   const page = await newPhone({ path: '/account' });
@@ -53,7 +46,7 @@ test('from a teaser through sign-in, trial, renewal and lapse to a new subscript
     shownText(page, `Free until ${inDays(14)}, then CZK 79 a month. You will be asked to sign in first.`),
   ).toBeVisible();
   await button(page, START_TRIAL).click();
-  await continueWithGoogle(page, newAddress());
+  await continueWithGoogle(page);
 
   await expect(page).toHaveURL(KARLSTEJN, { timeout: 60_000 });
   await expect(shownText(page, 'Opening hours')).toBeVisible();
@@ -220,4 +213,66 @@ test('a store that gives no prices can be asked again', async ({ newPhone }) => 
   await expect(page.getByRole('alert')).toContainText('The store did not answer');
   await expect(button(page, 'Try again')).toBeVisible();
   await expect(button(page, START_TRIAL)).toBeHidden();
+});
+
+test('a mailed link that reopens the closed app starts the chosen trial, and goes on to what was tapped', async ({
+  newPhone,
+  server,
+}) => {
+  const email = newAddress();
+  const page = await newPhone({ path: '/agenda' });
+  await button(page, 'Calendar, needs Premium').click();
+  await page.getByRole('radio', { name: /Monthly/ }).click();
+  await button(page, START_TRIAL).click();
+  await page.getByRole('textbox').fill(email);
+  await page.getByRole('textbox').press('Enter');
+  const link = async () =>
+    (await server.api.get('/local/mail')).body.mail.find(({ to }) => to === email)?.link;
+  await expect.poll(link).toBeTruthy();
+
+  await page.goto(await link());
+  await page.getByRole('link', { name: 'Open the app' }).click();
+  await expect(page).toHaveURL('/agenda/calendar', { timeout: 60_000 });
+  await openTab(page, 'Account');
+  for (const fact of ['14 days left', 'CZK 79 a month']) await expect(shownText(page, fact)).toBeVisible();
+});
+
+test('a pending trial that is declined is no lapse, and can be started again', async ({ newPhone }) => {
+  const { page, client } = await shopper(newPhone, { outcome: 'Is pending' });
+  await button(page, START_TRIAL).click();
+  await expect(shownText(page, 'Waiting for approval')).toBeVisible();
+  await client.post('/local/store/events', { event: 'decline' });
+  await button(page, 'Check again').click();
+  await expect(shownText(page, /^Your last purchase was not approved/)).toBeVisible();
+  await page.reload();
+  await button(page, START_TRIAL).click();
+  await expect(shownText(page, '14 days left')).toBeVisible();
+});
+
+test('in its last three days, a trial shows what was made with it and what would lock', async ({
+  newPhone,
+}) => {
+  const page = await newPhone({ path: '/diary' });
+  const client = await signIn(page, { state: 'trial' });
+  const now = new Date().toISOString();
+  const visit = {
+    monumentId: 'Q266698',
+    method: 'manual',
+    visitedAt: now,
+    createdAt: now,
+    updatedAt: now,
+    deleted: false,
+  };
+  await client.post('/sync', { cursor: null, visits: [1, 2].map(() => ({ ...visit, id: randomUUID() })) });
+  await putCustomList(client, 'Autumn');
+  await client.post('/local/store/events', { event: 'nearEnd' });
+  await page.reload();
+  await page.getByRole('link', { name: /See what would lock/ }).click();
+  for (const [label, count] of [
+    ['Earlier visits added', 2],
+    ['Lists of your own', 1],
+  ]) {
+    await expect(shownText(page, label).locator('..')).toHaveText(`${label}${count}`);
+  }
+  await expect(page.getByRole('list', { name: 'What would lock without Premium' })).toBeInViewport();
 });

@@ -29,6 +29,22 @@ async function restartAfter(page, ms) {
   await page.goto('/diary/statistics');
 }
 
+async function goOfflineAnHourBeforeTheEnd(page, { willRenew }) {
+  await page.route('**/billing/status', async (route) => {
+    const status = await (await route.fetch()).json();
+    const entitlementExpiresAt = new Date(Date.parse(status.checkedAt) + HOUR_MS).toISOString();
+    await route.fulfill({
+      json: { ...status, entitlementExpiresAt, subscription: { ...status.subscription, willRenew } },
+    });
+  });
+  await page.reload();
+  await expect
+    .poll(async () => Date.parse((await cachedPlan(page)).status.entitlementExpiresAt))
+    .toBeLessThan(Date.now() + DAY_MS);
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.context().setOffline(true);
+}
+
 /** From the next load on, notes whether a lock was ever on screen. */
 const watchForLocks = (page) =>
   page.addInitScript(() =>
@@ -99,17 +115,7 @@ test('a clock that is a year fast, or jumps, locks nobody out while online', asy
 
 test('it locks at expiry without a restart or a connection', async ({ newPhone }) => {
   const { page } = await subscriber(newPhone);
-  await page.route('**/billing/status', async (route) => {
-    const status = await (await route.fetch()).json();
-    const entitlementExpiresAt = new Date(Date.parse(status.checkedAt) + HOUR_MS).toISOString();
-    await route.fulfill({ json: { ...status, entitlementExpiresAt } });
-  });
-  await page.reload();
-  await expect
-    .poll(async () => Date.parse((await cachedPlan(page)).status.entitlementExpiresAt))
-    .toBeLessThan(Date.now() + DAY_MS);
-  await page.unrouteAll({ behavior: 'wait' });
-  await page.context().setOffline(true);
+  await goOfflineAnHourBeforeTheEnd(page, { willRenew: false });
   await expect(unlocked(page)).toBeVisible();
   await page.clock.fastForward(HOUR_MS);
   await expect(teaser(page)).toBeVisible();
@@ -141,4 +147,23 @@ test('a 403 to what the user asked for opens the Paywall at that feature', async
   await expect(button(page, 'See Premium')).toBeVisible();
   await openStatistics(page);
   await expect(teaser(page)).toBeVisible();
+});
+
+test('a plan that renews within the hour gets its 24 hours, and then Detail and Lists give the reason', async ({
+  newPhone,
+}) => {
+  const { page } = await subscriber(newPhone);
+  await goOfflineAnHourBeforeTheEnd(page, { willRenew: true });
+  await Promise.all([
+    page.waitForEvent('requestfailed', (it) => it.url().endsWith('/status')),
+    page.clock.fastForward(65 * MINUTE_MS),
+  ]);
+  await openInApp(page, '/collections');
+  await expect(button(page, /^New list$/)).toBeVisible();
+
+  await page.clock.fastForward(23 * HOUR_MS);
+  for (const address of ['/collections', '/monument/Q266698']) {
+    await openInApp(page, address);
+    await expect(shownText(page, /^Premium works offline for 24 hours/)).toBeVisible();
+  }
 });

@@ -1,9 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { button, openTab, shownText } from './phone';
 import { openInApp } from './visits';
 
 export const START_TRIAL = 'Start 14-day free trial';
 const STATISTICS_PITCH = 'Watch your collection grow';
+
+export const newAddress = () => `${randomUUID().slice(0, 8)}@example.org`;
+
+export async function continueWithGoogle(page, email = newAddress()) {
+  const [popup] = await Promise.all([
+    page.waitForEvent('popup'),
+    button(page, 'Continue with Google').click(),
+  ]);
+  await popup.getByLabel('E-mail address').fill(email);
+  await button(popup, 'Continue').click();
+}
 
 /** A phone whose user has just signed in, with the Paywall open. */
 export async function openPaywall(page) {

@@ -109,6 +109,7 @@ describe("the visitors' book", () => {
     await store(await premium(), id, numbered(5), new Date(0));
     for (const entry of await store(await premium(), id, numbered(5))) await object(reader, entry);
     expect((await reader.get(`/guestbook/${id}`)).body).toEqual({ entries: [], hasMore: true, next: null });
+    await reader.delete('/me');
   });
 
   it.each(['What a fucking climb', 'Zkurvený kopec'])('refuses %j', async (text) => {

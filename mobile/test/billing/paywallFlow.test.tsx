@@ -19,7 +19,14 @@ jest.mock('expo-linking', () => ({ createURL: () => 'castles://' }));
 jest.mock('@/features/billing/services/storeAdapter', () => ({ storeAdapter: {} }));
 jest.mock('@/navigation/screens', () => ({
   SCREENS: [
-    { name: 'Map', tab: 'Map', path: '', component: () => mockHome() },
+    {
+      name: 'Map',
+      tab: 'Map',
+      path: '',
+      component: function Map() {
+        return mockHome();
+      },
+    },
     {
       name: 'Paywall',
       tab: 'Map',

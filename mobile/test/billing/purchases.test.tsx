@@ -42,7 +42,7 @@ function granted() {
 beforeEach(async () => {
   await openPhoneData();
   signInAs(null);
-  callServer.mockReset();
+  callServer.mockReset().mockRejectedValue(new CallFailure('unreachable'));
 });
 
 describe('the Paywall', () => {

@@ -174,6 +174,7 @@ export const cs = {
   kept: 'Všechny návštěvy a fotky vám zůstávají. Zápis podle GPS a záloha jsou dál zdarma.',
   seePremium: 'Zobrazit Premium',
   trialSummary: {
+    title: 'Zkušební období brzy skončí',
     made: 'Co už díky Premium máte',
     manualVisits: 'Doplněné dřívější návštěvy',
     photos: 'Fotky u návštěv',

@@ -176,6 +176,7 @@ export const en = {
   kept: 'All your visits and photos are kept. GPS visits and backup stay free.',
   seePremium: 'See Premium',
   trialSummary: {
+    title: 'Your trial ends soon',
     made: 'What you have made with Premium',
     manualVisits: 'Earlier visits added',
     photos: 'Photos with visits',

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { Page } from '@/components/ui/Page';
+import { Heading } from '@/components/ui/Words';
 import type { ScreenProps } from '@/navigation/screenSpec';
 import { usePlan } from '../hooks/usePlan';
 import { useReturnWhenUnlocked } from '../hooks/useReturnWhenUnlocked';
@@ -21,7 +22,11 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   if (hasPremium) {
     return (
       <Page title={t('title')}>
-        <Notice glyph={BadgeCheck} title={t('active.title')} message={t('active.line')} />
+        {plan.isTrialEnding ? (
+          <Heading kind="title">{t('trialSummary.title')}</Heading>
+        ) : (
+          <Notice glyph={BadgeCheck} title={t('active.title')} message={t('active.line')} />
+        )}
         <CurrentPlan />
       </Page>
     );

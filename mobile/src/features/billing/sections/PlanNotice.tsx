@@ -11,7 +11,7 @@ import { usePlan } from '../hooks/usePlan';
 import { usePlanNotice } from '../hooks/usePlanNotice';
 import { formatPrice } from '../services/prices';
 
-/** A quiet line above the tabs, which leads to Account. */
+/** A quiet line above the tabs, which leads to the plan. */
 export function PlanNotice(): ReactNode {
   const { t } = useTranslation('billing');
   const formats = useFormats();
@@ -35,7 +35,7 @@ export function PlanNotice(): ReactNode {
     <View role="status" className="flex-row items-center border-t border-line bg-well pr-1">
       <Pressable
         role="link"
-        onPress={() => goTo(Route.Account)}
+        onPress={() => goTo(kind === 'trialEnding' ? Route.Paywall : Route.Account)}
         className="min-h-11 flex-1 justify-center py-2 pl-4 active:opacity-70"
       >
         <Words kind="meta" tone="quiet">

@@ -17,9 +17,6 @@ export const en = {
   upcoming: 'Upcoming events',
   further_one: '{{count, number}} more event',
   further_other: '{{count, number}} more events',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
-  weekdays: 'Mo Tu We Th Fr Sa Su',
   count_one: '{{count, number}} event',
   count_other: '{{count, number}} events',
 };

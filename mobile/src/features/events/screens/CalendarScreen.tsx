@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '@/components/feedback/Failure';
 import { Notice } from '@/components/feedback/Notice';
+import { MonthGrid } from '@/components/ui/MonthGrid';
 import { Page } from '@/components/ui/Page';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
-import { MonthGrid } from '../components/MonthGrid';
 import { useEventCounts, useEventPages } from '../hooks/useEvents';
 import { EventList } from '../sections/EventList';
 
@@ -17,12 +17,18 @@ function Calendar(): ReactElement {
   const [day, setDay] = useState(today);
   const counts = useEventCounts(monthOf(day));
   const pages = useEventPages({ day });
+
+  function eventsOn(each: string): string | undefined {
+    const count = counts.data?.[each];
+    return count ? t('count', { count }) : undefined;
+  }
+
   return (
     <EventList
       pages={pages}
       header={
         <>
-          <MonthGrid chosen={day} today={today} counts={counts.data} onChoose={setDay} />
+          <MonthGrid chosen={day} today={today} noteOf={eventsOn} onChoose={setDay} />
           {!pages.error && <FailureBanner error={counts.error} onRetry={() => void counts.refetch()} />}
         </>
       }
