@@ -21,7 +21,8 @@ const historySchema = z.object({
     .array(editIdSchema)
     .min(1)
     .max(HISTORY_LIMITS.edits)
-    .describe('The edits that this version was built on or won against, and last its own'),
+    .describe('The edits that this version was built on, then its own, then those merged into it since'),
+  ownEdit: editIdSchema.describe('The edit that made this version'),
   contentEdit: editIdSchema.describe('The last edit that did more than add a photo'),
   noteEdit: editIdSchema.describe('The edit that wrote the note'),
   displacedNotes: z

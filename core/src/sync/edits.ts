@@ -20,7 +20,10 @@ function nextVersion(
   const editId = newEditId(updatedAt);
   const noteEdit = (content.note ?? null) === (before.note ?? null) ? history.noteEdit : editId;
   const edits = [...history.edits, editId];
-  return withHistory({ ...content, updatedAt, history }, { edits, noteEdit, ...historyChange(editId) });
+  return withHistory(
+    { ...content, updatedAt, history },
+    { edits, ownEdit: editId, noteEdit, ...historyChange(editId) },
+  );
 }
 
 export function firstVersion(visit: NewVisit, now: Date): Visit {

@@ -7,7 +7,14 @@ import { HISTORY_LIMITS, type Visit, type VisitHistory, type WrittenNote } from 
 /** The history of a version that one edit made from the visit as first saved, whose edit is named by its id. */
 export function historyOfOneEdit(visitId: string, editId: string): VisitHistory {
   const edits = [...new Set([visitId, editId])];
-  return { edits, contentEdit: editId, noteEdit: editId, displacedNotes: [], deletedPhotos: [] };
+  return {
+    edits,
+    ownEdit: editId,
+    contentEdit: editId,
+    noteEdit: editId,
+    displacedNotes: [],
+    deletedPhotos: [],
+  };
 }
 
 /** An edit by an app that keeps no history is named by its stamp. */
@@ -15,9 +22,15 @@ export function historyOf({ id, history, createdAt, updatedAt }: Visit): VisitHi
   return history ?? historyOfOneEdit(id, updatedAt === createdAt ? id : updatedAt);
 }
 
-export const lastEditOf = (visit: Visit): string => historyOf(visit).edits.at(-1) ?? visit.id;
+export const ownEditOf = (visit: Visit): string => historyOf(visit).ownEdit;
 
 export const knowsOf = (visit: Visit, editId: string): boolean => historyOf(visit).edits.includes(editId);
+
+/** Whether the user who made this version had that edit before them. */
+export function wasBuiltOn(visit: Visit, editId: string): boolean {
+  const { edits, ownEdit } = historyOf(visit);
+  return edits.slice(0, edits.indexOf(ownEdit)).includes(editId);
+}
 
 /** Its own note first, and then the displaced ones. */
 export function notesOf(visit: Visit): WrittenNote[] {
@@ -34,27 +47,31 @@ export function keptNotes(one: Visit, other: Visit): WrittenNote[] {
   return [...sparedBy(other, notesOf(one)), ...sparedBy(one, notesOf(other))];
 }
 
-/** All that two versions know of, ending with the last edit of `winner`. */
-export function joinedEdits(winner: Visit, other: Visit): string[] {
-  const last = lastEditOf(winner);
-  const edits = new Set([...historyOf(winner).edits, ...historyOf(other).edits]);
-  edits.delete(last);
-  return [...edits, last];
+export function joinedEdits(first: Visit, second: Visit): string[] {
+  return [...new Set([...historyOf(first).edits, ...historyOf(second).edits])];
 }
 
 /** Changes a visit's history, within its limits, and so that no text is shown twice. */
 export function withHistory<V extends Visit>(visit: V, change: Partial<VisitHistory>): V {
   const before = historyOf(visit);
-  const { edits, contentEdit, noteEdit, displacedNotes, deletedPhotos } = { ...before, ...change };
+  const { edits, ownEdit, contentEdit, noteEdit, displacedNotes, deletedPhotos } = { ...before, ...change };
   const shown = displacedNotes
     .filter(({ text }, place) => displacedNotes.findIndex((note) => note.text === text) === place)
     .filter(({ text }) => text !== visit.note)
     .slice(0, HISTORY_LIMITS.displacedNotes);
   // The oldest edits are forgotten first, but never one by which a note is known.
-  const needed = [visit.id, contentEdit, noteEdit, before.noteEdit, ...shown.map(({ editId }) => editId)];
+  const needed = [
+    visit.id,
+    ownEdit,
+    contentEdit,
+    noteEdit,
+    before.noteEdit,
+    ...shown.map(({ editId }) => editId),
+  ];
   let surplus = edits.length - HISTORY_LIMITS.edits;
   const history: VisitHistory = {
     edits: edits.filter((editId) => needed.includes(editId) || surplus-- <= 0),
+    ownEdit,
     contentEdit,
     noteEdit,
     displacedNotes: shown,
@@ -69,7 +86,7 @@ export function withNotesForgotten<V extends Visit>(visit: V, isForgotten: (edit
   const forgotten = displacedNotes.map(({ editId }) => editId).filter(isForgotten);
   if (forgotten.length === 0) return visit;
   return withHistory(visit, {
-    edits: edits.filter((editId) => !forgotten.includes(editId) || editId === lastEditOf(visit)),
+    edits: edits.filter((editId) => !forgotten.includes(editId) || editId === ownEditOf(visit)),
     displacedNotes: displacedNotes.filter(({ editId }) => !forgotten.includes(editId)),
   });
 }

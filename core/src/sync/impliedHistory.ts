@@ -1,7 +1,7 @@
 /** An app from before visits had a history sends none. This works out what it would have sent. */
 import { HOUR_MS } from '../durations';
 import type { Visit } from '../models/visit';
-import { historyOf, historyOfOneEdit, joinedEdits, lastEditOf, withHistory } from './history';
+import { historyOf, historyOfOneEdit, joinedEdits, ownEditOf, withHistory } from './history';
 import type { StoredVisit } from './storedVisit';
 import { winsOver } from './versions';
 
@@ -12,7 +12,7 @@ const SAME_CLOCK_MS = HOUR_MS;
 function wasOvertaken({ updatedAt }: Visit, held: Visit): boolean {
   return historyOf(held).edits.some((editId) => {
     const leadMs = Date.parse(editId) - Date.parse(updatedAt);
-    return editId.endsWith('Z') && leadMs > 0 && (leadMs < SAME_CLOCK_MS || editId === lastEditOf(held));
+    return editId.endsWith('Z') && leadMs > 0 && (leadMs < SAME_CLOCK_MS || editId === ownEditOf(held));
   });
 }
 
@@ -37,6 +37,6 @@ export function withImpliedHistory(
   return withHistory(version, {
     ...(hasSameNote && { noteEdit }),
     // It cannot show displaced notes, so it has dropped none.
-    ...(isBuiltOnHeld && { edits: joinedEdits(version, held), displacedNotes }),
+    ...(isBuiltOnHeld && { edits: joinedEdits(held, version), displacedNotes }),
   });
 }

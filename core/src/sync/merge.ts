@@ -1,7 +1,7 @@
 import type { RejectionCode, SentVisit } from '../api/sync';
 import type { Visit } from '../models/visit';
 import { type AdmissionFacts, latestBelievable, refusalOf } from './admission';
-import { historyOf, joinedEdits, keptNotes, knowsOf, lastEditOf, withHistory } from './history';
+import { historyOf, joinedEdits, keptNotes, knowsOf, ownEditOf, withHistory } from './history';
 import { withImpliedHistory } from './impliedHistory';
 import { dayKeyOf, type StoredVisit, UNWRITTEN } from './storedVisit';
 import {
@@ -35,7 +35,7 @@ export interface Merge {
 
 /** A version never loses to one that it was built on or has beaten. Between any others the stamps decide. */
 function replaces(sent: Visit, held: Visit): boolean {
-  const [sentEdit, heldEdit] = [lastEditOf(sent), lastEditOf(held)];
+  const [sentEdit, heldEdit] = [ownEditOf(sent), ownEditOf(held)];
   const knowsHeld = heldEdit === held.id || knowsOf(sent, heldEdit);
   const isKnown = sentEdit === sent.id || knowsOf(held, sentEdit);
   if (knowsHeld !== isKnown) return knowsHeld;
@@ -58,6 +58,7 @@ function joined(winner: Visit, loser: Visit): Visit {
   };
   return withHistory(winner.deleted ? tombstoneOf(content) : content, {
     edits: joinedEdits(winner, loser),
+    ownEdit: won.ownEdit,
     displacedNotes: keptNotes(winner, loser),
     deletedPhotos: [...won.deletedPhotos, ...lost.deletedPhotos],
   });
@@ -90,7 +91,7 @@ function successorOf(sent: SentVisit, held: StoredVisit, isFuture: boolean, fact
   const rival = { ...held, history: historyOf(held), deleted: held.deleted && !isDuplicate };
   const told = sent.history ? sent : withImpliedHistory(sent, rival, facts.seenSeq, isFuture);
   if (!told) return held;
-  const clamped = knowsOf(rival, lastEditOf(told)) ? held.updatedAt : stampAfter(held.updatedAt, facts.now);
+  const clamped = knowsOf(rival, ownEditOf(told)) ? held.updatedAt : stampAfter(held.updatedAt, facts.now);
   const version = withinEditRights(isFuture ? restamped(told, clamped) : told, held);
   const result = replaces(version, rival) ? joined(version, rival) : joined(rival, version);
 

@@ -1,12 +1,14 @@
 /** One monument on one Prague day is one GPS visit, however many phones recorded it. */
+import type { SentVisit } from '../api/sync';
 import type { Visit } from '../models/visit';
 import {
   historyOf,
   joinedEdits,
   keptNotes,
   knowsOf,
-  lastEditOf,
+  ownEditOf,
   notesOf,
+  wasBuiltOn,
   withHistory,
   withNotesForgotten,
 } from './history';
@@ -40,59 +42,48 @@ function withNotesOf(survivor: StoredVisit, other: StoredVisit): StoredVisit {
   );
 }
 
-/** A change that the server makes as a consequence of a deletion. */
-function withServerEdit(visit: StoredVisit, updatedAt: string): StoredVisit {
-  const history = historyOf(visit);
-  const editId = `${updatedAt}+${visit.id.slice(0, 8)}`;
-  return withHistory({ ...visit, history, updatedAt }, { edits: [...history.edits, editId] });
+/** A duplicate is deleted with the visit that it was merged into, unless it is later and its deleter never saw it. */
+function goesWith(visit: StoredVisit, tombstone: StoredVisit): boolean {
+  const wasMerged = knowsOf(tombstone, ownEditOf(visit)) || (visit.duplicate && !visit.mergedInto);
+  return wasMerged && (visit.updatedAt <= tombstone.updatedAt || wasBuiltOn(tombstone, ownEditOf(visit)));
 }
 
 function deletedWith(visit: StoredVisit, tombstone: StoredVisit): StoredVisit {
-  const gone = withHistory(tombstoneOf(visit), { displacedNotes: notesOf(visit) });
+  const history = historyOf(visit);
   const updatedAt = stampAfter(visit.updatedAt, tombstone.updatedAt);
-  return withServerEdit({ ...gone, duplicate: false, mergedInto: null }, updatedAt);
-}
-
-/** A duplicate that was recorded after the day's visit was deleted, unknown to the deleter, was never a duplicate. */
-function heirAmong(duplicates: StoredVisit[], changes: Change[], seenSeq: number): StoredVisit | undefined {
-  const deletions = changes.filter(({ sent, after }) => sent.deleted && isTombstone(after));
-  const heir = duplicates.find((visit) =>
-    deletions.every(({ sent, after }) => {
-      const wasKnown = sent.history ? knowsOf(sent, lastEditOf(visit)) : visit.seq <= seenSeq;
-      return !wasKnown && after.updatedAt < visit.updatedAt;
-    }),
+  const ownEdit = `${updatedAt}+${visit.id.slice(0, 8)}`;
+  return withHistory(
+    { ...tombstoneOf(visit), history, updatedAt, duplicate: false, mergedInto: null },
+    { edits: [...history.edits, ownEdit], ownEdit, displacedNotes: notesOf(visit) },
   );
-  if (!heir) return undefined;
-  const returned = { ...heir, deleted: false, duplicate: false, mergedInto: null };
-  return withServerEdit(returned, stampAfter(heir.updatedAt, heir.updatedAt));
 }
 
-/** All the visits of one day as they should be. Those that are to be written first come first. */
-function settleDay(visits: StoredVisit[], changes: Change[], seenSeq: number): StoredVisit[] {
+/** All the visits of one day as they should be, in the order in which phones must learn of them. */
+function settleDay(visits: StoredVisit[], changes: Change[]): StoredVisit[] {
   const tombstones = visits.filter(isTombstone);
-  const deleterOf = (visit: StoredVisit): StoredVisit | undefined =>
-    tombstones.find((tombstone) => knowsOf(tombstone, lastEditOf(visit)));
-  // A visit that is in the diary already stays, and so does one whose app cannot move its photos.
-  const mayBeMerged = ({ id, duplicate }: StoredVisit): boolean =>
-    duplicate || changes.some(({ sent }) => sent.id === id && !sent.hasPhotos);
-
-  const isArrival = ({ id }: StoredVisit): boolean => changes.some(({ sent }) => sent.id === id);
-  const live = visits.filter((visit) => isInDiary(visit) && !deleterOf(visit));
-  const duplicates = visits.filter(({ duplicate }) => duplicate);
-  let survivor =
-    live.find((visit) => !isArrival(visit)) ?? live[0] ?? heirAmong(duplicates, changes, seenSeq);
-
-  const merged: StoredVisit[] = [];
   const gone = [...tombstones];
-  for (const visit of visits) {
-    if (isTombstone(visit) || visit.id === survivor?.id) continue;
-    const deleter = deleterOf(visit) ?? (survivor ? undefined : tombstones[0]);
-    if (deleter) gone.unshift(deletedWith(visit, deleter));
-    else if (survivor && mayBeMerged(visit)) {
-      survivor = withNotesOf(survivor, visit);
-      merged.push({ ...visit, deleted: true, duplicate: true, mergedInto: survivor.id });
-    }
-  }
+  const remaining = visits.filter((visit) => {
+    const deletion = tombstones.find((tombstone) => !isTombstone(visit) && goesWith(visit, tombstone));
+    if (deletion) gone.unshift(deletedWith(visit, deletion));
+    return !deletion && !isTombstone(visit);
+  });
+
+  // A visit that is in the diary already stays, and so does one whose app cannot move its photos.
+  const sentOf = ({ id }: StoredVisit): SentVisit | undefined =>
+    changes.find(({ sent }) => sent.id === id)?.sent;
+  const live = remaining.filter(isInDiary);
+  const kept = live.find((visit) => !sentOf(visit)) ?? live[0] ?? remaining[0];
+  const duplicates = remaining.filter(
+    (visit) => visit !== kept && (visit.duplicate || (sentOf(visit) && !sentOf(visit)?.hasPhotos)),
+  );
+  const merged = duplicates.map((visit) => ({
+    ...visit,
+    deleted: true,
+    duplicate: true,
+    mergedInto: kept?.id,
+  }));
+  let survivor =
+    kept && duplicates.reduce(withNotesOf, { ...kept, deleted: false, duplicate: false, mergedInto: null });
 
   // A displaced note is shown once: on the day's visit, or else on one of its tombstones.
   for (const [place, tombstone] of gone.entries()) {
@@ -118,11 +109,7 @@ function groupByDay<Item>(items: Iterable<Item>, day: (item: Item) => string | n
 }
 
 /** Gives all that is to be written. `stored` holds the visits of `daysAffectedBy(changes)`. */
-export function settleDays(
-  changes: readonly Change[],
-  stored: readonly StoredVisit[],
-  seenSeq: number,
-): StoredVisit[] {
+export function settleDays(changes: readonly Change[], stored: readonly StoredVisit[]): StoredVisit[] {
   const written = new Map(changes.map(({ after }) => [after.id, after]));
   const visits = [...stored.filter(({ id }) => !written.has(id)), ...written.values()];
   const crowded = [...groupByDay(visits, ({ dayKey }) => dayKey)].filter(([, ofDay]) => ofDay.length > 1);
@@ -130,7 +117,7 @@ export function settleDays(
 
   for (const [day, ofDay] of crowded) {
     const dayChanges = changesByDay.get(day);
-    for (const visit of dayChanges ? settleDay(ofDay, dayChanges, seenSeq) : []) {
+    for (const visit of dayChanges ? settleDay(ofDay, dayChanges) : []) {
       const isUnchanged = ofDay.some((before) => isSameVersion(before, visit));
       if (written.delete(visit.id) || !isUnchanged) written.set(visit.id, { ...visit, seq: UNWRITTEN });
     }

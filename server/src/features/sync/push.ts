@@ -45,7 +45,7 @@ export async function pushVisits(
     const sameDays = await readByDays(tx, userId, daysAffectedBy(merge.changes));
     const sizeBefore = await readDiarySize(tx, userId);
     const { changes, rejected } = withinLimits(merge.changes, sizeBefore, sameDays);
-    const written = settleDays(changes, sameDays, seenSeq);
+    const written = settleDays(changes, sameDays);
 
     const sentById = new Map(changes.map(({ sent }) => [sent.id, sent]));
     const own: StoredVisit[] = [];
