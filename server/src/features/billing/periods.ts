@@ -1,4 +1,3 @@
-import { OFFLINE_TRUST_MS } from '@castles/core/entitlement';
 import { and, eq, gte } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { users } from '../../db/schema/accounts';
@@ -33,18 +32,4 @@ export async function settleEntitlement(tx: Database, userId: string, now: Date)
   if (running.length > 0 && continued.length === 0) {
     await tx.insert(entitlementPeriods).values({ userId, startsAt: now, endsAt });
   }
-}
-
-/**
- * Tells whether a user was entitled at an instant. A period counts for 24 h after its end, for which a phone
- * trusts its cache, and for as long before its start, since the instant comes from the phone's clock.
- */
-export async function entitlementHistory(db: Database, userId: string): Promise<(instant: Date) => boolean> {
-  const periods = await db.select().from(entitlementPeriods).where(eq(entitlementPeriods.userId, userId));
-  return (instant) =>
-    periods.some(
-      ({ startsAt, endsAt }) =>
-        instant.getTime() >= startsAt.getTime() - OFFLINE_TRUST_MS &&
-        instant.getTime() <= endsAt.getTime() + OFFLINE_TRUST_MS,
-    );
 }

@@ -2,6 +2,8 @@ import { type Capability, isPremiumCapability } from '@castles/core/access';
 import { MINUTE_MS } from '@castles/core/durations';
 import { isSubscriber } from '@castles/core/entitlement';
 import { timeLeftMs } from '@castles/core/planCache';
+import { syncEverything } from '@/data/sync/backupStatus.service';
+import { logError } from '@/services/errors/logError';
 import { onAppEvent } from '@/services/appEvents';
 import { useForeground } from '@/services/lifecycle/foreground';
 import { onReconnect } from '@/services/network/connection';
@@ -22,7 +24,9 @@ let stopWatchingStore: (() => void) | undefined;
 
 /** Never fails: the plan's state shows what could not be done, and the next refresh tries again. */
 async function refresh(): Promise<void> {
-  if (useSession.getState().user) await Promise.allSettled([checkPlan(), resendReceipts()]);
+  if (!useSession.getState().user) return;
+  const logFailure = (error: unknown): void => logError('refreshing the plan', error);
+  await Promise.all([checkPlan().catch(logFailure), resendReceipts().catch(logFailure)]);
 }
 
 function refreshIfDue(): void {
@@ -59,6 +63,10 @@ async function answerRefusal(capability: Capability): Promise<void> {
   else if (isPremiumCapability(capability)) unlock(capability);
 }
 
+function sendWhatWasRefused(): void {
+  syncEverything().catch((error: unknown) => logError('sync after a purchase', error));
+}
+
 /** Reads the phone alone before it returns; the server's answer follows. */
 export async function startBilling(): Promise<void> {
   await openPlanCache();
@@ -66,6 +74,7 @@ export async function startBilling(): Promise<void> {
     const [audience, earlier] = [audienceIn(now), audienceIn(before)];
     if (isSubscriber(audience) !== isSubscriber(earlier)) dropServerQueries();
     else if (audience !== earlier) refetchServerQueries();
+    if (isSubscriber(audience) && earlier === 'lapsed') sendWhatWasRefused();
     if (now.cache !== before.cache) scheduleRefresh();
   });
   useSession.subscribe((now, before) => {

@@ -38,7 +38,7 @@ export function useEntryOfVisit(visitId: string): UseQueryResult<OwnEntry | null
   // A synced change to the visit can move its entry to another book, or take it out.
   const mayHaveEntry = query.isEnabled && query.data !== null;
   useEffect(
-    () => (mayHaveEntry ? onAppEvent('visitsChanged', () => void refetchWhatPeopleWrote()) : undefined),
+    () => (mayHaveEntry ? onAppEvent('visitsExchanged', () => void refetchWhatPeopleWrote()) : undefined),
     [mayHaveEntry],
   );
   return query;
