@@ -1,6 +1,6 @@
 import { readCatalogue } from '@/data/catalogue/catalogueStore';
 import { readLists } from '@/data/lists/listStore';
-import { readPending, readSyncMark } from '@/data/visits/exchangeStore';
+import { readPending, readLastSync } from '@/data/visits/exchangeStore';
 import { readVisits } from '@/data/visits/visitStore';
 import { GUEST } from '@/data/session/owner';
 
@@ -42,7 +42,7 @@ export async function phoneContent(db, owner) {
       visits: await readVisits(db, whose, 'ORDER BY id'),
       pending: await readPending(db, whose, 1000),
       lists: await readLists(db, whose),
-      mark: await readSyncMark(db, whose),
+      mark: await readLastSync(db, whose),
     })),
   };
 }

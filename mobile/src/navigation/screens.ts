@@ -6,7 +6,7 @@ import { SignInScreen } from '@/features/account/screens/SignInScreen';
 import { PaywallScreen } from '@/features/billing/screens/PaywallScreen';
 import { ListScreen } from '@/features/catalogue/screens/ListScreen';
 import { NearbyScreen } from '@/features/catalogue/screens/NearbyScreen';
-import { SearchScreen } from '@/features/catalogue/screens/SearchScreen';
+import { SearchScreen } from '@/features/search/screens/SearchScreen';
 import { RecordVisitScreen } from '@/features/checkIn/screens/RecordVisitScreen';
 import { DiaryScreen } from '@/features/diary/screens/DiaryScreen';
 import { VisitScreen } from '@/features/diary/screens/VisitScreen';

@@ -22,9 +22,7 @@ const FONT_FILES = {
 
 async function openStoredData(): Promise<void> {
   await migrateDatabase(phoneDatabase);
-  await openCatalogue();
-  await startAccount();
-  await startBilling();
+  await Promise.all([openCatalogue(), startAccount(), startBilling()]);
 }
 
 /** Everything that the first screen needs. It reads the phone alone, and waits for no network call. */

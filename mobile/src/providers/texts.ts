@@ -20,6 +20,7 @@ import { syncTexts } from '@/features/sync/locales';
 import { visitPhotosTexts } from '@/features/visitPhotos/locales';
 import { directionsTexts } from '@/features/directions/locales';
 import { transferTexts } from '@/features/transfer/locales';
+import { searchTexts } from '@/features/search/locales';
 import { commonTexts } from '@/locales';
 
 /** One namespace for each feature. */
@@ -45,6 +46,7 @@ export const TEXTS = {
   visitPhotos: visitPhotosTexts,
   directions: directionsTexts,
   transfer: transferTexts,
+  search: searchTexts,
 };
 
 export const RESOURCES: Resource = Object.fromEntries(

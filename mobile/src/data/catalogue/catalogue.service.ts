@@ -3,6 +3,7 @@ import { type Catalogue, indexCatalogue } from '@castles/core/catalogue';
 import { create } from 'zustand';
 import { callServer } from '@/data/session/callServer';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { logError } from '@/services/errors/logError';
 import { onForeground } from '@/services/lifecycle/foreground';
 import { onReconnect } from '@/services/network/connection';
 import { readCatalogue, readCatalogueVersion, storeCatalogueChanges } from './catalogueStore';
@@ -36,7 +37,7 @@ let refreshing: Promise<void> | undefined;
 /** A failure is no news to the user: the stored catalogue serves until the next try. */
 export function refreshCatalogue(): Promise<void> {
   return (refreshing ??= fetchChanges()
-    .catch(() => undefined)
+    .catch((error: unknown) => logError('catalogue refresh', error))
     .finally(() => (refreshing = undefined)));
 }
 

@@ -4,6 +4,7 @@ import { ownedLists } from '@/data/lists/ownedLists';
 import { syncLists } from '@/data/lists/syncLists.service';
 import { ownedVisitPhotos } from '@/data/photos/ownedVisitPhotos';
 import { ownedPurchases } from '@/data/plan/ownedPurchases';
+import { ownedRecentPlaces } from '@/data/recentPlaces/recentPlaceStore';
 import { GUEST, type Owner } from '@/data/session/owner';
 import { ownedVisits } from '@/data/visits/ownedVisits';
 import { emitAppEvent } from '@/services/appEvents';
@@ -17,6 +18,7 @@ export const RECORD_KINDS: Readonly<Record<string, RecordKind>> = {
   photos: ownedVisitPhotos,
   lists: { exchange: syncLists, ...ownedLists },
   drafts: ownedDrafts,
+  recentPlaces: ownedRecentPlaces,
   savedDetails: ownedSavedDetails,
   purchases: ownedPurchases,
 };

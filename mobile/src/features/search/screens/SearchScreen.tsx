@@ -1,4 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,33 +8,40 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Route } from '@/constants/routes';
 import { goTo } from '@/services/navigation/goTo';
 import { useVisited } from '@/data/visits/diary/useVisited';
-import { MonumentRows } from '../components/MonumentRows';
+import { MonumentRows } from '@/features/catalogue/components/MonumentRows';
 import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
+import { rememberPlace } from '@/data/recentPlaces/useRecentPlaces';
+import { Suggestions } from '../sections/Suggestions';
+
+function openPlace(id: string): void {
+  goTo(Route.Monument, { id });
+  rememberPlace(id);
+}
 
 export function SearchScreen(): ReactElement {
-  const { t } = useTranslation(['catalogue', 'common']);
+  const { t } = useTranslation(['search', 'common']);
   const [query, setQuery] = useState('');
   const { monuments, isNearMiss } = useMonumentSearch(query);
   const rows = useMemo(() => monuments.map((place) => ({ place })), [monuments]);
   const visited = useVisited();
 
   return (
-    <Page isBare title={t('search.title')}>
+    <Page isBare title={t('title')}>
       <View className="px-4 pt-3">
-        <SearchField autoFocus label={t('search.field')} value={query} onChange={setQuery} />
+        <SearchField autoFocus label={t('field')} value={query} onChange={setQuery} />
       </View>
       {rows.length > 0 ? (
         <MonumentRows
           rows={rows}
           visited={visited}
           question={query}
-          caption={isNearMiss ? t('search.nearMisses') : t('common:monuments', { count: rows.length })}
-          onOpen={(id) => goTo(Route.Monument, { id })}
+          caption={isNearMiss ? t('nearMisses') : t('common:monuments', { count: rows.length })}
+          onOpen={openPlace}
         />
       ) : isNearMiss ? (
-        <Notice glyph={SearchX} title={t('search.none')} message={t('search.tryOther')} />
+        <Notice glyph={SearchX} title={t('none')} message={t('tryOther')} />
       ) : (
-        <Notice glyph={Search} title={t('search.invite')} message={t('search.hint')} />
+        <Suggestions onOpen={openPlace} />
       )}
     </Page>
   );
