@@ -51,7 +51,7 @@ function chooseJobs(name: string | undefined, folder: SourceFolder | undefined):
   const jobs = JOBS.filter((job) => job.findsFilesIn && (!folder || job.findsFilesIn(folder)));
   if (jobs.length === 0)
     throw new OperatorError(
-      'No job finds a file that it reads in that folder. docs/curating.md lists their names.',
+      'No job finds a file that it reads in that folder. docs/running/curating.md lists their names.',
     );
   return jobs;
 }

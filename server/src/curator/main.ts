@@ -4,6 +4,10 @@ import { readSettings } from '../settings';
 import { helpText, readCommand } from './commandLine';
 import { runJobs } from './runJobs';
 
+// A scheduled run ends with the server that started it, even if that is killed.
+process.once('disconnect', () => process.exit(1));
+process.channel?.unref();
+
 runCommand(async () => {
   const command = readCommand(process.argv.slice(2));
   if (!command) return console.log(helpText());

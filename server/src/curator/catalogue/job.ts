@@ -22,6 +22,7 @@ import {
 } from './readings';
 import { type Outcome, saveCatalogue } from './save';
 
+const WITHOUT_GALLERIES = 'without-galleries';
 const RETIRED_UNASKED_AT_MOST = 0.03;
 
 /** A file takes the place of the last one of its name, so deleting a row withdraws that correction. */
@@ -61,7 +62,7 @@ function refuseRetiring({ entries }: Outcome, { rows }: Stored): void {
   );
 }
 
-async function save(outcome: Outcome, stored: Stored, context: JobContext): Promise<void> {
+export async function saveAndReport(outcome: Outcome, stored: Stored, context: JobContext): Promise<void> {
   const { write, progress, print, report, options } = context;
   progress('Saving');
   await write(async (tx) => {
@@ -76,10 +77,12 @@ async function save(outcome: Outcome, stored: Stored, context: JobContext): Prom
 }
 
 async function refreshLive(stored: Stored, context: JobContext): Promise<Outcome> {
-  const { db, env, http, report } = context;
+  const { db, env, http, options, report } = context;
   const settings = readSettings(sourceSettings, env);
   const { memory, boundaries, wikipedia } = await readLiveSources(stored.memory, settings, context);
   const assembled = assemble(memory, boundaries, stored.rows, report);
+  const texts = wikipedia && descriptionsOf(assembled, wikipedia);
+  if (options[WITHOUT_GALLERIES]) return { ...assembled, texts };
   const photos = await report.attempt('Commons', async () => {
     const commons = commonsClient(http, settings.COMMONS_URL);
     const found = await fetchGalleries(commons, assembled, stored.covers, {
@@ -89,7 +92,7 @@ async function refreshLive(stored: Stored, context: JobContext): Promise<Outcome
     refuseShrinkage(await db.$count(photosTable), found.length, context);
     return found;
   });
-  return { ...assembled, photos, texts: wikipedia && descriptionsOf(assembled, wikipedia) };
+  return { ...assembled, photos, texts };
 }
 
 export const catalogueJob: Job = {
@@ -97,8 +100,9 @@ export const catalogueJob: Job = {
   usage: {
     catalogue: 'Refresh monuments, descriptions and galleries',
     [`catalogue --${ACCEPT_LOSSES}`]: 'The same, even if a source shrinks or many monuments retire',
+    [`catalogue --${WITHOUT_GALLERIES}`]: 'The same, leaving the galleries to the fill job',
   },
-  options: { [ACCEPT_LOSSES]: { type: 'boolean' } },
+  options: { [ACCEPT_LOSSES]: { type: 'boolean' }, [WITHOUT_GALLERIES]: { type: 'boolean' } },
   findsFilesIn: (folder) => holdsSources(folder) || folder.files(CORRECTIONS_FILE).length > 0,
 
   async run(context) {
@@ -106,7 +110,7 @@ export const catalogueJob: Job = {
     if (args.length > 0)
       throw new OperatorError(`catalogue takes no "${args[0]}". To read files, give --from DIR.`);
     const stored = await readStored(db);
-    if (!folder) return save(await refreshLive(stored, context), stored, context);
+    if (!folder) return saveAndReport(await refreshLive(stored, context), stored, context);
     if (!catalogueJob.findsFilesIn?.(folder)) {
       throw new SourceError(
         'That folder holds no castles from OpenStreetMap, boundaries, NPÚ list or corrections.',
@@ -120,14 +124,14 @@ export const catalogueJob: Job = {
     }
     // What the sources' own rules dropped is old news when only corrections were read.
     const notes = holdsSources(folder) ? report : new Report();
-    return save(assemble(memory, readings.boundaries, stored.rows, notes), stored, context);
+    return saveAndReport(assemble(memory, readings.boundaries, stored.rows, notes), stored, context);
   },
 };
 
 export const correctionsJob: Job = {
   name: 'corrections',
   usage: { 'corrections FILE': 'Apply a CSV of corrections, whatever its name' },
-  options: catalogueJob.options,
+  options: { [ACCEPT_LOSSES]: { type: 'boolean' } },
 
   async run(context) {
     if (context.args.length === 0) throw new OperatorError('Name the file: corrections FILE');
@@ -136,6 +140,6 @@ export const correctionsJob: Job = {
       (sofar, path) => withCorrections(sofar, openSourceFile(path, basename(path)), stored, context),
       stored.memory,
     );
-    return save(assemble(memory, {}, stored.rows, new Report()), stored, context);
+    return saveAndReport(assemble(memory, {}, stored.rows, new Report()), stored, context);
   },
 };

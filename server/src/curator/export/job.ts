@@ -35,7 +35,7 @@ async function featuresOf(tx: Database): Promise<Record<string, string[]>> {
   );
   return {
     monuments: rows.map(
-      ({ cover, changedIn, openingHoursCredit, admissionCredit, websiteCredit, ...row }) => {
+      ({ cover, changedIn, background, openingHoursCredit, admissionCredit, websiteCredit, ...row }) => {
         const practical = {
           openingHours: isOdbl(openingHoursCredit) ? row.openingHours : null,
           admission: isOdbl(admissionCredit) ? row.admission : null,

@@ -1,7 +1,7 @@
 import { distanceM, type Position } from '@castles/core/geo';
 import { isRailway, POI_REACH_M, type PoiKind, STATION_REACH_M } from '@castles/core/models/poi';
 import { groupPlaces, mergeGroup } from './merge';
-import { type Group, type Place } from './place';
+import { type Group, isSeasonal, type Place } from './place';
 import { indexPlaces, type PlaceIndex } from './placeIndex';
 import { SAME_NAME_M } from './sameStop';
 
@@ -60,6 +60,9 @@ export function chooserFor(places: readonly Place[]): (monument: Position) => Ch
   const indexOf = (isWanted: (place: Place) => unknown): PlaceIndex<Place> =>
     indexPlaces(places.filter(isWanted));
   const publicParking = indexOf((place) => place.kind === 'parking' && !place.customersOnly);
+  const allYearParking = indexOf(
+    (place) => place.kind === 'parking' && !place.customersOnly && !isSeasonal(place),
+  );
   const customerParking = indexOf((place) => place.customersOnly);
   const stops = indexOf((place) => place.kind === 'stop');
   const stations = indexOf(isRailway);
@@ -67,6 +70,9 @@ export function chooserFor(places: readonly Place[]): (monument: Position) => Ch
 
   function carParks(monument: Position): Choice[] {
     const open = bestAround(monument, 'parking', publicParking);
+    // Out of season these are not offered, and one must remain.
+    if (open.every(({ place }) => isSeasonal(place)))
+      open.splice(RULES.parking.keep - 1, 1, ...bestAround(monument, 'parking', allYearParking).slice(0, 1));
     if (open.length === RULES.parking.keep) return open;
     // Beside a public car park, a shop's is worth listing only if it is a short walk too.
     const isWorthListing = ({ place }: Choice): boolean =>

@@ -1,6 +1,6 @@
 import { distanceM } from '@castles/core/geo';
 import { isRailway, type PoiFacts, STOP_MODES } from '@castles/core/models/poi';
-import { type Group, type Place } from './place';
+import { type Group, isSeasonal, type Place } from './place';
 import { isSameStop, SAME_NAME_M } from './sameStop';
 
 /** Sources give a piece's middle and not its outline, so "adjoining" is judged from that and its size. */
@@ -21,6 +21,7 @@ function canBeOne(a: Place, b: Place): boolean {
   return (
     agree(a.name, b.name) &&
     agree(a.fee, b.fee) &&
+    (a.openingHours === b.openingHours || isSeasonal(a) === isSeasonal(b)) &&
     a.customersOnly === b.customersOnly &&
     (a.layout === 'garage') === (b.layout === 'garage')
   );

@@ -1,32 +1,29 @@
 import { type PoiFacts, STOP_MODES, type StopMode } from '@castles/core/models/poi';
 import { fold } from '@castles/core/text';
 import type { OsmElement } from '../clients/overpass';
+import {
+  type Access,
+  accessOf,
+  hoursLessClosures,
+  hoursWhenAdmitted,
+  tagForCars,
+  valuesOf,
+} from './accessTags';
 import { type Place, tidyName } from './place';
 
 type Tags = OsmElement['tags'];
 type Reading = Pick<Place, 'kind' | 'alias'> & PoiFacts;
 
-const valuesOf = (tag: string | undefined): string[] => tag?.split(';').map((value) => value.trim()) ?? [];
 const isSet = (tag: string | undefined): boolean => tag !== undefined && tag !== 'no';
 
 const OUT_OF_USE = ['disused', 'abandoned', 'construction', 'proposed', 'razed', 'demolished'];
-const OPEN_ACCESS = ['yes', 'public', 'permissive', 'destination', 'designated', 'unknown'];
-const CUSTOMER_ACCESS = ['customers', 'visitors', 'guests'];
 
 function isOutOfUse(tags: Tags): boolean {
   return OUT_OF_USE.some((state) => isSet(tags[state])) || /^(off|closed)$/.test(tags.opening_hours ?? '');
 }
 
-/** Any value that is not known to admit a visitor keeps one out. */
-function accessOf(tag: string | undefined): 'open' | 'customers' | 'barred' | undefined {
-  if (tag === undefined) return undefined;
-  const values = valuesOf(tag);
-  if (values.some((value) => OPEN_ACCESS.includes(value))) return 'open';
-  return values.some((value) => CUSTOMER_ACCESS.includes(value)) ? 'customers' : 'barred';
-}
-
 /** Mappers often leave `access` out where the kind of car park or its name says it. */
-function impliedParkingAccess(tags: Tags): ReturnType<typeof accessOf> {
+function impliedParkingAccess(tags: Tags): Access {
   const name = fold(tags.name ?? '');
   if (['garage_boxes', 'carports', 'sheds'].includes(tags.parking ?? '')) return 'barred';
   if (/\b(zamestnan|rezident|soukrom|mitarbeiter|privat)/.test(name)) return 'barred';
@@ -72,13 +69,12 @@ const LAYOUTS: Partial<Record<string, PoiFacts['layout']>> = {
 };
 
 function readParking(tags: Tags): Reading | undefined {
-  const access =
-    accessOf(tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access) ??
-    impliedParkingAccess(tags);
+  const access = accessOf(tagForCars(tags)) ?? impliedParkingAccess(tags);
   // "access=private, motorcar=yes" says which vehicles fit, far more often than that anyone may come.
   const isBarred = access === 'barred' || ['private', 'permit'].includes(tags.access ?? '');
   const capacity = countOf(tags.capacity);
-  if (isBarred || capacity === 0 || isForOtherVehicles(tags)) return undefined;
+  const openingHours = isBarred ? hoursWhenAdmitted(tags) : hoursLessClosures(tags);
+  if ((isBarred && !openingHours) || capacity === 0 || isForOtherVehicles(tags)) return undefined;
   const disabled = tags['capacity:disabled'];
   return {
     kind: 'parking',
@@ -89,7 +85,7 @@ function readParking(tags: Tags): Reading | undefined {
     customersOnly: access === 'customers' || accessOf(tags.access) === 'customers' || undefined,
     layout: LAYOUTS[tags.parking ?? ''],
     maxStayMinutes: maxStayOf(tags),
-    openingHours: tags.opening_hours,
+    openingHours,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Position } from '@castles/core/geo';
 import type { Credit } from '@castles/core/models/credit';
 import type { PoiFacts, PoiKind } from '@castles/core/models/poi';
+import { parseOpeningHours } from '@castles/core/openingHours/parse';
 
 /** One record of one source: a platform, a piece of a car park, a viewpoint. */
 export interface Place extends Position, PoiFacts {
@@ -45,6 +46,10 @@ export function originOf({ ref }: Place): 'feed' | 'starter' | 'map' {
 
 export const isStarterSource = ({ places: [first] }: PlaceSource): boolean =>
   !!first && originOf(first) === 'starter';
+
+/** Its hours name dates, so it may be shut for a part of the year. */
+export const isSeasonal = ({ openingHours }: PoiFacts): boolean =>
+  !!openingHours && !!parseOpeningHours(openingHours)?.rules.some(({ dates }) => dates.length > 0);
 
 /** Timetables write "Lety,,Karlštejnská". A decimal comma, as in "rozcestí (1,0 km)", stays. */
 export function tidyName(name = ''): string {

@@ -7,9 +7,11 @@ import type { Poi, PoiKind } from '@castles/core/models/poi';
 import type { Language } from '@castles/core/models/primitives';
 import type { TextBlock } from '@castles/core/models/textBlock';
 import { sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
 import { batched } from '../../db/batched';
-import { type Database, preparedOnce } from '../../db/database';
+import { preparedOnce } from '../../db/database';
 import { backgroundCreditsOf } from './backgroundCredits';
+import { inSeason } from './seasons';
 
 interface DetailRow {
   monument: Omit<Monument, 'cover'> & { retired: boolean; access: AccessKind | null };
@@ -59,7 +61,7 @@ const detailRows = preparedOnce((db) =>
     .prepare('monument_details'),
 );
 
-function detailOf(row: DetailRow): MonumentDetail {
+function detailOf(row: DetailRow, now: Date): MonumentDetail {
   const photos = (row.photos ?? []).map((photo) => ({ ...photo, url: photoPath(photo.id) }));
   const [first] = photos;
   const cover = first
@@ -81,7 +83,7 @@ function detailOf(row: DetailRow): MonumentDetail {
     credits[fact] = credit;
   }
   const backgroundCredits = backgroundCreditsOf(row.background, monument.access);
-  const pois = row.pois ?? [];
+  const pois = inSeason(row.pois ?? [], now);
   const poiCounts = { parking: 0, stop: 0, viewpoint: 0 };
   for (const { kind } of pois) poiCounts[kind]++;
   return {
@@ -106,11 +108,11 @@ function detailOf(row: DetailRow): MonumentDetail {
 
 /** Gives a function that finds all that is licensed of a monument, as a subscriber sees it. */
 export function detailFinder(
-  db: Database,
+  { db, now }: ServerContext,
   language: Language,
 ): (id: string) => Promise<MonumentDetail | undefined> {
   return batched(async (ids: string[]) => {
     const found = await detailRows(db).execute({ ids: JSON.stringify(ids), language });
-    return new Map(found.map(({ asked, row }) => [asked, row ? detailOf(row) : undefined]));
+    return new Map(found.map(({ asked, row }) => [asked, row ? detailOf(row, now()) : undefined]));
   });
 }

@@ -2,6 +2,11 @@ import type { Credit } from '@castles/core/models/credit';
 
 const CC_BY = { licence: 'CC BY 4.0', licenceUrl: 'https://creativecommons.org/licenses/by/4.0/' };
 
+const STOP_COLLECTION = {
+  source: 'Sap1k/jrunify-ext-geodata',
+  sourceUrl: 'https://github.com/Sap1k/jrunify-ext-geodata',
+};
+
 /** Whose work the app is made of, by what it gives. */
 export const SOURCES = {
   openStreetMap: {
@@ -12,11 +17,18 @@ export const SOURCES = {
     licenceUrl: 'https://opendatacommons.org/licenses/odbl/1-0/',
   },
   starter: {
-    author: 'Wikidata, NPÚ, NIPOS',
+    author: 'Wikidata, Wikimedia Commons, NPÚ, NIPOS',
     source: 'ZdenekCDC/hrady-zamky',
     sourceUrl: 'https://github.com/ZdenekCDC/hrady-zamky',
     licence: 'CC0 (Wikidata)',
     licenceUrl: 'https://creativecommons.org/publicdomain/zero/1.0/',
+  },
+  openStops: { author: 'PID, Liberecký kraj, Jihočeský kraj', ...STOP_COLLECTION, licence: 'Open data' },
+  otherStops: {
+    author:
+      'Správa železnic, IDS JMK, IDSOK, IDZK, IREDO, Karlovarský kraj, Kraj Vysočina, Královéhradecký kraj, Moravskoslezský kraj, Plzeňský kraj, Ústecký kraj',
+    ...STOP_COLLECTION,
+    licence: '',
   },
   cadastre: { author: 'ČÚZK', source: 'RÚIAN', sourceUrl: 'https://www.cuzk.gov.cz/ruian', ...CC_BY },
   heritage: {

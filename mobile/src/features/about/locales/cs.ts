@@ -3,10 +3,12 @@ export const cs = {
   sources: {
     title: 'Zdroje a licence',
     intro:
-      'Aplikace stojí na otevřených datech. Fotky pocházejí z Wikimedia Commons; u každé fotky, textu, akce i zastávky je uveden autor a licence. Podkladovou mapu v telefonu dodává Google.',
+      'Aplikace stojí na otevřených datech. Fotky pocházejí z Wikimedia Commons; u každé fotky, textu, akce i zastávky je uveden jejich původ. Podkladovou mapu v telefonu dodává Google.',
     gives: {
       openStreetMap: 'Památky, otevírací doba, vstupné, parkoviště, zastávky a vyhlídky',
-      starter: 'Výchozí katalog: názvy, polohy a objekty se vstupným',
+      starter: 'Výchozí katalog: názvy, polohy, letopočty, návštěvnost, vstupné, odkazy a autoři fotek',
+      openStops: 'Zastávky u památek',
+      otherStops: 'Další zastávky a nádraží, jako údaje od vydavatelů, kteří licenci neuvádějí',
       cadastre: 'Kraje a obce',
       heritage: 'Katalogová čísla a národní kulturní památky',
       wikipedia: 'Popisy, zkrácené na úvod článku',
@@ -41,7 +43,7 @@ export const cs = {
     parts: {
       position: {
         title: 'Vaše poloha',
-        text: 'Čteme ji jen tehdy, když máte aplikaci otevřenou, a pracujeme s ní ve vašem telefonu. Ukládá se jedině poloha v okamžiku zápisu návštěvy. Nikomu dalšímu se nezobrazuje.',
+        text: 'Čteme ji jen tehdy, když máte aplikaci otevřenou, a pracujeme s ní ve vašem telefonu. Ukládá se jedině poloha v okamžiku zápisu návštěvy. Nikomu dalšímu se nezobrazuje. K hlášení chyby můžete svou polohu přiložit; hlášení ukládáme bez vazby na účet a po vyřízení z něj text i polohu mažeme.',
       },
       guest: {
         title: 'Bez účtu',
@@ -53,7 +55,7 @@ export const cs = {
       },
       deletion: {
         title: 'Smazání',
-        text: 'Smazáním účtu v záložce Účet to vše ihned odstraníte ze serveru i z tohoto telefonu. Ze záloh serveru údaje zmizí do 30 dnů. Ve vašich dalších telefonech kopie zůstane, dokud z nich aplikaci neodinstalujete.',
+        text: 'Smazáním účtu v záložce Účet to vše ihned odstraníte ze serveru i z tohoto telefonu. Ze záloh serveru údaje zmizí do 30 dnů. Vaše další telefony svou kopii smažou, jakmile se příště připojí.',
       },
     },
   },

@@ -3,10 +3,12 @@ export const en = {
   sources: {
     title: 'Sources and licences',
     intro:
-      'The app is built on open data. Photos come from Wikimedia Commons; each photo, text, event and stop carries its own author and licence where it is shown. On phones the base map is Google’s.',
+      'The app is built on open data. Photos come from Wikimedia Commons; each photo, text, event and stop carries its own credit where it is shown. On phones the base map is Google’s.',
     gives: {
       openStreetMap: 'Monuments, opening hours, admission, car parks, stops and viewpoints',
-      starter: 'The first catalogue: names, positions and ticketed sites',
+      starter: 'The first catalogue: names, positions, dates, visitors, tickets, links and photo credits',
+      openStops: 'Stops near monuments',
+      otherStops: 'Further stops and railway stations, as facts from publishers that state no licence',
       cadastre: 'Regions and municipalities',
       heritage: 'Heritage numbers and national monuments',
       wikipedia: 'Descriptions, shortened to their introductions',
@@ -41,7 +43,7 @@ export const en = {
     parts: {
       position: {
         title: 'Your position',
-        text: 'It is read only while the app is open, and used on your phone. The one position that is kept is where you stood when you recorded a visit. Nobody else is shown it.',
+        text: 'It is read only while the app is open, and used on your phone. We keep only where you stood when you recorded a visit. Nobody else is shown it. When you report a mistake, you may choose to send your position; the report is kept without your account, and its text and position are erased once we have dealt with it.',
       },
       guest: {
         title: 'Without an account',
@@ -53,7 +55,7 @@ export const en = {
       },
       deletion: {
         title: 'Deleting it',
-        text: 'Deleting your account, under Account, removes all of this from the server and from this phone at once. Backups of the server are gone within 30 days. Your other phones keep their copy until you remove the app.',
+        text: 'Deleting your account, under Account, removes all of this from the server and from this phone at once. Backups of the server are gone within 30 days. Your other phones remove their copy when they next connect.',
       },
     },
   },

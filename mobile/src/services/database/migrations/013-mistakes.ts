@@ -1,1 +1,7 @@
-export const mistakeTables = ``;
+export const mistakeTables = `
+  CREATE TABLE mistakes (
+    id TEXT PRIMARY KEY,
+    owner TEXT NOT NULL,
+    report TEXT NOT NULL
+  );
+`;

@@ -1,0 +1,16 @@
+export const cs = {
+  title: 'Nahlásit chybu',
+  about: 'Nahlásit chybu: {{name}}',
+  what: 'Co je špatně?',
+  kind: { position: 'Chybná poloha', closed: 'Zavřeno', gone: 'Už nestojí', other: 'Něco jiného' },
+  placeGone: 'Už neexistuje',
+  place: { parking: 'Parkoviště', stop: 'Zastávka', viewpoint: 'Vyhlídka' },
+  sendPosition: 'Stojím přímo u ní: odeslat mou polohu',
+  note: 'Podrobnosti',
+  optionalNote: 'Podrobnosti (nepovinné)',
+  noteNeeded: 'Napište nám, co je špatně.',
+  anonymous: 'Hlášení ukládáme bez vašeho jména a účtu.',
+  send: 'Odeslat hlášení',
+  thanks: 'Děkujeme. Podíváme se na to.',
+  thanksOffline: 'Děkujeme. Hlášení odešleme, jakmile budete mít připojení.',
+};

@@ -1,0 +1,16 @@
+export const en = {
+  title: 'Report a mistake',
+  about: 'Report a mistake: {{name}}',
+  what: 'What is wrong?',
+  kind: { position: 'Wrong position', closed: 'Closed', gone: 'No longer stands', other: 'Something else' },
+  placeGone: 'No longer there',
+  place: { parking: 'Car park', stop: 'Stop', viewpoint: 'Viewpoint' },
+  sendPosition: 'I am standing at it: send my position',
+  note: 'Details',
+  optionalNote: 'Details (optional)',
+  noteNeeded: 'Tell us what is wrong.',
+  anonymous: 'The report is kept without your name or account.',
+  send: 'Send report',
+  thanks: 'Thank you. We will look into it.',
+  thanksOffline: 'Thank you. The report will be sent once you have a connection.',
+};
