@@ -4,6 +4,7 @@ import type { Term } from './query';
 
 /** Points for how a name fits. Fame and a type hint add up to 100 each, so they never outweigh a whole name. */
 export const Fit = {
+  wordForWord: 1000,
   nameAndMunicipality: 700,
   wholeName: 400,
   inflectedName: 150,
@@ -49,7 +50,9 @@ export function fitOf({ words, nameLength, essentials }: IndexedName, terms: rea
     isInOrder &&= bit === typed + 1;
     typed |= bit;
   }
-  if (isInOrder && whole === (1 << words.length) - 1) return Fit.nameAndMunicipality;
+  if (isInOrder && whole === (1 << words.length) - 1) {
+    return terms.length === words.length ? Fit.wordForWord : Fit.nameAndMunicipality;
+  }
   if ((needed & ~whole) === 0) return Fit.wholeName;
   if ((needed & ~whole & ~inflected) === 0) return Fit.inflectedName;
   if (isInOrder) return Fit.startOfName;

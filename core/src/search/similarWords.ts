@@ -1,4 +1,5 @@
-import type { Vocabulary } from './vocabulary';
+import { letterSieve } from './letterSieve';
+import { numberOf, type Vocabulary } from './vocabulary';
 
 export interface SimilarWord {
   number: number;
@@ -9,13 +10,6 @@ export interface SimilarWord {
 }
 
 const slipsAllowed = (word: string): number => (word.length >= 7 ? 2 : word.length >= 4 ? 1 : 0);
-
-/** A bit for each letter that a word holds. */
-function lettersOf(word: string): number {
-  let bits = 0;
-  for (let at = 0; at < word.length; at++) bits |= 1 << (word.charCodeAt(at) % 32);
-  return bits;
-}
 
 /** Whether `typed`, from `t` on, is at most `slips` wrong, extra, missing or swapped letters from `word`'s start. */
 function startsNear(typed: string, word: string, slips: number, t = 0, w = 0): boolean {
@@ -42,19 +36,21 @@ function compare(typed: string, word: string): Omit<SimilarWord, 'number'> | und
 
 /** Finds the words that a mistyped word, or the middle of a word, may stand for. */
 export function similarWordFinder(vocabulary: Vocabulary): (typed: string) => SimilarWord[] {
-  const letters = Int32Array.from(vocabulary, lettersOf);
-  return (typed) => {
-    const wanted = lettersOf(typed);
-    const slips = slipsAllowed(typed);
-    const found: SimilarWord[] = [];
-    for (let number = 0; number < letters.length; number++) {
-      // Each slip explains one missing letter at most, which rules out nearly every word at once.
-      let missing = wanted & ~letters[number]!;
-      if (slips > 0) missing &= missing - 1;
-      if (slips > 1) missing &= missing - 1;
-      const similar = missing === 0 && compare(typed, vocabulary[number]!);
-      if (similar) found.push({ number, ...similar });
+  const mayStartNear = letterSieve(vocabulary);
+  const text = ` ${vocabulary.join(' ')} `;
+
+  function wordsHolding(typed: string): number[] {
+    const numbers: number[] = [];
+    for (let at = text.indexOf(typed); at >= 0; at = text.indexOf(typed, at + 1)) {
+      const word = text.slice(text.lastIndexOf(' ', at) + 1, text.indexOf(' ', at));
+      numbers.push(numberOf(vocabulary, word));
     }
-    return found;
-  };
+    return numbers;
+  }
+
+  return (typed) =>
+    [...new Set(mayStartNear(typed, slipsAllowed(typed)).concat(wordsHolding(typed)))].flatMap((number) => {
+      const similar = compare(typed, vocabulary[number]!);
+      return similar ? { number, ...similar } : [];
+    });
 }

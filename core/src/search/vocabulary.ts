@@ -6,7 +6,8 @@ export type Vocabulary = readonly string[];
 /** Inflection leaves at least this much of a word's start as it is. */
 export const STEADY_START = 3;
 
-function firstFrom(vocabulary: Vocabulary, text: string): number {
+/** The number that a word has, or would have. */
+export function numberOf(vocabulary: Vocabulary, text: string): number {
   let low = 0;
   let high = vocabulary.length;
   while (low < high) {
@@ -19,11 +20,11 @@ function firstFrom(vocabulary: Vocabulary, text: string): number {
 
 /** The numbers of the words that begin with `start`: from the first, up to but without the second. */
 export function wordsStarting(vocabulary: Vocabulary, start: string): [number, number] {
-  return [firstFrom(vocabulary, start), firstFrom(vocabulary, `${start}\uffff`)];
+  return [numberOf(vocabulary, start), numberOf(vocabulary, `${start}\uffff`)];
 }
 
 export const hasWord = (vocabulary: Vocabulary, word: string): boolean =>
-  vocabulary[firstFrom(vocabulary, word)] === word;
+  vocabulary[numberOf(vocabulary, word)] === word;
 
 /** Gives the numbers of the words that differ from a word by a Czech ending at most. */
 export function formFinder(vocabulary: Vocabulary): (word: string) => number[] {
