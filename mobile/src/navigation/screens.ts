@@ -25,6 +25,7 @@ import { BlockedScreen } from '@/features/moderation/screens/BlockedScreen';
 import { GalleryScreen } from '@/features/monument/screens/GalleryScreen';
 import { MonumentScreen } from '@/features/monument/screens/MonumentScreen';
 import { StatisticsScreen } from '@/features/statistics/screens/StatisticsScreen';
+import { AddPlacesScreen } from '@/features/lists/screens/AddPlacesScreen';
 import { LOCAL_SCREENS } from '@/features/localTools/entry';
 import type { ScreenSpec } from './screenSpec';
 
@@ -48,6 +49,7 @@ export const SCREENS: readonly ScreenSpec[] = [
   { name: Route.MonumentList, component: MonumentListScreen, path: 'collections/mine/:id', tab: Route.List },
   { name: Route.PublicLists, component: PublicListsScreen, path: 'collections/shared', tab: Route.List },
   { name: Route.PublicList, component: PublicListScreen, path: 'collections/shared/:id', tab: Route.List },
+  { name: Route.AddPlaces, component: AddPlacesScreen, path: 'collections/mine/:id/add', tab: Route.List },
   { name: Route.Blocked, component: BlockedScreen, path: 'account/blocked', tab: Route.Account },
   { name: Route.Sources, component: SourcesScreen, path: 'account/sources', tab: Route.Account },
   {

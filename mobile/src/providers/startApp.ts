@@ -6,6 +6,7 @@ import { fonts } from '@/constants/theme';
 import { startAccount } from '@/features/account/services/startAccount.service';
 import { startBilling } from '@/features/billing/services/startBilling.service';
 import { keepCatalogueFresh, openCatalogue } from '@/data/catalogue/catalogue.service';
+import { keepOfflineListsFresh } from '@/data/offlineLists/offlineLists.service';
 import { startSync } from '@/data/sync/startSync.service';
 import { startVisitPhotos } from '@/data/photos/startVisitPhotos.service';
 import { migrateDatabase } from '@/services/database/migrate';
@@ -31,6 +32,7 @@ export async function startApp(): Promise<void> {
   keepQueriesFresh();
   watchConnection();
   keepCatalogueFresh();
+  keepOfflineListsFresh();
   startVisitPhotos();
   startSync();
 }

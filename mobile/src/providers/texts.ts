@@ -21,6 +21,7 @@ import { visitPhotosTexts } from '@/features/visitPhotos/locales';
 import { directionsTexts } from '@/features/directions/locales';
 import { transferTexts } from '@/features/transfer/locales';
 import { searchTexts } from '@/features/search/locales';
+import { mistakesTexts } from '@/features/mistakes/locales';
 import { commonTexts } from '@/locales';
 
 /** One namespace for each feature. */
@@ -47,6 +48,7 @@ export const TEXTS = {
   directions: directionsTexts,
   transfer: transferTexts,
   search: searchTexts,
+  mistakes: mistakesTexts,
 };
 
 export const RESOURCES: Resource = Object.fromEntries(
