@@ -1,5 +1,6 @@
 import { distanceM, type Position } from './geo';
-import type { Poi } from './models/poi';
+import { isRailway, type Poi } from './models/poi';
+import { openingOn } from './openingHours/evaluate';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
@@ -26,15 +27,26 @@ export function coordinatesText({ lat, lon }: Position): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
-/** The place of a kind that leads "Getting there". */
-export const bestOf = (pois: readonly Poi[], kind: Poi['kind']): Poi | undefined =>
-  pois.find((poi) => poi.kind === kind);
+/** Shut for the whole of a day (YYYY-MM-DD), as a car park is out of season. */
+export const isClosedOn = (day: string, poi: Poi): boolean => openingOn(day)(poi.openingHours).state === 'closed';
+
+export const ARRIVALS = ['parking', 'stop', 'station'] as const;
+export type Arrival = (typeof ARRIVALS)[number];
+
+/** The best place for each way of arriving on a day. */
+export function bestArrivals(pois: readonly Poi[], day: string): Partial<Record<Arrival, Poi>> {
+  return {
+    parking: pois.find((poi) => poi.kind === 'parking' && !isClosedOn(day, poi)),
+    stop: pois.find((poi) => poi.kind === 'stop' && !isRailway(poi)),
+    station: pois.find(isRailway),
+  };
+}
 
 const SMALLEST_FRAME_M = 400;
 
 /** The places that a map should open on. Taking in a far railway station would pile the rest on one spot. */
 export function placesToFrame(monument: Position, pois: readonly Poi[]): Poi[] {
-  const leaders = [bestOf(pois, 'parking'), bestOf(pois, 'stop')].filter((poi) => poi !== undefined);
+  const leaders = ['parking', 'stop'].flatMap((kind) => pois.find((poi) => poi.kind === kind) ?? []);
   if (leaders.length === 0) return [...pois];
   const radiusM = Math.max(SMALLEST_FRAME_M, ...leaders.map((poi) => 2 * distanceM(monument, poi)));
   return pois.filter((poi) => distanceM(monument, poi) <= radiusM);

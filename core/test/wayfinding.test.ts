@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { compassPoint, coordinatesText, placesToFrame, walkingMinutes } from '../src/wayfinding';
+import { bestArrivals, compassPoint, coordinatesText, placesToFrame, walkingMinutes } from '../src/wayfinding';
 import { northOf } from './places';
 
 test.each([
@@ -36,4 +36,16 @@ test('a map opens on the best places and their neighbours, and not on a far stat
   expect(framed(['parking', 150], ['stop', 300], ['stop', 550], ['stop', 3400])).toEqual([150, 300, 550]);
   expect(framed(['parking', 150], ['stop', 3400])).toEqual([150, 3400]);
   expect(framed(['viewpoint', 1800])).toEqual([1800]);
+});
+
+test('a car park that is closed for the season gives way to the next', () => {
+  const pois = [
+    { kind: 'parking', name: 'Meadow', openingHours: '24/7; Nov-Mar off' },
+    { kind: 'parking', name: 'Square' },
+    { kind: 'stop', name: 'Station', modes: ['train'] },
+    { kind: 'stop', name: 'Inn' },
+  ];
+  const namesOn = (day) => Object.values(bestArrivals(pois, day)).map(({ name }) => name);
+  expect(namesOn('2027-01-09')).toEqual(['Square', 'Inn', 'Station']);
+  expect(namesOn('2027-04-01')).toEqual(['Meadow', 'Inn', 'Station']);
 });

@@ -7,7 +7,7 @@ import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useAccess } from '@/data/plan/useAccess';
 import { type TripFactsQuery, useTripFacts } from '@/data/tripFacts/useTripFacts';
 import { useVisited } from '@/data/visits/diary/useVisited';
-import { useMinute } from '@/features/openingHours/hooks/useMinute';
+import { useMinute } from '@/features/openingHours/hooks/useClock';
 import { useStoredChoices } from '../services/filterChoices';
 
 export interface FilteredMonuments {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@castles/core/durations';
 import { distanceM, type Position } from '@castles/core/geo';
 import { useEffect, useState } from 'react';
-import { useMinute } from '@/features/openingHours/hooks/useMinute';
+import { useMinute } from '@/features/openingHours/hooks/useClock';
 import { type PositionState, usePosition } from '@/hooks/usePosition';
 
 const STEP_M = 50;

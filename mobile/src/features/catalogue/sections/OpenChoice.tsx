@@ -1,12 +1,11 @@
 import { addDays } from '@castles/core/calendar';
 import type { MonumentFilter } from '@castles/core/monumentFilter';
-import { pragueDay } from '@castles/core/pragueTime';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { MonthGrid } from '@/features/events/components/MonthGrid';
-import { useMinute } from '@/features/openingHours/hooks/useMinute';
+import { useToday } from '@/features/openingHours/hooks/useClock';
 import { useOpeningWords } from '@/features/openingHours/hooks/useOpeningWords';
 import { ChipGroup } from '../components/ChipGroup';
 
@@ -27,7 +26,7 @@ function likelyDays(today: string): string[] {
 export function OpenChoice({ filter, unknownHoursCount, onChange }: OpenChoiceProps): ReactElement {
   const { t } = useTranslation('catalogue');
   const words = useOpeningWords();
-  const today = pragueDay(useMinute());
+  const today = useToday();
   const [isPicking, setPicking] = useState(false);
   const { open, keepsUnknownHours } = filter;
   const offered = [...new Set(['now', ...likelyDays(today), open ?? 'now'])];

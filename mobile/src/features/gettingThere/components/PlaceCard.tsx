@@ -1,43 +1,48 @@
 import type { Poi } from '@castles/core/models/poi';
 import Copy from 'lucide-react-native/icons/copy';
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { PlaceSymbol } from '@/components/ui/PlaceSymbol';
+import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { OpeningHoursRows } from '@/features/openingHours/components/OpeningHoursRows';
 import type { PlaceWords } from '../hooks/usePlaceWords';
 import { symbolOf } from '../services/placeSymbol';
-import { PlaceCredits } from './PlaceCredits';
+import { Credits } from './Credits';
 
 export interface PlaceCardProps {
   poi: Poi;
   words: PlaceWords;
-  /** Says why it leads the section. Such a card is always open. */
+  /** Says why it leads the section. */
   caption?: string;
   isSelected: boolean;
+  isOpen: boolean;
+  /** Ends an open card. */
+  children?: ReactNode;
   onSelect: () => void;
   onOpenInMaps: () => void;
   onCopy: () => void;
 }
 
 export function PlaceCard(props: PlaceCardProps): ReactElement {
-  const { poi, words, caption, isSelected, onSelect, onOpenInMaps, onCopy } = props;
+  const { poi, words, caption, isSelected, isOpen, children, onSelect, onOpenInMaps, onCopy } = props;
   const { t } = useTranslation('gettingThere');
   const { name } = words;
-  const isOpen = isSelected || caption !== undefined;
+  // The caption of a station already says all that its summary would.
+  const hasSummary = !isOpen && !(caption && symbolOf(poi) === 'station' && poi.modes?.length === 1);
   return (
     <Card isSelected={isSelected}>
       <View className="flex-row items-center gap-1">
-        <Pressable
+        <Tappable
           role="button"
-          aria-expanded={caption === undefined ? isOpen : undefined}
-          onPress={() => onSelect()}
+          aria-expanded={isOpen}
+          onPress={onSelect}
           className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"
         >
           <PlaceSymbol kind={symbolOf(poi)} isSelected={isSelected} />
@@ -47,23 +52,23 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
                 {caption}
               </Words>
             ) : null}
-            <Words kind={caption ? 'heading' : 'strong'}>{name}</Words>
+            <Words kind="strong">{name}</Words>
             <Words kind="meta" tone="muted">
               {words.way}
             </Words>
-            {!isOpen && words.summary ? <Words kind="meta">{words.summary}</Words> : null}
-            {poi.customersOnly && (
+            {hasSummary && words.summary ? <Words kind="meta">{words.summary}</Words> : null}
+            {words.warning ? (
               <Words kind="label" tone="warning">
-                {t('customersOnly')}
+                {words.warning}
               </Words>
-            )}
+            ) : null}
             {words.fromUser ? (
               <Words kind="label" tone="success">
                 {words.fromUser}
               </Words>
             ) : null}
           </View>
-        </Pressable>
+        </Tappable>
         {!isOpen && (
           <IconButton
             glyph={Navigation}
@@ -90,7 +95,8 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
             />
             <IconButton isFramed glyph={Copy} label={t('copyCoordinates', { name })} onPress={onCopy} />
           </View>
-          <PlaceCredits pois={[poi]} />
+          <Credits credits={poi.credits} />
+          {children}
         </>
       )}
     </Card>

@@ -6,12 +6,11 @@ import { usePosition } from '@/hooks/usePosition';
 /** A little beyond the farthest stop, so that someone who has just got off there counts as close. */
 const CLOSE_M = POI_REACH_M.stop + 1000;
 const WORST_ACCURACY_M = 150;
-const OLDEST_MS = 2 * 60_000;
 
 /** The user's position, once they are close to the monument and it is good enough to walk by. */
 export function useCloseFix(monument: Position): Fix | undefined {
   const { fix } = usePosition();
   if (!fix || fix.accuracyM === null || fix.accuracyM < 0 || fix.accuracyM > WORST_ACCURACY_M)
     return undefined;
-  return Date.now() - fix.takenAt <= OLDEST_MS && distanceM(fix, monument) <= CLOSE_M ? fix : undefined;
+  return distanceM(fix, monument) <= CLOSE_M ? fix : undefined;
 }

@@ -1,9 +1,11 @@
 import { distanceM, type Position } from '@castles/core/geo';
 import type { Fix } from '@castles/core/models/fix';
-import type { Poi } from '@castles/core/models/poi';
-import { compassPoint, walkingMinutes } from '@castles/core/wayfinding';
+import { type Poi, POI_REACH_M } from '@castles/core/models/poi';
+import { isClosedOn, walkingMinutes } from '@castles/core/wayfinding';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWayText } from '@/features/directions/hooks/useWayText';
+import { useOpeningWords } from '@/features/openingHours/hooks/useOpeningWords';
 import { useFormats } from '@/hooks/useFormats';
 
 /** A place in the user's language. */
@@ -12,6 +14,8 @@ export interface PlaceWords {
   /** "570 m south-west · about 10 min walk" */
   way: string;
   fromUser?: string;
+  /** Why it may be of no use: it is closed today, or for customers only. */
+  warning: string;
   /** The facts that decide between places, for a closed card. */
   summary: string;
   facts: { label: string; value: string }[];
@@ -21,16 +25,15 @@ export interface PlaceWords {
 const ARRIVED_M = 25;
 const DOT = ' · ';
 
-export function usePlaceWords(monument: Position): (poi: Poi, fix?: Fix) => PlaceWords {
+const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(DOT);
+
+export function usePlaceWords(monument: Position, today: string): (poi: Poi, fix?: Fix) => PlaceWords {
   const { t } = useTranslation('gettingThere');
   const formats = useFormats();
+  const wayText = useWayText();
+  const opening = useOpeningWords();
 
   return useMemo(() => {
-    function wayText(from: Position, to: Position): string {
-      const distance = formats.distance(Math.round(distanceM(from, to) / 5) * 5);
-      return t(`way.${compassPoint(from, to)}`, { distance });
-    }
-
     function durationText(total: number): string {
       const [hours, minutes] = [Math.floor(total / 60), total % 60];
       return [hours && t('hours', { hours }), minutes && t('minutes', { minutes })].filter(Boolean).join(' ');
@@ -48,23 +51,27 @@ export function usePlaceWords(monument: Position): (poi: Poi, fix?: Fix) => Plac
       const modes = poi.modes?.map((mode) => t(`mode.${mode}`)).join(DOT);
       const facts = [
         ['modes', modes],
-        ['fee', [fee, poi.charge?.replace(/;\s*/g, '; ')].filter(Boolean).join(DOT)],
+        ['fee', joined(fee, poi.charge?.replace(/;\s*/g, '; '))],
         ['capacity', capacity !== undefined && bounded(formats.number(capacity))],
         ['disabledSpaces', disabledSpaces !== undefined && disabledText(disabledSpaces)],
         ['maxStay', maxStayMinutes !== undefined && durationText(maxStayMinutes)],
         ['layout', poi.name && layout && t(`unnamed.${layout}`)],
       ] as const;
-      const walk = t('walk', { time: durationText(walkingMinutes(distanceM(monument, poi))) });
+      const metres = distanceM(monument, poi);
+      const walk = metres <= POI_REACH_M.stop && t('walk', { time: durationText(walkingMinutes(metres)) });
+      const isClosed = isClosedOn(today, poi);
       const hasArrived = fix && distanceM(fix, poi) <= ARRIVED_M;
       return {
         name: poi.name || t(`unnamed.${layout ?? poi.modes?.[0] ?? poi.kind}`),
-        way: wayText(monument, poi) + DOT + walk,
+        way: joined(wayText(monument, poi), walk),
+        warning: joined(
+          isClosed && joined(t('closedToday'), opening.nextDay(poi.openingHours, today)),
+          poi.customersOnly && t('customersOnly'),
+        ),
         fromUser: hasArrived ? t('youAreHere') : fix && t('fromYou', { way: wayText(fix, poi) }),
-        summary: [modes, fee, capacity && bounded(t('spaces', { count: capacity }))]
-          .filter(Boolean)
-          .join(DOT),
+        summary: joined(modes, fee, Boolean(capacity) && bounded(t('spaces', { count: capacity }))),
         facts: facts.flatMap(([fact, value]) => (value ? { label: t(`fact.${fact}`), value } : [])),
       };
     };
-  }, [t, formats, monument]);
+  }, [t, formats, wayText, opening, monument, today]);
 }

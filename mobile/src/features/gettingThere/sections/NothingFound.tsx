@@ -9,13 +9,16 @@ import { useFormats } from '@/hooks/useFormats';
 
 interface NothingFoundProps {
   kind: 'parking' | 'stop';
-  surveyed: MonumentDetail['surveyed'];
+  detail: MonumentDetail;
 }
 
 /** "There is none" and "we do not know" lead to different trips. */
-export function NothingFound({ kind, surveyed }: NothingFoundProps): ReactElement {
+export function NothingFound({ kind, detail: { pois, surveyed } }: NothingFoundProps): ReactElement {
   const { t } = useTranslation('gettingThere');
   const distance = useFormats().distance(POI_REACH_M[kind]);
+  if (kind === 'parking' && pois.some((poi) => poi.kind === kind)) {
+    return <Banner kind="warning" glyph={CircleSlash} message={t('allClosed')} />;
+  }
   return surveyed.includes(kind) ? (
     <Banner kind="warning" glyph={CircleSlash} message={t(`noneWithin.${kind}`, { distance })} />
   ) : (

@@ -1,4 +1,4 @@
-import type { Poi } from '@castles/core/models/poi';
+import { isRailway, type Poi } from '@castles/core/models/poi';
 import type { PlaceKind } from '@/components/ui/symbolArt';
 
-export const symbolOf = ({ kind, modes }: Poi): PlaceKind => (modes?.includes('train') ? 'station' : kind);
+export const symbolOf = (poi: Poi): PlaceKind => (isRailway(poi) ? 'station' : poi.kind);

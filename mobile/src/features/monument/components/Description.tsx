@@ -8,7 +8,13 @@ import { Words } from '@/components/ui/Words';
 /** Whole paragraphs are shown until about this many characters, and the rest on request. */
 const OPENING_CHARACTERS = 280;
 
-export function Description({ text }: { text: TextBlock }): ReactElement {
+interface DescriptionProps {
+  text: TextBlock;
+  /** It comes from a copy saved in another language, so nobody knows whether there is one in this. */
+  isOfOtherLanguage: boolean;
+}
+
+export function Description({ text, isOfOtherLanguage }: DescriptionProps): ReactElement {
   const { t, i18n } = useTranslation('monument');
   const [isOpen, setIsOpen] = useState(false);
   const body = text.body.trim();
@@ -18,7 +24,7 @@ export function Description({ text }: { text: TextBlock }): ReactElement {
     <>
       {text.language !== i18n.language && (
         <Words kind="meta" tone="muted">
-          {t(`about.onlyIn.${text.language}`)}
+          {t(`about.${isOfOtherLanguage ? 'savedIn' : 'onlyIn'}.${text.language}`)}
         </Words>
       )}
       {paragraphs.map((paragraph, at) => (

@@ -8,10 +8,10 @@ import { Notice } from '@/components/feedback/Notice';
 import { LongList } from '@/components/ui/LongList';
 import { Page } from '@/components/ui/Page';
 import type { ScreenProps } from '@/navigation/screenSpec';
-import { CreditedPhoto } from '../components/CreditedPhoto';
+import { CreditedPhoto } from '../sections/CreditedPhoto';
 import { DetailStatus } from '../sections/DetailStatus';
 import { useMonumentDetail } from '@/data/details/useMonumentDetail';
-import { GalleryTeaser } from '../sections/DetailSections';
+import { GalleryTeaser } from '../sections/PhotosSection';
 import { MissingMonument } from '../sections/MissingMonument';
 
 export function GalleryScreen({ route: { params } }: ScreenProps<'Gallery'>): ReactElement {
@@ -34,8 +34,7 @@ export function GalleryScreen({ route: { params } }: ScreenProps<'Gallery'>): Re
         renderItem={({ item, index }) => (
           <CreditedPhoto
             photo={item}
-            width={1280}
-            fit="contain"
+            frame="whole"
             alt={t('photos.alt', { name, number: index + 1, total: available.photos })}
           />
         )}

@@ -4,7 +4,7 @@ import { Fragment, type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { Page } from '@/components/ui/Page';
-import { Heading, Words } from '@/components/ui/Words';
+import { Heading } from '@/components/ui/Words';
 import type { ScreenProps } from '@/navigation/screenSpec';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { PinMap } from '@/features/map/components/PinMap';
@@ -12,8 +12,8 @@ import { DetailStatus } from '../sections/DetailStatus';
 import { useMonumentDetail } from '@/data/details/useMonumentDetail';
 import { MissingMonument } from '../sections/MissingMonument';
 import { NothingFound } from '@/features/gettingThere/sections/NothingFound';
-import { PlaceCard } from '@/features/gettingThere/components/PlaceCard';
-import { PlaceCredits } from '@/features/gettingThere/components/PlaceCredits';
+import { PlaceEntry } from '@/features/gettingThere/sections/PlaceEntry';
+import { PlacesFootnote } from '@/features/gettingThere/components/PlacesFootnote';
 import { usePlaces } from '@/features/gettingThere/hooks/usePlaces';
 
 const GAP_PX = 8;
@@ -26,7 +26,7 @@ interface MapAndListProps {
 
 function MapAndList({ detail, firstSelectedId, status }: MapAndListProps): ReactElement {
   const { t } = useTranslation('gettingThere');
-  const { selectedId, mapProps, cardProps } = usePlaces(detail, firstSelectedId);
+  const { selectedId, mapProps, cardProps } = usePlaces(detail, { firstSelectedId, pinOpensCard: true });
   const list = useRef<ScrollView>(null);
   // A card is laid out anew as it opens, and only then is its place in the list known.
   const reveal = (id: string) => (event: LayoutChangeEvent) => {
@@ -45,7 +45,7 @@ function MapAndList({ detail, firstSelectedId, status }: MapAndListProps): React
             const pois = detail.pois.filter((poi) => poi.kind === kind);
             if (pois.length === 0) {
               return (
-                kind !== 'viewpoint' && <NothingFound key={kind} kind={kind} surveyed={detail.surveyed} />
+                kind !== 'viewpoint' && <NothingFound key={kind} kind={kind} detail={detail} />
               );
             }
             return (
@@ -55,18 +55,13 @@ function MapAndList({ detail, firstSelectedId, status }: MapAndListProps): React
                 </Heading>
                 {pois.map((poi) => (
                   <View key={poi.id} onLayout={reveal(poi.id)}>
-                    <PlaceCard {...cardProps(poi)} />
+                    <PlaceEntry {...cardProps(poi)} />
                   </View>
                 ))}
               </Fragment>
             );
           })}
-          {detail.pois.length > 0 && (
-            <Words kind="meta" tone="muted">
-              {t('straightLine')}
-            </Words>
-          )}
-          <PlaceCredits pois={detail.pois} />
+          <PlacesFootnote pois={detail.pois} surveyed={detail.surveyed} />
         </ScrollView>
       </View>
     </>

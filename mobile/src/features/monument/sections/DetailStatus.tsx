@@ -7,6 +7,8 @@ import { Shimmer } from '@/components/feedback/Shimmer';
 import { Button } from '@/components/ui/Button';
 import { useFormats } from '@/hooks/useFormats';
 import type { DetailQuery } from '@/data/details/useMonumentDetail';
+import { usePremiumUnconfirmed } from '@/data/plan/useAccess';
+import { UnconfirmedPremium } from '@/features/billing/sections/UnconfirmedPremium';
 
 /** Says why a detail is missing, incomplete or old. It shows nothing when all is well. */
 export function DetailStatus({ query }: { query: DetailQuery }): ReactElement | null {
@@ -15,6 +17,7 @@ export function DetailStatus({ query }: { query: DetailQuery }): ReactElement | 
   const { data, lacksPremium, savedAt, error, isFetching, refetch } = query;
   const retry = <Button kind="secondary" label={t('common:retry')} onPress={refetch} />;
 
+  if (usePremiumUnconfirmed()) return <UnconfirmedPremium />;
   if (!data || lacksPremium) {
     if (isFetching) return <Shimmer rows={2} />;
     if (error) return <FailureBanner error={error} onRetry={refetch} />;

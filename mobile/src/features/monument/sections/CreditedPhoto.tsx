@@ -1,22 +1,29 @@
 import type { Credit } from '@castles/core/models/credit';
-import type { PhotoWidth } from '@castles/core/models/photo';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { CreditLine } from '@/components/ui/CreditLine';
 import { Icon } from '@/components/ui/Icon';
 import { MonumentPhoto } from '@/components/ui/MonumentPhoto';
+import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
+import { useOfflinePhoto } from '@/data/offlineLists/useOfflinePhoto';
+import { usePhotoFailure } from '@/hooks/usePhotoFailure';
 
 export type ShownPhoto = Credit & { id: string };
+
+const FRAMES = {
+  header: 'aspect-[16/10] max-h-80',
+  preview: 'aspect-[16/10] rounded-card',
+  whole: 'aspect-[3/2] rounded-card',
+};
 
 interface CreditedPhotoProps {
   photo: ShownPhoto;
   alt: string;
-  width: PhotoWidth;
-  fit?: 'cover' | 'contain';
+  frame: keyof typeof FRAMES;
   onPress?: () => void;
   /** Replaces the photo and its credit when the photo cannot be loaded. */
   whenFailed?: ReactElement;
@@ -26,15 +33,14 @@ interface CreditedPhotoProps {
 export function CreditedPhoto({
   photo,
   alt,
-  width,
-  fit,
+  frame,
   onPress,
   whenFailed,
 }: CreditedPhotoProps): ReactElement {
   const { t } = useTranslation('monument');
-  // A long list recycles this, so the failure is remembered by photo.
-  const [failedId, setFailedId] = useState<string>();
-  const hasFailed = failedId === photo.id;
+  const localUri = useOfflinePhoto(photo.id);
+  const failure = usePhotoFailure(photo.id);
+  const hasFailed = failure.hasFailed && !localUri;
   if (hasFailed && whenFailed) return whenFailed;
 
   const fallback = (
@@ -50,24 +56,27 @@ export function CreditedPhoto({
   const picture = (
     <MonumentPhoto
       photo={hasFailed ? null : photo}
-      width={width}
+      localUri={localUri}
+      width={frame === 'whole' ? 1280 : 960}
       alt={alt}
-      fit={fit}
+      fit={frame === 'whole' ? 'contain' : 'cover'}
       fallback={fallback}
-      onError={() => setFailedId(photo.id)}
-      className={`w-full rounded-card ${fit === 'contain' ? 'aspect-[3/2]' : 'aspect-[16/10]'}`}
+      onError={failure.onError}
+      className={`w-full ${FRAMES[frame]}`}
     />
   );
   return (
     <View role="figure" className="gap-1">
       {onPress ? (
-        <Pressable role="button" aria-label={alt} onPress={() => onPress()} className="active:opacity-80">
+        <Tappable role="button" aria-label={alt} onPress={onPress} className="active:opacity-80">
           {picture}
-        </Pressable>
+        </Tappable>
       ) : (
         picture
       )}
-      <CreditLine credit={photo} />
+      <View className={frame === 'header' ? 'px-4' : ''}>
+<CreditLine credit={photo} />
+</View>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@castles/core/durations';
+import { pragueDay } from '@castles/core/pragueTime';
 import { useSyncExternalStore } from 'react';
 import { onForeground } from '@/services/lifecycle/foreground';
 
@@ -20,3 +21,6 @@ const watchNothing = () => (): void => undefined;
 export function useMinute(isWanted = true): number {
   return useSyncExternalStore(isWanted ? watchClock : watchNothing, () => (isWanted ? thisMinute() : 0));
 }
+
+/** The day in Prague, as YYYY-MM-DD. */
+export const useToday = (): string => useSyncExternalStore(watchClock, () => pragueDay(Date.now()));
