@@ -28,7 +28,8 @@ export function coordinatesText({ lat, lon }: Position): string {
 }
 
 /** Shut for the whole of a day (YYYY-MM-DD), as a car park is out of season. */
-export const isClosedOn = (day: string, poi: Poi): boolean => openingOn(day)(poi.openingHours).state === 'closed';
+export const isClosedOn = (day: string, poi: Poi): boolean =>
+  openingOn(day)(poi.openingHours).state === 'closed';
 
 export const ARRIVALS = ['parking', 'stop', 'station'] as const;
 export type Arrival = (typeof ARRIVALS)[number];

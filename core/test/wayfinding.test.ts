@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { bestArrivals, compassPoint, coordinatesText, placesToFrame, walkingMinutes } from '../src/wayfinding';
+import {
+  bestArrivals,
+  compassPoint,
+  coordinatesText,
+  placesToFrame,
+  walkingMinutes,
+} from '../src/wayfinding';
 import { northOf } from './places';
 
 test.each([

@@ -63,7 +63,8 @@ function untangled(distances: Distances, order: Order): Order {
     hasImproved = false;
     for (let first = 0; first < order.length; first++) {
       for (let last = first + 1; last < order.length; last++) {
-        const saved = leg(first - 1, first) + leg(last, last + 1) - leg(first - 1, last) - leg(first, last + 1);
+        const saved =
+          leg(first - 1, first) + leg(last, last + 1) - leg(first - 1, last) - leg(first, last + 1);
         if (saved < 1) continue;
         order.splice(first, 0, ...order.splice(first, last - first + 1).reverse());
         hasImproved = true;
@@ -80,7 +81,9 @@ function untangled(distances: Distances, order: Order): Order {
 export function shortestOrder<Place extends Position>(places: readonly Place[], origin?: Position): Place[] {
   if (!places[0]) return [];
   const distances = places.map((from) => places.map((to) => distanceM(from, to)));
-  const starts = Array.from({ length: STARTS_TRIED }, (_, at) => Math.floor((at * places.length) / STARTS_TRIED));
+  const starts = Array.from({ length: STARTS_TRIED }, (_, at) =>
+    Math.floor((at * places.length) / STARTS_TRIED),
+  );
   const orders =
     places.length <= EXACT_UP_TO
       ? [exactOrder(distances)]

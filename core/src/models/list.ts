@@ -8,7 +8,12 @@ export const FAVOURITES_ID = 'favourites';
 export const NOTABLE_ID = 'notable';
 
 /** What the app lets a user make. */
-export const LIST_LIMITS = { nameCharacters: 60, customLists: 50, monuments: 1000, placesOnRoute: 100 } as const;
+export const LIST_LIMITS = {
+  nameCharacters: 60,
+  customLists: 50,
+  monuments: 1000,
+  placesOnRoute: 100,
+} as const;
 
 /** What the server takes. Devices that each keep to the limits can exceed them together. */
 export const LIST_CEILINGS = {

@@ -52,7 +52,11 @@ export interface CopySummary extends Omit<SavedDetail, 'detail'> {
 }
 
 /** Of the copies that have the Premium parts. */
-export async function readCopySummaries(db: Sql, owner: Owner, ids: readonly string[]): Promise<CopySummary[]> {
+export async function readCopySummaries(
+  db: Sql,
+  owner: Owner,
+  ids: readonly string[],
+): Promise<CopySummary[]> {
   const rows = await db.all<Omit<CopySummary, 'firstPhotoIds'> & { photoIds: string }>(
     `SELECT monument_id AS id, language, saved_at AS savedAt, length(CAST(detail AS BLOB)) AS bytes,
        (SELECT json_group_array(json_extract(value, '$.id')) FROM json_each(detail, '$.photos') WHERE key < ?) AS photoIds

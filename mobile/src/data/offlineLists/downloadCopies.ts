@@ -55,7 +55,13 @@ async function fetchPlace({ db, owner, call, signal, language }: Download, id: s
 /** A photo that the server cannot get holds up no other. */
 async function fetchPhoto({ db, call, signal, files }: Download, id: string): Promise<void> {
   try {
-    const request = { params: { id }, query: { width: 960 }, token: null, signal, timeoutMs: PHOTO_TIMEOUT_MS };
+    const request = {
+      params: { id },
+      query: { width: 960 },
+      token: null,
+      signal,
+      timeoutMs: PHOTO_TIMEOUT_MS,
+    };
     const jpeg = await call(getMonumentPhoto, request);
     await notePhotoSize(db, id, null);
     await files.write(id, jpeg);

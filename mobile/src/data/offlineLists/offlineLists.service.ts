@@ -29,7 +29,11 @@ export interface DownloadState {
   error: unknown;
 }
 
-export const useDownloadState = create<DownloadState>(() => ({ isRunning: false, progress: null, error: null }));
+export const useDownloadState = create<DownloadState>(() => ({
+  isRunning: false,
+  progress: null,
+  error: null,
+}));
 
 async function bringUpToDate(signal: AbortSignal): Promise<void> {
   if (signal.aborted) return;
@@ -77,7 +81,11 @@ export async function keepListOffline(listId: string, isOffline: boolean): Promi
       const before = await wanted();
       await setListOffline(tx, owner, listId, isOffline);
       const after = new Set(await wanted());
-      await deleteSavedDetails(tx, owner, before.filter((id) => !after.has(id)));
+      await deleteSavedDetails(
+        tx,
+        owner,
+        before.filter((id) => !after.has(id)),
+      );
     });
   } finally {
     updateOfflineCopies();

@@ -7,10 +7,17 @@ import type { Owner } from '@/data/session/owner';
 import type { Sql } from '@/services/database/sqlDatabase';
 
 export async function isListOffline(db: Sql, owner: Owner, listId: string): Promise<boolean> {
-  return Boolean(await db.first('SELECT 1 FROM offline_lists WHERE owner = ? AND list_id = ?', owner, listId));
+  return Boolean(
+    await db.first('SELECT 1 FROM offline_lists WHERE owner = ? AND list_id = ?', owner, listId),
+  );
 }
 
-export async function setListOffline(tx: Sql, owner: Owner, listId: string, isOffline: boolean): Promise<void> {
+export async function setListOffline(
+  tx: Sql,
+  owner: Owner,
+  listId: string,
+  isOffline: boolean,
+): Promise<void> {
   await tx.run(
     isOffline
       ? 'INSERT OR IGNORE INTO offline_lists (owner, list_id) VALUES (?, ?)'
@@ -23,7 +30,9 @@ export async function setListOffline(tx: Sql, owner: Owner, listId: string, isOf
 /** The ids of the monuments in the lists that each owner keeps offline. */
 export async function readOfflinePlaces(db: Sql, catalogue: Catalogue): Promise<Map<Owner, string[]>> {
   const places = new Map<Owner, string[]>();
-  const rows = await db.all<{ owner: Owner; listId: string }>('SELECT owner, list_id AS listId FROM offline_lists');
+  const rows = await db.all<{ owner: Owner; listId: string }>(
+    'SELECT owner, list_id AS listId FROM offline_lists',
+  );
   for (const { owner, listId } of rows) {
     const list = await readList(db, owner, listId);
     const monuments =
@@ -35,7 +44,9 @@ export async function readOfflinePlaces(db: Sql, catalogue: Catalogue): Promise<
 
 /** In bytes, by photo id; null for a file that may not be whole. */
 export async function readPhotoSizes(db: Sql): Promise<Map<string, number | null>> {
-  const rows = await db.all<{ id: string; bytes: number | null }>('SELECT photo_id AS id, bytes FROM offline_photos');
+  const rows = await db.all<{ id: string; bytes: number | null }>(
+    'SELECT photo_id AS id, bytes FROM offline_photos',
+  );
   return new Map(rows.map(({ id, bytes }) => [id, bytes]));
 }
 

@@ -5,7 +5,10 @@ import { Words } from '@/components/ui/Words';
 import { Credits } from './Credits';
 
 /** How far these places can be relied on, and where they come from. */
-export function PlacesFootnote({ pois, surveyed }: Pick<MonumentDetail, 'pois' | 'surveyed'>): ReactElement | null {
+export function PlacesFootnote({
+  pois,
+  surveyed,
+}: Pick<MonumentDetail, 'pois' | 'surveyed'>): ReactElement | null {
   const { t } = useTranslation('gettingThere');
   if (pois.length === 0) return null;
   const mayLackStops = !surveyed.includes('stop') && pois.some(({ kind }) => kind === 'stop');

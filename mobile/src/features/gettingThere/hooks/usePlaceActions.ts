@@ -21,7 +21,8 @@ export function usePlaceActions(): PlaceActions {
     tell(outcome, place);
   };
   return {
-    openInMaps: (place, name) => void Linking.openURL(mapsLink(place, name)).catch(failing('noMapsApp', place)),
+    openInMaps: (place, name) =>
+      void Linking.openURL(mapsLink(place, name)).catch(failing('noMapsApp', place)),
     copyCoordinates: (place) =>
       void setStringAsync(coordinatesText(place)).then(
         (isCopied) => tell(isCopied ? 'copied' : 'notCopied', place),

@@ -44,7 +44,14 @@ export function usePlaces({ monument, pois }: MonumentDetail, options: PlacesOpt
   const fitTo = [...placesToFrame(monument, pois), ...pois.filter(({ id }) => id === selectedId)];
   return {
     selectedId,
-    mapProps: { monument, pins, fitTo, selectedId, onSelect: (id) => select({ id, isCardOpen: options.pinOpensCard }), userFix },
+    mapProps: {
+      monument,
+      pins,
+      fitTo,
+      selectedId,
+      onSelect: (id) => select({ id, isCardOpen: options.pinOpensCard }),
+      userFix,
+    },
     cardProps(poi) {
       const words = wordsOf(poi, userFix);
       const isSelected = poi.id === selectedId;

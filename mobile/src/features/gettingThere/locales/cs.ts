@@ -1,13 +1,19 @@
 export const cs = {
   title: 'Jak se tam dostat',
   around: '{{name}}: okolí',
-  best: { parking: 'Nejvhodnější parkoviště', stop: 'Zastávka poblíž', nearestStop: 'Nejbližší zastávka', station: 'Železniční stanice' },
+  best: {
+    parking: 'Nejvhodnější parkoviště',
+    stop: 'Zastávka poblíž',
+    nearestStop: 'Nejbližší zastávka',
+    station: 'Železniční stanice',
+  },
   showMap: 'Zobrazit na mapce',
   showAll: 'Mapka a všechna místa ({{total}})',
   showLess: 'Skrýt mapku',
   closedToday: 'Dnes zavřeno',
   allClosed: 'Parkoviště: žádné z nich dnes není otevřené.',
-  stopsIncomplete: 'Může existovat i bližší zastávka. Ověřte si jízdní řád: do některých stanic vlaky jezdí jen v sezóně, nebo vůbec.',
+  stopsIncomplete:
+    'Může existovat i bližší zastávka. Ověřte si jízdní řád: do některých stanic vlaky jezdí jen v sezóně, nebo vůbec.',
   all: { parking: 'Parkoviště', stop: 'Zastávky', viewpoint: 'Vyhlídky' },
   other: { parking: 'Další parkoviště', stop: 'Další zastávky', viewpoint: 'Vyhlídky' },
   unnamed: {

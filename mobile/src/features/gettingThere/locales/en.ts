@@ -1,13 +1,19 @@
 export const en = {
   title: 'Getting there',
   around: '{{name}}: surroundings',
-  best: { parking: 'Best car park', stop: 'Stop nearby', nearestStop: 'Nearest stop', station: 'Railway station' },
+  best: {
+    parking: 'Best car park',
+    stop: 'Stop nearby',
+    nearestStop: 'Nearest stop',
+    station: 'Railway station',
+  },
   showMap: 'Show on a map',
   showAll: 'Map and all places ({{total}})',
   showLess: 'Hide the map',
   closedToday: 'Closed today',
   allClosed: 'Car parks: none of them is open today.',
-  stopsIncomplete: 'There may be a closer stop. Check the timetable: some stations have trains only in season, or none.',
+  stopsIncomplete:
+    'There may be a closer stop. Check the timetable: some stations have trains only in season, or none.',
   all: { parking: 'Car parks', stop: 'Stops', viewpoint: 'Viewpoints' },
   other: { parking: 'Other car parks', stop: 'Other stops', viewpoint: 'Viewpoints' },
   unnamed: {

@@ -33,7 +33,9 @@ function SmallMap({ mapProps }: Pick<Places, 'mapProps'>): ReactElement {
           isFramed
           glyph={Maximize}
           label={t('fullScreen')}
-          onPress={() => goTo(Route.Surroundings, { id: monument.id, ...(selectedId && { place: selectedId }) })}
+          onPress={() =>
+            goTo(Route.Surroundings, { id: monument.id, ...(selectedId && { place: selectedId }) })
+          }
         />
       </View>
     </View>
@@ -66,7 +68,9 @@ export function GettingTherePlaces({ detail }: { detail: MonumentDetail }): Reac
         <Button
           kind="secondary"
           glyph={isExpanded ? ChevronUp : ChevronDown}
-          label={isExpanded ? t('showLess') : t(others.length > 0 ? 'showAll' : 'showMap', { total: pois.length })}
+          label={
+            isExpanded ? t('showLess') : t(others.length > 0 ? 'showAll' : 'showMap', { total: pois.length })
+          }
           onPress={() => setExpanded(!isExpanded)}
         />
       )}

@@ -11,6 +11,8 @@ import type { Step } from '@/data/lists/changeLists.service';
 
 interface ArrangeRowProps {
   name: string;
+  /** Tells namesakes apart. */
+  summary?: string;
   index: number;
   count: number;
   onMove: (step: Step) => void;
@@ -18,13 +20,20 @@ interface ArrangeRowProps {
 }
 
 /** Buttons rather than dragging, so that it works with a screen reader too. */
-export function ArrangeRow({ name, index, count, onMove, onRemove }: ArrangeRowProps): ReactElement {
+export function ArrangeRow(props: ArrangeRowProps): ReactElement {
+  const { summary, index, count, onMove, onRemove } = props;
+  const name = summary ? `${props.name} (${summary})` : props.name;
   const { t } = useTranslation('lists');
   return (
     <Card className="flex-row flex-wrap items-center justify-end">
-      <Words kind="strong" className="max-w-full grow">
-        {name}
-      </Words>
+      <View className="grow basis-32">
+        <Words kind="strong">{props.name}</Words>
+        {summary ? (
+          <Words kind="meta" tone="muted">
+            {summary}
+          </Words>
+        ) : null}
+      </View>
       <View className="flex-row">
         <IconButton
           glyph={ArrowUp}

@@ -1,7 +1,7 @@
 import { LIST_LIMITS } from '@castles/core/models/list';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { listChanges, ListLimitError } from '@/data/lists/changeLists.service';
+import { listChanges, ListLimitError, OffensiveNameError } from '@/data/lists/changeLists.service';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 
 type Change = (lists: typeof listChanges) => Promise<unknown>;
@@ -17,13 +17,17 @@ export function useListEditing(): ListEditing {
   const { t } = useTranslation('lists');
   const messageOf = useFailureMessage();
   const { mutate, isPending, error } = useMutation({ mutationFn: (change: Change) => change(listChanges) });
-  const problem =
-    error instanceof ListLimitError
-      ? t(`tooMany.${error.limit}`, { max: LIST_LIMITS[error.limit] })
-      : error && messageOf(error);
+
+  function problem(): string | undefined {
+    if (error instanceof ListLimitError)
+      return t(`tooMany.${error.limit}`, { max: LIST_LIMITS[error.limit] });
+    if (error instanceof OffensiveNameError) return t('offensiveName');
+    return error ? messageOf(error) : undefined;
+  }
+
   return {
     apply: (change, onDone) => mutate(change, { onSuccess: () => onDone?.() }),
     isBusy: isPending,
-    problem: problem ?? undefined,
+    problem: problem(),
   };
 }

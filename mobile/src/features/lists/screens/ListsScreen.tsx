@@ -16,11 +16,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
 import { goTo } from '@/services/navigation/goTo';
-import { useAccess } from '@/data/plan/useAccess';
-import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { useAccess, usePremiumUnconfirmed, useWithPremium } from '@/data/plan/useAccess';
+import { UnconfirmedPremium } from '@/features/billing/sections/UnconfirmedPremium';
 import { ArrangeRow } from '../components/ArrangeRow';
 import { type CustomList, useOwnLists } from '@/data/lists/useLists';
 import { useListEditing } from '../hooks/useListEditing';
+import { useListWords } from '../hooks/useListWords';
 import { ListNameForm } from '../sections/ListNameForm';
 
 const opening = (id: string) => (): void => goTo(Route.MonumentList, { id });
@@ -28,15 +29,18 @@ const opening = (id: string) => (): void => goTo(Route.MonumentList, { id });
 function CustomLists({ custom }: { custom: CustomList[] }): ReactElement {
   const { t } = useTranslation(['lists', 'common']);
   const mayEdit = useAccess().may('customLists');
+  const isUnconfirmed = usePremiumUnconfirmed();
+  const words = useListWords();
   const { apply, problem } = useListEditing();
   const [isArranging, setArranging] = useState(false);
   const mayArrange = mayEdit && custom.length > 1;
   return (
     <Section title={t('own')}>
       {custom.length === 0 && <Words tone="muted">{t('ownHint')}</Words>}
-      {custom.length > 0 && !mayEdit && <Banner kind="neutral" message={t('lapsedHint')} />}
+      <UnconfirmedPremium />
+      {custom.length > 0 && !mayEdit && !isUnconfirmed && <Banner kind="neutral" message={t('lapsedHint')} />}
       {problem && <Banner kind="error" message={problem} />}
-      {custom.map(({ id, name, isPublic, monuments }, index) =>
+      {custom.map(({ id, name, ...list }, index) =>
         mayArrange && isArranging ? (
           <ArrangeRow
             key={id}
@@ -50,7 +54,7 @@ function CustomLists({ custom }: { custom: CustomList[] }): ReactElement {
             key={id}
             glyph={List}
             title={name}
-            detail={`${t('common:monuments', { count: monuments.length })} · ${t(isPublic ? 'public' : 'private')}`}
+            detail={`${words.progress(list.monuments)} · ${words.visibility(list)}`}
             onPress={opening(id)}
           />
         ),
@@ -68,34 +72,32 @@ function CustomLists({ custom }: { custom: CustomList[] }): ReactElement {
 
 export function ListsScreen(): ReactElement {
   const { t } = useTranslation(['lists', 'common']);
-  const { may, unlock } = useAccess();
-  const notableCount = useCatalogue().monuments.filter(({ notable }) => notable).length;
+  const { may } = useAccess();
+  const words = useListWords();
   const [isNaming, setNaming] = useState(false);
-  const stopNaming = (): void => setNaming(false);
+  const startNaming = useWithPremium('newList', 'customLists', () => setNaming(true));
+  const openPublicLists = useWithPremium('publicLists', 'publicLists', () => goTo(Route.PublicLists));
+
+  function openNewList(id: string): void {
+    setNaming(false);
+    goTo(Route.MonumentList, { id });
+  }
+
   return (
-    <Page
-      title={t('title')}
-      footer={
-        <Button
-          glyph={Plus}
-          label={t('create')}
-          onPress={() => unlock('customLists', () => setNaming(true))}
-        />
-      }
-    >
+    <Page title={t('title')} footer={<Button glyph={Plus} label={t('create')} onPress={startNaming} />}>
       <Loaded query={useOwnLists()}>
-        {({ favourites, custom }) => (
+        {({ favourites, notable, custom }) => (
           <>
             <LinkRow
               glyph={Heart}
               title={t('favourites')}
-              detail={t('common:monuments', { count: favourites.length })}
+              detail={words.progress(favourites)}
               onPress={opening(FAVOURITES_ID)}
             />
             <LinkRow
               glyph={Star}
               title={t('notable')}
-              detail={t('common:monuments', { count: notableCount })}
+              detail={words.progress(notable)}
               onPress={opening(NOTABLE_ID)}
             />
             <LinkRow
@@ -103,15 +105,15 @@ export function ListsScreen(): ReactElement {
               title={t('shared')}
               detail={t('sharedHint')}
               isLocked={!may('publicLists')}
-              onPress={() => unlock('publicLists', () => goTo(Route.PublicLists))}
+              onPress={openPublicLists}
             />
             <CustomLists custom={custom} />
           </>
         )}
       </Loaded>
       {isNaming && (
-        <Sheet title={t('create')} onClose={stopNaming}>
-          <ListNameForm onDone={stopNaming} />
+        <Sheet title={t('create')} onClose={() => setNaming(false)}>
+          <ListNameForm onDone={openNewList} />
         </Sheet>
       )}
     </Page>

@@ -1,44 +1,49 @@
 import { FAVOURITES_ID, NOTABLE_ID } from '@castles/core/models/list';
-import List from 'lucide-react-native/icons/list';
+import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
+import { ChipRow } from '@/components/ui/Chip';
 import { Page } from '@/components/ui/Page';
 import { Route } from '@/constants/routes';
-import type { ScreenProps } from '@/navigation/screenSpec';
-import { goBack, goTo } from '@/services/navigation/goTo';
-import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useOwnLists } from '@/data/lists/useLists';
-import { CustomListView } from '../sections/CustomListView';
+import { UnconfirmedPremium } from '@/features/billing/sections/UnconfirmedPremium';
+import type { ScreenProps } from '@/navigation/screenSpec';
+import { goTo } from '@/services/navigation/goTo';
+import { CommonTools } from '../sections/CommonTools';
+import { CustomListPage } from '../sections/CustomListPage';
 import { ListedMonuments } from '../sections/ListedMonuments';
+import { OfflineCard } from '../sections/OfflineCard';
+import { WithCustomList } from '../sections/WithCustomList';
 
-export function MonumentListScreen({ route }: ScreenProps<'MonumentList'>): ReactElement {
-  const { id } = route.params;
+function BuiltInListPage({ id }: { id: typeof FAVOURITES_ID | typeof NOTABLE_ID }): ReactElement {
   const { t } = useTranslation('lists');
-  const { monuments } = useCatalogue();
-  const lists = useOwnLists();
-  const custom = lists.data?.custom.find((list) => list.id === id);
-  const isBuiltIn = id === FAVOURITES_ID || id === NOTABLE_ID;
-
-  function contentFor({ favourites }: NonNullable<typeof lists.data>): ReactElement {
-    if (custom) return <CustomListView key={id} list={custom} onDeleted={goBack} />;
-    if (id === NOTABLE_ID) return <ListedMonuments monuments={monuments.filter(({ notable }) => notable)} />;
-    if (id === FAVOURITES_ID)
-      return <ListedMonuments monuments={favourites} emptyHint={t('emptyFavouritesHint')} />;
-    return (
-      <Notice glyph={List} title={t('gone')}>
-        <Button kind="secondary" label={t('title')} onPress={() => goTo(Route.Lists)} />
-      </Notice>
-    );
-  }
-
+  const empty = (
+    <Notice glyph={Heart} title={t('empty')} message={t('emptyFavouritesHint')}>
+      <Button kind="secondary" label={t('browse')} onPress={() => goTo(Route.List)} />
+    </Notice>
+  );
   return (
-    <Page isBare title={custom?.name ?? t(isBuiltIn ? id : 'title')}>
-      <Loaded place="bare" query={lists}>
-        {contentFor}
+    <Page isBare title={t(id)}>
+      <Loaded place="bare" query={useOwnLists()}>
+        {({ [id]: monuments }) => (
+          <ListedMonuments monuments={monuments} empty={empty}>
+            <UnconfirmedPremium />
+            <ChipRow>
+              <CommonTools id={id} name={t(id)} monuments={monuments} />
+            </ChipRow>
+            <OfflineCard id={id} monuments={monuments} />
+          </ListedMonuments>
+        )}
       </Loaded>
     </Page>
   );
+}
+
+export function MonumentListScreen({ route }: ScreenProps<'MonumentList'>): ReactElement {
+  const { id } = route.params;
+  if (id === FAVOURITES_ID || id === NOTABLE_ID) return <BuiltInListPage key={id} id={id} />;
+  return <WithCustomList id={id}>{(list) => <CustomListPage list={list} />}</WithCustomList>;
 }

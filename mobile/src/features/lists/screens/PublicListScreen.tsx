@@ -22,19 +22,20 @@ function SharedList({ id }: { id: string }): ReactElement {
         <ListedMonuments
           monuments={monumentsOf(monumentIds, catalogue)}
           caption={t('by', { name: ownerName })}
-        >
-          <View className="flex-row items-center">
-            <Heading kind="title" className="flex-1">
-              {name}
-            </Heading>
-            <ReportButton
-              kind="list"
-              id={id}
-              author={{ id: ownerId, displayName: ownerName }}
-              onGone={goBack}
-            />
-          </View>
-        </ListedMonuments>
+          heading={
+            <View className="flex-row items-center">
+              <Heading kind="title" className="flex-1">
+                {name}
+              </Heading>
+              <ReportButton
+                kind="list"
+                id={id}
+                author={{ id: ownerId, displayName: ownerName }}
+                onGone={goBack}
+              />
+            </View>
+          }
+        />
       )}
     </Loaded>
   );

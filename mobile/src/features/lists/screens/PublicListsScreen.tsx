@@ -8,17 +8,22 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Route } from '@/constants/routes';
 import { goTo } from '@/services/navigation/goTo';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
+import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { monumentsOf } from '@/data/lists/listsQuery';
+import { useListWords } from '../hooks/useListWords';
 import { usePublicLists } from '../hooks/usePublicLists';
 
 function PublicListRows(): ReactElement {
-  const { t } = useTranslation(['lists', 'common']);
+  const { t } = useTranslation('lists');
+  const catalogue = useCatalogue();
+  const words = useListWords();
   return (
     <PagedList
       pages={usePublicLists()}
       row={({ id, name, ownerName, monumentIds }) => (
         <LinkRow
           title={name}
-          detail={`${t('common:monuments', { count: monumentIds.length })} · ${t('by', { name: ownerName })}`}
+          detail={`${words.progress(monumentsOf(monumentIds, catalogue))} · ${t('by', { name: ownerName })}`}
           onPress={() => goTo(Route.PublicList, { id })}
         />
       )}

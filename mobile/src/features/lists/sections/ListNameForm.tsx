@@ -10,7 +10,7 @@ interface ListNameFormProps {
   /** Without one, the form makes a new list. */
   list?: CustomList;
   firstMonumentId?: string;
-  onDone: () => void;
+  onDone: (listId: string) => void;
 }
 
 export function ListNameForm({ list, firstMonumentId, onDone }: ListNameFormProps): ReactElement {
@@ -27,7 +27,11 @@ export function ListNameForm({ list, firstMonumentId, onDone }: ListNameFormProp
         submitLabel={list ? t('common:save') : t('createAction')}
         isBusy={isBusy}
         onSubmit={(name) =>
-          apply((lists) => (list ? lists.rename(list.id, name) : lists.create(name, firstMonumentId)), onDone)
+          apply((lists) =>
+            list
+              ? lists.rename(list.id, name).then(() => onDone(list.id))
+              : lists.create(name, firstMonumentId).then(onDone),
+          )
         }
       />
     </>

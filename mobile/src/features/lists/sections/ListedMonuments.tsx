@@ -1,61 +1,89 @@
 import type { Monument } from '@castles/core/models/monument';
-import Castle from 'lucide-react-native/icons/castle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice } from '@/components/feedback/Notice';
-import { Button } from '@/components/ui/Button';
+import { Bar } from '@/components/ui/Bar';
+import { Icon } from '@/components/ui/Icon';
 import { LongList } from '@/components/ui/LongList';
 import { MonumentRow } from '@/components/ui/MonumentRow';
 import { Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
-import { goTo } from '@/services/navigation/goTo';
 import { useVisited } from '@/data/visits/diary/useVisited';
+import { goTo } from '@/services/navigation/goTo';
+import { useListWords } from '../hooks/useListWords';
+import { Leg } from './Leg';
 
 interface ListedMonumentsProps {
   monuments: readonly Monument[];
-  /** Follows the count. */
+  heading?: ReactNode;
+  /** Below the bar of visited places. */
   caption?: string;
-  emptyHint?: string;
-  /** Above the rows. */
+  /** The list's tools. */
   children?: ReactNode;
+  empty?: ReactElement;
+  /** Its order is a way to travel, so the rows show the distances between them. */
+  isRoute?: boolean;
   /** In place of the rows that lead to Monument Detail. */
   row?: (monument: Monument, index: number) => ReactElement;
 }
 
-export function ListedMonuments({
-  monuments,
-  caption,
-  emptyHint,
-  children,
-  row,
-}: ListedMonumentsProps): ReactElement {
-  const { t } = useTranslation(['lists', 'common']);
+function Progress({ monuments }: Pick<ListedMonumentsProps, 'monuments'>): ReactElement {
+  const { t } = useTranslation('lists');
+  const words = useListWords();
+  const share = words.countVisited(monuments) / monuments.length;
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Words kind="heading">{words.progress(monuments)}</Words>
+        {share === 1 && (
+          <View className="flex-row items-center gap-1">
+            <Icon glyph={CircleCheck} size={18} color="success" />
+            <Words kind="label" tone="success">
+              {t('complete')}
+            </Words>
+          </View>
+        )}
+      </View>
+      <Bar share={share} />
+    </>
+  );
+}
+
+export function ListedMonuments(props: ListedMonumentsProps): ReactElement {
+  const { monuments, heading, caption, children, empty, isRoute, row } = props;
   const visited = useVisited();
   return (
     <LongList
       data={monuments}
       keyExtractor={({ id }) => id}
+      {...(isRoute && { ItemSeparatorComponent: null })}
       ListHeaderComponent={
-        <View className="gap-3 pb-2">
+        <View className="gap-3 pb-3">
+          {heading}
+          <View className="gap-1.5">
+            {monuments.length > 0 && <Progress monuments={monuments} />}
+            {caption ? (
+              <Words kind="meta" tone="muted">
+                {caption}
+              </Words>
+            ) : null}
+          </View>
           {children}
-          <Words kind="meta" tone="muted">
-            {[t('common:monuments', { count: monuments.length }), caption].filter(Boolean).join(' · ')}
-          </Words>
         </View>
       }
-      ListEmptyComponent={
-        <Notice glyph={Castle} title={t('empty')} message={emptyHint}>
-          <Button kind="secondary" label={t('browse')} onPress={() => goTo(Route.List)} />
-        </Notice>
-      }
+      ListEmptyComponent={empty}
       renderItem={({ item, index }) =>
         row?.(item, index) ?? (
-          <MonumentRow
-            monument={item}
-            isVisited={visited.has(item.id)}
-            onPress={() => goTo(Route.Monument, { id: item.id })}
-          />
+          <>
+            {isRoute && <Leg from={monuments[index - 1]} to={item} />}
+            <MonumentRow
+              hasThumbnail
+              monument={item}
+              isVisited={visited.has(item.id)}
+              onPress={() => goTo(Route.Monument, { id: item.id })}
+            />
+          </>
         )
       }
     />

@@ -18,10 +18,16 @@ export function BackgroundFacts({ detail }: { detail: MonumentDetail }): ReactEl
   const rows = [
     founded && {
       label: t('about.founded'),
-      value: t(`about.foundedIn.${founded.precision}`, { value: founded.value, decadeEnd: founded.value + 9 }),
+      value: t(`about.foundedIn.${founded.precision}`, {
+        value: founded.value,
+        decadeEnd: founded.value + 9,
+      }),
     },
     firstMention && { label: t('about.firstMention'), value: String(firstMention) },
-    visitors && { label: t('about.visitors', { year: visitors.year }), value: formats.number(visitors.count) },
+    visitors && {
+      label: t('about.visitors', { year: visitors.year }),
+      value: formats.number(visitors.count),
+    },
     access && { label: t('practical.access'), value: t(`practical.accessKind.${access}`) },
   ].flatMap((row) => row || []);
   const language = [formats.language, ...LANGUAGES].find((each) => articles?.[each]);

@@ -32,7 +32,9 @@ export function useLockedParts(monumentId: string, hasPremiumParts: boolean): Lo
 
   useEffect(() => {
     if (!wanted || !hasPremiumParts || !contentRef.current) return;
-    views.current.get(wanted)?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    views.current
+      .get(wanted)
+      ?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
     setWanted(undefined);
   }, [wanted, hasPremiumParts]);
 

@@ -24,19 +24,13 @@ import { AboutSection, GettingThereSection, PracticalSection } from '../sections
 /** The name has scrolled away once the page is this far past the photo. */
 const NAME_HEIGHT_PX = 40;
 
-interface LowerSectionsProps {
-  monument: Monument;
-  /** The notice above already says so, and the visitors' book would only repeat it. */
-  isServerOutOfReach: boolean;
-}
-
-const LowerSections = memo(function LowerSections({ monument, isServerOutOfReach }: LowerSectionsProps) {
+const LowerSections = memo(function LowerSections({ monument }: { monument: Monument }) {
   const monumentId = monument.id;
   return (
     <>
       <MonumentEvents monumentId={monumentId} />
       <OwnVisitsSection monumentId={monumentId} />
-      {!isServerOutOfReach && <GuestbookSection monumentId={monumentId} />}
+      <GuestbookSection monumentId={monumentId} />
       <Neighbours monument={monument} />
       <ReportMistake monumentId={monumentId} />
     </>
@@ -63,7 +57,9 @@ function MonumentPage({ monument, query }: { monument: Monument; query: DetailQu
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setNameInView(nativeEvent.contentOffset.y < nameY.current + NAME_HEIGHT_PX)}
+        onScroll={({ nativeEvent }) =>
+          setNameInView(nativeEvent.contentOffset.y < nameY.current + NAME_HEIGHT_PX)
+        }
       >
         <View ref={contentRef} collapsable={false}>
           <MonumentHeader
@@ -79,14 +75,18 @@ function MonumentPage({ monument, query }: { monument: Monument; query: DetailQu
             <DetailActions monument={monument} />
             <DetailStatus query={query} />
             {detail && (
-<>
-<AboutSection detail={detail} part={part('about')} isOfOtherLanguage={query.isOfOtherLanguage} />
+              <>
+                <AboutSection
+                  detail={detail}
+                  part={part('about')}
+                  isOfOtherLanguage={query.isOfOtherLanguage}
+                />
                 <GettingThereSection detail={detail} part={part('gettingThere')} />
                 <PracticalSection detail={detail} part={part('practical')} />
                 <PhotosSection detail={detail} />
               </>
             )}
-            {isWhole && <LowerSections monument={monument} isServerOutOfReach={Boolean(query.error)} />}
+            {isWhole && <LowerSections monument={monument} />}
           </View>
         </View>
       </ScrollView>

@@ -44,9 +44,7 @@ function MapAndList({ detail, firstSelectedId, status }: MapAndListProps): React
           {POI_KINDS.map((kind) => {
             const pois = detail.pois.filter((poi) => poi.kind === kind);
             if (pois.length === 0) {
-              return (
-                kind !== 'viewpoint' && <NothingFound key={kind} kind={kind} detail={detail} />
-              );
+              return kind !== 'viewpoint' && <NothingFound key={kind} kind={kind} detail={detail} />;
             }
             return (
               <Fragment key={kind}>

@@ -30,13 +30,7 @@ interface CreditedPhotoProps {
 }
 
 /** A photo with its author, source and licence below it. */
-export function CreditedPhoto({
-  photo,
-  alt,
-  frame,
-  onPress,
-  whenFailed,
-}: CreditedPhotoProps): ReactElement {
+export function CreditedPhoto({ photo, alt, frame, onPress, whenFailed }: CreditedPhotoProps): ReactElement {
   const { t } = useTranslation('monument');
   const localUri = useOfflinePhoto(photo.id);
   const failure = usePhotoFailure(photo.id);
@@ -75,8 +69,8 @@ export function CreditedPhoto({
         picture
       )}
       <View className={frame === 'header' ? 'px-4' : ''}>
-<CreditLine credit={photo} />
-</View>
+        <CreditLine credit={photo} />
+      </View>
     </View>
   );
 }

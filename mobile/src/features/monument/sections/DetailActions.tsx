@@ -28,8 +28,18 @@ export function DetailActions({ monument }: { monument: Monument }): ReactElemen
       <View className="flex-row flex-wrap gap-1.5">
         <ActionTile glyph={ExternalLink} label={t('mapsApp')} onPress={() => openInMaps(monument, name)} />
         <ActionTile glyph={MapIcon} label={t('showOnMap')} onPress={() => goTo(Route.Map, { show: id })} />
-        <ActionTile glyph={Heart} label={t('lists:favourite')} isOn={favourite.isFavourite} onPress={favourite.toggle} />
-        <ActionTile glyph={ListPlus} label={t('addToList')} isLocked={!may('customLists')} onPress={chooseLists} />
+        <ActionTile
+          glyph={Heart}
+          label={t('lists:favourite')}
+          isOn={favourite.isFavourite}
+          onPress={favourite.toggle}
+        />
+        <ActionTile
+          glyph={ListPlus}
+          label={t('addToList')}
+          isLocked={!may('customLists')}
+          onPress={chooseLists}
+        />
       </View>
       <FailureBanner error={favourite.error} />
       {isChoosing && <AddToListSheet monumentId={id} onClose={() => setChoosing(false)} />}

@@ -58,19 +58,19 @@ export function MonumentHeader(props: MonumentHeaderProps): ReactElement {
   return (
     <View>
       <View onLayout={({ nativeEvent }) => onNameLayout(nativeEvent.layout.height)}>
-{photo && isLicensed(photo) ? (
-        <CreditedPhoto
-          photo={photo}
-          frame="header"
-          alt={t('photos.alt', { name, number: 1, total: photoCount })}
-          onPress={() => goTo(Route.Gallery, { id })}
-          whenFailed={scene}
-        />
-      ) : (
-        scene
-      )}
-</View>
-<View className="px-4 pt-3">
+        {photo && isLicensed(photo) ? (
+          <CreditedPhoto
+            photo={photo}
+            frame="header"
+            alt={t('photos.alt', { name, number: 1, total: photoCount })}
+            onPress={() => goTo(Route.Gallery, { id })}
+            whenFailed={scene}
+          />
+        ) : (
+          scene
+        )}
+      </View>
+      <View className="px-4 pt-3">
         <Words kind="title">{name}</Words>
         <Words tone="muted" className="pb-2">
           {[...new Set(whereabouts)].filter(Boolean).join(' · ')}

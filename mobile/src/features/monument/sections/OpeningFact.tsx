@@ -22,7 +22,10 @@ function OpenNow({ monument }: Pick<MonumentDetail, 'monument'>): ReactElement {
   const words = useOpeningWords();
   const today = useToday();
   const { openingHours, access, website } = monument;
-  const facts = { openingHours: openingHours ?? undefined, isFreelyAccessible: access === 'free' || undefined };
+  const facts = {
+    openingHours: openingHours ?? undefined,
+    isFreelyAccessible: access === 'free' || undefined,
+  };
   const opening = monumentOpening(monument, facts, openingAt(useMinute()));
   const tone = TONES[opening.state];
   const fact = { symbol: <Icon glyph={Clock} color={tone} />, text: words.state(opening), tone };
@@ -39,7 +42,13 @@ function OpenNow({ monument }: Pick<MonumentDetail, 'monument'>): ReactElement {
 }
 
 /** Whether it is open now. Without Premium it offers the answer only where there is one. */
-export function OpeningFact({ detail, part }: { detail: MonumentDetail; part: LockedPart }): ReactElement | null {
+export function OpeningFact({
+  detail,
+  part,
+}: {
+  detail: MonumentDetail;
+  part: LockedPart;
+}): ReactElement | null {
   const { t } = useTranslation('monument');
   const isUnconfirmed = usePremiumUnconfirmed();
   if (detail.monument.retired) return null;

@@ -1,0 +1,120 @@
+import { nearestFirst } from '@castles/core/geo';
+import type { Monument } from '@castles/core/models/monument';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@/components/feedback/Banner';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { LongList } from '@/components/ui/LongList';
+import { MonumentRow } from '@/components/ui/MonumentRow';
+import { Page } from '@/components/ui/Page';
+import { SearchField } from '@/components/ui/SearchField';
+import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
+import type { CustomList } from '@/data/lists/useLists';
+import { useVisited } from '@/data/visits/diary/useVisited';
+import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
+import { useFilteredMonuments } from '@/features/catalogue/hooks/useFilteredMonuments';
+import { useSteadyPosition } from '@/features/catalogue/hooks/useSteadyPosition';
+import { FilterBar } from '@/features/catalogue/sections/FilterBar';
+import { FilterButton } from '@/features/catalogue/sections/FilterButton';
+import { PositionHint } from '@/features/catalogue/sections/PositionHint';
+
+import { useWayText } from '@/features/directions/hooks/useWayText';
+import type { ScreenProps } from '@/navigation/screenSpec';
+import { goBack } from '@/services/navigation/goTo';
+import { useListEditing } from '../hooks/useListEditing';
+import { WithCustomList } from '../sections/WithCustomList';
+
+/** Suggests the unvisited places around the user, or around the list's last place. A search looks at them all. */
+function PlacePicker({ list }: { list: CustomList }): ReactElement {
+  const { t } = useTranslation(['lists', 'catalogue']);
+  const wayText = useWayText();
+  const visited = useVisited();
+  const { apply, problem } = useListEditing();
+  const [query, setQuery] = useState('');
+  const [hidesVisited, setHidesVisited] = useState(true);
+  const [anchor, setAnchor] = useState<Monument>();
+  const position = useSteadyPosition();
+  const origin = anchor ?? position.origin;
+  const filtered = useFilteredMonuments().monuments;
+  const found = useMonumentSearch(query).monuments;
+  const isSearching = query.trim() !== '';
+
+  const suggested = useMemo(() => {
+    const wanted = hidesVisited ? filtered.filter(({ id }) => !visited.has(id)) : filtered;
+    return origin ? nearestFirst(wanted, origin).map(({ place }) => place) : wanted;
+  }, [filtered, hidesVisited, visited, origin]);
+  const held = new Set(list.monuments.map(({ id }) => id));
+  const offeredAnchor = anchor ?? list.monuments[list.monuments.length - 1];
+
+  const choices = (
+    <View className="gap-2 pb-3">
+      <ChipRow>
+        <Chip
+          role="checkbox"
+          label={t('catalogue:filter.unvisited')}
+          isOn={hidesVisited}
+          onPress={() => setHidesVisited(!hidesVisited)}
+        />
+        {offeredAnchor && (
+          <Chip
+            role="checkbox"
+            label={anchor ? t('add.near', { name: anchor.name }) : t('add.nearLast')}
+            isOn={anchor !== undefined}
+            onPress={() => setAnchor(anchor ? undefined : offeredAnchor)}
+          />
+        )}
+      </ChipRow>
+      <FilterBar />
+      {!anchor && <PositionHint position={position} />}
+    </View>
+  );
+
+  return (
+    <>
+      <View className="gap-2 px-4 pt-3">
+        <SearchField label={t('add.search')} value={query} onChange={setQuery} />
+        {problem && <Banner kind="error" message={problem} />}
+      </View>
+      <LongList
+        key={String(isSearching)}
+        data={isSearching ? found : suggested}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={isSearching ? null : choices}
+        ListEmptyComponent={<Notice glyph={SearchX} title={t('add.none')} message={t('add.noneHint')} />}
+        renderItem={({ item }) => (
+          <MonumentRow
+            monument={item}
+            isVisited={visited.has(item.id)}
+            aside={origin && origin !== item ? wayText(origin, item) : undefined}
+            isChecked={held.has(item.id)}
+            onPress={() => apply((lists) => lists.setHolds(list.id, item.id, !held.has(item.id)))}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+export function AddPlacesScreen({ route }: ScreenProps<'AddPlaces'>): ReactElement {
+  const { t } = useTranslation('lists');
+  return (
+    <WithCustomList id={route.params.id}>
+      {(list) => (
+        <Page
+          isBare
+          title={t('add.title')}
+          actions={<FilterButton look="icon" />}
+          footer={<Button label={t('add.done', { count: list.monuments.length })} onPress={goBack} />}
+        >
+          <PremiumOnly feature="customLists">
+            <PlacePicker list={list} />
+          </PremiumOnly>
+        </Page>
+      )}
+    </WithCustomList>
+  );
+}
