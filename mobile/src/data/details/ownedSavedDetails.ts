@@ -1,7 +1,9 @@
-import type { OwnedData } from '@/data/sync/recordKind';
+import type { RecordKind } from '@/data/sync/recordKind';
 
-export const ownedSavedDetails: OwnedData = {
+/** The copies of monuments, and the choice of lists to keep them for. Their photos go at the next update. */
+export const ownedSavedDetails: RecordKind = {
   async wipe(tx, owner) {
     await tx.run('DELETE FROM saved_details WHERE owner = ?', owner);
+    await tx.run('DELETE FROM offline_lists WHERE owner = ?', owner);
   },
 };

@@ -20,6 +20,7 @@ import { readAgain } from '@/services/query/readAgain';
 import type { Owner } from '@/data/session/owner';
 import { currentOwner } from '@/data/session/sessionStore';
 import { useCatalogueIndex } from '@/data/catalogue/catalogue.service';
+import { trustedNow } from '@/data/sync/trustedTime';
 import { type KeptList, type ListContents, LISTS_KEY, putList, readList, readLists } from './listStore';
 
 export class ListLimitError extends Error {
@@ -40,7 +41,7 @@ const withMonument = (list: OwnList, monumentId: string): OwnList =>
   addToList(list, monumentId, randomUUID().slice(-12));
 
 const madeWithPremium = (id: string, list: OwnList): OwnList =>
-  id === FAVOURITES_ID ? list : { ...list, editedAt: new Date().toISOString() };
+  id === FAVOURITES_ID ? list : { ...list, editedAt: trustedNow().toISOString() };
 
 function moved<Entry>(entries: readonly Entry[], from: number, to: number): Entry[] {
   const result = [...entries];
@@ -80,7 +81,7 @@ async function addList(tx: Sql, owner: Owner, name: string, monumentIds: readonl
   const others = await readCustomLists(tx, owner);
   if (others.length >= LIST_LIMITS.customLists) throw new ListLimitError('customLists');
   const id = randomUUID();
-  const named = renameList(EMPTY_LIST, tidyText(name, LIST_NAME_RULE), new Date());
+  const named = renameList(EMPTY_LIST, tidyText(name, LIST_NAME_RULE), trustedNow());
   const list = monumentIds.reduce(withMonument, { ...named, position: positionAfter(others) });
   await putList(tx, owner, id, madeWithPremium(id, list));
   return id;
@@ -132,12 +133,12 @@ export const listChanges = {
     change((tx, owner) => addList(tx, owner, name, firstMonumentId ? [firstMonumentId] : [])),
 
   rename: (id: string, name: string): Promise<void> =>
-    editList(id, (list) => fitToShow(renameList(list, name, new Date()))),
+    editList(id, (list) => fitToShow(renameList(list, name, trustedNow()))),
 
   publish: (id: string): Promise<void> =>
-    editList(id, (list) => fitToShow(setListPublic(list, true, new Date()))),
+    editList(id, (list) => fitToShow(setListPublic(list, true, trustedNow()))),
 
-  withdraw: (id: string): Promise<void> => changeList(id, (list) => setListPublic(list, false, new Date())),
+  withdraw: (id: string): Promise<void> => changeList(id, (list) => setListPublic(list, false, trustedNow())),
 
   delete: (id: string): Promise<void> => changeList(id, () => DELETED_LIST),
 

@@ -1,10 +1,13 @@
 import { EMPTY_LIST, mergeLists } from '@castles/core/lists/merge';
 import { FAVOURITES_ID } from '@castles/core/models/list';
-import type { OwnedData } from '@/data/sync/recordKind';
+import { countRows, type RecordKind } from '@/data/sync/recordKind';
 import { GUEST } from '@/data/session/owner';
 import { putList, readList } from './listStore';
+import { syncLists } from './syncLists.service';
 
-export const ownedLists: OwnedData = {
+export const ownedLists: RecordKind = {
+  exchange: syncLists,
+
   async adoptGuest(tx, owner) {
     const guests = await readList(tx, GUEST, FAVOURITES_ID);
     if (!guests) return;
@@ -13,9 +16,12 @@ export const ownedLists: OwnedData = {
     await tx.run('DELETE FROM lists WHERE owner = ?', GUEST);
   },
 
-  async countUnsent(db, owner) {
-    const unsent = await db.all('SELECT id FROM lists WHERE owner = ? AND version IS NULL', owner);
-    return unsent.length;
+  countUnsent: (db, owner) => countRows(db, 'lists', owner, 'version IS NULL'),
+
+  countFailed: (db, owner) => countRows(db, 'lists', owner, 'refusal IS NOT NULL'),
+
+  async retryFailed(tx, owner) {
+    await tx.run('UPDATE lists SET refusal = NULL WHERE owner = ?', owner);
   },
 
   async wipe(tx, owner) {

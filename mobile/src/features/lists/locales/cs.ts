@@ -55,6 +55,7 @@ export const cs = {
     shortened: 'Cesta je teď o {{saved}} kratší.',
     alreadyShortest: 'Kratší pořadí jsme nenašli.',
     tooLong: 'Trasa může mít nejvýš {{max}} míst.',
+    split: 'Pro každý výlet si vytvořte kratší seznam.',
     handOff: 'Tlačítka otevřou vaši navigaci.',
     monument: 'Památka',
     parking: 'Parkoviště',

@@ -54,6 +54,7 @@ export const en = {
     shortened: 'The way is now {{saved}} shorter.',
     alreadyShortest: 'No shorter order was found.',
     tooLong: 'A route takes at most {{max}} places.',
+    split: 'Make a shorter list for each trip.',
     handOff: 'The buttons open your maps app.',
     monument: 'Monument',
     parking: 'Car park',
