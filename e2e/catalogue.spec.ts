@@ -3,6 +3,7 @@ import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../core/test/places';
 import { expect, test } from './support/fixtures';
 import { button, moveTo, openTab, shownText } from './support/phone';
 import { signIn } from './support/signIn';
+import { openInApp, recordVisit } from './support/visits';
 
 /** The monument rows in view, from the top. The list recycles rows, so their order in the page means nothing. */
 async function rowLabels(page) {
@@ -127,4 +128,73 @@ test('acceptance check 10: filtered to ruins and sorted by distance, the List sh
   await expect(shownText(page, 'Nearest first · Ruin')).toBeVisible();
   await button(page, 'Clear the filter').click();
   await expect(shownText(page, `${STARTER_MONUMENTS.length.toLocaleString('en')} monuments`)).toBeVisible();
+});
+
+const tick = (page, name) => page.getByRole('checkbox', { name, exact: typeof name === 'string' }).click();
+
+test('one filter holds for List, Nearby and Map, and one tap clears it', async ({ newPhone }) => {
+  const page = await newPhone();
+  await signIn(page, { state: 'premium' });
+  await recordVisit(page, KARLSTEJN, { metres: 0 });
+  await openTab(page, 'List');
+  await button(page, 'Filter').click();
+  await tick(page, 'Not visited');
+  await tick(page, 'Notable');
+  const left = STARTER_MONUMENTS.filter(({ id, notable }) => notable && id !== KARLSTEJN.id);
+  await button(page, `Show ${left.length} monuments`).click();
+
+  await button(page, 'Nearby').click();
+  await expect(shownText(page, 'Not visited · Notable')).toBeVisible();
+  await expect.poll(() => rowNames(page, 2)).toEqual(nearest(left, KARLSTEJN, 2));
+  await openInApp(page, '/');
+  await button(page, 'Clear the filter').click();
+  await openInApp(page, '/list');
+  await expect(shownText(page, `${STARTER_MONUMENTS.length.toLocaleString('en')} monuments`)).toBeVisible();
+});
+
+test('hours and stations filter without a connection, and unknown hours are said to be unknown', async ({
+  newPhone,
+  server,
+}) => {
+  const page = await newPhone({ path: '/list' });
+  const { facts } = (await (await signIn(page, { state: 'premium' })).get('/trip-facts')).body;
+  const byTrain = facts.filter(({ stationM }) => stationM <= 2000);
+  const chooseStation = async () => {
+    await button(page, 'Filter').click();
+    await tick(page, /^Railway station within 2.km$/);
+    await button(page, `Show ${byTrain.length.toLocaleString('en')} monuments`).waitFor();
+  };
+  await chooseStation();
+  await server.api.put('/local/fault', { mode: 'offline' });
+  await page.reload();
+  await chooseStation();
+
+  await tick(page, 'Now');
+  await button(page, /^Show \d\d+ monuments$/).click();
+  await expect(shownText(page, /^Leaves out \d+ with unknown hours$/)).toBeVisible();
+  await expect.poll(async () => (await rowLabels(page))[0]).toMatch(/, ruin, .*Freely accessible/);
+  await button(page, 'Filter').click();
+  await tick(page, /^Also with unknown hours/);
+  await button(page, /^Show /).click();
+  await expect(shownText(page, 'Hours unknown').first()).toBeVisible();
+});
+
+test('"Nearest first" without permission has a button to allow it', async ({ newPhone }) => {
+  const page = await newPhone({ path: '/list' });
+  await signIn(page, { state: 'premium' });
+  await button(page, 'Filter').click();
+  await page.getByRole('radio', { name: 'Nearest first' }).click();
+  await button(page, /^Show /).click();
+  await expect(shownText(page, /^Sorted by name/)).toBeVisible();
+  await expect(button(page, /^(Allow location|Try again)$/)).toBeVisible();
+});
+
+test('nearby gives no distances from a fix that is hours old', async ({ newPhone }) => {
+  const page = await newPhone({ path: null, position: KARLSTEJN });
+  await page.clock.install();
+  await page.goto('/nearby');
+  await expect.poll(() => rowNames(page, 1)).toEqual(['Karlštejn']);
+  await page.evaluate(() => void (navigator.geolocation.watchPosition = () => 0));
+  await page.clock.fastForward('05:00:00');
+  await expect.poll(() => rowNames(page, 1)).toEqual([]);
 });

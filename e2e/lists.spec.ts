@@ -1,9 +1,10 @@
+import { STARTER_MONUMENTS } from '../core/test/places';
 import { putCustomList } from '../server/test/support/community';
 import { signedInClient } from '../server/test/support/apiClient';
 import { expect, test } from './support/fixtures';
 import { button, shownText } from './support/phone';
 import { signIn } from './support/signIn';
-import { openInApp } from './support/visits';
+import { openInApp, recordVisit } from './support/visits';
 
 const [KARLSTEJN, BOUZOV, LOKET] = ['Q266698', 'Q940492', 'Q1013039'];
 const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -77,12 +78,17 @@ test('Premium creates, fills, reorders, renames and publishes lists', async ({ n
   await openInApp(page, '/collections');
   await button(page, 'New list').click();
   await nameList(page, 'Winter', 'Create list');
+  await button(page, 'Add places').waitFor();
+  await button(page, 'Back').click();
   await button(page, 'Reorder').click();
   await button(page, 'Move Winter up').click();
   await button(page, 'Done').click();
-  await button(page, 'Summer, 2 monuments · Private').click();
+  await button(page, 'Summer, 0 of 2 visited · Private').click();
+  await button(page, 'More').click();
   await button(page, 'Edit').click();
-  await button(page, 'Move Bouzov up').click();
+  await button(page, /^Move Bouzov .* up$/).click();
+  await button(page, 'Done').click();
+  await button(page, 'More').click();
   await button(page, 'Rename').click();
   await nameList(page, 'Léto 🏰', 'Save');
   await button(page, 'Make public').click();
@@ -106,6 +112,7 @@ test('after a lapse a list can be read, made private and deleted, but not edited
   await signIn(page, { subject: client.subject });
   await button(page, /^Kept/).click();
   await expect(button(page, /^Loket/)).toBeVisible();
+  await button(page, 'More').click();
   await button(page, 'Rename, needs Premium').click();
   await expect(page).toHaveURL(/\/premium/);
   await button(page, 'Close').click();
@@ -122,7 +129,8 @@ test("Premium browses others' public lists, and reports one", async ({ newPhone 
   await signIn(page, { state: 'premium' });
   await button(page, /^Public lists/).click();
   await button(page, /^Sample castle tour/).click();
-  await expect(shownText(page, '6 monuments · By Sample Alena')).toBeVisible();
+  await expect(shownText(page, 'By Sample Alena')).toBeVisible();
+  await expect(shownText(page, '0 of 6 visited')).toBeVisible();
   await button(page, 'Report or block Sample Alena').click();
   await page.getByRole('radio', { name: 'Spam' }).click();
   await button(page, 'Send report').click();
@@ -149,4 +157,81 @@ test('closing a sheet asks before it loses a typed name', async ({ newPhone }) =
   await name.waitFor();
   await button(page, 'Close').click();
   await expect(name).toHaveCount(0);
+});
+
+async function phoneOnList(newPhone, server, description) {
+  const client = await signedInClient(server.url, { state: 'premium' });
+  const page = await newPhone({
+    path: `/collections/mine/${await putCustomList(client, 'Trip', description)}`,
+  });
+  await signIn(page, { subject: client.subject });
+  await button(page, 'More').click();
+  return { page, client };
+}
+
+test('"Make private" without a connection says that others still see the list', async ({
+  newPhone,
+  server,
+}) => {
+  const { page } = await phoneOnList(newPhone, server, { isPublic: true });
+  await page.context().setOffline(true);
+  await button(page, 'Make private').click();
+  await expect(shownText(page, /^Others can still see this list/)).toBeVisible();
+  await expect(shownText(page, 'Private')).toHaveCount(0);
+  await page.context().setOffline(false);
+  await expect(shownText(page, 'Private')).toBeVisible();
+});
+
+test('editing tells namesakes apart, and a removal can be undone', async ({ newPhone, server }) => {
+  const namesakes = STARTER_MONUMENTS.filter(({ name }) => name === 'Cimburk').map(({ id }) => id);
+  const monumentIds = [...namesakes, LOKET];
+  const { page, client } = await phoneOnList(newPhone, server, { monumentIds });
+  await button(page, 'Edit').click();
+  const removeButtons = button(page, /^Remove Cimburk/);
+  await expect(removeButtons).toHaveCount(2);
+  expect(new Set(await removeButtons.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel))).size).toBe(
+    2,
+  );
+
+  await removeButtons.first().click();
+  await expect.poll(async () => (await storedLists(client))[0]).toHaveLength(4);
+  await button(page, 'Undo').click();
+  await expect.poll(() => storedLists(client)).toEqual([['Trip', false, ...monumentIds]]);
+});
+
+test('"Add to list" shows the lists that arrive after it has opened', async ({ newPhone, server }) => {
+  const client = await signedInClient(server.url, { state: 'premium' });
+  await putCustomList(client, 'From my old phone');
+  const page = await newPhone({ path: `/monument/${LOKET}` });
+  let letListsThrough;
+  const isSheetOpen = new Promise((resolve) => (letListsThrough = resolve));
+  await page.route('**/me/lists', (route) => isSheetOpen.then(() => route.continue()));
+  await signIn(page, { subject: client.subject });
+  await button(page, 'Add to list').click();
+  await page.getByRole('textbox', { name: 'List name' }).waitFor();
+  letListsThrough();
+  await checkbox(page, 'From my old phone').click();
+  await expect.poll(() => storedLists(client)).toEqual([['From my old phone', false, KARLSTEJN, LOKET]]);
+});
+
+test('Notable counts the visited places', async ({ newPhone }) => {
+  const notable = STARTER_MONUMENTS.filter((monument) => monument.notable);
+  const page = await newPhone();
+  await recordVisit(
+    page,
+    notable.find(({ id }) => id === KARLSTEJN),
+  );
+  await openInApp(page, '/collections');
+  await button(page, `Notable monuments, 1 of ${notable.length} visited`).click();
+  await expect(shownText(page, `1 of ${notable.length} visited`)).toBeVisible();
+});
+
+test('after 24 hours offline, Lists gives the reason and no sales line', async ({ newPhone, server }) => {
+  const { page } = await phoneOnList(newPhone, server);
+  await server.api.put('/local/fault', { mode: 'offline' });
+  await page.clock.setSystemTime(Date.now() + 25 * 3_600_000);
+  await page.goto('/collections');
+  await expect(shownText(page, /24 hours/).first()).toBeVisible();
+  await expect(button(page, /^Trip/)).toBeVisible();
+  await expect(shownText(page, /Without Premium/)).toHaveCount(0);
 });

@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { MonthGrid } from '@/features/events/components/MonthGrid';
+import { MonthGrid } from '@/components/ui/MonthGrid';
 import { useToday } from '@/features/openingHours/hooks/useClock';
 import { useOpeningWords } from '@/features/openingHours/hooks/useOpeningWords';
 import { ChipGroup } from '../components/ChipGroup';
@@ -50,7 +50,6 @@ export function OpenChoice({ filter, unknownHoursCount, onChange }: OpenChoicePr
         <MonthGrid
           chosen={open && open !== 'now' ? open : today}
           today={today}
-          counts={undefined}
           onChoose={(day) => onChange({ open: day })}
         />
       )}
