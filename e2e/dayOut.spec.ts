@@ -24,6 +24,7 @@ const WORDS = {
     shorten: 'Shortest order',
     keep: /^Keep offline/,
     kept: 'Available offline',
+    here: 'You are here',
     record: /^Record visit/,
     recorded: 'Visit recorded',
     done: 'Done',
@@ -39,8 +40,9 @@ const WORDS = {
     shorten: 'Nejkratší pořadí',
     keep: /^Uložit offline/,
     kept: 'Dostupné offline',
-    record: /^Zaznamenat návštěvu/,
-    recorded: 'Návštěva zaznamenána',
+    here: 'Jste na místě',
+    record: /^Zapsat návštěvu/,
+    recorded: 'Návštěva zapsána',
     done: 'Hotovo',
     back: 'Zpět',
     complete: ['Navštíveno 3 z 3', 'Splněno'],
@@ -134,8 +136,7 @@ test.describe('on a real first install', () => {
         await moveTo(page, northOf(place, 20));
         await button(page, new RegExp(`^${place.name}, `)).click();
         await expect(shownText(page, stop.name).first()).toBeVisible();
-        await button(page, words.record).click();
-        await expect(page).toHaveURL(/\/record/);
+        await shownText(page, words.here).waitFor();
         await button(page, words.record).click();
         await expect(shownText(page, words.recorded)).toBeVisible();
         await button(page, words.done).click();

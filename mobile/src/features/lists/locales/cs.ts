@@ -77,6 +77,8 @@ export const cs = {
     missingPhotos_one: '{{count, number}} fotografii se nepodařilo uložit',
     missingPhotos_few: '{{count, number}} fotografie se nepodařilo uložit',
     missingPhotos_other: '{{count, number}} fotografií se nepodařilo uložit',
+    kB: '{{size}}\u00a0kB',
+    MB: '{{size}}\u00a0MB',
     until: 'Bez připojení platí Premium do {{time}}.',
     remove: 'Odebrat offline kopii',
   },

@@ -75,6 +75,8 @@ export const en = {
     partly: 'Saved places: {{done, number}} of {{total, number}}',
     missingPhotos_one: '{{count, number}} photo could not be saved',
     missingPhotos_other: '{{count, number}} photos could not be saved',
+    kB: '{{size}}\u00a0kB',
+    MB: '{{size}}\u00a0MB',
     until: 'Without a connection, Premium lasts until {{time}}.',
     remove: 'Remove the offline copy',
   },

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FailureBanner } from '@/components/feedback/Failure';
-import { Bar } from '@/components/ui/Bar';
+import { Bar } from '@/features/statistics/components/Bar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -63,7 +63,9 @@ export function OfflineCard({
       : t('offline.partly', { done: held.places, total: monuments.length }),
   }[state];
   const facts = [
-    formats.bytes(held.bytes),
+    held.bytes < 1e6
+      ? t('offline.kB', { size: Math.ceil(held.bytes / 1e3) })
+      : t('offline.MB', { size: formats.number(held.bytes / 1e6) }),
     held.missingPhotos > 0 && t('offline.missingPhotos', { count: held.missingPhotos }),
   ];
   return (

@@ -6,7 +6,6 @@ export const cs = {
   showOnMap: 'Na mapě',
   addToList: 'Do seznamu',
   fromHere: '{{way}} od vás',
-  here: 'Jste na místě',
   hoursLocked: 'Je dnes otevřeno?',
   checkWebsite: 'Podívejte se na oficiální web',
   neighbours: 'V sousedství',

@@ -6,7 +6,6 @@ export const en = {
   showOnMap: 'Show on map',
   addToList: 'Add to list',
   fromHere: '{{way}} of you',
-  here: 'You are here',
   hoursLocked: 'Is it open today?',
   checkWebsite: 'Check the official site',
   neighbours: 'Close by',

@@ -1,4 +1,3 @@
-import { CHECK_IN_LIMITS } from '@castles/core/checkIn';
 import { distanceM } from '@castles/core/geo';
 import { isLicensed } from '@castles/core/models/credit';
 import type { Monument } from '@castles/core/models/monument';
@@ -24,12 +23,8 @@ function WayFromHere({ monument }: { monument: Monument }): ReactElement | null 
   const { t } = useTranslation('monument');
   const wayText = useWayText();
   const { fix } = usePosition();
-  if (!fix) return null;
-  const metres = distanceM(fix, monument);
-  const accuracyM = fix.accuracyM ?? 0;
-  const isHere = Math.max(metres, accuracyM) <= CHECK_IN_LIMITS.accuracyM;
-  if (!isHere && accuracyM > metres) return null;
-  const text = isHere ? t('here') : t('fromHere', { way: wayText(fix, monument) });
+  if (!fix || distanceM(fix, monument) <= (fix.accuracyM ?? 0)) return null;
+  const text = t('fromHere', { way: wayText(fix, monument) });
   return <KeyFact symbol={<Icon glyph={Navigation} color="primary" />} text={text} />;
 }
 
