@@ -43,6 +43,7 @@ export default {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
+    usesAppleSignIn: true,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {

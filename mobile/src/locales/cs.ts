@@ -17,6 +17,7 @@ export const cs = {
   needsPremium: 'vyžaduje Premium',
   visited: 'Navštíveno',
   notable: 'Významná',
+  factsFrom: 'Údaje: {{author}}',
   tooLong: 'Zkraťte text na {{max}} znaků.',
   monuments_one: '{{count, number}} památka',
   monuments_few: '{{count, number}} památky',

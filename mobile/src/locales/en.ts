@@ -15,6 +15,7 @@ export const en = {
   needsPremium: 'needs Premium',
   visited: 'Visited',
   notable: 'Notable',
+  factsFrom: 'Facts from {{author}}',
   tooLong: 'Shorten this to {{max}} characters.',
   monuments_one: '{{count, number}} monument',
   monuments_other: '{{count, number}} monuments',

@@ -19,7 +19,9 @@ export function QuestionSheet(): ReactElement | null {
         label={question.confirmLabel}
         onPress={() => question.answer(true)}
       />
-      <Button kind="plain" label={question.cancelLabel ?? t('cancel')} onPress={decline} />
+      {question.cancelLabel !== null && (
+        <Button kind="plain" label={question.cancelLabel ?? t('cancel')} onPress={decline} />
+      )}
     </Sheet>
   );
 }

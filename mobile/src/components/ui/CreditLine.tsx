@@ -1,5 +1,6 @@
 import type { Credit } from '@castles/core/models/credit';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { openWebLink } from '@/services/links/openLink';
 import { Words } from './Words';
 
@@ -14,14 +15,20 @@ function CreditPart({ text, url }: { text: string; url?: string | null }): React
   );
 }
 
-/** Author, source and licence, linked where the credit has addresses. */
+/** Author, source and licence, linked where the credit has addresses. Bare facts have no licence. */
 export function CreditLine({ credit }: { credit: Credit }): ReactElement {
+  const { t } = useTranslation();
+  const { author, licence } = credit;
   return (
     <Words kind="meta" tone="muted">
-      {credit.author + DOT}
+      {(licence ? author : t('factsFrom', { author })) + DOT}
       <CreditPart text={credit.source} url={credit.sourceUrl} />
-      {DOT}
-      <CreditPart text={credit.licence} url={credit.licenceUrl} />
+      {licence ? (
+        <>
+          {DOT}
+          <CreditPart text={licence} url={credit.licenceUrl} />
+        </>
+      ) : null}
     </Words>
   );
 }

@@ -9,6 +9,8 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   isFilled?: boolean;
+  /** Makes it a switch, whose icon is filled while it is on. */
+  isChecked?: boolean;
   /** With a ground and a border of its own, for use over a map or a photo. */
   isFramed?: boolean;
   isDisabled?: boolean;
@@ -17,17 +19,18 @@ interface IconButtonProps {
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
-  const { label, onPress, isFramed, isDisabled, isRepeatable, ...icon } = props;
+  const { label, onPress, isFramed, isDisabled, isRepeatable, isChecked, ...icon } = props;
   return (
     <Tappable
-      role="button"
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-checked={isChecked}
       aria-label={label}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-control active:bg-well ${isFramed ? 'border border-line bg-ground' : ''} ${isDisabled ? 'opacity-30' : ''}`}
     >
-      <Icon size={22} {...icon} />
+      <Icon size={22} isFilled={isChecked} {...icon} />
     </Tappable>
   );
 }

@@ -4,7 +4,8 @@ export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null leaves the second button out, for news that needs no choice. */
+  cancelLabel?: string | null;
   isDestructive?: boolean;
 }
 

@@ -37,9 +37,9 @@ export function CameraButtons({ hasFix, isInviting, onZoom, onLocate }: CameraBu
     >
       {room >= ROOM_FOR.zoom && (
         <View className="rounded-control border border-line bg-ground">
-          <IconButton glyph={Plus} label={t('zoomIn')} onPress={() => onZoom(1)} />
+          <IconButton isRepeatable glyph={Plus} label={t('zoomIn')} onPress={() => onZoom(1)} />
           <View className="mx-2 h-px bg-line" />
-          <IconButton glyph={Minus} label={t('zoomOut')} onPress={() => onZoom(-1)} />
+          <IconButton isRepeatable glyph={Minus} label={t('zoomOut')} onPress={() => onZoom(-1)} />
         </View>
       )}
       {room >= ROOM_FOR.locate && locateButton}

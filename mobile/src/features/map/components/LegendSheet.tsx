@@ -1,4 +1,4 @@
-import { type Condition, CONDITIONS, MONUMENT_TYPES } from '@castles/core/models/monument';
+import { CONDITIONS, MONUMENT_TYPES } from '@castles/core/models/monument';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,9 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Heading, Words } from '@/components/ui/Words';
 import { ClusterBubble } from './ClusterBubble';
 
-const TWELVE_MONUMENTS = CONDITIONS.flatMap((condition) =>
-  Array<{ condition: Condition }>(4).fill({ condition }),
-);
+const SAMPLE_CLUSTER = { count: 12, visited: 3, accessible: 4, limited: 4, ruin: 4 };
 
 function LegendTitle({ text }: { text: string }): ReactElement {
   return (
@@ -67,11 +65,14 @@ export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement 
         </LegendRow>
       ))}
       <LegendTitle text={t('legend.others')} />
+      <LegendRow name={t('common:notable')} meaning={t('legend.notable')}>
+        <MonumentSymbol monument={{ type: 'castle', condition: 'accessible', notable: true }} size={48} />
+      </LegendRow>
       <LegendRow name={t('common:visited')} meaning={t('legend.visited')}>
         <MonumentSymbol monument={{ type: 'castle', condition: 'accessible' }} isVisited size={40} />
       </LegendRow>
       <LegendRow name={t('legend.cluster')} meaning={t('legend.clusterMeaning')}>
-        <ClusterBubble members={TWELVE_MONUMENTS} isSelected={false} />
+        <ClusterBubble tally={SAMPLE_CLUSTER} />
       </LegendRow>
     </Sheet>
   );

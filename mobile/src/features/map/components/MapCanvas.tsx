@@ -2,39 +2,24 @@ import { type ComponentType, type ReactElement, useEffect, useMemo, useRef, useS
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
-import { type MapStyleElement, type MapViewProps, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
-import type Supercluster from 'supercluster';
-import {
-  type ClusterIndex,
-  CLUSTERING,
-  type IndexEntry,
-  mountedArea,
-  positionOf,
-} from '../services/clusters';
-import { boundsOf, FLIGHT_MS, MAX_ZOOM, MIN_ZOOM } from '../services/viewport';
+import { type LatLng, type MapStyleElement, type MapViewProps, PROVIDER_GOOGLE } from 'react-native-maps';
+import { type Clusterer, type ClusterIndex, CLUSTERING, createClusterer } from '../services/clusters';
+import { FLIGHT_MS, MAX_ZOOM, MIN_ZOOM } from '../services/viewport';
 import type { MapCanvasProps, MapPoint } from '../types';
-import {
-  AreaContext,
-  ClusterMarker,
-  FixContext,
-  MarkerContext,
-  PointMarker,
-  PositionMarker,
-} from './google/GoogleMarkers';
+import { GoogleMarkers, MapContentsContext } from './google/GoogleMarkers';
 import { coordinateOf, regionOf, viewportOf } from './google/regions';
-import { useMarkerState } from './markerState';
+import { useMarkers } from './useMarkers';
 
-/** The library's own types lack the entries that it passes on, and the map's handle. */
+/** The library's own types lack the map's handle. */
 const ClusteredMap = ClusteredMapView as unknown as ComponentType<
-  Omit<MapViewProps, 'onRegionChangeComplete'> &
+  MapViewProps &
     typeof CLUSTERING & {
       ref: { current: MapView | null };
       superClusterRef: { current: ClusterIndex | null };
       clusteringEnabled: boolean;
       spiralEnabled: boolean;
       animationEnabled: boolean;
-      renderCluster(cluster: Supercluster.ClusterFeature<object>): ReactElement | null;
-      onRegionChangeComplete(region: Region, details: unknown, entries?: IndexEntry[]): void;
+      renderCluster(): null;
     }
 >;
 
@@ -42,6 +27,9 @@ const ClusteredMap = ClusteredMapView as unknown as ComponentType<
 const QUIET_STYLE: MapStyleElement[] = [
   { featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] },
 ];
+
+/** Gives the library a point to index. It draws nothing, since the library would reorder markers at each zoom. */
+const IndexedPoint = (_: { coordinate: LatLng }): null => null;
 
 function useScreenReader(): boolean {
   const [isOn, setIsOn] = useState(false);
@@ -55,25 +43,44 @@ function useScreenReader(): boolean {
 
 /** Google's map, clustered by react-native-map-clustering. */
 export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>): ReactElement {
-  const { label, size, start, flight, points, isStill, onOpenCluster, onPressGround, onGesture, onSettle } =
-    props;
+  const {
+    label,
+    size,
+    start,
+    flight,
+    points,
+    fix,
+    route,
+    tags,
+    isStill,
+    onPressGround,
+    onGesture,
+    onSettle,
+  } = props;
   const map = useRef<MapView>(null);
   const index = useRef<ClusterIndex>(null);
   const [initialRegion] = useState(() => regionOf(start, size));
-  const [area, setArea] = useState(() => onOpenCluster && boundsOf(start, size));
+  const [viewport, setViewport] = useState(start);
+  const [clusterer, setClusterer] = useState<Clusterer<Point>>();
   const [isReady, setIsReady] = useState(false);
+  const isClustered = Boolean(props.onOpenCluster);
   const hasScreenReader = useScreenReader();
-  const markerState = useMarkerState(props);
-  const markers = useMemo(() => ({ ...markerState, hasScreenReader }), [markerState, hasScreenReader]);
+  const markers = useMarkers(props, viewport, clusterer);
 
   // The library rebuilds its index for any new `children`, so this one array is all that it gets.
   const children = useMemo(
     () => [
-      ...points.map((point) => <PointMarker key={point.id} point={point} coordinate={coordinateOf(point)} />),
-      <PositionMarker key=":position" />,
+      ...points.map((point) => <IndexedPoint key={point.id} coordinate={coordinateOf(point)} />),
+      <GoogleMarkers key=":markers" />,
     ],
     [points],
   );
+
+  // The library's own effect has just built the index.
+  useEffect(() => {
+    const built = index.current;
+    if (built) setClusterer(() => createClusterer(points, () => built));
+  }, [points]);
 
   useEffect(() => {
     if (!flight || !isReady) return;
@@ -90,14 +97,10 @@ export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>):
       ref={map}
       superClusterRef={index}
       {...CLUSTERING}
-      clusteringEnabled={Boolean(onOpenCluster)}
+      clusteringEnabled={isClustered}
       spiralEnabled={false}
       animationEnabled={false}
-      renderCluster={(cluster) => {
-        const { cluster_id: id, point_count: count } = cluster.properties;
-        const marker = { id, ...positionOf(cluster) };
-        return index.current && <ClusterMarker key={`${id}:${count}`} index={index.current} {...marker} />;
-      }}
+      renderCluster={() => null}
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
@@ -117,10 +120,10 @@ export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>):
       // A marker's press bubbles up to here.
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPressGround?.()}
       onRegionChangeStart={(_region, details) => details.isGesture && onGesture?.()}
-      onRegionChangeComplete={(region, _details, entries) => {
-        const viewport = viewportOf(region, size);
-        if (entries) setArea(mountedArea(entries, viewport, size));
-        onSettle?.(viewport);
+      onRegionChangeComplete={(region) => {
+        const reached = viewportOf(region, size);
+        setViewport(reached);
+        onSettle?.(reached);
       }}
     >
       {children}
@@ -128,10 +131,8 @@ export function MapCanvas<Point extends MapPoint>(props: MapCanvasProps<Point>):
   );
 
   return (
-    <MarkerContext value={markers}>
-      <AreaContext value={area}>
-        <FixContext value={props.fix}>{clusteredMap}</FixContext>
-      </AreaContext>
-    </MarkerContext>
+    <MapContentsContext value={{ markers, fix, route, tags, zoom: viewport.zoom, hasScreenReader }}>
+      {clusteredMap}
+    </MapContentsContext>
   );
 }

@@ -1,17 +1,16 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Banner } from '@/components/feedback/Banner';
+import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
+import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 
 interface MapTopBarProps {
-  isOnline: boolean;
+  filterButton: ReactElement;
   /** Leaves out the chips, where a card needs the room. */
   isCompact: boolean;
   onSearch: () => void;
@@ -26,26 +25,29 @@ const ONE_OF_EACH = [
 ] as const;
 
 export const MapTopBar = memo(function MapTopBar(props: MapTopBarProps): ReactElement {
-  const { isOnline, isCompact, onSearch, onNearby, onLegend } = props;
+  const { filterButton, isCompact, onSearch, onNearby, onLegend } = props;
   const { t } = useTranslation('map');
   return (
-    <View pointerEvents="box-none" className="gap-2">
-      <Pressable
-        role="button"
-        onPress={() => onSearch()}
-        className="min-h-12 flex-row items-center gap-2 rounded-control border border-line bg-ground px-3 active:bg-well"
-      >
-        <Icon glyph={Search} color="quiet" />
-        <Words tone="quiet" numberOfLines={1} className="flex-1">
-          {t('search')}
-        </Words>
-      </Pressable>
+    <View pointerEvents="box-none" className="gap-2 pb-2">
+      <View pointerEvents="box-none" className="flex-row items-center gap-2">
+        <Tappable
+          role="button"
+          onPress={onSearch}
+          className="min-h-11 flex-1 flex-row items-center gap-2 rounded-control border border-line bg-ground px-3 active:bg-well"
+        >
+          <Icon glyph={Search} color="quiet" />
+          <Words tone="quiet" numberOfLines={1} className="flex-1">
+            {t('search')}
+          </Words>
+        </Tappable>
+        {filterButton}
+      </View>
       {!isCompact && (
         <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
           <Chip glyph={Navigation} label={t('nearby')} onPress={onNearby} />
-          <Pressable
+          <Tappable
             role="button"
-            onPress={() => onLegend()}
+            onPress={onLegend}
             className="min-h-11 flex-row items-center rounded-control border border-line bg-ground pl-2 pr-3 active:bg-well"
           >
             {ONE_OF_EACH.map((monument) => (
@@ -54,10 +56,9 @@ export const MapTopBar = memo(function MapTopBar(props: MapTopBarProps): ReactEl
             <Words kind="label" className="pl-1.5">
               {t('legend.title')}
             </Words>
-          </Pressable>
+          </Tappable>
         </View>
       )}
-      {!isOnline && <Banner kind="warning" glyph={CloudOff} message={t('offline')} />}
     </View>
   );
 });

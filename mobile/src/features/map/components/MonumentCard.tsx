@@ -1,9 +1,11 @@
 import { isLicensed } from '@castles/core/models/credit';
 import type { Monument } from '@castles/core/models/monument';
+import Heart from 'lucide-react-native/icons/heart';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { FailureBanner } from '@/components/feedback/Failure';
 import { Button } from '@/components/ui/Button';
 import { CreditLine } from '@/components/ui/CreditLine';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,22 +14,25 @@ import { MonumentSymbol } from '@/components/ui/MonumentSymbol';
 import { Heading, Words } from '@/components/ui/Words';
 import { useFormats } from '@/hooks/useFormats';
 import { useMonumentWords } from '@/hooks/useMonumentWords';
+import { usePhotoFailure } from '@/hooks/usePhotoFailure';
 
 interface MonumentCardProps {
   monument: Monument;
   distanceM: number | undefined;
-  lastVisitAt: string | undefined;
+  lastVisitDate: string | undefined;
+  favourite: { isFavourite: boolean; toggle: () => void; error: unknown };
   onOpen: () => void;
   onClose: () => void;
 }
 
 const CONDITION_TONES = { accessible: 'success', limited: 'warning', ruin: 'quiet' } as const;
 
-/** The selected monument. It shrinks to the room that it is given, and then scrolls. */
+/** The selected monument. It shrinks to the room that it is given, and then its text scrolls above its actions. */
 export function MonumentCard({
   monument,
   distanceM,
-  lastVisitAt,
+  lastVisitDate,
+  favourite,
   onOpen,
   onClose,
 }: MonumentCardProps): ReactElement {
@@ -35,28 +40,28 @@ export function MonumentCard({
   const words = useMonumentWords();
   const formats = useFormats();
   const { fontScale } = useWindowDimensions();
-  const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
   const { name, condition, cover } = monument;
-  const photo = cover && isLicensed(cover) && !hasPhotoFailed ? cover : null;
+  const { hasFailed, onError } = usePhotoFailure(cover?.id);
+  const photo = cover && isLicensed(cover) && !hasFailed ? cover : null;
   const facts = [
     distanceM !== undefined && t('card.away', { distance: formats.distance(distanceM) }),
-    lastVisitAt && t('card.lastVisit', { date: formats.date(lastVisitAt) }),
+    lastVisitDate && t('card.lastVisit', { date: lastVisitDate }),
   ].filter(Boolean);
 
   return (
     <View role="region" aria-label={name} className="shrink rounded-card border border-line bg-ground">
-      <ScrollView className="shrink grow-0" contentContainerClassName="gap-2 p-3">
-        <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+      <ScrollView tabIndex={0} className="shrink grow-0" contentContainerClassName="gap-2 px-3 pt-3">
+        <View className="flex-row flex-wrap-reverse gap-x-3 gap-y-2">
           <MonumentPhoto
             photo={photo}
             width={330}
-            fallback={<MonumentSymbol monument={monument} isVisited={Boolean(lastVisitAt)} size={52} />}
-            onError={() => setHasPhotoFailed(true)}
+            fallback={<MonumentSymbol monument={monument} isVisited={Boolean(lastVisitDate)} size={52} />}
+            onError={onError}
             className={`h-20 rounded-control ${photo ? 'w-24' : 'w-20'}`}
           />
-          {/* Large text moves it below the photo. */}
+          {/* Large text moves it above the photo. */}
           <View
-            className="flex-1 justify-center gap-0.5 pr-7 web:min-w-[min(9rem,100%)]"
+            className="flex-1 justify-center gap-0.5 pr-9 web:min-w-[min(9rem,100%)]"
             style={fontScale > 1 && { minWidth: Math.min(240, 144 * fontScale) }}
           >
             <Heading numberOfLines={3}>{name}</Heading>
@@ -64,9 +69,6 @@ export function MonumentCard({
               {words.summary(monument)}
             </Words>
             {facts.length > 0 && <Words kind="label">{facts.join(' · ')}</Words>}
-          </View>
-          <View className="absolute -right-2 -top-2">
-            <IconButton glyph={X} color="muted" label={t('common:close')} onPress={onClose} />
           </View>
         </View>
         {photo && <CreditLine credit={photo} />}
@@ -77,13 +79,28 @@ export function MonumentCard({
           >{`${t(`common:condition.${condition}`)}. `}</Words>
           {t(`common:conditionMeaning.${condition}`)}
         </Words>
+        <FailureBanner error={favourite.error} />
+      </ScrollView>
+      <View className="flex-row items-center gap-2 p-3 pt-2">
         <Button
+          className="flex-1"
           kind="tinted"
           label={t('card.details')}
           spokenLabel={t('card.detailsOf', { name })}
           onPress={onOpen}
         />
-      </ScrollView>
+        <IconButton
+          isFramed
+          glyph={Heart}
+          label={t('card.favourite')}
+          isChecked={favourite.isFavourite}
+          color={favourite.isFavourite ? 'danger' : 'ink'}
+          onPress={favourite.toggle}
+        />
+      </View>
+      <View className="absolute right-0.5 top-0.5 rounded-control bg-ground">
+        <IconButton glyph={X} color="muted" label={t('common:close')} onPress={onClose} />
+      </View>
     </View>
   );
 }

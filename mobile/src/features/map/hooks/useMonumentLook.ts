@@ -3,10 +3,10 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { symbolNameOf } from '@/components/ui/symbolArt';
 import { useMonumentWords } from '@/hooks/useMonumentWords';
-import type { PointLook } from '../types';
+import type { PointLook, VisitedIds } from '../types';
 
 /** How each monument looks on the map. The function stays the same until a visit or the language changes. */
-export function useMonumentLook(visited: ReadonlyMap<string, string>): (monument: Monument) => PointLook {
+export function useMonumentLook(visited: VisitedIds): (monument: Monument) => PointLook {
   const { t } = useTranslation();
   const words = useMonumentWords();
   return useCallback(

@@ -1,11 +1,12 @@
 import type { Monument } from '@castles/core/models/monument';
 import { type NavigationProp, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import type { RouteParams } from '@/constants/routes';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { aboveCard, intoCluster, zoomToSingleOut } from '../services/flights';
-import type { OpenedCluster, Size } from '../types';
+import { announce } from '@/services/feedback/announce';
+import { aboveCard, intoCluster, uncovering, zoomToSingleOut } from '../services/flights';
+import type { Band, Size } from '../types';
 import type { Camera } from './useCamera';
 
 export interface Selection {
@@ -13,7 +14,9 @@ export interface Selection {
   /** Monuments on one spot, while the user picks one. */
   choices: readonly Monument[] | undefined;
   select(monument: Monument): void;
-  openCluster(cluster: OpenedCluster<Monument>): void;
+  openCluster(group: readonly Monument[]): void;
+  /** Keeps the selected marker in the part of the map that nothing covers. */
+  keepWithin(free: Band): void;
   clear(): void;
 }
 
@@ -28,7 +31,7 @@ export function useSelection(camera: Camera, size: Size, showId: string | undefi
     setChoices(undefined);
     setSelectedId(monument.id);
     camera.flyTo(aboveCard(monument, zoom, size));
-    AccessibilityInfo.announceForAccessibility(monument.name);
+    announce(monument.name);
   }
 
   // The wish is taken back once it is met, so that the same monument can be asked for again.
@@ -50,14 +53,20 @@ export function useSelection(camera: Camera, size: Size, showId: string | undefi
     return () => listener.remove();
   }, [isCardInFront]);
 
+  const selected = selectedId === undefined ? undefined : byId(selectedId);
   return {
-    selected: selectedId === undefined ? undefined : byId(selectedId),
+    selected,
     choices,
     select: (monument) => select(monument),
-    openCluster({ members, splitZoom }) {
+    openCluster(group) {
       setSelectedId(undefined);
-      if (splitZoom === undefined) setChoices(members);
-      else camera.flyTo(intoCluster(members, splitZoom, size));
+      const closer = intoCluster(group, camera.current(), size);
+      if (closer) camera.flyTo(closer);
+      else setChoices(group);
+    },
+    keepWithin(free) {
+      const view = selected && uncovering(selected, free, camera.current(), size);
+      if (view) camera.flyTo(view);
     },
     clear() {
       setChoices(undefined);

@@ -1,8 +1,7 @@
-import { distanceM } from '@castles/core/geo';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '@/components/feedback/Banner';
 import { LocationNotice } from '@/components/feedback/LocationNotice';
 import { MonumentRow } from '@/components/ui/MonumentRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,20 +10,23 @@ import { Route } from '@/constants/routes';
 import { usePosition } from '@/hooks/usePosition';
 import { goTo } from '@/services/navigation/goTo';
 import { useConnection } from '@/services/network/connection';
-import { useCatalogue } from '@/data/catalogue/useCatalogue';
+import { useFilteredMonuments } from '@/features/catalogue/hooks/useFilteredMonuments';
+import { FilterBar } from '@/features/catalogue/sections/FilterBar';
+import { FilterButton } from '@/features/catalogue/sections/FilterButton';
 import { MapCheckIn } from '@/features/checkIn/sections/MapCheckIn';
 import { useVisited } from '@/data/visits/diary/useVisited';
 import { CameraButtons } from '../components/CameraButtons';
+import { IntroLine } from '../components/IntroLine';
 import { LegendSheet } from '../components/LegendSheet';
 import { MapCanvas } from '../components/MapCanvas';
-import { CREDIT_STRIP } from '../components/MapFrame';
+import { MapOverlay } from '../components/MapOverlay';
 import { MapTopBar } from '../components/MapTopBar';
-import { MonumentCard } from '../components/MonumentCard';
 import { useCamera } from '../hooks/useCamera';
 import { useLocateButton } from '../hooks/useLocateButton';
 import { useMonumentLook } from '../hooks/useMonumentLook';
 import { useSelection } from '../hooks/useSelection';
 import type { Size, Viewport } from '../types';
+import { SelectedCard } from './SelectedCard';
 
 interface MonumentMapProps {
   size: Size;
@@ -32,66 +34,67 @@ interface MonumentMapProps {
   showId: string | undefined;
 }
 
+const FILTER_BUTTON = <FilterButton look="framed" />;
 const openSearch = (): void => goTo(Route.Search);
 const openNearby = (): void => goTo(Route.Nearby);
 
 /** The map of all monuments, with what floats over it. */
 export function MonumentMap({ size, last, showId }: MonumentMapProps): ReactElement {
   const { t } = useTranslation('map');
-  const insets = useSafeAreaInsets();
-  const { monuments } = useCatalogue();
+  const { monuments, isOn: isFiltered } = useFilteredMonuments();
   const visited = useVisited();
   const lookOf = useMonumentLook(visited);
-  const isOnline = useConnection((connection) => connection.isOnline);
+  const { isOnline, hasNetwork } = useConnection();
   const position = usePosition();
   const { fix } = position;
   const camera = useCamera(size, last, fix);
   const locate = useLocateButton(position, camera);
-  const { selected, choices, select, openCluster, clear } = useSelection(camera, size, showId);
+  const { selected, choices, select, openCluster, keepWithin, clear } = useSelection(camera, size, showId);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
   const openLegend = useCallback(() => setIsLegendOpen(true), []);
+  const [isNew, setIsNew] = useState(last === null);
+  const hasIntro = isNew && !selected;
 
   return (
     <>
+      <Heading aria-level={1} className="absolute h-px w-px overflow-hidden text-transparent">
+        {t('title')}
+      </Heading>
       {/* The controls come first, so that a keyboard or screen reader meets them before a hundred markers. */}
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-3 z-10 gap-2"
-        style={{ top: insets.top + 12, bottom: CREDIT_STRIP }}
-      >
-        <Heading aria-level={1} className="absolute h-px w-px overflow-hidden text-transparent">
-          {t('title')}
-        </Heading>
-        <MapTopBar
-          isOnline={isOnline}
-          isCompact={Boolean(selected)}
-          onSearch={openSearch}
-          onNearby={openNearby}
-          onLegend={openLegend}
-        />
-        <View pointerEvents="box-none" className="flex-1 justify-end gap-2">
-          {selected ? (
-            <MonumentCard
-              key={selected.id}
-              monument={selected}
-              distanceM={fix && distanceM(fix, selected)}
-              lastVisitAt={visited.get(selected.id)}
-              onOpen={() => goTo(Route.Monument, { id: selected.id })}
-              onClose={clear}
-            />
-          ) : (
-            <CameraButtons
-              hasFix={Boolean(fix)}
-              isInviting={position.access === 'unasked'}
-              onZoom={camera.zoomBy}
-              onLocate={locate.press}
-            />
-          )}
-          <ScrollView className={`grow-0 ${selected ? 'max-h-[65%] shrink-0' : 'shrink'}`}>
-            <MapCheckIn fix={fix} preferredId={selected?.id} />
-          </ScrollView>
-        </View>
-      </View>
+      <MapOverlay
+        size={size}
+        topBar={
+          <MapTopBar
+            filterButton={FILTER_BUTTON}
+            isCompact={Boolean(selected)}
+            onSearch={openSearch}
+            onNearby={openNearby}
+            onLegend={openLegend}
+          />
+        }
+        notices={
+          (isFiltered || !isOnline || hasIntro) && (
+            <>
+              <FilterBar />
+              {!isOnline && (
+                <Banner kind="warning" glyph={CloudOff} message={t(hasNetwork ? 'noServer' : 'offline')} />
+              )}
+              {hasIntro && <IntroLine onDismiss={() => setIsNew(false)} />}
+            </>
+          )
+        }
+        buttons={
+          <CameraButtons
+            hasFix={Boolean(fix)}
+            isInviting={position.access === 'unasked'}
+            onZoom={camera.zoomBy}
+            onLocate={locate.press}
+          />
+        }
+        card={selected && <SelectedCard key={selected.id} monument={selected} user={fix} onClose={clear} />}
+        checkIn={<MapCheckIn fix={fix} preferredId={selected?.id} />}
+        onFreeBand={keepWithin}
+      />
 
       <MapCanvas
         label={t('label')}
@@ -100,7 +103,8 @@ export function MonumentMap({ size, last, showId }: MonumentMapProps): ReactElem
         flight={camera.flight}
         points={monuments}
         lookOf={lookOf}
-        selectedId={selected?.id}
+        visited={visited}
+        selected={selected}
         fix={fix}
         onSelect={select}
         onOpenCluster={openCluster}

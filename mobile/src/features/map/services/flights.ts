@@ -1,7 +1,19 @@
 import { distanceM, type Position } from '@castles/core/geo';
-import type { MapPoint, Size, Viewport } from '../types';
-import { CLUSTERING } from './clusters';
-import { fitted, metresPerPoint, shifted, withinZoomRange } from './viewport';
+import type { Band, MapPoint, Size, Viewport } from '../types';
+import { CLUSTERING, clusterRadiusAt } from './clusters';
+import { REACH } from './markerLayout';
+import {
+  boundsOf,
+  contains,
+  fitted,
+  MAX_ZOOM,
+  metresPerPoint,
+  pixelsApart,
+  project,
+  screenOf,
+  shifted,
+  withinZoomRange,
+} from './viewport';
 
 /** About 20 km across: the monuments of an afternoon. */
 const AROUND_USER_ZOOM = 11;
@@ -14,8 +26,22 @@ export function aroundUser({ lat, lon }: Position, from: Viewport): Viewport {
   return { lat, lon, zoom: Math.max(from.zoom, AROUND_USER_ZOOM) };
 }
 
-export function aboveCard({ lat, lon }: Position, zoom: number, size: Size): Viewport {
-  return shifted({ lat, lon, zoom }, 0, (0.5 - SELECTED_AT) * size.height);
+/** The view in which a place stands `top` points below the map's upper edge. */
+export function aboveCard(
+  { lat, lon }: Position,
+  zoom: number,
+  size: Size,
+  top = SELECTED_AT * size.height,
+): Viewport {
+  return shifted({ lat, lon, zoom }, 0, size.height / 2 - top);
+}
+
+/** The view that frees a selected marker from what covers it. One that is free, or out of sight, needs none. */
+export function uncovering(place: Position, free: Band, from: Viewport, size: Size): Viewport | undefined {
+  const { y } = screenOf(from, size)(project(place));
+  const isFree = y - REACH.selected >= free.top && y + REACH.selected <= free.bottom;
+  if (isFree || !contains(boundsOf(from, size), place)) return undefined;
+  return aboveCard(place, from.zoom, size, (free.top + free.bottom) / 2);
 }
 
 /** A zoom at which the point has left its cluster, if any can part it from its nearest neighbour. */
@@ -29,8 +55,13 @@ export function zoomToSingleOut(point: MapPoint, points: readonly MapPoint[]): n
   return withinZoomRange(Math.max(AROUND_MONUMENT_ZOOM, apart));
 }
 
-/** All of a cluster's members, and close enough for it to fall apart. */
-export function intoCluster(members: readonly Position[], splitZoom: number, size: Size): Viewport {
-  const fit = fitted(members, size, 56);
-  return { ...fit, zoom: Math.max(fit.zoom, splitZoom) };
+/** A view of the whole group, close enough for it to fall apart. A group on one spot has none. */
+export function intoCluster(group: readonly Position[], from: Viewport, size: Size): Viewport | undefined {
+  const fit = fitted(group, size, 56);
+  const isOnOneSpot = group.every(
+    (point) => pixelsApart(project(point), project(fit)) < clusterRadiusAt(MAX_ZOOM) / 2,
+  );
+  // A little past the step, which rounding could otherwise miss.
+  const nextStep = Math.floor(from.zoom) + 1.1;
+  return isOnOneSpot || nextStep > MAX_ZOOM ? undefined : { ...fit, zoom: Math.max(fit.zoom, nextStep) };
 }

@@ -26,6 +26,18 @@ function unproject({ x, y }: Pixel): Position {
   return { lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS, lon: (x - 0.5) * 360 };
 }
 
+export const pixelsApart = (a: Pixel, b: Pixel): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+
+/** How far apart two positions are on screen. */
+export const pointsApart = (a: Position, b: Position, zoom: number): number =>
+  pixelsApart(project(a), project(b)) * worldWidth(zoom);
+
+/** The middle of the straight line that the map draws between two positions. */
+export function halfway(a: Position, b: Position): Position {
+  const [from, to] = [project(a), project(b)];
+  return unproject({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
+}
+
 export function metresPerPoint({ lat, zoom }: Viewport): number {
   return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS)) / worldWidth(zoom);
 }
@@ -67,7 +79,7 @@ export function fitted(places: readonly Position[], size: Size, margin = 0): Vie
   const room = (side: number): number => Math.max(1, side - 2 * margin);
   const scale = Math.min(room(size.width) / (to.x - from.x), room(size.height) / (to.y - from.y));
   return {
-    ...unproject({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }),
+    ...halfway({ lat: north, lon: west }, { lat: south, lon: east }),
     zoom: withinZoomRange(Math.log2(scale / 256)),
   };
 }

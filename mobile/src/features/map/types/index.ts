@@ -13,6 +13,12 @@ export interface Size {
   height: number;
 }
 
+/** A strip across the map, in points from its upper edge. */
+export interface Band {
+  top: number;
+  bottom: number;
+}
+
 export interface Bounds {
   west: number;
   south: number;
@@ -23,6 +29,8 @@ export interface Bounds {
 export interface MapPoint extends Position {
   id: string;
   condition?: Condition;
+  notable?: boolean;
+  fame?: number;
 }
 
 export interface PointLook {
@@ -33,11 +41,13 @@ export interface PointLook {
   caption?: readonly string[];
 }
 
-export interface OpenedCluster<Point> {
-  members: readonly Point[];
-  /** The zoom from which it falls apart. Members on one spot have none. */
-  splitZoom: number | undefined;
+/** A few characters that stand on the map: a stop's number, a distance. */
+export interface MapTag extends Position {
+  text: string;
+  isStrong?: boolean;
 }
+
+export type VisitedIds = Pick<ReadonlySet<string>, 'has'>;
 
 /** What the phone's map and the browser's both take. */
 export interface MapCanvasProps<Point extends MapPoint> {
@@ -50,13 +60,18 @@ export interface MapCanvasProps<Point extends MapPoint> {
   /** A new array rebuilds the cluster index, so whatever changes more often belongs in `lookOf`. */
   points: readonly Point[];
   lookOf: (point: Point) => PointLook;
-  selectedId?: string;
+  visited?: VisitedIds;
+  /** It has a marker of its own at every zoom. */
+  selected?: Point;
   fix?: Fix;
+  /** Joined by straight lines. */
+  route?: readonly Position[];
+  tags?: readonly MapTag[];
   /** It cannot be moved, so a page can scroll over it. */
   isStill?: boolean;
   onSelect: (point: Point) => void;
   /** Without it nothing is clustered. */
-  onOpenCluster?: (cluster: OpenedCluster<Point>) => void;
+  onOpenCluster?: (group: readonly Point[]) => void;
   onPressGround?: () => void;
   /** The user has begun to move the map. */
   onGesture?: () => void;

@@ -1,33 +1,24 @@
 import type { Position } from '@castles/core/geo';
-import type { Fix } from '@castles/core/models/fix';
-import { CONDITIONS, REGIONS } from '@castles/core/models/monument';
+import { REGIONS } from '@castles/core/models/monument';
 import { BORDER, REGION_OUTLINES, type Ring } from '@castles/core/regionOutlines';
 import type { TFunction } from 'i18next';
-import { sizeOnMap } from '@/components/ui/symbolArt';
 import { colors, fonts } from '@/constants/theme';
 import type { Formats } from '@/services/i18n/formats';
-import {
-  boundsOf,
-  contains,
-  metresPerPoint,
-  type Pixel,
-  project,
-  screenOf,
-} from '@/features/map/services/viewport';
-import type { MapPoint, PointLook, Size, Viewport } from '@/features/map/types';
-import { ACCURACY_TINT, CONDITION_COLORS } from '../markerStyle';
+import { reachOf } from '@/features/map/services/markerLayout';
+import { metresPerPoint, type Pixel, project, screenOf } from '@/features/map/services/viewport';
+import type { MapCanvasProps, MapPoint, Size, Viewport } from '@/features/map/types';
+import { ACCURACY_TINT, ROUTE_LINE } from '../markerStyle';
+import type { Markers } from '../useMarkers';
 import { boxAround, type Name, type TypeStyle, writeNames } from './lettering';
 import { CITIES, NEIGHBOURS, REGION_LOOKS } from './placeNames';
+import { paintSpecks, type Specks } from './specks';
 
-export interface Scene {
+export interface Scene extends Pick<MapCanvasProps<MapPoint>, 'fix' | 'route' | 'tags'> {
   size: Size;
-  /** Every clustered point, to show where a cluster's members lie. */
-  specks: readonly MapPoint[];
-  markers: readonly { point: MapPoint; look: PointLook }[];
-  clusters: readonly Position[];
+  specks: Specks;
+  markers: Markers<MapPoint>;
   selectedId: string | undefined;
-  fix: Fix | undefined;
-  t: TFunction<'map'>;
+  t: TFunction<['map', 'common']>;
   formats: Formats;
 }
 
@@ -43,7 +34,8 @@ const LAND_TINTS = ['#F8F5E9', '#EBF2DF', '#F6EEDD', '#E5F0E6'] as const;
 const BOUNDARY = '#9BA58F';
 
 const TYPE = {
-  monument: { family: fonts.strong, size: 12.5, color: colors.ink },
+  notable: { family: fonts.heavy, size: 13.5, color: colors.ink },
+  monument: { family: fonts.strong, size: 12, color: colors.ink },
   note: { family: fonts.regular, size: 11, color: colors.quiet },
   city: { family: fonts.heavy, size: 13, color: colors.quiet },
   region: { family: fonts.strong, size: 10.5, color: '#5F6B52', spacing: 1.2 },
@@ -122,51 +114,58 @@ function paintGrid(brush: Brush): void {
   stroke(brush, grid, '#5F6B5214', 1);
 }
 
-function paintSpecks(brush: Brush): void {
-  const { viewport, size, specks, pixelOf } = brush;
-  const bounds = boundsOf(viewport, size);
-  const radius = Math.min(3, 0.9 + (viewport.zoom - 6) * 0.55);
-  // The accessible come last, so that they lie on top.
-  for (const condition of [...CONDITIONS].reverse()) {
-    for (const speck of specks) {
-      if (speck.condition === condition && contains(bounds, speck)) {
-        fillDisc(brush, pixelOf(speck), radius, `${CONDITION_COLORS[condition]}CC`);
-      }
-    }
-  }
+function paintRoute(brush: Brush): void {
+  const line = new Path2D();
+  for (const { x, y } of brush.route?.map(brush.pixelOf) ?? []) line.lineTo(x, y);
+  stroke(brush, line, ROUTE_LINE.color, ROUTE_LINE.width);
+}
+
+/** The selected place chooses its spot first, and then the best known. */
+function captionsOf({ viewport: { zoom }, markers, selectedId, route, pixelOf }: Brush): Name[] {
+  return [...markers.singles]
+    .filter(({ point }) => route || point.notable || zoom >= FROM_ZOOM.captions)
+    .sort((a, b) => b.level - a.level || (b.point.fame ?? 0) - (a.point.fame ?? 0))
+    .flatMap(({ point, look: { caption: [name, note] = [] } }) => {
+      if (!name) return [];
+      const lines: Name['lines'] = [{ text: name, style: point.notable ? TYPE.notable : TYPE.monument }];
+      if (note && !point.notable && zoom >= FROM_ZOOM.secondLines)
+        lines.push({ text: note, style: TYPE.note });
+      return { lines, at: pixelOf(point), clearance: reachOf(point, selectedId) + 1 };
+    });
 }
 
 function paintNames(brush: Brush): void {
-  const { context, size, viewport, markers, clusters, selectedId, pixelOf, t } = brush;
+  const { context, size, viewport, markers, selectedId, fix, tags = [], pixelOf, t } = brush;
   const { zoom } = viewport;
   const named = (text: string, style: TypeStyle, at: Position, clearance?: number): Name => ({
     lines: text.split('\n').map((line) => ({ text: line, style })),
     at: pixelOf(at),
     clearance,
   });
-  const reach = (point: MapPoint): number => (point.id === selectedId ? sizeOnMap('selection') / 2 : 21);
 
-  const captions = markers.flatMap(({ point, look: { caption = [] } }): Name[] => {
-    const lines = caption.slice(0, zoom < FROM_ZOOM.secondLines ? 1 : 2);
-    if (lines.length === 0 || zoom < FROM_ZOOM.captions) return [];
-    const styled = lines.map((text, line) => ({ text, style: line === 0 ? TYPE.monument : TYPE.note }));
-    return [{ lines: styled, at: pixelOf(point), clearance: reach(point) }];
-  });
   const cities = zoom < FROM_ZOOM.regionNames ? [] : CITIES.map((city) => named(city.name, TYPE.city, city));
   const regions = (zoom < FROM_ZOOM.regionNames ? [] : NAMED_LANDS).map((land) =>
-    named(land.name.toUpperCase().replace(' ', '\n'), TYPE.region, land),
+    named(
+      t(`common:region.${land.name}`)
+        .toUpperCase()
+        .replace(/ (?=\S+$)/, '\n'),
+      TYPE.region,
+      land,
+    ),
   );
   const countries = NEIGHBOURS.map((land) =>
     named(t(`country.${land.id}`).toUpperCase(), TYPE.country, land),
   );
 
   const symbols = [
-    ...markers.map(({ point }) => boxAround(pixelOf(point), 2 * reach(point) - 2)),
-    ...clusters.map((cluster) => boxAround(pixelOf(cluster), 40)),
+    ...markers.singles.map(({ point }) => boxAround(pixelOf(point), 2 * reachOf(point, selectedId))),
+    ...markers.clusters.map((cluster) => boxAround(pixelOf(cluster), 36)),
+    ...tags.map((tag) => boxAround(pixelOf(tag), 14 + 7 * tag.text.length, 20)),
+    ...(fix ? [boxAround(pixelOf(fix), 20)] : []),
     // The scale's corner.
     boxAround({ x: 0, y: size.height }, 210, 56),
   ];
-  writeNames(context, [...captions, ...cities, ...regions, ...countries], symbols);
+  writeNames(context, [...captionsOf(brush), ...cities, ...regions, ...countries], symbols);
 }
 
 function paintScale(brush: Brush): void {
@@ -193,7 +192,8 @@ export function paintGround(canvas: HTMLCanvasElement, viewport: Viewport, scene
 
   paintLand(brush);
   if (viewport.zoom >= FROM_ZOOM.grid) paintGrid(brush);
-  paintSpecks(brush);
+  paintSpecks(context, scene.specks, viewport, size);
+  paintRoute(brush);
   if (fix?.accuracyM)
     fillDisc(brush, brush.pixelOf(fix), fix.accuracyM / metresPerPoint(viewport), ACCURACY_TINT);
   paintNames(brush);
