@@ -3,10 +3,15 @@ import { get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { catalogueChangesSchema } from '@castles/core/api/catalogue';
+import { bundledCatalogue } from '@castles/core/bundledCatalogue';
 import starter from '@castles/core/data/starter-catalogue.json';
+import { distanceM } from '@castles/core/geo';
+import { isRailway } from '@castles/core/models/poi';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { monuments, photos } from '../src/db/schema/catalogue';
+import { surroundings } from '../src/db/schema/surroundings';
 import { seedCatalogue } from '../src/features/catalogue/seed';
+import { readStarter } from '../src/features/catalogue/starterFiles';
 import { openTestDatabase } from './support/testDatabase';
 import { startTestServer } from './support/testServer';
 
@@ -49,6 +54,42 @@ describe('the starter catalogue', () => {
     ).toEqual([]);
   });
 
+  test('is green for every ticketed place, and has the shape of a ruin where only ruins stand', () => {
+    const ticketed = new Set(
+      readStarter('details').flatMap(({ id, access }) => (access === 'ticketed' ? id : [])),
+    );
+    expect(ticketed.size).toBeGreaterThan(380);
+    expect(
+      starter.monuments.filter(({ id, condition }) => ticketed.has(id) && condition !== 'accessible'),
+    ).toEqual([]);
+    for (const name of ['Poděbrady', 'Roštejn', 'Vyšehrad', 'Terezín'])
+      expect(named(name), name).toMatchObject([{ condition: 'accessible' }]);
+    for (const name of ['Krásný Buk', 'Pomezí', 'Durana', 'Falkenštejn'])
+      expect(named(name), name).toContainEqual(expect.objectContaining({ type: 'ruin', condition: 'ruin' }));
+  });
+
+  test('retires what no longer stands, and merges a duplicate', () => {
+    const retired = Object.fromEntries(starter.retired.map(({ name, mergedInto }) => [name, mergedInto]));
+    expect(retired).toMatchObject({
+      'Králův dvůr': null,
+      'Hrádek na Zderaze': null,
+      Grohmann: named('Vrbno pod Pradědem')[0].id,
+    });
+  });
+
+  test('tells namesakes apart, and knows the better known one', () => {
+    const petrovice = named('Petrovice').filter(({ region }) => region === 'Středočeský kraj');
+    expect(petrovice.map(({ district }) => district).sort()).toEqual(['Benešov', 'Příbram', 'Rakovník']);
+    const [lodge, castle] = named('Karlštejn');
+    expect(castle.fame).toBeGreaterThan(lodge.fame + 50);
+    expect(named('Slavkov u Brna')).toMatchObject([{ aliases: ['Austerlitz'] }]);
+  });
+
+  test('is what the app’s packed copy unpacks to, and holds nothing Premium', () => {
+    expect(bundledCatalogue()).toEqual(starter);
+    expect(catalogueChangesSchema.parse(starter)).toEqual(starter);
+  });
+
   test('is seeded once by instances that start together, with a photo for each cover', async () => {
     const { db, close } = await openTestDatabase();
     await Promise.all([1, 2, 3].map(() => seedCatalogue(db)));
@@ -72,6 +113,25 @@ describe('GET /monuments', () => {
       monuments: [],
       retired: [],
     });
+  });
+
+  test('with no network, 95% have a stop and a station, and 85% a credited photo', async () => {
+    const { body: coverage } = await server.guest.get('/coverage');
+    expect(coverage).toMatchObject({
+      monuments: starter.monuments.length,
+      withPhoto: starter.monuments.filter(({ cover }) => cover?.author && cover.licence).length,
+      ...{ withDescription: 0, withGallery: 0, withOpeningHours: 0, withParking: 0, events: 0 },
+    });
+    expect(coverage.withPhoto / coverage.monuments).toBeGreaterThanOrEqual(0.85);
+    const places = new Map(
+      (await server.db.select().from(surroundings)).map((row) => [row.monumentId, row.pois]),
+    );
+    const withStation = starter.monuments.filter(({ id }) => places.get(id).some(isRailway));
+    const withBoth = withStation.filter(
+      (monument) => distanceM(monument, places.get(monument.id)[0]) <= 2500,
+    );
+    expect(coverage.withStation).toBe(withStation.length);
+    expect(withBoth.length / coverage.monuments).toBeGreaterThanOrEqual(0.95);
   });
 
   test.each(['unknown', '', '%00', "'%20or%201=1"])('the version "%s" gets everything', async (since) => {

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { commonsFileOf } from '../../src/curator/clients/commons';
 import { pageSchema } from '../../src/curator/clients/mediaWiki';
 import { introductionOf } from '../../src/curator/clients/wikipedia';
 import { monuments } from '../../src/db/schema/catalogue';
-import { STARTER_FILES } from '../../src/features/catalogue/starterFiles';
+import { BUNDLED_CATALOGUE_FILE, STARTER_FILES } from '../../src/features/catalogue/starterFiles';
 import { openTestDatabase } from '../support/testDatabase';
 import { curate, folderWith } from './support/curate';
 
@@ -19,9 +19,9 @@ afterAll(() => database.close());
 test('the facts give the committed starter, and what is dropped has its reason', async () => {
   const out = folderWith();
   const { lists } = await curate(database.db, ['starter', '--from', join(DATA, 'facts'), '--out', out.path]);
-  expect(readFileSync(join(out.path, 'starter-catalogue.json'), 'utf8')).toBe(
-    readFileSync(STARTER_FILES.catalogue, 'utf8'),
-  );
+  for (const file of [...Object.values(STARTER_FILES), BUNDLED_CATALOGUE_FILE]) {
+    expect(readFileSync(join(out.path, basename(file)), 'utf8'), file).toBe(readFileSync(file, 'utf8'));
+  }
   expect(lists['Dropped: a village']).toEqual(['Q1023814 Uherčice']);
   expect(lists['Dropped: town walls']).toContain('Q38146739 Městské opevnění (Tachov)');
   expect(lists['Dropped: vanished']).toContain('Q10721952 Ahníkov');
@@ -46,10 +46,10 @@ describe("OpenStreetMap's real castles", () => {
     expect(rows.filter(({ id, osmId }) => ids.has(id) && osmId).length).toBeGreaterThan(850);
     const osmIds = rows.flatMap(({ osmId }) => osmId ?? []);
     expect(new Set(osmIds).size).toBe(osmIds.length);
-    expect(rows.filter(({ retired }) => retired)).toEqual([]);
+    expect(rows.filter(({ retired }) => retired)).toEqual(seeded.filter(({ retired }) => retired));
   });
 
-  test('Vyšehrad is added, and no town palace or part of a castle', () => {
+  test('Vyšehrad is there once, and no town palace or part of a castle', () => {
     expect(named('Vyšehrad')).toMatchObject([
       { id: 'Q616334', region: 'Hlavní město Praha', municipality: 'Praha' },
     ]);

@@ -69,10 +69,22 @@ test('a correction retires a monument, and brings back one that a source retired
   expect(lists).toMatchObject({ Retired: ['Q266698 Karlštejn'], Restored: ['Q10712273 Adršpach'] });
 });
 
+test('a sheet in Windows-1250 keeps its accents', async () => {
+  await correct(
+    Buffer.from('id;name;aliases\nQ266698;Velk\xfd Karl\x9atejn;Hr\xe1dek u \xf8eky|\x8elut\xfd', 'latin1'),
+  );
+  const { name, aliases } = await rig.row(KARLSTEJN.id);
+  expect([name, ...aliases.slice(0, 2)]).toEqual(['Velký Karlštejn', 'Hrádek u řeky', 'Žlutý']);
+});
+
+test('a place that is corrected as closed no longer sells tickets', async () => {
+  await correct(`id,condition\n${KARLSTEJN.id},closed`);
+  expect(await rig.row(KARLSTEJN.id)).toMatchObject({ condition: 'ruin', access: null });
+});
+
 test('a bad row is named with its cause, and the old corrections stand', async () => {
   await correct(CZECH_EXCEL);
   const before = await rig.everything();
-  const windows1250 = Buffer.from('id;name\nQ266698;Karl\x9atejn', 'latin1');
   for (const [text, message] of [
     ['id;type\nQ508519;hrad\nQ266698;věž', 'row 3: type "věž" is not one of castle, chateau, ruin'],
     ['id;lat;lon\nQ266698;14,19;49,94', 'row 2: lat "14,19" is not between 48.5 and 51.1'],
@@ -85,7 +97,6 @@ test('a bad row is named with its cause, and the old corrections stand', async (
     ['id;hours;author\nQ266698;9–17;NPÚ', 'row 2: it names an author but no licence'],
     ['id;merged_into\nQ266698;Q508519\nQ508519;Q266698', 'form a circle: Q266698 → Q508519 → Q266698'],
     ['name;type\nKarlštejn;hrad', 'has no header row with the columns id'],
-    [windows1250, 'row 2: name is not UTF-8 text. Save the file as "CSV UTF-8".'],
   ]) {
     expect((await correct(text)).failures).toEqual([expect.stringContaining(message)]);
   }

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { placeSources, surroundings } from '../../src/db/schema/surroundings';
+import { detailFinder } from '../../src/features/monument/queries';
 import { curate, folderWith, startMockService } from '../curator/support/curate';
 import { startTestServer } from '../support/testServer';
 import { busStop, carPark, CASTLE, offset, overpassReply, withMetres } from './support';
@@ -100,6 +101,19 @@ describe('from files', () => {
     await importFiles({ 'new.json': overpassReply(later, '2026-06-01T00:00:00Z') });
     await importFiles({ 'old.json': overpassReply([open], '2024-01-01T00:00:00Z') });
     expect(await servedNames()).toEqual(['Open']);
+  });
+
+  test('a car park that is barred in winter is offered in July, and in January one that is open', async () => {
+    const seasonal = [100, 300, 500, 700].map((northM) =>
+      carPark(northM, 0, { name: 'Summer', 'access:conditional': 'no @ (Nov-Mar)' }),
+    );
+    await importFiles({ 'osm.json': overpassReply([...seasonal, carPark(900, 0, { name: 'All year' })]) });
+    async function offeredOn(day) {
+      const { pois } = await detailFinder({ db: server.db, now: () => new Date(day) }, 'en')(CASTLE.id);
+      return pois.map((poi) => poi.name);
+    }
+    expect(await offeredOn('2027-07-15')).toEqual(['Summer', 'Summer', 'Summer', 'All year']);
+    expect(await offeredOn('2027-01-15')).toEqual(['All year']);
   });
 
   test('it shows progress and coverage; a repeat and a dry run change nothing', async () => {

@@ -1,5 +1,5 @@
 import { distanceM } from '@castles/core/geo';
-import { POI_REACH_M, poiSchema } from '@castles/core/models/poi';
+import { isRailway, POI_REACH_M, poiSchema, STATION_REACH_M } from '@castles/core/models/poi';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { matchSurroundings } from '../../src/curator/surroundings/match';
@@ -200,6 +200,7 @@ describe('what counts as surveyed', () => {
 });
 
 test('whatever the map holds, the offer is short, valid, within reach, and not empty without cause', () => {
+  const reachOf = (place) => (isRailway(place) ? STATION_REACH_M : POI_REACH_M[place.kind]);
   const metres = fc.oneof(fc.integer({ min: -400, max: 400 }), fc.integer({ min: -6000, max: 6000 }));
   const tags = fc.record(
     {
@@ -216,14 +217,36 @@ test('whatever the map holds, the offer is short, valid, within reach, and not e
       const pois = offered(...elements);
       expect(pois.length).toBeLessThanOrEqual(11);
       expect(new Set(pois.map((poi) => poi.id)).size).toBe(pois.length);
-      for (const poi of pois) expect(poi.metres).toBeLessThanOrEqual(POI_REACH_M[poiSchema.parse(poi).kind]);
-      const inReach = osmSource(elements).places.filter(
-        (each) => distanceM(CASTLE, each) <= POI_REACH_M[each.kind],
-      );
+      for (const poi of pois) expect(poi.metres).toBeLessThanOrEqual(reachOf(poiSchema.parse(poi)));
+      const inReach = osmSource(elements).places.filter((each) => distanceM(CASTLE, each) <= reachOf(each));
       const kindsOf = (places) =>
         new Set(places.flatMap(({ kind, modes }) => (modes?.includes('train') ? [kind, 'train'] : kind)));
       expect(kindsOf(pois)).toEqual(kindsOf(inReach));
     }),
     { seed: 5, numRuns: 200 },
   );
+});
+
+test('a station is offered from up to 15 km, and a distant one does not count as a survey of stops', () => {
+  const match = (metres) => matchSurroundings([CASTLE], [osmSource([station(metres, 0)])])[0];
+  expect(match(14_900)).toMatchObject({
+    pois: [{ modes: ['train'] }],
+    stationDistanceM: 14_900,
+    surveyed: [],
+  });
+  expect(match(15_100)).toMatchObject({ pois: [], stationDistanceM: null });
+});
+
+test.each([
+  [{ 'access:conditional': 'no @ (Nov-Mar)' }, '24/7; Nov-Mar off'],
+  [
+    { 'motor_vehicle:conditional': 'private@Dec 15-Mar 15; no @ (Su; PH)' },
+    '24/7; Dec 15-Mar 15 off; Su off; PH off',
+  ],
+  [{ 'access:conditional': 'no @ (Nov-Mar)', opening_hours: '08:00-18:00' }, '08:00-18:00; Nov-Mar off'],
+  [{ 'access:conditional': 'yes @ (Apr-Oct)', access: 'no' }, 'Apr-Oct 00:00-24:00'],
+  [{ 'access:conditional': 'no @ (22:00-06:00)' }, '24/7; 22:00-06:00 off'],
+  [{ 'access:conditional': 'no @ (weight>3.5 AND Nov-Mar)', 'hgv:conditional': 'no @ (Su)' }, undefined],
+])('a car park with %j has the hours %s', (tags, hours) => {
+  expect(offered(carPark(100, 0, tags)).map((poi) => poi.openingHours)).toEqual([hours]);
 });

@@ -44,7 +44,9 @@ export function catalogueRig() {
   afterEach(async () => {
     Object.assign(rig.sources, { world: smallWorld(), interfere: () => undefined });
     rig.sources.requests.length = 0;
-    await rig.server.db.execute(sql`truncate monuments, catalogue_versions, curator_memory cascade`);
+    await rig.server.db.execute(
+      sql`truncate monuments, catalogue_versions, curator_memory, place_sources cascade`,
+    );
     await seedCatalogue(rig.server.db);
   });
   afterAll(() => Promise.all([rig.server.close(), rig.sources.close()]));

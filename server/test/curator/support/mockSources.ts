@@ -62,11 +62,13 @@ function wikipedia({ categories = {}, articles = {}, redirects = {} }, params, p
   const pages = titles.map((asked) => {
     const title = redirects[asked] ?? asked;
     if (!articles[title]) return { ns: 0, title, missing: true };
-    const { pageid, item, position, text, english, images = [] } = articles[title];
+    const { pageid, item, position, text, english, german, images = [] } = articles[title];
     const properties = {
       pageprops: item && { wikibase_item: item },
       coordinates: position && [{ ...position, primary: true, globe: 'earth' }],
-      langlinks: english && [{ lang: 'en', title: english }],
+      langlinks: Object.entries({ de: german, en: english }).flatMap(([lang, title]) =>
+        title ? { lang, title } : [],
+      ),
       pageimage: images[0]?.replaceAll(' ', '_'),
       images: ['Commons-logo.svg', ...images].map((name) => ({ ns: 6, title: `Soubor:${name}` })),
     };
@@ -97,10 +99,23 @@ function commons({ categories = {}, metadataOf }, params, url) {
   return { batchcomplete: true, query: { pages } };
 }
 
+/** A query for an area gets the places in it, and a private car park, so that no area is empty. */
+function overpass({ elements, places = [] }, { data }) {
+  if (!data.includes('amenity=parking')) return elements;
+  const [south, west, north, east] = areaOfQuery(data);
+  const inside = places.filter(({ lat, lon }) => lat > south && lat < north && lon > west && lon < east);
+  return [
+    ...inside,
+    { type: 'node', id: 0, lat: south, lon: west, tags: { amenity: 'parking', access: 'private' } },
+  ];
+}
+
+export const areaOfQuery = (query) => /\(([\d.,]+)\)/.exec(query)?.[1].split(',').map(Number);
+
 function answerFrom(world, { url, params }) {
   const [, source, part] = url.pathname.split('/');
   const { pageSize = 500 } = world;
-  if (source === 'overpass') return { elements: world.elements };
+  if (source === 'overpass') return { elements: overpass(world, params) };
   if (source === 'npu') return npuCsv(part.includes('NKP') ? world.national : world.protected);
   if (source === 'commons') return commons(world.commons, params, url);
   if (source === 'wikipedia') return wikipedia(world[part], params, pageSize);

@@ -121,6 +121,10 @@ export const smallWorld = () => ({
         'Video.webm',
       ],
     },
-    metadataOf: (name) => (name === 'Bez licence.jpg' ? { Artist: 'Někdo' } : FREE),
+    metadataOf(name) {
+      // The starter's photo of Karlštejn has been deleted.
+      if (name.startsWith('Burg Karlstein')) return undefined;
+      return name === 'Bez licence.jpg' ? { Artist: 'Někdo' } : FREE;
+    },
   },
 });
