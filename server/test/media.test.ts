@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { PHOTO_LIMITS } from '@castles/core/api/media';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { getVisitPhoto, PHOTO_LIMITS } from '@castles/core/api/media';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -61,6 +63,15 @@ describe('a photo', () => {
     expect(body.includes('Secret')).toBe(false);
   });
 
+  it('passes for a photo on the phone only if all of it arrives', async () => {
+    const owner = await visitor();
+    const id = randomUUID();
+    await owner.upload(id);
+    const { body } = await owner.get(`/media/${id}`);
+    const isAccepted = (bytes) => getVisitPhoto.reply.safeParse(bytes).success;
+    expect([body, body.subarray(0, -1), body.subarray(0, 0)].map(isAccepted)).toEqual([true, false, false]);
+  });
+
   it('belongs to its owner alone', async () => {
     const [owner, other] = [await visitor(), await visitor()];
     const id = randomUUID();
@@ -100,6 +111,12 @@ describe('an upload is refused', () => {
     ],
     ['JSON', async () => ({ photo: true }), 400, 'not_a_jpeg'],
     ['too many pixels', () => picture(5001, 5000).jpeg().toBuffer(), 413, 'too_large'],
+    [
+      'progressive and large',
+      () => picture(2001, 2000).jpeg({ progressive: true }).toBuffer(),
+      413,
+      'too_large',
+    ],
   ])('if it is %s', async (_, body, status, code) => {
     const owner = await visitor();
     expect(outcome(await owner.upload(randomUUID(), await body()))).toEqual([status, code]);
@@ -116,6 +133,31 @@ describe('an upload is refused', () => {
       body: Buffer.concat([jpeg, Buffer.alloc(PHOTO_LIMITS.bytes)]),
     });
     expect([reply.statusCode, reply.json().error.code]).toEqual([413, 'too_large']);
+  });
+
+  it('for a visit that does not exist, before it is decoded', async () => {
+    const owner = await visitor();
+    const undecodable = jpeg.subarray(0, 100);
+    const reply = await owner.put(`/media/${randomUUID()}?visitId=${randomUUID()}`, undecodable);
+    expect(outcome(reply)).toEqual([404, 'visit_not_found']);
+  });
+
+  it('while the account has too many under way, and no longer once those are cut off', async () => {
+    const owner = await visitor();
+    const headers = {
+      authorization: `Bearer ${owner.token}`,
+      'content-type': 'image/jpeg',
+      'content-length': 9999,
+    };
+    const stalled = Array.from({ length: PHOTO_LIMITS.uploadsAtOnce + 1 }, () =>
+      request(`${server.url}/media/${randomUUID()}?visitId=${owner.visit.id}`, { method: 'PUT', headers }),
+    );
+    for (const upload of stalled) upload.on('error', () => undefined).write(jpeg);
+    const [answer] = await Promise.any(stalled.map((upload) => once(upload, 'response')));
+    expect(answer.statusCode).toBe(429);
+    expect((await (await visitor()).upload()).status).toBe(200);
+    for (const upload of stalled) upload.destroy();
+    await expect.poll(async () => (await owner.upload()).status, { timeout: 10_000 }).toBe(200);
   });
 
   it('if its time cannot be stored', async () => {

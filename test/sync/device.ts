@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
+import { exchangeAlbum } from '@/data/photos/exchangeAlbum';
+import { attachPhotos, markPhotoDeleted, readPhotos } from '@/data/photos/photoStore';
+import { dropDisplaced, readDisplaced, takeBackDisplaced } from '@/data/visits/displacedStore';
 import { exchangeVisits } from '@/data/visits/exchangeVisits.service';
 import { ownedVisits } from '@/data/visits/ownedVisits';
 import { addVisit, deleteVisit, editVisit, readVisits } from '@/data/visits/visitStore';
@@ -8,6 +11,9 @@ import { migrateDatabase } from '@/services/database/migrate';
 import { sqlDatabase } from '@/services/database/sqlDatabase';
 import { GUEST } from '@/data/session/owner';
 import { sqliteDriver } from '../../mobile/test/support/sqliteDriver';
+import { picture } from '../../server/test/support/photos';
+
+const JPEG = picture(8, 8).jpeg().toBuffer();
 
 /** The app's own storage and sync code on real SQLite, with a clock, a network and a disk that a test can spoil. */
 export async function openDevice(url, { file, now = () => new Date() } = {}) {
@@ -32,15 +38,32 @@ export async function openDevice(url, { file, now = () => new Date() } = {}) {
     session = { owner, token, ended: new AbortController() };
   }
 
+  /** `send` takes the place of `fetch`. It ends when no call is under way, so that a test's steps do not overlap. */
+  function runPass(exchange, send = fetch) {
+    const underWay = [];
+    const track = (promise) => (underWay.push(promise), promise);
+    const { owner, token, ended } = session;
+    const plainCall = createCall(url, (...request) => track(send(...request)));
+    const call = (endpoint, request) => track(plainCall(endpoint, { token, ...request }));
+    return exchange({ db, owner, call, signal: ended.signal })
+      .catch((error) => ended.signal.aborted || Promise.reject(error))
+      .finally(() => Promise.allSettled(underWay));
+  }
+
   return {
     db,
+    write,
+    runPass,
     now,
     owner: () => session.owner,
     close: sqlite.closeAsync,
     crashAfter: (statements) => void (statementsLeft = statements),
     signOut: () => switchTo(GUEST, null),
-    async signIn({ user, token }) {
-      await db.transaction((tx) => ownedVisits.adoptGuest(tx, user.id));
+    async signIn(
+      { user, token },
+      adopt = (owner) => db.transaction((tx) => ownedVisits.adoptGuest(tx, owner)),
+    ) {
+      await adopt(user.id, db);
       switchTo(user.id, token);
     },
 
@@ -52,18 +75,18 @@ export async function openDevice(url, { file, now = () => new Date() } = {}) {
     edit: (id, note) => write((tx, owner) => editVisit(tx, owner, id, { note }, now())),
     remove: (id) => write((tx, owner) => deleteVisit(tx, owner, id, now())),
     diary: (owner = session.owner) => readVisits(db, owner, 'ORDER BY id'),
-
-    /** `send` takes the place of `fetch`. It ends when no call is under way, so that a test's steps do not overlap. */
-    sync({ send = fetch, pageSize } = {}) {
-      const calls = [];
-      const { owner, token, ended } = session;
-      const call = (endpoint, request) => {
-        calls.push(createCall(url, send)(endpoint, { ...request, token }));
-        return calls.at(-1);
-      };
-      const pass = exchangeVisits({ db, owner, call, signal: ended.signal }, { pageSize });
-      return pass.finally(() => Promise.allSettled(calls));
+    async addPhoto(visitId, id = randomUUID()) {
+      await write((tx, owner) => attachPhotos(tx, owner, visitId, [id], now()));
+      return id;
     },
+    removePhoto: (id) => write((tx, owner) => markPhotoDeleted(tx, owner, id)),
+    photos: () => readPhotos(db, session.owner, 'true'),
+    displaced: () => readDisplaced(db, session.owner),
+    takeBack: (displaced) => write((tx, owner) => takeBackDisplaced(tx, owner, displaced, now())),
+    drop: (displaced) => write((tx, owner) => dropDisplaced(tx, owner, displaced)),
+
+    sync: ({ send, pageSize } = {}) => runPass((run) => exchangeVisits(run, { pageSize }), send),
+    syncPhotos: (send?) => runPass((run) => exchangeAlbum(run, { read: () => JPEG }), send),
   };
 }
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../../core/test/places';
 import { putVisits, retryVisit } from '@/data/visits/visitStore';
@@ -104,20 +103,15 @@ describe('changes in flight', () => {
     ).toMatchObject([{ id: again }]);
   });
 
-  it('a photo added while its visit is being set aside as a duplicate keeps that visit', async () => {
+  it('a photo added while its visit is being merged as a duplicate moves to the visit that remains', async () => {
     const [account, other] = await signedIn();
-    await other.record(KARLSTEJN);
+    const kept = await other.record(KARLSTEJN);
     await other.sync();
     const phone = await deviceOf(account);
     const id = await phone.record(KARLSTEJN);
-    const addPhoto = () =>
-      phone.db.run(
-        `INSERT INTO visit_photos (owner, id, visit_id, added_at, upload_state) VALUES (?, ?, ?, '', 'pending')`,
-        ...[account.user.id, randomUUID(), id],
-      );
-    await phone.sync({ send: inFlight(once(addPhoto)) });
-    expect(idsOf(await serverDiary(account))).toContain(id);
-    expect(await phone.db.all('SELECT visit_id FROM visit_photos')).toEqual([{ visit_id: id }]);
+    await phone.sync({ send: inFlight(once(() => phone.addPhoto(id))) });
+    expect(idsOf(await serverDiary(account))).toEqual([kept]);
+    expect(await phone.photos()).toMatchObject([{ visitId: kept }]);
   });
 });
 

@@ -2,6 +2,7 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { passScheduler } from '@/data/sync/passScheduler';
 import { CallFailure } from '@/services/api/failure';
 import { createCall } from '@/services/api/transport';
+import { useErrorLog } from '@/services/errors/logError';
 import { getHealth } from '../../core/src/api/health';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -47,4 +48,28 @@ it('gives a call up after 10 s', async () => {
   expect(outcome).not.toHaveBeenCalled();
   await vi.advanceTimersByTimeAsync(1);
   expect(outcome).toHaveBeenCalledWith('timeout');
+});
+
+it('logs a programming error, and does not retry it until it is asked', async () => {
+  const pass = vi.fn(async () => Promise.reject(new TypeError('undefined is not a function')));
+  const request = passScheduler(pass, 'sync of visits');
+  void request();
+  await vi.advanceTimersByTimeAsync(600_000);
+  expect(pass).toHaveBeenCalledTimes(1);
+  expect(useErrorLog.getState().errors).toMatchObject([{ where: 'sync of visits' }]);
+  await request();
+  expect(pass).toHaveBeenCalledTimes(2);
+});
+
+it('does not wait out the backoff when asked, and then retries no more', async () => {
+  let isOnline = false;
+  const pass = vi.fn(async () => void (isOnline || (await Promise.reject(new CallFailure('unreachable')))));
+  const request = passScheduler(pass);
+  void request();
+  await vi.advanceTimersByTimeAsync(60_000);
+  isOnline = true;
+  pass.mockClear();
+  await request();
+  await vi.runAllTimersAsync();
+  expect(pass).toHaveBeenCalledTimes(1);
 });

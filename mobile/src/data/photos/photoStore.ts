@@ -21,20 +21,6 @@ export function readPhotos(
   );
 }
 
-export async function countPhotos(
-  db: Sql,
-  owner: Owner,
-  visitIds: string[],
-): Promise<Map<string, { photoCount: number; hasFailedPhoto: boolean }>> {
-  const rows = await db.all<{ id: string; photoCount: number; failed: number }>(
-    `SELECT visit_id AS id, count(*) AS photoCount, max(upload_state = 'failed') AS failed FROM visit_photos
-     WHERE owner = ? AND visit_id IN (SELECT value FROM json_each(?)) AND deleted = 0 GROUP BY visit_id`,
-    owner,
-    JSON.stringify(visitIds),
-  );
-  return new Map(rows.map(({ id, photoCount, failed }) => [id, { photoCount, hasFailedPhoto: failed > 0 }]));
-}
-
 export const fileNameOf = (photoId: string): string => `${photoId}.jpg`;
 
 /** Adds photos whose files are written, in their order, for as long as the visit exists and has room. */

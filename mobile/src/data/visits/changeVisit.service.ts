@@ -6,7 +6,7 @@ import { emitAppEvent } from '@/services/appEvents';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import type { Sql } from '@/services/database/sqlDatabase';
 import { storedNote } from './note';
-import { deleteVisit, editVisit, retryVisit, survivingVisitId } from './visitStore';
+import { editVisit, retryVisit, survivingVisitId } from './visitStore';
 
 /** Commits a change to the current user's diary; only then do the screens and sync hear of it. */
 export async function writeDiary<Result>(work: (tx: Sql, owner: Owner) => Promise<Result>): Promise<Result> {
@@ -23,9 +23,6 @@ export function saveNote(id: string, typed: string, noteWhenTypingBegan?: string
     editVisit(tx, owner, await survivingVisitId(tx, owner, id), change, trustedNow(), noteWhenTypingBegan),
   );
 }
-
-export const removeVisit = (id: string): Promise<void> =>
-  writeDiary((tx, owner) => deleteVisit(tx, owner, id, trustedNow()));
 
 /** Gives a visit and its photos another try. */
 export function sendVisitAgain(id: string): Promise<void> {

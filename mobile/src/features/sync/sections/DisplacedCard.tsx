@@ -58,7 +58,7 @@ export function DisplacedCard({ displaced }: { displaced: Displaced }): ReactEle
           <View>
             <Words kind="strong">{name}</Words>
             <Words kind="meta" tone="muted">
-              {formats.date(visit.visitedAt)}
+              {formats.visitDate(visit)}
             </Words>
           </View>
         )}
