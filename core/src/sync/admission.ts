@@ -49,7 +49,7 @@ export interface AdmissionFacts {
   wasEntitled(instant: Date): boolean;
 }
 
-function fixProblem({ lat, lon, accuracyM }: Visit, monument: Position): RejectionCode | null {
+export function fixProblem({ lat, lon, accuracyM }: Visit, monument: Position): RejectionCode | null {
   if (lat == null || lon == null || (accuracyM ?? 0) > CHECK_IN_LIMITS.accuracyM) return 'missing_fix';
   return distanceM({ lat, lon }, monument) > FIX_SLACK_M ? 'too_far' : null;
 }

@@ -88,7 +88,8 @@ function unwritten(version: Visit): StoredVisit {
 /** What is stored in place of `held`; that same object if nothing changes. */
 function successorOf(sent: SentVisit, held: StoredVisit, isFuture: boolean, facts: MergeFacts): StoredVisit {
   const isDuplicate = held.duplicate && held.dayKey !== null;
-  const rival = { ...held, history: historyOf(held), deleted: held.deleted && !isDuplicate };
+  const stated = mapFields(held, ({ name }) => held[name] ?? null);
+  const rival = { ...stated, history: historyOf(held), deleted: held.deleted && !isDuplicate };
   const told = sent.history ? sent : withImpliedHistory(sent, rival, facts.seenSeq, isFuture);
   if (!told) return held;
   const clamped = knowsOf(rival, ownEditOf(told)) ? held.updatedAt : stampAfter(held.updatedAt, facts.now);

@@ -2,6 +2,7 @@ import { ownedSavedDetails } from '@/data/details/ownedSavedDetails';
 import { ownedDrafts } from '@/data/drafts/ownedDrafts';
 import { ownedLists } from '@/data/lists/ownedLists';
 import { syncLists } from '@/data/lists/syncLists.service';
+import { mistakeRecords } from '@/data/mistakes/mistakeRecords';
 import { ownedVisitPhotos } from '@/data/photos/ownedVisitPhotos';
 import { ownedPurchases } from '@/data/plan/ownedPurchases';
 import { ownedRecentPlaces } from '@/data/recentPlaces/recentPlaceStore';
@@ -17,6 +18,7 @@ export const RECORD_KINDS: Readonly<Record<string, RecordKind>> = {
   visits: ownedVisits,
   photos: ownedVisitPhotos,
   lists: { exchange: syncLists, ...ownedLists },
+  mistakes: mistakeRecords,
   drafts: ownedDrafts,
   recentPlaces: ownedRecentPlaces,
   savedDetails: ownedSavedDetails,
