@@ -8,4 +8,10 @@ export interface ByteSource {
   read(offset: number, length: number): Promise<Bytes>;
 }
 
+/** A temporary copy of a file that the user chose. */
+export interface ChosenFile extends ByteSource {
+  uri: string;
+  release(): void;
+}
+
 export type ByteSink = (bytes: Bytes) => void;

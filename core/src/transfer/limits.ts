@@ -10,4 +10,6 @@ export const TRANSFER_LIMITS = {
   /** An archive's diary.json, or all the parts of a workbook. */
   unpackedBytes: 50 * MEGABYTE,
   zipEntries: 20_000,
+  /** The visits and lists of an archive. */
+  archivedRecords: 100_000,
 } as const;

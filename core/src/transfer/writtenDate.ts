@@ -126,6 +126,13 @@ export function readWrittenDate(
   };
 }
 
+/** Whether a text is meant as a visit's date, even if it names no real day. A price or a year of founding is not. */
+export function isDateLike(text: string): boolean {
+  if (text.length > MAX_LENGTH || !/\d\d/.test(text)) return false;
+  const parts = partsOf(text.trim().replace(TIME, ''), 'dayFirst');
+  return typeof parts !== 'string' && /^(?:19|20)?\d\d$/.test(parts.year);
+}
+
 /** The order that a column's dates with slashes prove, as 25/6/2005 does; undefined if none does, or both. */
 export function dayOrderOf(texts: readonly string[]): DayOrder | undefined {
   const proven = new Set<DayOrder>();

@@ -1,0 +1,126 @@
+import { PHOTO_LIMITS } from '../../api/media';
+import { type Catalogue, placeIdOf } from '../../catalogue';
+import { manualDateProblem } from '../../manualVisit';
+import type { Visit } from '../../models/visit';
+import { latestBelievable, refusalOf } from '../../sync/admission';
+import { utcStamp } from '../../sync/versions';
+import { hasHour, periodOf } from '../../visitDate';
+import type { ArchivedDiary, ArchivedList, ArchivedVisit } from './format';
+import { type ListPlan, planLists } from './planLists';
+
+/** What the phone holds for the user who restores. */
+export interface HeldDiary {
+  visits: readonly Visit[];
+  deletedVisitIds: ReadonlySet<string>;
+  photoIdsByVisit: ReadonlyMap<string, readonly string[]>;
+  lists: readonly ArchivedList[];
+}
+
+export interface RestoreFacts {
+  catalogue: Catalogue;
+  now: Date;
+  hasPremium: boolean;
+  newId(): string;
+}
+
+export interface RestorePlan extends ListPlan {
+  visits: Visit[];
+  photos: { visitId: string; id: string; archivedId: string }[];
+  visitsInDiary: number;
+  lockedVisits: number;
+  lockedPhotos: number;
+  refused: { row: number; name: string; reason: 'unknownMonument' | 'future' | 'tooEarly' }[];
+}
+
+/** Anyone can write an archive, so a GPS visit stays one only if the server would take its fix. */
+function admit(
+  archived: ArchivedVisit,
+  { catalogue, now }: RestoreFacts,
+): Visit | RestorePlan['refused'][0]['reason'] {
+  const { monumentName, photoIds, ...fields } = archived;
+  const monument = catalogue.byId(fields.monumentId);
+  if (!monument) return 'unknownMonument';
+  const problem = manualDateProblem(fields.visitedAt, latestBelievable(now));
+  if (problem) return problem;
+
+  // The old stamps stay, so that an edit or a deletion made since the export still wins on the server.
+  const stamp = (time: string): string => utcStamp(manualDateProblem(time, now) ? now : time);
+  const stamps = { createdAt: stamp(fields.createdAt), updatedAt: stamp(fields.updatedAt) };
+  const visit: Visit = { ...fields, ...stamps, visitedAt: utcStamp(fields.visitedAt), deleted: false };
+  const facts = { now, monuments: new Map([[visit.monumentId, monument]]), wasEntitled: () => true };
+  const isProven = visit.method === 'gps' && hasHour(visit) && !refusalOf(visit, undefined, facts);
+  return isProven ? visit : { ...visit, method: 'manual', lat: null, lon: null, accuracyM: null };
+}
+
+/** Finds the diary's own copy of a visit: by its id, or else by what it records. */
+function twinFinder(held: HeldDiary, archive: ArchivedDiary, catalogue: Catalogue) {
+  const keyOf = (visit: Visit): string =>
+    `${placeIdOf(catalogue, visit.monumentId)} ${periodOf(visit)} ${visit.method === 'gps' || visit.visitedAt}`;
+  const ids = new Set(held.visits.map(({ id }) => id));
+  const archivedIds = new Set(archive.visits.map(({ id }) => id));
+  const idsByKey = new Map<string, string[]>();
+  function file(visit: Visit): void {
+    ids.add(visit.id);
+    if (visit.method === 'manual' && archivedIds.has(visit.id)) return;
+    const key = keyOf(visit);
+    if (!idsByKey.get(key)?.push(visit.id)) idsByKey.set(key, [visit.id]);
+  }
+  held.visits.forEach(file);
+
+  return {
+    /** A place has one GPS visit a day, while each manual visit stands for one of its like. */
+    twinOf(visit: Visit): string | undefined {
+      if (ids.has(visit.id)) return visit.id;
+      const alike = idsByKey.get(keyOf(visit));
+      return visit.method === 'gps' ? alike?.[0] : alike?.shift();
+    },
+    add: (visit: Visit): void => (visit.method === 'gps' ? file(visit) : void ids.add(visit.id)),
+  };
+}
+
+/** What an archive would add to a diary. It never changes or removes anything, so restoring again is safe. */
+export function planRestore(archive: ArchivedDiary, held: HeldDiary, facts: RestoreFacts): RestorePlan {
+  const plan: RestorePlan = {
+    ...planLists(archive.lists, held.lists, facts),
+    ...{ visits: [], photos: [], refused: [], visitsInDiary: 0, lockedVisits: 0, lockedPhotos: 0 },
+  };
+  const diary = twinFinder(held, archive, facts.catalogue);
+  const knownPhotos = new Set([...held.photoIdsByVisit.values()].flat());
+  const photoCounts = new Map([...held.photoIdsByVisit].map(([visitId, ids]) => [visitId, ids.length]));
+
+  function planPhotos({ id, photoIds }: ArchivedVisit, visitId: string): void {
+    // Under another id a visit's photos have other ids too, and cannot be told from those it has.
+    if (visitId !== id && held.photoIdsByVisit.has(visitId)) return;
+    for (const archivedId of photoIds) {
+      const count = photoCounts.get(visitId) ?? 0;
+      if (knownPhotos.has(archivedId) || count >= PHOTO_LIMITS.perVisit) continue;
+      knownPhotos.add(archivedId);
+      photoCounts.set(visitId, count + 1);
+      if (!facts.hasPremium) plan.lockedPhotos++;
+      else plan.photos.push({ visitId, archivedId, id: visitId === id ? archivedId : facts.newId() });
+    }
+  }
+
+  for (const [index, archived] of archive.visits.entries()) {
+    const visit = admit(archived, facts);
+    if (typeof visit === 'string') {
+      plan.refused.push({
+        row: index + 1,
+        name: archived.monumentName || archived.monumentId,
+        reason: visit,
+      });
+      continue;
+    }
+    const twinId = diary.twinOf(visit);
+    // The server remembers a deletion, so what the user deleted and now asks for returns as a new visit.
+    const id = twinId ?? (held.deletedVisitIds.has(visit.id) ? facts.newId() : visit.id);
+    planPhotos(archived, id);
+    if (twinId) plan.visitsInDiary++;
+    else if (visit.method === 'manual' && !facts.hasPremium) plan.lockedVisits++;
+    else {
+      plan.visits.push({ ...visit, id });
+      diary.add({ ...visit, id });
+    }
+  }
+  return plan;
+}

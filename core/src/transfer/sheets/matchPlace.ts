@@ -1,0 +1,92 @@
+import type { Catalogue } from '../../catalogue';
+import type { Monument } from '../../models/monument';
+import { DESCRIBING_WORDS, typeHintOf } from '../../search/describingWords';
+import type { MonumentSearch, NameMatch } from '../../search/monumentSearch';
+import { wordsOfQuery } from '../../search/query';
+import { FAR_BETTER_KNOWN, type PlaceMatch } from '../finding';
+import { indexTowns, TownFit } from './towns';
+
+export interface WrittenPlace {
+  /** The catalogue's id, as our own CSV gives it. */
+  id?: string;
+  name: string;
+  type?: string;
+  /** Towns, districts and regions. */
+  towns: readonly string[];
+}
+
+export interface PlaceMatcher {
+  match(place: WrittenPlace): PlaceMatch;
+  isTown(text: string): boolean;
+}
+
+const MOST_CONSIDERED = 40;
+const MOST_CANDIDATES = 6;
+/** "Kost (Podkost)", "Hrádek, Nechanice", "Karlštejn u Berouna". */
+const NAME_AND_TOWN = /^(.+?)\s*(?:\(|,| [-–] | u | near )\s*(.+?)\)?$/;
+
+export function isTypeName(text: string): boolean {
+  const words = wordsOfQuery(text);
+  return typeHintOf(words) !== undefined && words.every((word) => DESCRIBING_WORDS.has(word));
+}
+
+/** The only one, or the one far ahead of its namesakes by fame and by the type that was written. */
+function clearLeader(namesakes: readonly Monument[], query: string): Monument | undefined {
+  const hint = typeHintOf(wordsOfQuery(query));
+  const scoreOf = ({ fame, type }: Monument): number => fame + (hint?.points[type] ?? 0);
+  return namesakes.find((leader) =>
+    namesakes.every(
+      (other) =>
+        other === leader ||
+        (scoreOf(leader) - scoreOf(other) >= FAR_BETTER_KNOWN && other.fame - leader.fame < FAR_BETTER_KNOWN),
+    ),
+  );
+}
+
+/** Decides which of the search's results a row means. It would rather ask than be wrong. */
+export function createPlaceMatcher(catalogue: Catalogue, search: MonumentSearch): PlaceMatcher {
+  const townIndex = indexTowns(catalogue.monuments);
+
+  function decide(query: string, towns: readonly string[]): PlaceMatch {
+    const fits = towns.map(townIndex.fitOf);
+    const { monuments, matchAt } = search(query);
+    const results = monuments.slice(0, MOST_CONSIDERED).map((monument, place) => {
+      const townFits = fits.map((fitOf) => fitOf(monument));
+      return { monument, match: matchAt(place), townFit: townFits.reduce((sum, fit) => sum + fit, 0) };
+    });
+    const named = (match: NameMatch): typeof results => results.filter((result) => result.match === match);
+    const closest =
+      [named('exact'), named('inflected'), named('mistyped')].find(({ length }) => length) ?? [];
+    const townFit = Math.max(TownFit.unknown, ...closest.map((result) => result.townFit));
+    const namesakes = closest.filter((result) => result.townFit === townFit).map(({ monument }) => monument);
+
+    // A name that we lack, such as a foreign castle's, is often one letter away from some obscure place.
+    const leader = clearLeader(namesakes, query);
+    const isSure = leader && (closest[0]?.match === 'exact' || leader.notable || townFit >= TownFit.nearby);
+    const byTown = results.sort((a, b) => b.townFit - a.townFit).map(({ monument }) => monument);
+    const others = namesakes.length > 1 ? [] : byTown;
+    return {
+      monument: isSure ? leader : null,
+      candidates: [...new Set([...namesakes, ...others])].slice(0, MOST_CANDIDATES),
+    };
+  }
+
+  function matchByName({ name, type = '', towns }: WrittenPlace): PlaceMatch {
+    const typed = (text: string): string => (isTypeName(type) ? `${text} ${type}` : text);
+    const whole = decide(typed(isTypeName(name) ? `${name} ${towns[0] ?? ''}` : name), towns);
+    const [, bare, town] = (!whole.monument && NAME_AND_TOWN.exec(name)) || [];
+    if (!bare || !town) return whole;
+    const inParts = decide(typed(bare), [...towns, town]);
+    // An unknown addition may be just what tells this place from the one that we know.
+    const monument = townIndex.isKnown(town) || inParts.monument?.notable ? inParts.monument : null;
+    return inParts.candidates.length > 0 ? { ...inParts, monument } : whole;
+  }
+
+  return {
+    isTown: townIndex.isKnown,
+    match(place) {
+      const monument = catalogue.byId(place.id ?? '');
+      return monument ? { monument, candidates: [monument] } : matchByName(place);
+    },
+  };
+}

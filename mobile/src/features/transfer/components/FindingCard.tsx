@@ -1,0 +1,156 @@
+import type { Monument } from '@castles/core/models/monument';
+import { isBadDate } from '@castles/core/transfer/finding';
+import type { ReviewRow } from '@castles/core/transfer/review';
+import { Image } from 'expo-image';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Tappable } from '@/components/ui/Tappable';
+import { Words } from '@/components/ui/Words';
+import { useFormats } from '@/hooks/useFormats';
+import { useMonumentWords } from '@/hooks/useMonumentWords';
+import { PlaceChoice } from './PlaceChoice';
+
+const SHOWN_CANDIDATES = 4;
+const THUMBNAIL = { width: 44, height: 44, borderRadius: 8 };
+
+interface FindingCardProps {
+  row: ReviewRow;
+  /** Whether to name the file, as there are several. */
+  namesFile: boolean;
+  onTick: (isWanted: boolean) => void;
+  onChoose: (monument: Monument) => void;
+  onSearch: () => void;
+  onSetDate: () => void;
+}
+
+export function FindingCard({
+  row,
+  namesFile,
+  onTick,
+  onChoose,
+  onSearch,
+  onSetDate,
+}: FindingCardProps): ReactElement {
+  const { t } = useTranslation('transfer');
+  const formats = useFormats();
+  const words = useMonumentWords();
+  const { finding, standing, similarTo, isTicked } = row;
+  const { monument, candidates, date, written, photos = [] } = finding;
+
+  const when = isBadDate(date) ? undefined : formats.visitDate(date);
+  const origin = [
+    namesFile && finding.file,
+    finding.row && t('review.row', { row: finding.row }),
+    monument && written && written !== monument.name && t('quoted', { text: written }),
+  ];
+  const remarks = [
+    isBadDate(date) && t(`date.problem.${date.problem}`, { written: date.written }),
+    similarTo && t('review.similar', { date: formats.visitDay(similarTo) }),
+    finding.isNoteCut && t('review.noteCut'),
+  ].filter(Boolean);
+  const isTickable = standing === 'new' || standing === 'similar';
+
+  const facts = (
+    <View className="flex-1">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Words kind="heading" className="max-w-full">
+          {monument?.name ?? t('quoted', { text: written })}
+        </Words>
+        {when && <Words kind="label">{when}</Words>}
+      </View>
+      <Words kind="meta" tone="muted">
+        {[monument && words.summary(monument), origin.filter(Boolean).join(' · ')].filter(Boolean).join('\n')}
+      </Words>
+      {finding.note ? (
+        <Words kind="meta" numberOfLines={2}>
+          {finding.note}
+        </Words>
+      ) : null}
+    </View>
+  );
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-1">
+        {monument && isTickable ? (
+          <Tappable
+            role="checkbox"
+            aria-checked={isTicked}
+            aria-label={`${words.introduction(monument)}, ${when}`}
+            onPress={() => onTick(!isTicked)}
+            className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
+          >
+            <View
+              className={`h-6 w-6 items-center justify-center rounded-md border-2 ${isTicked ? 'border-primary bg-primary' : 'border-muted'}`}
+            >
+              {isTicked && <Icon glyph={Check} size={16} color="ground" />}
+            </View>
+            {facts}
+          </Tappable>
+        ) : (
+          facts
+        )}
+        {monument && (
+          <IconButton
+            glyph={Pencil}
+            color="muted"
+            label={t('review.change', { name: monument.name })}
+            onPress={onSearch}
+          />
+        )}
+      </View>
+      {photos.length > 0 && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('photos', { count: photos.length })}
+          className="flex-row gap-1"
+        >
+          {photos.map((uri) => (
+            <Image key={uri} source={{ uri }} alt="" cachePolicy="memory" style={THUMBNAIL} />
+          ))}
+        </View>
+      )}
+      {!monument &&
+        candidates
+          .slice(0, SHOWN_CANDIDATES)
+          .map((candidate) => (
+            <PlaceChoice key={candidate.id} monument={candidate} onPress={() => onChoose(candidate)} />
+          ))}
+      {remarks.length > 0 && (
+        <Words kind="meta" tone="warning">
+          {remarks.join(' ')}
+        </Words>
+      )}
+      {(!monument || !when) && (
+        <ChipRow>
+          {!monument && (
+            <Chip
+              glyph={Search}
+              label={t('review.search')}
+              spokenLabel={`${t('review.search')}: ${written}`}
+              onPress={onSearch}
+            />
+          )}
+          {!when && (
+            <Chip
+              glyph={Calendar}
+              label={t('date.set')}
+              spokenLabel={`${t('date.set')}: ${monument?.name ?? written}`}
+              onPress={onSetDate}
+            />
+          )}
+        </ChipRow>
+      )}
+    </Card>
+  );
+}
