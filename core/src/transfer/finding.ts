@@ -15,8 +15,8 @@ export const NO_DATE: BadDate = { problem: 'missing', written: '' };
 
 export const isBadDate = (date: FoundDate): date is BadDate => 'problem' in date;
 
-/** A lead of this much fame makes a monument the one that people mean. */
-export const FAR_BETTER_KNOWN = 25;
+export const isFarBetterKnown = (one: Monument, other: Monument): boolean =>
+  one.fame >= Math.max(1.8 * other.fame, other.fame + 15);
 
 export interface PlaceMatch {
   /** Null unless the match is sure. */
