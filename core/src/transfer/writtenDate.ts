@@ -1,3 +1,4 @@
+import type { DatePrecision } from '../models/visit';
 import { fromPragueClock, type Instant, pragueDay } from '../pragueTime';
 import { fold } from '../text';
 import { DATE_FILLERS, MONTH_OF_WORD } from './dateWords';
@@ -5,7 +6,7 @@ import { DATE_FILLERS, MONTH_OF_WORD } from './dateWords';
 export interface WrittenDate {
   /** The first instant of the year, month, day or minute that the text names, in Prague. */
   visitedAt: string;
-  datePrecision: 'time' | 'day' | 'month' | 'year';
+  datePrecision: DatePrecision;
 }
 
 /** `ambiguous` is a date such as 10/6/2005, which an American reads as 6 October. */

@@ -1,9 +1,10 @@
 import { PHOTO_LIMITS } from '../../api/media';
 import { type Catalogue, placeIdOf } from '../../catalogue';
 import { manualDateProblem } from '../../manualVisit';
-import type { Visit } from '../../models/visit';
-import { latestBelievable, refusalOf } from '../../sync/admission';
+import { NOTE_RULE, type Visit } from '../../models/visit';
+import { fixProblem, latestBelievable } from '../../sync/admission';
 import { utcStamp } from '../../sync/versions';
+import { tidyText } from '../../textRules';
 import { hasHour, periodOf } from '../../visitDate';
 import type { ArchivedDiary, ArchivedList, ArchivedVisit } from './format';
 import { type ListPlan, planLists } from './planLists';
@@ -46,9 +47,9 @@ function admit(
   // The old stamps stay, so that an edit or a deletion made since the export still wins on the server.
   const stamp = (time: string): string => utcStamp(manualDateProblem(time, now) ? now : time);
   const stamps = { createdAt: stamp(fields.createdAt), updatedAt: stamp(fields.updatedAt) };
-  const visit: Visit = { ...fields, ...stamps, visitedAt: utcStamp(fields.visitedAt), deleted: false };
-  const facts = { now, monuments: new Map([[visit.monumentId, monument]]), wasEntitled: () => true };
-  const isProven = visit.method === 'gps' && hasHour(visit) && !refusalOf(visit, undefined, facts);
+  const note = fields.note && tidyText(fields.note, NOTE_RULE);
+  const visit: Visit = { ...fields, ...stamps, note, visitedAt: utcStamp(fields.visitedAt), deleted: false };
+  const isProven = visit.method === 'gps' && hasHour(visit) && !fixProblem(visit, monument);
   return isProven ? visit : { ...visit, method: 'manual', lat: null, lon: null, accuracyM: null };
 }
 

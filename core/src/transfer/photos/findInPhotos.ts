@@ -2,7 +2,7 @@ import { PHOTO_LIMITS } from '../../api/media';
 import type { Position } from '../../geo';
 import type { Monument } from '../../models/monument';
 import { type Instant, pragueDay } from '../../pragueTime';
-import { dateOfInstant, FAR_BETTER_KNOWN, type Found } from '../finding';
+import { dateOfInstant, type Found, isFarBetterKnown } from '../finding';
 import type { PlacesInReach } from '../placesInReach';
 
 export interface PhotoFacts {
@@ -30,9 +30,7 @@ export function findInPhotos(
   for (const photo of [...photos].sort((a, b) => (a.timeMs ?? 0) - (b.timeMs ?? 0))) {
     if (!photo.position) continue;
     const inReach = placesInReach(photo.position).map(({ place }) => place);
-    const monument = inReach.find(({ fame }) =>
-      inReach.every((other) => other.fame - fame < FAR_BETTER_KNOWN),
-    );
+    const monument = inReach.find((place) => !inReach.some((other) => isFarBetterKnown(other, place)));
     if (!monument) {
       photosElsewhere++;
       continue;

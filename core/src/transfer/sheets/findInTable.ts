@@ -1,8 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { NOTE_MAX_CHARACTERS } from '../../models/visit';
+import { NOTE_MAX_CHARACTERS, NOTE_RULE } from '../../models/visit';
 import type { Instant } from '../../pragueTime';
 import { fitsIn } from '../../text';
-import { privateText, tidyText } from '../../textRules';
+import { tidyText } from '../../textRules';
 import { findDate, type Finding, type FoundDate } from '../finding';
 import type { Progress } from '../progress';
 import { dayOrderOf } from '../writtenDate';
@@ -13,7 +13,7 @@ import { writtenVisitsOf } from './writtenVisits';
 const MOST_SHOWN_CHARACTERS = 120;
 
 function noteOf(written: string): Pick<Finding, 'note' | 'isNoteCut'> {
-  const note = tidyText(written, privateText(NOTE_MAX_CHARACTERS));
+  const note = tidyText(written, NOTE_RULE);
   if (fitsIn(note, NOTE_MAX_CHARACTERS)) return { note };
   const characters = [...splitGraphemes(note.slice(0, NOTE_MAX_CHARACTERS))];
   return { note: `${characters.slice(0, -1).join('')}…`, isNoteCut: true };

@@ -1,9 +1,10 @@
 import type { Catalogue } from '../../catalogue';
+import { distanceM } from '../../geo';
 import type { Monument } from '../../models/monument';
 import { DESCRIBING_WORDS, typeHintOf } from '../../search/describingWords';
 import type { MonumentSearch, NameMatch } from '../../search/monumentSearch';
-import { wordsOfQuery } from '../../search/query';
-import { FAR_BETTER_KNOWN, type PlaceMatch } from '../finding';
+import { namingWordsOf, wordsOfQuery } from '../../search/query';
+import { isFarBetterKnown, type PlaceMatch } from '../finding';
 import { indexTowns, TownFit } from './towns';
 
 export interface WrittenPlace {
@@ -22,6 +23,7 @@ export interface PlaceMatcher {
 
 const MOST_CONSIDERED = 40;
 const MOST_CANDIDATES = 6;
+const SAME_TOWN_M = 5000;
 /** "Kost (Podkost)", "Hrádek, Nechanice", "Karlštejn u Berouna". */
 const NAME_AND_TOWN = /^(.+?)\s*(?:\(|,| [-–] | u | near )\s*(.+?)\)?$/;
 
@@ -30,18 +32,24 @@ export function isTypeName(text: string): boolean {
   return typeHintOf(words) !== undefined && words.every((word) => DESCRIBING_WORDS.has(word));
 }
 
-/** The only one, or the one far ahead of its namesakes by fame and by the type that was written. */
+/** The one namesake that the written type leaves, or that is far better known than the rest. */
 function clearLeader(namesakes: readonly Monument[], query: string): Monument | undefined {
   const hint = typeHintOf(wordsOfQuery(query));
-  const scoreOf = ({ fame, type }: Monument): number => fame + (hint?.points[type] ?? 0);
-  return namesakes.find((leader) =>
-    namesakes.every(
-      (other) =>
-        other === leader ||
-        (scoreOf(leader) - scoreOf(other) >= FAR_BETTER_KNOWN && other.fame - leader.fame < FAR_BETTER_KNOWN),
-    ),
-  );
+  const ofType = namesakes.filter(({ type }) => hint?.points[type]);
+  // People call anything a "hrad", and mean it only where a castle and a chateau stand side by side.
+  const isRuledOut = (monument: Monument): boolean =>
+    !ofType.includes(monument) &&
+    ofType.some((other) => hint?.type !== 'castle' || distanceM(other, monument) <= SAME_TOWN_M);
+  const left = namesakes.filter((monument) => !isRuledOut(monument));
+  const leader = left.find((one) => left.every((other) => other === one || isFarBetterKnown(one, other)));
+  return leader && !namesakes.some((other) => isFarBetterKnown(other, leader)) ? leader : undefined;
 }
+
+const initialOf = (name: string): string | undefined => namingWordsOf(wordsOfQuery(name))[0]?.[0];
+
+/** A name that we lack, such as a foreign castle's, is often a letter or two away from one that we have. */
+const isLikelySlipFor = (query: string, monument: Monument): boolean =>
+  monument.notable && initialOf(query) === initialOf(monument.name);
 
 /** Decides which of the search's results a row means. It would rather ask than be wrong. */
 export function createPlaceMatcher(catalogue: Catalogue, search: MonumentSearch): PlaceMatcher {
@@ -49,7 +57,7 @@ export function createPlaceMatcher(catalogue: Catalogue, search: MonumentSearch)
 
   function decide(query: string, towns: readonly string[]): PlaceMatch {
     const fits = towns.map(townIndex.fitOf);
-    const { monuments, matchAt } = search(query);
+    const { monuments, matchAt, isNearMiss } = search(query);
     const results = monuments.slice(0, MOST_CONSIDERED).map((monument, place) => {
       const townFits = fits.map((fitOf) => fitOf(monument));
       return { monument, match: matchAt(place), townFit: townFits.reduce((sum, fit) => sum + fit, 0) };
@@ -60,11 +68,12 @@ export function createPlaceMatcher(catalogue: Catalogue, search: MonumentSearch)
     const townFit = Math.max(TownFit.unknown, ...closest.map((result) => result.townFit));
     const namesakes = closest.filter((result) => result.townFit === townFit).map(({ monument }) => monument);
 
-    // A name that we lack, such as a foreign castle's, is often one letter away from some obscure place.
     const leader = clearLeader(namesakes, query);
-    const isSure = leader && (closest[0]?.match === 'exact' || leader.notable || townFit >= TownFit.nearby);
+    const isSure =
+      leader &&
+      (closest[0]?.match === 'exact' || townFit >= TownFit.nearby || isLikelySlipFor(query, leader));
     const byTown = results.sort((a, b) => b.townFit - a.townFit).map(({ monument }) => monument);
-    const others = namesakes.length > 1 ? [] : byTown;
+    const others = namesakes.length > 1 || (isNearMiss && closest.length === 0) ? [] : byTown;
     return {
       monument: isSure ? leader : null,
       candidates: [...new Set([...namesakes, ...others])].slice(0, MOST_CANDIDATES),

@@ -3,9 +3,10 @@ import { isBadDate } from '@castles/core/transfer/finding';
 import type { ReviewRow } from '@castles/core/transfer/review';
 import { Image } from 'expo-image';
 import Calendar from 'lucide-react-native/icons/calendar';
-import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -89,11 +90,7 @@ export function FindingCard({
             onPress={() => onTick(!isTicked)}
             className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
           >
-            <View
-              className={`h-6 w-6 items-center justify-center rounded-md border-2 ${isTicked ? 'border-primary bg-primary' : 'border-muted'}`}
-            >
-              {isTicked && <Icon glyph={Check} size={16} color="ground" />}
-            </View>
+            <Icon glyph={isTicked ? SquareCheck : Square} size={24} color={isTicked ? 'primary' : 'muted'} />
             {facts}
           </Tappable>
         ) : (

@@ -13,7 +13,7 @@ import { currentOwner } from '@/data/session/sessionStore';
 import { trustedNow } from '@/data/sync/trustedTime';
 import { writeDiary } from '@/data/visits/changeVisit.service';
 import { storedNote } from '@/data/visits/note';
-import { addVisits, restoreVisits } from '@/data/visits/visitStore';
+import { addVisits, putVisits } from '@/data/visits/visitStore';
 import type { Sql } from '@/services/database/sqlDatabase';
 import { libraryFileOf } from '@/services/files/photoLibrary';
 import { countLists } from './diaryCounts';
@@ -92,7 +92,7 @@ export async function restoreArchive(archive: Archive, plan: RestorePlan, progre
   const restoredIds = new Set(plan.visits.map(({ id }) => id));
 
   const photoCount = await commitWithPhotos(photos, progress, async (tx, owner, photoIds, now) => {
-    await restoreVisits(tx, owner, plan.visits);
+    await putVisits(tx, owner, plan.visits, 'pending', 'false');
     for (const [visitId, ids] of photoIds)
       await (restoredIds.has(visitId) ? addPhotos : attachPhotos)(tx, owner, visitId, ids, now);
     await fillLists(tx, owner, plan.lists);
