@@ -29,7 +29,7 @@ const padded = (number: string | number): string => String(number).padStart(2, '
 
 /** Numbers, and months as their numbers. The shape has Y for four digits, n for fewer and M for a month's name. */
 function tokensOf(text: string): { shape: string; values: string[] } {
-  const words = fold(text.replace(/^v\s+(?=\p{L})/iu, '').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'));
+  const words = fold(text.replace(/^v\s+/i, '').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'));
   const tokens = (words.match(/\d+|[^\d ]+/g) ?? []).filter((token) => !DATE_FILLERS.has(token));
   const shapeOf = (token: string): string =>
     MONTH_OF_WORD.has(token) ? 'M' : /^\d{4}$/.test(token) ? 'Y' : /^\d\d?$/.test(token) ? 'n' : '?';

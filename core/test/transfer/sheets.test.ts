@@ -131,7 +131,7 @@ describe('names', () => {
   ])('%s, %s: %s', async (name, town, expected) => expect(await match(name, town)).toBe(expected));
 
   test.each([1, 2, 3, 4, 5])(
-    "a collector's 400 rows: 95%% are matched, and none wrongly (seed %i)",
+    "a collector's 400 rows: nineteen in twenty are matched, and none wrongly (seed %i)",
     async (seed) => {
       const { rows, text } = collectorsSheet(400, { seed });
       const { findings } = await read(text);

@@ -4,6 +4,7 @@ import type { Monument } from '../../models/monument';
 import { DESCRIBING_WORDS, typeHintOf } from '../../search/describingWords';
 import type { MonumentSearch, NameMatch } from '../../search/monumentSearch';
 import { namingWordsOf, wordsOfQuery } from '../../search/query';
+import { fold } from '../../text';
 import { isFarBetterKnown, type PlaceMatch } from '../finding';
 import { indexTowns, TownFit } from './towns';
 
@@ -34,12 +35,17 @@ export function isTypeName(text: string): boolean {
 
 /** The one namesake that the written type leaves, or that is far better known than the rest. */
 function clearLeader(namesakes: readonly Monument[], query: string): Monument | undefined {
+  if (namesakes.length < 2) return namesakes[0];
   const hint = typeHintOf(wordsOfQuery(query));
-  const ofType = namesakes.filter(({ type }) => hint?.points[type]);
+  // In "Nové Hrady" the type word is part of the name.
+  const isInName = namesakes.some(({ name }) => fold(name) === fold(query));
+  const ofType = namesakes.filter(
+    ({ name, type }) => hint && (isInName ? fold(name) === fold(query) : hint.points[type]),
+  );
   // People call anything a "hrad", and mean it only where a castle and a chateau stand side by side.
   const isRuledOut = (monument: Monument): boolean =>
     !ofType.includes(monument) &&
-    ofType.some((other) => hint?.type !== 'castle' || distanceM(other, monument) <= SAME_TOWN_M);
+    ofType.some((other) => isInName || hint?.type !== 'castle' || distanceM(other, monument) <= SAME_TOWN_M);
   const left = namesakes.filter((monument) => !isRuledOut(monument));
   const leader = left.find((one) => left.every((other) => other === one || isFarBetterKnown(one, other)));
   return leader && !namesakes.some((other) => isFarBetterKnown(other, leader)) ? leader : undefined;

@@ -38,7 +38,7 @@ export function writtenVisitsOf(table: Table, matcher: PlaceMatcher): (WrittenVi
     if (cells.filter(Boolean).length === 1) return false;
     if (header) return true;
     const [dateColumn] = columns.date;
-    if (dateColumn === undefined) return false;
+    if (dateColumn === undefined || /\d{4}/.test(cells[columns.name[0] ?? 0] ?? '')) return false;
     const date = cells[dateColumn];
     return date === '' || (isDateLike(date ?? '') && !MONTH_AND_DAY.test(cells[dateColumn - 1] ?? ''));
   }
