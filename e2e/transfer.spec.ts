@@ -21,7 +21,7 @@ const KOST = named('Kost');
 
 async function premiumPhone(newPhone, options?) {
   const page = await newPhone(options);
-  return { page, api: await signIn(page, { entitlement: 'premium' }) };
+  return { page, api: await signIn(page, { state: 'premium' }) };
 }
 
 /** The diary as the server has it: what any other phone would get. */
@@ -168,7 +168,7 @@ test('export, a wiped browser and import give back the same diary with its photo
   await button(page, 'Open the diary').click();
   await expectVisitCount(page, 1);
 
-  const api = await signIn(page, { entitlement: 'premium' });
+  const api = await signIn(page, { state: 'premium' });
   await chooseFiles(page, 'Diary archive', archive);
   await expect(page.getByRole('group', { name: 'Will be added' })).toHaveText(/Visits2Photos2$/);
   await button(page, 'Restore').click();
@@ -184,7 +184,7 @@ test('export, a wiped browser and import give back the same diary with its photo
 test('an archive without the photos of another phone is made only if the user agrees', async ({
   newPhone,
 }) => {
-  const who = { entitlement: 'premium', email: `${crypto.randomUUID()}@example.org` };
+  const who = { state: 'premium', subject: crypto.randomUUID() };
   const first = await newPhone();
   const api = await signIn(first, who);
   await chooseFiles(first, 'Chosen photos', { 'a.jpg': await photoAt(KOST, '2005:06:10 14:30:00') });
