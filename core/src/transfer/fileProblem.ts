@@ -16,6 +16,7 @@ export type FileProblemKind =
   | 'badPosition'
   | 'badTime'
   | 'archiveAmongOthers'
+  | 'archiveTooLarge'
   | 'newerArchive'
   | 'badVisit'
   | 'badList';

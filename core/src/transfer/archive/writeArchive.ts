@@ -1,7 +1,11 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Bytes, ByteSink } from '../byteSource';
+import { FileProblem } from '../fileProblem';
 import type { Progress } from '../progress';
 import { ARCHIVE, type ArchivedDiary, archivedDiarySchema, photoPathOf } from './format';
+
+/** fflate writes no ZIP64, and its offsets would wrap around unnoticed. */
+const LARGEST_ZIP = 2 ** 32 - 1;
 
 /**
  * Streams an archive, holding one photo at a time. A photo that `readPhoto` cannot give is left out, and the result
@@ -13,8 +17,11 @@ export async function writeArchive(
   write: ByteSink,
   progress: Progress,
 ): Promise<{ missingPhotos: number }> {
+  let written = 0;
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
+    written += bytes.length;
+    if (written > LARGEST_ZIP) throw new FileProblem('archiveTooLarge');
     write(bytes);
   });
   function add(entry: ZipPassThrough | ZipDeflate, bytes: Uint8Array): void {

@@ -189,6 +189,8 @@ export const cs = {
     badPosition: 'Bod na řádku {{row}} má místo zeměpisné šířky nebo délky „{{value}}“.',
     badTime: 'Bod na řádku {{row}} má místo času „{{value}}“.',
     archiveAmongOthers: 'Archiv vyberte samostatně, bez dalších souborů.',
+    archiveTooLarge:
+      'Archiv pojme nejvýše 4 GB a vaše fotky zabírají více. Všechny návštěvy a poznámky obsahuje tabulka.',
     newerArchive: 'Archiv vytvořila novější verze aplikace. Aktualizujte ji.',
     badVisit: 'Návštěva {{row}} v archivu nemá platný údaj „{{value}}“.',
     badList: 'Seznam {{row}} v archivu nemá platný údaj „{{value}}“.',

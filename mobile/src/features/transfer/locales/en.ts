@@ -179,6 +179,8 @@ export const en = {
     badPosition: 'The point at line {{row}} has “{{value}}” for a latitude or longitude.',
     badTime: 'The point at line {{row}} has “{{value}}” for a time.',
     archiveAmongOthers: 'Choose an archive by itself, without other files.',
+    archiveTooLarge:
+      'An archive holds up to 4 GB, and your photos take more. The spreadsheet has every visit and note.',
     newerArchive: 'A newer version of the app made this archive. Update the app.',
     badVisit: 'Visit {{row}} in this archive has no valid “{{value}}”.',
     badList: 'List {{row}} in this archive has no valid “{{value}}”.',
