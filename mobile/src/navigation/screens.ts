@@ -26,6 +26,8 @@ import { GalleryScreen } from '@/features/monument/screens/GalleryScreen';
 import { MonumentScreen } from '@/features/monument/screens/MonumentScreen';
 import { StatisticsScreen } from '@/features/statistics/screens/StatisticsScreen';
 import { AddPlacesScreen } from '@/features/lists/screens/AddPlacesScreen';
+import { ImportScreen } from '@/features/transfer/screens/ImportScreen';
+import { ExportScreen } from '@/features/transfer/screens/ExportScreen';
 import { LOCAL_SCREENS } from '@/features/localTools/entry';
 import type { ScreenSpec } from './screenSpec';
 
@@ -50,6 +52,8 @@ export const SCREENS: readonly ScreenSpec[] = [
   { name: Route.PublicLists, component: PublicListsScreen, path: 'collections/shared', tab: Route.List },
   { name: Route.PublicList, component: PublicListScreen, path: 'collections/shared/:id', tab: Route.List },
   { name: Route.AddPlaces, component: AddPlacesScreen, path: 'collections/mine/:id/add', tab: Route.List },
+  { name: Route.Import, component: ImportScreen, path: 'diary/import', tab: Route.Diary },
+  { name: Route.Export, component: ExportScreen, path: 'diary/export', tab: Route.Diary },
   { name: Route.Blocked, component: BlockedScreen, path: 'account/blocked', tab: Route.Account },
   { name: Route.Sources, component: SourcesScreen, path: 'account/sources', tab: Route.Account },
   {

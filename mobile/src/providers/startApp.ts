@@ -5,6 +5,7 @@ import { loadAsync } from 'expo-font';
 import { fonts } from '@/constants/theme';
 import { startAccount } from '@/features/account/services/startAccount.service';
 import { startBilling } from '@/features/billing/services/startBilling.service';
+import { startTransfer } from '@/features/transfer/services/startTransfer.service';
 import { keepCatalogueFresh, openCatalogue } from '@/data/catalogue/catalogue.service';
 import { keepOfflineListsFresh } from '@/data/offlineLists/offlineLists.service';
 import { startSync } from '@/data/sync/startSync.service';
@@ -35,4 +36,5 @@ export async function startApp(): Promise<void> {
   keepOfflineListsFresh();
   startVisitPhotos();
   startSync();
+  startTransfer();
 }
