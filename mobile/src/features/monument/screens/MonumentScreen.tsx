@@ -9,6 +9,7 @@ import { RecordVisitButton } from '@/features/checkIn/sections/RecordVisitButton
 import { OwnVisitsSection } from '@/features/diary/sections/OwnVisitsSection';
 import { MonumentEvents } from '@/features/events/sections/MonumentEvents';
 import { GuestbookSection } from '@/features/guestbook/sections/GuestbookSection';
+import { ReportMistake } from '@/features/mistakes/sections/ReportMistake';
 import type { ScreenProps } from '@/navigation/screenSpec';
 import { useLockedParts } from '../hooks/useLockedParts';
 import { DetailActions } from '../sections/DetailActions';
@@ -31,6 +32,7 @@ const LowerSections = memo(function LowerSections({ monument }: { monument: Monu
       <OwnVisitsSection monumentId={monumentId} />
       <GuestbookSection monumentId={monumentId} />
       <Neighbours monument={monument} />
+      <ReportMistake monumentId={monumentId} />
     </>
   );
 });
