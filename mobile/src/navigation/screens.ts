@@ -28,6 +28,7 @@ import { StatisticsScreen } from '@/features/statistics/screens/StatisticsScreen
 import { AddPlacesScreen } from '@/features/lists/screens/AddPlacesScreen';
 import { ImportScreen } from '@/features/transfer/screens/ImportScreen';
 import { ExportScreen } from '@/features/transfer/screens/ExportScreen';
+import { ListMapScreen } from '@/features/lists/screens/ListMapScreen';
 import { LOCAL_SCREENS } from '@/features/localTools/entry';
 import type { ScreenSpec } from './screenSpec';
 
@@ -54,6 +55,7 @@ export const SCREENS: readonly ScreenSpec[] = [
   { name: Route.AddPlaces, component: AddPlacesScreen, path: 'collections/mine/:id/add', tab: Route.List },
   { name: Route.Import, component: ImportScreen, path: 'diary/import', tab: Route.Diary },
   { name: Route.Export, component: ExportScreen, path: 'diary/export', tab: Route.Diary },
+  { name: Route.ListMap, component: ListMapScreen, path: 'collections/mine/:id/route', tab: Route.List },
   { name: Route.Blocked, component: BlockedScreen, path: 'account/blocked', tab: Route.Account },
   { name: Route.Sources, component: SourcesScreen, path: 'account/sources', tab: Route.Account },
   {
