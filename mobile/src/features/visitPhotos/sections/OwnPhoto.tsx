@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePhotoUri } from '@/data/visits/diary/usePhotoUri';
+import { usePhotoUri } from '@/data/photos/usePhotoUri';
 
 interface OwnPhotoProps {
   id: string;

@@ -15,7 +15,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { colors } from '@/constants/theme';
 import type { VisitPhoto } from '@/data/photos/types';
 import { useAccess } from '@/data/plan/useAccess';
-import { usePhotoUri } from '@/data/visits/diary/usePhotoUri';
+import { usePhotoUri } from '@/data/photos/usePhotoUri';
 import type { PhotoAdding } from '@/data/visits/diary/useVisitPhotos';
 import { OwnPhoto } from './OwnPhoto';
 import { PhotoViewer } from './PhotoViewer';

@@ -15,7 +15,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Words } from '@/components/ui/Words';
 import { colors } from '@/constants/theme';
-import { usePhotoUri } from '@/data/visits/diary/usePhotoUri';
+import { usePhotoUri } from '@/data/photos/usePhotoUri';
 import { OwnPhoto } from './OwnPhoto';
 
 const BACKDROP = { flex: 1, backgroundColor: colors.ink };
