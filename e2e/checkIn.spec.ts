@@ -35,6 +35,7 @@ test('acceptance check 3: at 800 m it is too far, and nothing is saved', async (
   await expect(shownText(page, 'Too far')).toBeVisible();
   await expect(shownText(page, /^800\sm away/)).toBeVisible();
   await expect(shownText(page, /^It lies 800\sm south of you/)).toBeVisible();
+  await expect(button(page, 'Report a mistake')).toBeVisible();
   await expect(button(page, 'Record visit')).toBeDisabled();
   await expect(button(page, 'Add manually')).toHaveCount(0);
   await button(page, 'Close').click();

@@ -23,6 +23,7 @@ it("shows a refused visit's reason, and puts it back in the queue on request", a
   expect(await screen.findByText(reason, {}, SLOW_MACHINE)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Delete visit' })).toBeEnabled();
   fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
-  expect(await screen.findByText('Pending', {}, SLOW_MACHINE)).toBeTruthy();
+  expect(await screen.findByText('Backup stopped', {}, SLOW_MACHINE)).toBeTruthy();
   expect(screen.queryByText(reason)).toBeNull();
+  expect(await phoneDatabase.first('SELECT sync_state FROM visits')).toEqual({ sync_state: 'pending' });
 });

@@ -1,13 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { sharedPlacesOf, TOTALS } from './useCollection';
 
 const NONE: ReadonlySet<string> = new Set();
 
 /** The ids of the places that the user has visited. */
-export function useVisited(): ReadonlyMap<string, string> {
+export function useVisited(): ReadonlySet<string> {
   const catalogue = useCatalogue();
   const { data } = useQuery({ ...TOTALS, select: (totals) => sharedPlacesOf(totals, catalogue) });
-  return useMemo(() => new Map([...(data ?? NONE)].map((id) => [id, ''])), [data]);
+  return data?.size ? data : NONE;
 }

@@ -17,6 +17,7 @@ import { goBack, goTo } from '@/services/navigation/goTo';
 import { useAccess } from '@/data/plan/useAccess';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { openVisit } from '@/features/diary/services/openVisit';
+import { ReportMistake } from '@/features/mistakes/sections/ReportMistake';
 import { MonumentHeading } from '../components/MonumentHeading';
 import { ReachChoice } from '../components/ReachChoice';
 import { RecordedActions, RecordedScene } from '../sections/Recorded';
@@ -40,6 +41,10 @@ function CheckIn({
   const inReach = useInReach(fix);
   const todaysCheckIn = useTodaysCheckIn();
   const mayAddManually = useAccess().may('manualVisits');
+  const verdict = fix && judgePresence(fix, monument).verdict;
+  // Remembered, so that a lost fix does not close a report while it is being written.
+  const [tooFarFrom, setTooFarFrom] = useState<string>();
+  if (verdict === 'tooFar' && tooFarFrom !== monument.id) setTooFarFrom(monument.id);
 
   if (recorded) {
     const actions = <RecordedActions recorded={recorded} onClose={goBack} />;
@@ -52,7 +57,7 @@ function CheckIn({
 
   const today = todaysCheckIn(monument);
   const obstacle = access === 'precise' ? undefined : access;
-  const isHere = fix && judgePresence(fix, monument).verdict === 'here';
+  const isHere = verdict === 'here';
   const isStuck = obstacle || isWeak || (fix && !isHere);
 
   const manually = mayAddManually && isStuck && (
@@ -106,6 +111,7 @@ function CheckIn({
           onChoose={onChoose}
         />
       )}
+      {tooFarFrom === monument.id && !today && <ReportMistake monumentId={monument.id} fix={fix} />}
     </Page>
   );
 }
