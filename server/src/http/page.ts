@@ -27,6 +27,9 @@ input, button, .button { display: block; box-sizing: border-box; width: 100%; ma
 button, .button { font-weight: 600; text-align: center; text-decoration: none; cursor: pointer }
 button:active, .button:active { opacity: .7 }
 .primary { border-color: #2563eb; background: #2563eb; color: #fff }
+.google { border-color: #747775; color: #1f1f1f }
+.apple { border-color: #000; color: #000 }
+button svg { width: 20px; height: 20px; margin-right: 12px; vertical-align: -3px }
 .danger { color: #dc2626 }
 .warning { padding: 12px; border-radius: 10px; background: #fef3c7; color: #92400e }
 </style>`);

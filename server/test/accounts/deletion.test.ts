@@ -5,6 +5,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { rowsOf } from '../../src/db/database';
 import { tidyAccounts } from '../../src/features/accounts/housekeeping';
 import { apiClient } from '../support/apiClient';
+import { listOf } from '../support/furnishedAccount';
 import { newDevice, startAccountsServer } from './support/accountsServer';
 import { tablesHolding } from './support/everyRow';
 import { PUBLIC_URL } from './support/outsideServices';
@@ -47,10 +48,12 @@ async function fillEveryTable(userId) {
     const required = await rowsOf(
       server.db,
       sql`select column_name as name, udt_name as type from information_schema.columns
-        where table_name = ${table} and is_nullable = 'NO' and column_default is null and is_identity = 'NO'`,
+        where table_name = ${table} and is_nullable = 'NO' and column_default is null and is_identity = 'NO'
+          and is_generated = 'NEVER'`,
     );
     const sampleOf = (type) => SAMPLES[type]?.() ?? (/^(_|json)/.test(type) ? [] : '1');
     const values = Object.fromEntries(required.map(({ name, type }) => [name, sampleOf(type)]));
+    if (table === 'lists') values.content = listOf('Sample', [KARLSTEJN]);
     for (const { parent, columns } of keys.filter((key) => key.child === table && key.parent !== table)) {
       const referred = await rowIn(parent);
       for (const [own, theirs] of Object.entries(columns)) values[own] = referred[theirs];

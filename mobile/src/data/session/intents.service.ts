@@ -29,7 +29,7 @@ export const useIntents = create<{ waiting: Intent[] }>(() => ({ waiting: [] }))
 function keepOnly(isKept: (intent: Intent) => boolean, ...added: Intent[]): void {
   const waiting = [...useIntents.getState().waiting.filter(isKept), ...added];
   useIntents.setState({ waiting });
-  storedIntents.write(waiting).catch((error: unknown) => logError('intents.store', error));
+  storedIntents.write(waiting).catch((error: unknown) => logError('storing an intent', error));
 }
 
 const isFresh = ({ tappedAtMs }: Intent): boolean => Math.abs(Date.now() - tappedAtMs) < LIFETIME_MS;

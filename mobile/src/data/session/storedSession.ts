@@ -18,7 +18,7 @@ export async function readSession(): Promise<Session> {
     if (held) await storedToken.clear();
   } catch (error) {
     // A keystore that will not open costs a new sign-in, and must not keep the diary shut.
-    logError('session.read', error);
+    logError('reading the token', error);
   }
   return { user, token: null };
 }

@@ -1,7 +1,8 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { Route } from '@/constants/routes';
+import { goTo } from '@/services/navigation/goTo';
 import { type Intent, type IntentNeed, rememberIntent, takeIntent, useIntents } from './intents.service';
-import { openSignIn } from './requestSignIn.service';
 import { useSession } from './sessionStore';
 
 interface Gate {
@@ -45,5 +46,5 @@ export function useWithAccount<Value = void>(
   action: (value: Value) => void,
 ): (value: Value) => void {
   const isMet = useSession(({ token }) => token !== null);
-  return useIntent(key, { need: 'account', isMet, open: openSignIn }, action);
+  return useIntent(key, { need: 'account', isMet, open: () => goTo(Route.SignIn) }, action);
 }

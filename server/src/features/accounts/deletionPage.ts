@@ -1,11 +1,12 @@
 import type { Language } from '@castles/core/models/primitives';
 import { BROWSER_PROVIDERS, emailAddressSchema } from '@castles/core/models/user';
+import { PROVIDER_LOGOS } from '@castles/core/providerLogos';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { UserRow } from '../../db/schema/accounts';
 import { Refusal } from '../../http/errors';
-import { html, languageOf, sendMessagePage, sendPage } from '../../http/page';
+import { Html, html, languageOf, sendMessagePage, sendPage } from '../../http/page';
 import { findAccount } from './accountOf';
 import { deleteAccount } from './deletion';
 import { codeSchema, type LinkRequest, type MailLink } from './emailLink';
@@ -23,7 +24,10 @@ const choiceSchema = z.object({ email: z.string(), provider: z.enum(BROWSER_PROV
 function sendChoice(reply: FastifyReply, language: Language, problem?: string, email?: string): FastifyReply {
   const texts = TEXTS[language].deletion;
   const providers = BROWSER_PROVIDERS.map(
-    (provider) => html`<button name="provider" value="${provider}">${texts.continueWith[provider]}</button>`,
+    (provider) =>
+      html`<button class="${provider}" name="provider" value="${provider}">
+        ${new Html(PROVIDER_LOGOS[provider])}${texts.continueWith[provider]}
+      </button>`,
   );
   const action = `${PATH}?language=${language}`;
   const content = html`<p>${texts.what}</p>

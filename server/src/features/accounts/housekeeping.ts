@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@castles/core/durations';
 import { lte } from 'drizzle-orm';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import { workInBackground } from '../../backgroundWork';
 import { handoffs, proofs, rateLimits, revocations } from '../../db/schema/accounts';
-import { repeatUntilClosed } from '../../http/repeat';
 import { revokeTokens } from './deletion';
 import type { AccountsContext } from './parts';
 import { closeUnusedSessions } from './sessions';
@@ -24,5 +24,7 @@ export async function tidyAccounts(context: AccountsContext, log: FastifyBaseLog
 }
 
 export function keepAccountsTidy(api: FastifyInstance, context: AccountsContext): void {
-  repeatUntilClosed(api, 'housekeeping', EVERY_MS, () => tidyAccounts(context, api.log));
+  workInBackground(api, { name: 'housekeeping', everyMs: EVERY_MS }, () =>
+    tidyAccounts(context, api.log).then(() => false),
+  );
 }

@@ -3,6 +3,8 @@ import type { ServerContext } from '../../context';
 import { users } from '../../db/schema/accounts';
 import { type Deletion, type DeletionKind, deletions } from '../../db/schema/deletions';
 import { eraseAccount } from '../accounts/deletion';
+import { deleteEntriesAgain } from '../guestbook/removeEntries';
+import { deleteListsAgain } from '../lists/deleteListsAgain';
 
 const IDS_A_QUERY = 5000;
 
@@ -11,6 +13,8 @@ type DeleteAgain = (context: ServerContext, userId: string, records: unknown[]) 
 
 const DELETE_AGAIN: Partial<Record<DeletionKind, DeleteAgain>> = {
   account: ({ db }, userId) => eraseAccount(db, userId),
+  list: deleteListsAgain,
+  entry: deleteEntriesAgain,
 };
 
 /** Tells whether there was anything to do. */

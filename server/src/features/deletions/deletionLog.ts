@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@castles/core/durations';
 import { and, lt, ne, not } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { workInBackground } from '../../backgroundWork';
 import type { ServerContext } from '../../context';
 import { deletions } from '../../db/schema/deletions';
-import { repeatUntilClosed } from '../../http/repeat';
 import { catchUpOnDeletions } from './deleteAgain';
 import { appendToLog, dropLogBefore, prepareLog, readLog } from './logFiles';
 
@@ -55,13 +55,20 @@ export async function keepDeletionLog(
   for await (const ofDay of readLog(directory, warn)) repeated += await catchUpOnDeletions(context, ofDay);
   if (repeated > 0) app.log.warn({ repeated }, 'repeated the deletions that the database lacked');
 
-  const copy = repeatUntilClosed(app, 'copying deletions', COPY_EVERY_MS, () =>
-    copyNewDeletions(context, directory),
+  // A deletion stands even if it cannot be copied yet; the next round tries again.
+  const copy = (): Promise<void> =>
+    copyNewDeletions(context, directory).catch((err: unknown) =>
+      app.log.warn({ err }, 'deletions are not yet in the log'),
+    );
+  workInBackground(app, { name: 'copying deletions', everyMs: COPY_EVERY_MS }, () =>
+    copy().then(() => false),
   );
   app.addHook('onClose', copy);
   // No phone remembers that an account or an entry was deleted, so these are in the log before the reply leaves.
   app.addHook('onRoute', (route) => {
     if (route.method === 'DELETE' || route.config?.deletes) route.onSend = [copy, route.onSend ?? []].flat();
   });
-  repeatUntilClosed(app, 'forgetting old deletions', HOUR_MS, () => forgetOldDeletions(context, directory));
+  workInBackground(app, { name: 'forgetting old deletions', everyMs: HOUR_MS }, () =>
+    forgetOldDeletions(context, directory).then(() => false),
+  );
 }

@@ -12,6 +12,7 @@ export const cs = {
   },
   provider: { email: 'E-mailový účet', google: 'Účet Google', apple: 'Účet Apple' },
   language: 'Jazyk',
+  transfer: { title: 'Vaše data', import: 'Importovat návštěvy', export: 'Exportovat deník' },
   links: {
     title: 'Další',
     blocked: 'Zablokovaní lidé',
@@ -24,6 +25,7 @@ export const cs = {
     label: 'Zobrazované jméno',
     about: 'Ostatní ho uvidí u vašich zápisů v návštěvní knize a u veřejných seznamů.',
     invalid: 'Použijte nejvýše {{max}} znaků, z toho aspoň jedno písmeno nebo číslici.',
+    offensive: 'Jméno může vidět kdokoli, vynechte prosím hrubá slova.',
   },
   signIn: {
     title: 'Přihlášení',
@@ -49,6 +51,15 @@ export const cs = {
       mail_refused: 'Tato adresa poštu nepřijímá. Zkontrolujte, zda v ní není překlep.',
     },
   },
+  otherAccount: {
+    title: 'Telefon už je přihlášený',
+    link: 'Pokud otevřený odkaz patří jinému účtu, můžete na něj přepnout.',
+    stay: 'Ponechat tento účet',
+    switch: 'Přepnout účet',
+    unsent:
+      'Přihlašujete se k jinému účtu. Co není zálohované, patří účtu {{account}}. Zůstane to v telefonu skryté, dokud se tu k němu znovu nepřihlásíte.',
+    anyway: 'Přesto přepnout',
+  },
   signOut: {
     action: 'Odhlásit se',
     unsentTitle_one: '{{count, number}} změna není zálohovaná',
@@ -64,10 +75,18 @@ export const cs = {
     action: 'Smazat účet',
     title: 'Smazat váš účet?',
     message:
-      'Vaše návštěvy, fotky, seznamy a zápisy v návštěvní knize ihned odstraníme z našeho serveru i z tohoto telefonu. Nelze to vrátit.',
+      'Vaše návštěvy, fotky, seznamy a zápisy v návštěvní knize ihned odstraníme z našeho serveru i z tohoto telefonu. Vaše další zařízení je smažou při příštím připojení. Nelze to vrátit; chcete-li si nechat kopii, deník nejdřív exportujte.',
     subscription:
       'Smazáním účtu se předplatné neruší. Pokud není zrušené v App Storu nebo na Google Play, obchod vám ho bude dál účtovat.',
     confirm: 'Smazat vše',
     done: 'Účet je smazán',
+    unconfirmed: 'Smazání se nepotvrdilo, účet tedy možná stále existuje.',
+  },
+  deleted: {
+    title: 'Váš účet byl smazán',
+    earlierTitle: 'Dřívější účet byl smazán',
+    message:
+      'Jeho návštěvy, fotky a seznamy už nejsou ani v tomto telefonu. Návštěvy, které tu byly zaznamenány až po smazání, v deníku zůstávají.',
+    understood: 'Rozumím',
   },
 };

@@ -12,6 +12,7 @@ export const en = {
   },
   provider: { email: 'E-mail account', google: 'Google account', apple: 'Apple account' },
   language: 'Language',
+  transfer: { title: 'Your data', import: 'Import visits', export: 'Export the diary' },
   links: {
     title: 'More',
     blocked: 'Blocked people',
@@ -24,6 +25,7 @@ export const en = {
     label: 'Display name',
     about: 'Others see it beside your entries in the visitors’ book and on your public lists.',
     invalid: 'Use up to {{max}} characters, with at least one letter or digit.',
+    offensive: 'Anyone can see your name, so please leave out offensive words.',
   },
   signIn: {
     title: 'Sign in',
@@ -49,6 +51,15 @@ export const en = {
       mail_refused: 'This address does not accept mail. Check its spelling.',
     },
   },
+  otherAccount: {
+    title: 'This phone is already signed in',
+    link: 'If the link that you opened is for another account, you can switch to it.',
+    stay: 'Keep this account',
+    switch: 'Switch account',
+    unsent:
+      'You are signing in to another account. What is not backed up belongs to {{account}}. It stays on this phone, out of sight, until you sign in to that account here again.',
+    anyway: 'Switch anyway',
+  },
   signOut: {
     action: 'Sign out',
     unsentTitle_one: '{{count, number}} change is not backed up',
@@ -63,10 +74,18 @@ export const en = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your visits, photos, lists and visitors’ book entries are removed at once, from our server and from this phone. This cannot be undone.',
+      'Your visits, photos, lists and visitors’ book entries are removed at once, from our server and from this phone. Your other devices erase them when they next connect. This cannot be undone; to keep a copy, export the diary first.',
     subscription:
       'Deleting the account does not cancel your subscription. Unless you have cancelled it in the App Store or Google Play, the store goes on billing you.',
     confirm: 'Delete everything',
     done: 'Your account is deleted',
+    unconfirmed: 'The deletion was not confirmed, so your account may still exist.',
+  },
+  deleted: {
+    title: 'Your account was deleted',
+    earlierTitle: 'An earlier account was deleted',
+    message:
+      'Its visits, photos and lists are now gone from this phone too. Any visit recorded here after the deletion is still in the diary.',
+    understood: 'OK',
   },
 };

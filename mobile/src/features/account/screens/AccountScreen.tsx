@@ -1,12 +1,15 @@
 import { LANGUAGES } from '@castles/core/models/primitives';
 import Ban from 'lucide-react-native/icons/ban';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Library from 'lucide-react-native/icons/library';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/feedback/Banner';
 import { FailureBanner } from '@/components/feedback/Failure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -16,11 +19,13 @@ import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { Heading, Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useFormats } from '@/hooks/useFormats';
 import { chooseLanguage } from '@/services/i18n/language';
 import { goTo } from '@/services/navigation/goTo';
 import { useSession } from '@/data/session/sessionStore';
 import { PlanSection } from '@/features/billing/sections/PlanSection';
+import { ErrorLogSection } from '@/features/errorLog/sections/ErrorLogSection';
 import { LocalToolsLink } from '@/features/localTools/entry';
 import { SyncSection } from '@/features/sync/sections/SyncSection';
 import { ProfileCard } from '../components/ProfileCard';
@@ -45,9 +50,13 @@ function Exits({ canDelete }: { canDelete: boolean }): ReactElement {
   const { t } = useTranslation('account');
   const signOut = useSignOut();
   const deletion = useDeleteAccount();
+  const messageOf = useFailureMessage();
   return (
     <View className="gap-2 pt-2">
-      <FailureBanner error={signOut.error ?? deletion.error} />
+      <FailureBanner error={signOut.error} />
+      {deletion.error && (
+        <Banner kind="error" message={`${t('deletion.unconfirmed')} ${messageOf(deletion.error)}`} />
+      )}
       <Button
         kind="secondary"
         glyph={LogOut}
@@ -79,6 +88,10 @@ export function AccountScreen(): ReactElement {
       {!token && <SignInCard reason={user ? 'refused' : 'guest'} />}
       <SyncSection />
       <PlanSection />
+      <Section title={t('transfer.title')}>
+        <LinkRow glyph={FileDown} title={t('transfer.import')} onPress={() => goTo(Route.Import)} />
+        <LinkRow glyph={FileUp} title={t('transfer.export')} onPress={() => goTo(Route.Export)} />
+      </Section>
       <Section title={t('language')}>
         <ChoiceChips
           label={t('language')}
@@ -101,6 +114,7 @@ export function AccountScreen(): ReactElement {
           title={t('links.privacy')}
           onPress={() => goTo(Route.Legal, { page: 'privacy' })}
         />
+        <ErrorLogSection />
         <LocalToolsLink />
       </Section>
       {user && <Exits key={token} canDelete={token !== null} />}

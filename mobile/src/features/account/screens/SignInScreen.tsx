@@ -1,6 +1,6 @@
 import { SIGN_IN_LIFETIME_MINUTES } from '@castles/core/api/accounts';
-import { BROWSER_PROVIDERS } from '@castles/core/models/user';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import LogIn from 'lucide-react-native/icons/log-in';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { type ReactElement, useState } from 'react';
@@ -13,9 +13,11 @@ import { Page } from '@/components/ui/Page';
 import { Heading, Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
 import type { ScreenProps } from '@/navigation/screenSpec';
-import { goTo } from '@/services/navigation/goTo';
+import { goBack, goTo } from '@/services/navigation/goTo';
 import { useSession } from '@/data/session/sessionStore';
+import { AppleButton } from '../components/AppleButton';
 import { EmailForm } from '../components/EmailForm';
+import { ProviderButton } from '../components/ProviderButton';
 import { useSignIn } from '../hooks/useSignIn';
 import { LocalMailbox } from '../sections/LocalMailbox';
 
@@ -24,8 +26,9 @@ const LEGAL_PAGES = ['terms', 'privacy'] as const;
 export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const signIn = useSignIn(route.params);
-  const [refusedUser] = useState(() => useSession.getState().user);
-  const [email, setEmail] = useState(refusedUser?.provider === 'email' ? (refusedUser.email ?? '') : '');
+  const { user, token } = useSession();
+  const account = user && [t(`provider.${user.provider}`), user.email].filter(Boolean).join(' · ');
+  const [email, setEmail] = useState(user?.provider === 'email' ? (user.email ?? '') : '');
   const { sent, failure, retry } = signIn;
 
   function sendLink(address: string): void {
@@ -47,6 +50,20 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
     );
   }
 
+  if (token) {
+    const message = [account, signIn.switchByLink && t('otherAccount.link')].filter(Boolean).join('\n\n');
+    return (
+      <Page title={t('signIn.title')}>
+        {failureBanner}
+        <Notice glyph={CircleUser} title={t('otherAccount.title')} message={message} />
+        <Button label={t('otherAccount.stay')} onPress={goBack} />
+        {signIn.switchByLink && (
+          <Button kind="secondary" label={t('otherAccount.switch')} onPress={signIn.switchByLink} />
+        )}
+      </Page>
+    );
+  }
+
   if (sent) {
     return (
       <Page title={t('signIn.title')}>
@@ -63,18 +80,14 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
     );
   }
 
-  const reason = refusedUser ? 'refused' : 'guest';
+  const reason = user ? 'refused' : 'guest';
   return (
     <Page title={t('signIn.title')}>
       {failureBanner}
       <View className="gap-1 pb-1">
         <Heading kind="title">{t(`${reason}.title`)}</Heading>
         <Words tone="muted">{t(`${reason}.message`)}</Words>
-        {refusedUser && (
-          <Words kind="strong">
-            {[t(`provider.${refusedUser.provider}`), refusedUser.email].filter(Boolean).join(' · ')}
-          </Words>
-        )}
+        {account ? <Words kind="strong">{account}</Words> : null}
       </View>
       <EmailForm initialEmail={email} isSending={signIn.isSending} onSend={sendLink} />
       <View className="flex-row items-center gap-3">
@@ -84,16 +97,12 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
         </Words>
         <View className="h-px flex-1 bg-line" />
       </View>
-      {BROWSER_PROVIDERS.map((provider) => (
-        <Button
-          key={provider}
-          kind="secondary"
-          label={t(`signIn.continueWith.${provider}`)}
-          isBusy={signIn.openProvider === provider}
-          isDisabled={signIn.openProvider !== undefined && signIn.openProvider !== provider}
-          onPress={() => signIn.continueWith(provider)}
-        />
-      ))}
+      <ProviderButton
+        provider="google"
+        isDisabled={signIn.isAtProvider}
+        onPress={() => signIn.continueWith('google')}
+      />
+      <AppleButton isDisabled={signIn.isAtProvider} onPress={() => signIn.continueWith('apple')} />
       <View className="grow justify-end pt-2">
         <Words kind="meta" tone="muted" className="text-center">
           {t('signIn.consent')}

@@ -1,30 +1,56 @@
-import { deleteMe, getMe } from '@castles/core/api/accounts';
+import { deleteMe } from '@castles/core/api/accounts';
+import i18next from 'i18next';
 import { callServer } from '@/data/session/callServer';
 import type { Owner } from '@/data/session/owner';
-import { currentOwner, NO_SESSION, useSession } from '@/data/session/sessionStore';
-import { storeSession } from '@/data/session/storedSession';
-import { preference } from '@/services/storage/preferences';
-import { wipeData } from '@/data/sync/recordKinds';
-import { recoveryKey } from './signInKeys';
+import { stopSession } from '@/data/session/session.service';
+import { currentOwner, useSession } from '@/data/session/sessionStore';
+import { forgetDeletedAccounts } from '@/data/sync/deletedAccounts';
+import { adoptGuestData, storedOwners, wipeOwner } from '@/data/sync/recordKinds';
+import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { logError } from '@/services/errors/logError';
+import { askToConfirm } from '@/services/feedback/dialogs';
 
-/** Set while a deletion's outcome is unknown. If its reply was lost, the next 401 means that it went through. */
-export const deletionAskedFor = preference<Owner>('session.deletionAskedFor');
+/** Comes before the wipe, so that a sync under way writes nothing more for this owner. */
+async function leaveAccount(owner: Owner): Promise<void> {
+  if (currentOwner() === owner) await stopSession(null);
+}
 
-export async function forgetAccount(owner: Owner): Promise<void> {
-  // First, so that a sync under way writes nothing more for this owner.
-  if (currentOwner() === owner) useSession.setState(NO_SESSION);
-  await wipeData(owner);
-  await recoveryKey.clear();
-  await storeSession(useSession.getState());
-  await deletionAskedFor.clear();
+/** Never fails: without an answer nothing is wiped, and the next check asks again. */
+async function wipeIfDeleted(owners: Owner[]): Promise<Owner[]> {
+  try {
+    return await forgetDeletedAccounts({ db: phoneDatabase, call: callServer }, owners, leaveAccount);
+  } catch (error) {
+    logError('check for deleted accounts', error);
+    return [];
+  }
+}
+
+/** Wipes the accounts on this phone that were deleted elsewhere, and says so. One with a token finds out by a 401. */
+export async function noticeDeletedAccounts(): Promise<void> {
+  const { user, token } = useSession.getState();
+  const others = (await storedOwners(phoneDatabase)).filter((owner) => owner !== user?.id);
+  const wiped = await wipeIfDeleted(user && !token ? [user.id, ...others] : others);
+  if (wiped.length === 0) return;
+  const stillHere = useSession.getState().user;
+  if (stillHere) await adoptGuestData(stillHere.id);
+  void askToConfirm({
+    title: i18next.t(stillHere ? 'account:deleted.earlierTitle' : 'account:deleted.title'),
+    message: i18next.t('account:deleted.message'),
+    confirmLabel: i18next.t('account:deleted.understood'),
+    cancelLabel: null,
+  });
 }
 
 /** Deletes the account on the server, and then all that the phone holds of it. */
 export async function deleteAccount(): Promise<void> {
   const owner = currentOwner();
-  // A token that is dead already deletes nothing, and its 401 must not pass for a deletion.
-  await callServer(getMe, {});
-  await deletionAskedFor.write(owner);
-  await callServer(deleteMe, {});
-  await forgetAccount(owner);
+  try {
+    await callServer(deleteMe, {});
+  } catch (error) {
+    // Either the request or its reply may have been lost, and only the server knows which.
+    if ((await wipeIfDeleted([owner])).length > 0) return;
+    throw error;
+  }
+  await leaveAccount(owner);
+  await wipeOwner(phoneDatabase, owner);
 }

@@ -8,14 +8,17 @@ import type { Language } from '@castles/core/models/primitives';
 import type { BrowserProvider, Provider } from '@castles/core/models/user';
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import i18next from 'i18next';
 import { callServer } from '@/data/session/callServer';
+import { changeSession } from '@/data/session/session.service';
+import { useSession } from '@/data/session/sessionStore';
+import { adoptGuestData, countUnsent } from '@/data/sync/recordKinds';
 import { CallFailure } from '@/services/api/failure';
 import { SERVER_URL } from '@/services/api/serverUrl';
-import { emitAppEvent } from '@/services/appEvents';
-import { useSession } from '@/data/session/sessionStore';
-import { storeSession } from '@/data/session/storedSession';
-import { adoptGuestData } from '@/data/sync/recordKinds';
+import { askToConfirm } from '@/services/feedback/dialogs';
+import { noticeDeletedAccounts } from './deleteAccount.service';
 import { recoveryKey, type SignInKey, signInKey } from './signInKeys';
+import { endToken } from './signOut.service';
 
 // In the browser preview the provider's pop-up ends by loading the app, which hands the result to its opener.
 maybeCompleteAuthSession();
@@ -61,33 +64,57 @@ export async function askProvider(
   throw new CallFailure('refused', { code: 'provider_failed' });
 }
 
-async function exchange({ provider, code }: SignInReturn, language: Language): Promise<void> {
+/** Another account puts the present one's records out of sight. If some are not backed up, the user decides. */
+async function mayChangeTo(userId: string): Promise<boolean> {
+  const { user } = useSession.getState();
+  const count = user && user.id !== userId ? await countUnsent(user.id) : 0;
+  if (!user || count === 0) return true;
+  return askToConfirm({
+    title: i18next.t('account:signOut.unsentTitle', { count }),
+    message: i18next.t('account:otherAccount.unsent', { account: user.email ?? user.displayName }),
+    confirmLabel: i18next.t('account:otherAccount.anyway'),
+    isDestructive: true,
+  });
+}
+
+let lastUsedCode: string | undefined;
+
+export const hasSignedInWith = (code: string | undefined): boolean =>
+  code !== undefined && code === lastUsedCode;
+
+/** Signs in with a code, in place of whoever is signed in. */
+export async function switchAccount({ provider, code }: SignInReturn, language: Language): Promise<void> {
   const key = await signInKey(provider).read();
   if (!key) throw new CallFailure('refused', { code: 'other_device' });
   const body = { provider, token: code, verifier: key.verifier, recoveryKey: await recoveryKey.read() };
-  const reply = await callServer(createSession, { body: { ...body, language }, token: null });
-  const session = { user: reply.user, token: reply.accessToken };
+  const reply = await callServer(createSession, {
+    body: { ...body, language, allowRepeat: true },
+    token: null,
+  });
+  const { user, accessToken } = reply;
+  await noticeDeletedAccounts();
+  if (!(await mayChangeTo(user.id))) return endToken(accessToken);
+
+  const replaced = useSession.getState().token;
   await recoveryKey.write(reply.recoveryKey);
-  await storeSession(session);
-  try {
-    await adoptGuestData(session.user.id);
+  lastUsedCode = code;
+  // If adopting fails, the next start adopts again.
+  await changeSession({ user, token: accessToken }, async () => {
+    await adoptGuestData(user.id);
     await signInKey(provider).clear();
-  } finally {
-    // The code is spent, so the sign-in stands whatever failed; the next start adopts again.
-    useSession.setState(session);
-    emitAppEvent('visitsChanged', { origin: 'local' });
-  }
+  });
+  if (replaced) await endToken(replaced);
 }
 
 let underWay: { code: string; done: Promise<void> } | undefined;
 
-/** Android delivers a provider's return twice, as the browser's result and as a link, and a code works once. */
+/** Signs in unless someone is. Android delivers a provider's return twice, as the browser's result and as a link. */
 export function finishSignIn(returned: SignInReturn, language: Language): Promise<void> {
   if (useSession.getState().token) return Promise.resolve();
   if (underWay?.code !== returned.code) {
     underWay = {
       code: returned.code,
-      done: exchange(returned, language).finally(() => (underWay = undefined)),
+      done: switchAccount(returned, language).finally(() => (underWay = undefined)),
     };
   }
   return underWay.done;
