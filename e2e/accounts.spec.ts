@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { STARTER_MONUMENTS } from '../core/test/places';
 import { signedInClient } from '../server/test/support/apiClient';
+import { STAND_IN, startServerProcess } from '../server/test/support/serverProcess';
 import { expect, test } from './support/fixtures';
 import { button, openTab, shownText } from './support/phone';
 import { signIn } from './support/signIn';
@@ -144,23 +145,79 @@ test('a refused token leads to Sign-in, and the pending visit goes up afterwards
   await expect.poll(() => visitsOf(account)).toHaveLength(1);
 });
 
-test('a phone puts its diary back when the server has lost the account', async ({ newPhone, server }) => {
+test('a phone puts its diary back when the server has lost the account', async ({ newPhone }) => {
+  const email = newAddress();
+  let own = await startServerProcess(STAND_IN);
+  const visitsOnServer = async () => visitsOf(await signedInClient(own.url, { email }));
+  try {
+    const page = await newPhone({ url: own.url });
+    await recordVisit(page, FIRST);
+    await openSignIn(page);
+    await continueWith(page, 'Google', email);
+    await expect.poll(visitsOnServer).toHaveLength(1);
+    // The app is closed meanwhile, so that it meets the refusal at its next start.
+    await page.goto('/health');
+    await own.stop();
+    own = await startServerProcess(STAND_IN, { PORT: new URL(own.url).port });
+
+    await page.goto('/account');
+    await continueWith(page, 'Google', email);
+    await expectVisitCount(page, 1);
+    await expect.poll(visitsOnServer).toHaveLength(1);
+  } finally {
+    await own.stop();
+  }
+});
+
+test('a phone learns of a deletion elsewhere, and a new account gets only the visit made since', async ({
+  newPhone,
+  server,
+}) => {
   const email = newAddress();
   const page = await newPhone();
   await recordVisit(page, FIRST);
   await openSignIn(page);
   await continueWith(page, 'Google', email);
-  const lost = await signedInClient(server.url, { email });
-  await expect.poll(() => visitsOf(lost)).toHaveLength(1);
-  // The app is closed meanwhile, so that it meets the refusal at its next start.
-  await page.goto('/health');
-  await lost.delete('/me');
+  const elsewhere = await signedInClient(server.url, { email });
+  await expect.poll(() => visitsOf(elsewhere)).toHaveLength(1);
+  await page.context().setOffline(true);
+  await elsewhere.delete('/me');
+  await recordVisit(page, SECOND);
+  await page.context().setOffline(false);
 
-  await page.goto('/account');
-  await continueWith(page, 'Google', email);
+  await expect(shownText(page, 'Your account was deleted')).toBeVisible({ timeout: 30_000 });
+  await button(page, 'OK').click();
   await expectVisitCount(page, 1);
-  const recovered = await signedInClient(server.url, { email });
-  await expect.poll(() => visitsOf(recovered)).toHaveLength(1);
+  await openSignIn(page);
+  await continueWith(page, 'Google', email);
+  const afresh = await signedInClient(server.url, { email });
+  await expect.poll(() => visitsOf(afresh)).toMatchObject([{ monumentId: SECOND.id }]);
+});
+
+test('a Google sign-in whose reply is lost succeeds on the retry', async ({ newPhone }) => {
+  const page = await newPhone();
+  await openSignIn(page);
+  await page.route('**/auth/session', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(await openProvider(page, 'Google'), 'Continue').click();
+  await button(page, 'Try again').click({ timeout: 60_000 });
+  await expect(button(page, 'Sign out')).toBeVisible();
+});
+
+test('a mailed link opened while another account is signed in offers the switch', async ({
+  newPhone,
+  server,
+}) => {
+  const [mailed, present] = [newAddress(), newAddress()];
+  const page = await newPhone();
+  const link = await askForLink(page, server, mailed);
+  const replaced = await signIn(page, { email: present });
+  await followLink(page, link);
+  await expect(shownText(page, 'This phone is already signed in')).toBeVisible();
+  await expect(shownText(page, /You are signed in|Your sign-in has ended/)).toHaveCount(0);
+
+  await button(page, 'Switch account').click();
+  await expect(shownText(page, mailed)).toBeVisible();
+  await expect.poll(async () => (await replaced.get('/me')).status).toBe(401);
 });
 
 test('signing out warns of an unsent visit, which waits for its own account', async ({ newPhone }) => {
@@ -212,7 +269,7 @@ test('the web page deletes an account without the app', async ({ newPhone, serve
   await expect(shownText(page, 'Stand-in for Google')).toBeVisible();
   await page.getByLabel('E-mail address').fill(email);
   await button(page, 'Continue').click();
-  await button(page, 'Delete everything').click();
+  await button(page, 'Delete everything').dblclick();
   await expect(shownText(page, 'Your account is deleted')).toBeVisible();
   expect((await client.get('/me')).status).toBe(401);
 });

@@ -1,3 +1,4 @@
+import { mockKeychain } from './nativeParts';
 import { createHash, randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
@@ -12,71 +13,54 @@ import { startAccount } from '@/features/account/services/startAccount.service';
 import { addVisit } from '@/data/visits/visitStore';
 import { migrateDatabase } from '@/services/database/migrate';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
-import { useMover } from '@/services/navigation/goTo';
+import { useOpenQuestion } from '@/services/feedback/dialogs';
+import { startTranslating } from '@/services/i18n/language';
+import { accountTexts } from '@/features/account/locales';
+import { setNavigator } from '@/services/navigation/goTo';
 import { NO_SESSION, useSession } from '@/data/session/sessionStore';
 import { readSession, storeSession } from '@/data/session/storedSession';
-
-const mockKeychain = new Map();
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
-  setItemAsync: async (key, value) => void mockKeychain.set(key, value),
-  deleteItemAsync: async (key) => void mockKeychain.delete(key),
-}));
-jest.mock('expo-web-browser', () => ({ maybeCompleteAuthSession() {}, openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `castlevisits://${path}` }));
-jest.mock('expo-crypto', () => {
-  const crypto = require('node:crypto');
-  return {
-    ...jest.requireActual('expo-crypto'),
-    getRandomValues: (bytes) => crypto.randomFillSync(bytes),
-    digestStringAsync: async (_, text) => crypto.createHash('sha256').update(text).digest('base64'),
-  };
-});
-jest.mock('@/services/api/serverUrl', () => ({ SERVER_URL: 'http://127.0.0.1' }));
-
-const userNamed = (displayName) => ({
-  id: randomUUID(),
-  displayName,
-  email: null,
-  provider: 'google',
-  entitlement: 'free',
-  entitlementExpiresAt: null,
-});
-const EVA = userNamed('Eva');
-const SESSION = { user: EVA, token: 'eva-token' };
-const SIGNED_IN = [200, { accessToken: SESSION.token, user: EVA, recoveryKey: randomUUID() }];
-const REFUSED = [401, { error: { code: 'unauthorized', message: '' } }];
+import { EVA, REFUSED, SESSION, SIGNED_IN, userNamed } from './samples';
 
 /** Replies by "METHOD /path". A call without one is lost, as without a signal. */
 let replies;
 let calls;
+let signedOutTokens;
 const goTo = jest.fn();
 const challengeOf = (verifier) => createHash('sha256').update(verifier).digest('base64url');
 const owners = async () => (await phoneDatabase.all('SELECT owner FROM visits')).map(({ owner }) => owner);
 
-function recordVisit(owner) {
-  const now = new Date();
+const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000);
+const deletedReply = (...deleted) => [200, { deleted, checkedAt: new Date() }];
+const question = () => useOpenQuestion.getState().open;
+
+function recordVisit(owner, now = minutesAgo(10)) {
   const visit = { id: randomUUID(), monumentId: 'Q266698', visitedAt: now.toISOString(), method: 'gps' };
   return phoneDatabase.transaction((tx) => addVisit(tx, owner, visit, now));
 }
 
 async function restart(session?) {
   if (session) await storeSession(session);
-  useSession.setState(NO_SESSION);
+  useSession.setState(await readSession());
   await startAccount();
 }
 
-beforeAll(() => migrateDatabase(phoneDatabase));
+beforeAll(async () => {
+  startTranslating({ en: { account: accountTexts.en } });
+  await migrateDatabase(phoneDatabase);
+});
 beforeEach(async () => {
-  [replies, calls] = [{}, []];
-  globalThis.fetch = async (url, { method, body }) => {
+  [replies, calls, signedOutTokens] = [{}, [], []];
+  globalThis.fetch = async (url, { method, body, headers }) => {
     calls.push(body && JSON.parse(body));
     const [status, json] = replies[`${method} ${new URL(url).pathname}`];
+    if (method === 'DELETE' && url.endsWith('/auth/session'))
+      signedOutTokens.push(headers.authorization.slice(7));
     return new Response(JSON.stringify(json), { status });
   };
   mockKeychain.clear();
   goTo.mockClear();
-  useMover.setState({ mover: { goTo } });
+  setNavigator({ goTo });
+  useOpenQuestion.setState({ open: null });
   useSession.setState(NO_SESSION);
   await AsyncStorage.clear();
   await phoneDatabase.run('DELETE FROM visits');
@@ -169,19 +153,23 @@ describe('leaving', () => {
   });
 
   it('keeps the data on a 401, and opens Sign-in once, when the screens are ready', async () => {
-    useMover.setState({ mover: undefined });
+    setNavigator(undefined);
     replies = { 'GET /me': REFUSED };
     await Promise.allSettled([refreshProfile(), refreshProfile()]);
     await waitFor(async () => expect(await readSession()).toEqual({ user: EVA, token: null }));
-    useMover.setState({ mover: { goTo } });
-    expect(goTo.mock.calls).toEqual([['SignIn', undefined]]);
+    setNavigator({ goTo });
+    await waitFor(() => expect(goTo.mock.calls).toEqual([['SignIn', undefined]]));
     expect(await owners()).toEqual([EVA.id]);
   });
 
-  it('signs out without a signal, and keeps the account’s rows', async () => {
+  it('signs out without a signal, keeps the account’s rows, and tells the server later', async () => {
     await signOut();
     expect(await readSession()).toEqual(NO_SESSION);
     expect(await owners()).toEqual([EVA.id]);
+    replies = { 'DELETE /auth/session': [204] };
+    await restart();
+    await waitFor(() => expect(mockKeychain.size).toBe(0));
+    expect(signedOutTokens).toContain(SESSION.token);
   });
 
   it('wipes the deleted account’s rows and no other’s', async () => {
@@ -199,25 +187,71 @@ describe('leaving', () => {
     expect(await owners()).toEqual([EVA.id]);
   });
 
-  it('finishes a deletion whose reply was lost at the next 401', async () => {
-    replies = { 'GET /me': [200, { user: EVA }] };
+  it('finishes a deletion whose reply was lost, once the server confirms it', async () => {
     await expect(deleteAccount()).rejects.toMatchObject({ kind: 'unreachable' });
     expect(await owners()).toEqual([EVA.id]);
-    replies = { 'GET /me': REFUSED };
+    replies = {
+      'GET /me': REFUSED,
+      'POST /auth/deleted': deletedReply({ id: EVA.id, deletedAt: new Date() }),
+    };
     await restart();
-    await waitFor(async () => expect(await readSession()).toEqual(NO_SESSION));
+    await waitFor(() => expect(question()?.title).toBe('Your account was deleted'));
+    expect(await readSession()).toEqual(NO_SESSION);
     expect(await owners()).toEqual([]);
     expect(goTo).not.toHaveBeenCalled();
   });
 
-  it('forgets a deletion that never arrived, so that a later 401 keeps the data', async () => {
-    replies = { 'GET /me': [200, { user: EVA }] };
+  it('keeps the data on a 401 that follows a deletion which never arrived', async () => {
     await expect(deleteAccount()).rejects.toThrow();
-    await restart();
-    await waitFor(async () => expect(await AsyncStorage.getItem('session.deletionAskedFor')).toBeNull());
-    replies = { 'GET /me': REFUSED };
+    replies = { 'GET /me': REFUSED, 'POST /auth/deleted': deletedReply() };
     await expect(refreshProfile()).rejects.toThrow();
     await waitFor(() => expect(goTo).toHaveBeenCalled());
     expect(await owners()).toEqual([EVA.id]);
   });
+
+  it.each([
+    ['signed in', async () => undefined],
+    ['signed out', signOut],
+  ])('learns while %s of a deletion elsewhere, and gives a later visit to the guest', async (_, leave) => {
+    await recordVisit(EVA.id, minutesAgo(1));
+    await leave();
+    replies = {
+      'GET /me': REFUSED,
+      'POST /auth/deleted': deletedReply({ id: EVA.id, deletedAt: minutesAgo(5) }),
+    };
+    await restart();
+    await waitFor(() => expect(question()?.title).toBe('Your account was deleted'));
+    expect(useSession.getState()).toEqual(NO_SESSION);
+    expect(await owners()).toEqual(['guest']);
+  });
+
+  it('keeps the later visit although the phone’s clock is an hour slow', async () => {
+    await recordVisit(EVA.id, minutesAgo(1));
+    const deleted = [{ id: EVA.id, deletedAt: minutesAgo(5 - 60) }];
+    replies = { 'GET /me': REFUSED, 'POST /auth/deleted': [200, { deleted, checkedAt: minutesAgo(-60) }] };
+    await restart();
+    await waitFor(async () => expect(await owners()).toEqual(['guest']));
+  });
+
+  it.each([true, false])(
+    'asks before another account hides an unsent visit, and obeys the answer %s',
+    async (isSure) => {
+      const adam = { user: userNamed('Adam'), token: 'adam-token' };
+      await restart({ user: EVA, token: null });
+      replies = {
+        'POST /auth/email': [204],
+        'POST /auth/session': [200, { ...SIGNED_IN[1], user: adam.user, accessToken: adam.token }],
+        'DELETE /auth/session': [204],
+      };
+      await sendEmailLink('adam@example.org', 'en');
+      const signingIn = finishSignIn({ provider: 'email', code: 'code' }, 'en');
+      await waitFor(() => expect(question()?.title).toBe('1 change is not backed up'));
+      expect(question().message).toContain('belongs to Eva');
+      question().answer(isSure);
+      await signingIn;
+      expect(await readSession()).toEqual(isSure ? adam : { user: EVA, token: null });
+      await waitFor(() => expect(signedOutTokens).toEqual(isSure ? [] : [adam.token]));
+      expect(await owners()).toEqual([EVA.id]);
+    },
+  );
 });

@@ -5,14 +5,18 @@ import { type Deletion, type DeletionKind, deletions } from '../../db/schema/del
 import { eraseAccount } from '../accounts/deletion';
 import { deleteEntriesAgain } from '../guestbook/removeEntries';
 import { deleteListsAgain } from '../lists/deleteListsAgain';
+import { deletePhotosAgain } from '../media/service';
+import { deleteVisitsAgain } from '../sync/push';
 
 const IDS_A_QUERY = 5000;
 
 /** Deletes what `recordDeletion` was told of. It may be repeated, and the backup may lack the records. */
 type DeleteAgain = (context: ServerContext, userId: string, records: unknown[]) => Promise<unknown>;
 
-const DELETE_AGAIN: Partial<Record<DeletionKind, DeleteAgain>> = {
+const DELETE_AGAIN: Record<DeletionKind, DeleteAgain> = {
   account: ({ db }, userId) => eraseAccount(db, userId),
+  visit: deleteVisitsAgain,
+  photo: deletePhotosAgain,
   list: deleteListsAgain,
   entry: deleteEntriesAgain,
 };
@@ -28,7 +32,7 @@ function repeatDeletion({ db, now }: ServerContext, deletion: Deletion): Promise
       .values({ ...deletion, isCopied: true })
       .onConflictDoNothing()
       .returning({ id: deletions.id });
-    if (claimed) await DELETE_AGAIN[kind]?.({ db: tx, now }, userId, records);
+    if (claimed) await DELETE_AGAIN[kind]({ db: tx, now }, userId, records);
     return claimed !== undefined;
   });
 }
