@@ -13,6 +13,7 @@ import { eventsRoutes } from './features/events/routes';
 import { guestbookRoutes } from './features/guestbook/routes';
 import { listsRoutes } from './features/lists/routes';
 import { mediaRoutes } from './features/media/routes';
+import { mistakesRoutes } from './features/mistakes/routes';
 import { moderationRoutes } from './features/moderation/routes';
 import { monumentRoutes } from './features/monument/routes';
 import { type PhotosParts, photosRoutes } from './features/photos/routes';
@@ -82,6 +83,7 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
       guestbookRoutes,
       listsRoutes,
       mediaRoutes,
+      mistakesRoutes,
       moderationRoutes,
       monumentRoutes,
       photosRoutes,

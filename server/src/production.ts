@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { buildServer } from './app';
+import {
+  curateOnSchedule,
+  missingContactNotice,
+  scheduleSettings,
+} from './curator/schedule/curateOnSchedule';
 import { openPostgres } from './db/postgres';
 import { accountsFromSettings, accountsSettings } from './features/accounts/settings';
 import { billingFromSettings, billingSettings } from './features/billing/settings';
@@ -36,17 +41,18 @@ const serverSettings = z.object({
 
 runCommand(async () => {
   const settings = readSettings(
-    serverSettings.and(accountsSettings).and(billingSettings).and(photosSettings),
+    serverSettings.and(accountsSettings).and(billingSettings).and(photosSettings).and(scheduleSettings),
   );
   const parts = {
     accounts: accountsFromSettings(settings),
     billing: billingFromSettings(settings),
     photos: photosFromSettings(settings),
   };
-  const { db, close } = await openPostgres(settings.DATABASE_URL, {
+  const database = await openPostgres(settings.DATABASE_URL, {
     size: settings.DATABASE_POOL_SIZE,
     holdLimitMs: HOLD_LIMIT_MS,
   });
+  const { db, close } = database;
   await seedCatalogue(db);
   const app = await buildServer({
     ...parts,
@@ -55,6 +61,9 @@ runCommand(async () => {
     dataDir: settings.DATA_DIR,
     fastify: { logger: privateLogger(settings.LOG_LEVEL), trustProxy: settings.TRUSTED_PROXIES },
   });
+  curateOnSchedule(app, database, settings);
   const address = await listenUntilStopped(app, { host: settings.HOST, port: settings.PORT }, close);
   console.log(`Castle Visit Tracker is at ${address}`);
+  const notice = missingContactNotice(settings, 'npm run production');
+  if (notice) console.log(notice);
 });

@@ -10,7 +10,7 @@ import { navigationRef } from '@/navigation/appNavigator';
 import { ScreenTree } from '@/navigation/ScreenTree';
 import { AppProviders } from '@/providers/AppProviders';
 import { openPhoneData } from '../support/renderApp';
-import { SESSION, SIGNED_IN } from './samples';
+import { responseOf, SESSION, SIGNED_IN } from './samples';
 
 const REPLIES = { '/auth/email': [204], '/auth/session': SIGNED_IN };
 const LINK = 'castlevisits://sign-in?provider=email&code=';
@@ -30,7 +30,7 @@ async function launchWith(url) {
 beforeEach(async () => {
   globalThis.fetch = async (url) => {
     const [status, json] = REPLIES[new URL(url).pathname];
-    return new Response(JSON.stringify(json), { status });
+    return responseOf(status, json);
   };
   useSession.setState(NO_SESSION);
   await openPhoneData();

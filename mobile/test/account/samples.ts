@@ -12,3 +12,6 @@ export const EVA = userNamed('Eva');
 export const SESSION = { user: EVA, token: 'eva-token' };
 export const SIGNED_IN = [200, { accessToken: SESSION.token, user: EVA, recoveryKey: randomUUID() }];
 export const REFUSED = [401, { error: { code: 'unauthorized', message: '' } }];
+
+export const responseOf = (status, json) =>
+  new Response(JSON.stringify(json), { status, headers: json && { 'content-type': 'application/json' } });

@@ -19,7 +19,7 @@ import { accountTexts } from '@/features/account/locales';
 import { setNavigator } from '@/services/navigation/goTo';
 import { NO_SESSION, useSession } from '@/data/session/sessionStore';
 import { readSession, storeSession } from '@/data/session/storedSession';
-import { EVA, REFUSED, SESSION, SIGNED_IN, userNamed } from './samples';
+import { EVA, REFUSED, responseOf, SESSION, SIGNED_IN, userNamed } from './samples';
 
 /** Replies by "METHOD /path". A call without one is lost, as without a signal. */
 let replies;
@@ -55,7 +55,7 @@ beforeEach(async () => {
     const [status, json] = replies[`${method} ${new URL(url).pathname}`];
     if (method === 'DELETE' && url.endsWith('/auth/session'))
       signedOutTokens.push(headers.authorization.slice(7));
-    return new Response(JSON.stringify(json), { status });
+    return responseOf(status, json);
   };
   mockKeychain.clear();
   goTo.mockClear();

@@ -62,7 +62,7 @@ it.skipIf(!postgresUrl)('keeps all that was deleted since a backup deleted after
   await eva.post('/sync', { visits: [deletedLater] });
   const asDeleted = (visit) => ({ ...visit, deleted: true, updatedAt: new Date().toISOString() });
   await eva.delete(`/media/${gone.photo}`);
-  expect((await eva.delete(`/guestbook/entries/${gone.entry}`)).status).toBe(204);
+  expect((await eva.delete(`${gone.book}/${gone.entry}`)).status).toBe(204);
   await leaver.delete('/me');
   await eva.put(`/me/lists/${gone.list}`, DELETED_LIST);
   const { cursor } = (await eva.post('/sync', {})).body;
