@@ -4,7 +4,7 @@ import { callServer } from '@/data/session/callServer';
 import type { Owner } from '@/data/session/owner';
 import { stopSession } from '@/data/session/session.service';
 import { currentOwner, useSession } from '@/data/session/sessionStore';
-import { forgetDeletedAccounts } from '@/data/sync/deletedAccounts';
+import { forgetDeletedAccounts } from '@/data/session/deletedAccounts';
 import { adoptGuestData, storedOwners, wipeOwner } from '@/data/sync/recordKinds';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import { logError } from '@/services/errors/logError';

@@ -1,8 +1,8 @@
 import { ACCOUNTS_PER_CHECK, findDeletedAccounts } from '@castles/core/api/accounts';
-import type { Owner } from '@/data/session/owner';
+import type { Owner } from './owner';
 import type { Call } from '@/services/api/transport';
 import type { SqlDatabase } from '@/services/database/sqlDatabase';
-import { wipeOwner } from './recordKinds';
+import { wipeOwner } from '@/data/sync/recordKinds';
 
 /** Asks which of these accounts were deleted, and wipes the phone's copy of each. Gives those that it wiped. */
 export async function forgetDeletedAccounts(
