@@ -91,7 +91,7 @@ test('a saved visit gets its stamp and its meaning, is safe offline, and leads t
     await expect(shownText(page, text)).toBeVisible();
   }
   const next = nearestFirst(STARTER_MONUMENTS, KARLSTEJN)[1].place;
-  await button(page, new RegExp(`not visited: ${next.name} · `)).click();
+  await button(page, new RegExp(`unvisited: ${next.name} · `)).click();
   await expect(page).toHaveURL(`/monument/${next.id}`);
 });
 

@@ -35,7 +35,7 @@ export const en = {
     title: 'Visit recorded',
     safe: 'No signal needed: this visit is safe on this phone.',
     safeUntilSent: 'This visit is safe on this phone, and is backed up when the signal returns.',
-    next: 'Nearest place you have not visited',
+    next: 'Nearest unvisited',
     places_one: '{{count, number}} place collected',
     places_other: '{{count, number}} places collected',
     addNote: 'Add a note',

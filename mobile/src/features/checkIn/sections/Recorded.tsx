@@ -26,11 +26,11 @@ interface RecordedProps {
 }
 
 /** The good news, which is also said aloud. */
-function useNews({ placeCount }: RecordedVisit): { title: string; count: string } {
+function useNews({ monument, placeCount }: RecordedVisit): { title: string; count: string } {
   const { t } = useTranslation('checkIn');
   const title = t('recorded.title');
   const count = t('recorded.places', { count: placeCount });
-  useAnnouncement(`${title}. ${count}`);
+  useAnnouncement(`${title}. ${monument.name}. ${count}`);
   return { title, count };
 }
 
@@ -61,12 +61,9 @@ function NextPlace({ recorded: { monument, next } }: RecordedProps): ReactNode {
       <MonumentSymbol monument={next} />
       <View className="flex-1 pl-1">
         <Words kind="meta" tone="muted">
-          {t('recorded.next')}
+          {`${t('recorded.next')} · ${way}`}
         </Words>
-        <Words kind="strong">
-          {next.name}
-          <Words tone="quiet">{` · ${way}`}</Words>
-        </Words>
+        <Words kind="strong">{next.name}</Words>
       </View>
       <Icon glyph={ChevronRight} size={18} color="muted" />
     </Card>

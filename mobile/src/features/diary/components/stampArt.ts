@@ -48,13 +48,15 @@ export const STAMP_ART: Record<MonumentType, { ink: string; paper: string; rim: 
 export const tiltOf = (monumentId: string): number =>
   ([...monumentId].reduce((sum, letter) => sum * 7 + letter.charCodeAt(0), 0) % 17) - 8;
 
-const ARC = 128;
+const ARC = 120;
 const LETTER_WIDTH = 0.72;
-const SIZES = { largest: 11, smallest: 5.6 };
+const SIZES = { largest: 11, smallest: 5.2 };
 
-/** The name in capitals, at the size at which it fits the upper arc. */
+/** The name in capitals, at the size at which it fits the upper arc. A very long one ends after a whole word. */
 export function letteringOf(name: string): { text: string; size: number } {
   const room = Math.floor(ARC / LETTER_WIDTH / SIZES.smallest);
-  const text = (name.length > room ? `${name.slice(0, room - 1).trimEnd()}…` : name).toUpperCase();
+  const text = (
+    name.length > room ? `${name.slice(0, room).replace(/( \p{Ll}{1,3})? \S*$/u, '')}…` : name
+  ).toUpperCase();
   return { text, size: Math.min(SIZES.largest, ARC / LETTER_WIDTH / text.length) };
 }

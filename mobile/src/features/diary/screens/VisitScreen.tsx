@@ -13,6 +13,7 @@ import { WriteEntryPrompt } from '@/features/guestbook/sections/WriteEntryPrompt
 import { useSyncOnFocus } from '@/features/sync/hooks/useSyncOnFocus';
 import { VisitBackupSection } from '@/features/sync/sections/VisitBackupSection';
 import { VisitPhotosSection } from '@/features/visitPhotos/sections/VisitPhotosSection';
+import { useFormats } from '@/hooks/useFormats';
 import type { ScreenProps } from '@/navigation/screenSpec';
 import { goTo } from '@/services/navigation/goTo';
 import { NoteField } from '../components/NoteField';
@@ -62,13 +63,17 @@ const BelowNote = memo(function BelowNote(props: { visit: LocalVisit; mayEdit: b
 export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
   const { t } = useTranslation('diary');
   const { id, write } = route.params;
+  const formats = useFormats();
   const query = useVisit(id);
   const note = useNoteDraft(id);
   const mayEdit = useAccess().may('manualVisits') || query.data?.method === 'gps';
   useSyncOnFocus();
 
   return (
-    <Page title={t('visit')} footer={query.data && mayEdit && note.isUnsaved && <NoteActions note={note} />}>
+    <Page
+      title={query.data ? formats.visitDayInWords(query.data) : t('visit')}
+      footer={query.data && mayEdit && note.isUnsaved && <NoteActions note={note} />}
+    >
       <Loaded query={query}>
         {(visit) =>
           visit ? (

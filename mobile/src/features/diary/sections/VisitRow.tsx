@@ -11,6 +11,7 @@ import { useBackupState } from '@/data/sync/useBackupState';
 import { BackupBadge } from '@/features/sync/components/BackupBadge';
 import { OwnPhoto } from '@/features/visitPhotos/sections/OwnPhoto';
 import { useFormats } from '@/hooks/useFormats';
+import { useMonumentWords } from '@/hooks/useMonumentWords';
 import { Stamp } from '../components/Stamp';
 import type { VisitLine } from '../services/diaryLines';
 import { openVisit } from '../services/openVisit';
@@ -27,6 +28,7 @@ export const VisitRow = memo(function VisitRow(props: VisitRowProps): ReactEleme
   const { visit, monument, isTitledByDate, isFirst, isLast } = props;
   const { t } = useTranslation(['diary', 'sync']);
   const formats = useFormats();
+  const words = useMonumentWords();
   const state = useBackupState()(visit.overallState);
   const [photoId] = visit.photoIds;
   const name = isTitledByDate ? undefined : (monument?.name ?? t('unknownMonument'));
@@ -47,6 +49,11 @@ export const VisitRow = memo(function VisitRow(props: VisitRowProps): ReactEleme
       </View>
       <View className="flex-1 gap-0.5">
         <Words kind="heading">{name ?? when}</Words>
+        {name && monument && (
+          <Words kind="meta" tone="quiet">
+            {words.summary(monument)}
+          </Words>
+        )}
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Words kind="meta" tone="muted" className="max-w-full">
             {[hour, ...facts].filter(Boolean).join(' · ')}

@@ -24,7 +24,7 @@ export const en = {
   },
   when: {
     title: 'When?',
-    hint: 'As well as you remember: 10 June 2005, June 2005 or just 1998.',
+    hint: 'As you remember it: 10 June 2005, June 2005 or 1998.',
     date: 'Date',
     time: 'Time (optional)',
     at: '{{day}}, {{time}} in Czechia',

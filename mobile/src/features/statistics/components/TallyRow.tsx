@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Bar } from '@/components/ui/Bar';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
-import { Bar } from './Bar';
 
 interface TallyRowProps {
   name: string;
