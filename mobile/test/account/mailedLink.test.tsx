@@ -9,12 +9,16 @@ import { sendEmailLink } from '@/features/account/services/signIn.service';
 import { navigationRef } from '@/navigation/appNavigator';
 import { ScreenTree } from '@/navigation/ScreenTree';
 import { AppProviders } from '@/providers/AppProviders';
+import { queryClient } from '@/services/query/queryClient';
 import { openPhoneData } from '../support/renderApp';
 import { responseOf, SESSION, SIGNED_IN } from './samples';
 
 const REPLIES = { '/auth/email': [204], '/auth/session': SIGNED_IN };
 const LINK = 'castlevisits://sign-in?provider=email&code=';
 const shownScreen = () => navigationRef.getCurrentRoute()?.name;
+
+// What is no longer on screen would otherwise keep a timer, and with it the test run, alive.
+for (const defaults of Object.values(queryClient.getDefaultOptions())) defaults.gcTime = Infinity;
 
 async function launchWith(url) {
   useIntents.setState({ waiting: [] });
