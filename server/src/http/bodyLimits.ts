@@ -16,23 +16,29 @@ export const BODY_LIMITS = {
 
 const USABLE_SHARE_OF_HEAP = 0.85;
 
-const [QUOTE, BACKSLASH, COMMA, OPEN_ARRAY, CLOSE_ARRAY, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,[]{}');
-
 const tooComplex = (excess: string): Refusal => new Refusal(413, 'too_large', `The JSON ${excess}`);
 
+/** Where the string that opens at `start` closes: at the next quote after an even number of backslashes. */
+function endOfString(json: string, start: number): number {
+  for (let end = json.indexOf('"', start + 1); end >= 0; end = json.indexOf('"', end + 1)) {
+    let backslashes = 0;
+    while (json[end - backslashes - 1] === '\\') backslashes++;
+    if (backslashes % 2 === 0) return end;
+  }
+  return json.length;
+}
+
 /** Parsing costs time and memory for each value, however few its bytes, so values are counted first. */
-function refuseComplexJson(json: Buffer): void {
+function refuseComplexJson(json: string): void {
   const { jsonDepth, jsonValues } = BODY_LIMITS;
   let depth = 0;
   let values = 0;
   for (let at = 0; at < json.length; at++) {
-    const byte = json[at];
-    if (byte === QUOTE) {
-      for (at++; at < json.length && json[at] !== QUOTE; at++) if (json[at] === BACKSLASH) at++;
-    } else if (byte === CLOSE_ARRAY || byte === CLOSE_OBJECT) {
-      depth--;
-    } else if (byte === COMMA || byte === OPEN_ARRAY || byte === OPEN_OBJECT) {
-      if (byte !== COMMA && ++depth > jsonDepth) throw tooComplex(`is nested more than ${jsonDepth} deep`);
+    const mark = json[at];
+    if (mark === '"') at = endOfString(json, at);
+    else if (mark === ']' || mark === '}') depth--;
+    else if (mark === ',' || mark === '[' || mark === '{') {
+      if (mark !== ',' && ++depth > jsonDepth) throw tooComplex(`is nested more than ${jsonDepth} deep`);
       if (++values > jsonValues) throw tooComplex(`holds more than ${jsonValues} values`);
     }
   }
@@ -40,13 +46,13 @@ function refuseComplexJson(json: Buffer): void {
 
 function limitJson(api: FastifyInstance): void {
   const parse = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
     try {
       refuseComplexJson(body);
     } catch (refusal) {
       return done(refusal as Refusal);
     }
-    void parse(request, body.toString(), done);
+    void parse(request, body, done);
   });
 }
 
