@@ -1,20 +1,47 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import * as albumStore from '@/data/photos/albumStore';
+import { ownedVisitPhotos } from '@/data/photos/ownedVisitPhotos';
+import { ownedVisits } from '@/data/visits/ownedVisits';
+import * as listMerge from '../../core/src/lists/merge';
+import * as history from '../../core/src/sync/history';
 import { startTestServer } from '../../server/test/support/testServer';
+import { serverBackup } from './backup';
 import { simulate } from './simulation/run';
+
+// Each device has a database of its own, and its photos need no files.
+vi.mock('@/services/database/phoneDatabase', () => ({ phoneDatabase: undefined }));
+vi.mock('@/data/photos/fileKeeping', () => ({ sweepFiles() {} }));
+vi.mock('expo-file-system', () => ({}));
 
 const [first, last = first] = (process.env.SEEDS ?? '1-200').split('-').map(Number);
 const SEEDS_A_TEST = 50;
 const START_MS = Date.parse('2027-03-26T08:00:00Z');
 
 const clock = { ms: START_MS };
-let server;
-let accounts;
+let stage;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: () => new Date(clock.ms) });
-  accounts = [await server.signIn({ state: 'premium' }), await server.signIn({ state: 'premium' })];
+  const now = () => new Date(clock.ms);
+  const server = { ...(await startTestServer({ now })), now };
+  const accounts = await Promise.all([1, 2, 3].map(() => server.signIn({ state: 'premium' })));
+  stage = {
+    server,
+    clock,
+    accounts,
+    emptyState: await serverBackup(server, 'empty'),
+    backup: await serverBackup(server),
+  };
 });
-afterAll(() => server.close());
+afterEach(async () => {
+  vi.restoreAllMocks();
+  await stage.server.db.execute('vacuum');
+});
+afterAll(() => stage.server.close());
+
+function runSeed(seed) {
+  clock.ms = START_MS;
+  return simulate(stage, seed);
+}
 
 for (let from = first; from <= last; from += SEEDS_A_TEST) {
   const to = Math.min(last, from + SEEDS_A_TEST - 1);
@@ -23,8 +50,7 @@ for (let from = first; from <= last; from += SEEDS_A_TEST) {
     { timeout: 300_000 },
     async () => {
       for (let seed = from; seed <= to; seed++) {
-        clock.ms = START_MS;
-        const { faults, steps } = await simulate(server, clock, accounts, seed);
+        const { faults, steps } = await runSeed(seed);
         expect(faults, `SEEDS=${seed}\n${steps.join('\n')}\n`).toEqual([]);
       }
     },

@@ -34,17 +34,13 @@ export const putVisitPhoto = {
   reply: z.object({ remoteKey: z.string() }),
 } satisfies Endpoint;
 
-/** The server encodes every photo itself, so one that lacks the end marker was cut off on its way. */
-const isWholeJpeg = (reply: unknown): boolean =>
-  reply instanceof Uint8Array && reply[reply.length - 2] === 0xff && reply[reply.length - 1] === 0xd9;
-
 export const getVisitPhoto = {
   method: 'GET',
   path: '/media/:visitPhotoId',
   summary: 'The JPEG, for its owner only',
   access: 'backup',
   params,
-  reply: z.custom<Uint8Array<ArrayBuffer>>(isWholeJpeg),
+  reply: z.custom<Uint8Array<ArrayBuffer>>((reply) => reply instanceof Uint8Array),
 } satisfies Endpoint;
 
 export const deleteVisitPhoto = {

@@ -2,7 +2,6 @@
 import { HOUR_MS } from '../durations';
 import type { Visit } from '../models/visit';
 import { historyOf, historyOfOneEdit, joinedEdits, ownEditOf, withHistory } from './history';
-import type { StoredVisit } from './storedVisit';
 import { winsOver } from './versions';
 
 /** Stamps from the future that are this close are taken to come from one clock, and so to be in order. */
@@ -19,8 +18,8 @@ function wasOvertaken({ updatedAt }: Visit, held: Visit): boolean {
 /** The sent version with a history, or null if it is an old request that a later one has replaced. */
 export function withImpliedHistory(
   sent: Visit,
-  held: StoredVisit,
-  seenSeq: number,
+  held: Visit,
+  hasPulledHeld: boolean,
   isFuture: boolean,
 ): Visit | null {
   const { edits, noteEdit, displacedNotes } = historyOf(held);
@@ -30,7 +29,7 @@ export function withImpliedHistory(
   if (known) return version;
 
   // A copy from an exported diary was not made from the held version, whatever its sender has pulled.
-  const hasSeenHeld = held.seq <= seenSeq && sent.createdAt === held.createdAt;
+  const hasSeenHeld = hasPulledHeld && sent.createdAt === held.createdAt;
   if (!hasSeenHeld && isFuture && wasOvertaken(sent, held)) return null;
   const isBuiltOnHeld = hasSeenHeld && (isFuture || winsOver(sent, held));
   const hasSameNote = sent.note === undefined || sent.note === held.note;

@@ -1,5 +1,5 @@
 import type { RejectionCode, SentVisit } from '../api/sync';
-import type { Visit } from '../models/visit';
+import { type Visit, VISIT_FIELD_LIST } from '../models/visit';
 import { type AdmissionFacts, latestBelievable, refusalOf } from './admission';
 import { historyOf, joinedEdits, keptNotes, knowsOf, ownEditOf, withHistory } from './history';
 import { withImpliedHistory } from './impliedHistory';
@@ -81,16 +81,17 @@ const restamped = (sent: Visit, updatedAt: string): Visit => ({
   updatedAt,
 });
 
+// Spread last: V8 is many times slower at adding properties to a copy.
 function unwritten(version: Visit): StoredVisit {
-  return { ...version, mergedInto: null, duplicate: false, dayKey: dayKeyOf(version), seq: UNWRITTEN };
+  return { duplicate: false, dayKey: dayKeyOf(version), seq: UNWRITTEN, ...version, mergedInto: null };
 }
 
 /** What is stored in place of `held`; that same object if nothing changes. */
 function successorOf(sent: SentVisit, held: StoredVisit, isFuture: boolean, facts: MergeFacts): StoredVisit {
   const isDuplicate = held.duplicate && held.dayKey !== null;
-  const stated = mapFields(held, ({ name }) => held[name] ?? null);
+  const stated = Object.fromEntries(VISIT_FIELD_LIST.map(({ name }) => [name, held[name] ?? null])) as Visit;
   const rival = { ...stated, history: historyOf(held), deleted: held.deleted && !isDuplicate };
-  const told = sent.history ? sent : withImpliedHistory(sent, rival, facts.seenSeq, isFuture);
+  const told = sent.history ? sent : withImpliedHistory(sent, rival, held.seq <= facts.seenSeq, isFuture);
   if (!told) return held;
   const clamped = knowsOf(rival, ownEditOf(told)) ? held.updatedAt : stampAfter(held.updatedAt, facts.now);
   const version = withinEditRights(isFuture ? restamped(told, clamped) : told, held);

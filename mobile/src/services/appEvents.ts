@@ -6,8 +6,6 @@ interface AppEvents {
   diaryChanged: void;
   /** The server has taken or given visits. */
   visitsExchanged: { pulled: readonly Visit[] };
-  /** @deprecated Nothing emits it. */
-  visitsChanged: { origin: 'local' | 'server' };
   /** A change of any kind has been committed, and waits to be sent. */
   syncWanted: void;
   /** The server answered 401 to this token. */
@@ -21,7 +19,6 @@ type Listener<Name extends keyof AppEvents> = (event: AppEvents[Name]) => void;
 const listeners: { [Name in keyof AppEvents]: Set<Listener<Name>> } = {
   diaryChanged: new Set(),
   visitsExchanged: new Set(),
-  visitsChanged: new Set(),
   syncWanted: new Set(),
   tokenRefused: new Set(),
   premiumRefused: new Set(),

@@ -31,7 +31,8 @@ export async function simulate(stage, seed) {
     losingRequests: () => () => Promise.reject(new Error('The request was lost')),
     losingReplies: () => LOSING_REPLIES,
     repeating: () => async (url, request) => (await inFlight(() => {})(url, request)) && fetch(url, request),
-    delaying: () => (url, request) => Promise.reject(heldRequests.push([url, { ...request, signal: null }, clock.ms])),
+    delaying: () => (url, request) =>
+      Promise.reject(heldRequests.push([url, { ...request, signal: null }, clock.ms])),
     interrupted: (device) =>
       inFlight(async () => {
         clock.ms += 100;
@@ -57,13 +58,16 @@ export async function simulate(stage, seed) {
       if (device.owner() === GUEST) return;
       const name = pick(['working', 'working', 'interrupted', ...Object.keys(NETWORKS)]);
       steps.push(`  over a network that is ${name}`);
-      const error = await world.exchange(device, network(name, device), pick([1, 2, 1000])).catch((thrown) => thrown);
+      const error = await world
+        .exchange(device, network(name, device), pick([1, 2, 1000]))
+        .catch((thrown) => thrown);
       device.crashAfter(Infinity);
       if (error?.kind === 'unauthorized' && world.deletedAccountId) await world.learnOfDeletion(device);
       else if (error && !['unreachable', 'timeout', 'crash'].includes(error.message)) throw error;
     },
     async deliverLate() {
-      const [url, request] = pick(heldRequests.filter(([, , sentAt]) => clock.ms - sentAt <= LATEST_MS)) ?? [];
+      const [url, request] =
+        pick(heldRequests.filter(([, , sentAt]) => clock.ms - sentAt <= LATEST_MS)) ?? [];
       if (url) await inFlight(() => {})(url, request);
     },
     backUp: backup.retake,

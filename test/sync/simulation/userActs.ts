@@ -17,7 +17,13 @@ export function userActs(world) {
 
   async function latestChange(device, id, more = {}) {
     const [{ updatedAt: stamp, history, note }] = await selectVisitsById(device.db, device.owner(), [id]);
-    const change = { name: history?.ownEdit ?? id, stamp, note, isFuture: Date.parse(stamp) > clock.ms + 300_000, ...more };
+    const change = {
+      name: history?.ownEdit ?? id,
+      stamp,
+      note,
+      isFuture: Date.parse(stamp) > clock.ms + 300_000,
+      ...more,
+    };
     steps.push(`  ${id} ${JSON.stringify(change)}`);
     return change;
   }
@@ -51,7 +57,8 @@ export function userActs(world) {
   return {
     async record(device) {
       const monument = pick(STARTER_MONUMENTS.slice(0, 2));
-      const isToday = (visit) => visit.monumentId === monument.id && pragueDay(visit.visitedAt) === pragueDay(device.now());
+      const isToday = (visit) =>
+        visit.monumentId === monument.id && pragueDay(visit.visitedAt) === pragueDay(device.now());
       const isManual = (await device.diary()).some(isToday);
       const visitedAt = new Date(clock.ms - 1e11).toISOString();
       const id = await device.record(monument, isManual ? { method: 'manual', visitedAt } : {});

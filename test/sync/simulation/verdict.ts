@@ -9,7 +9,14 @@ async function shownOn(device, listId) {
   const inDiary = photos.filter(({ visitId }) => diary.some(({ id }) => id === visitId));
   return {
     shared: {
-      diary: diary.map(({ id, note, updatedAt, visitedAt, lat, overallState }) => ({ id, note, updatedAt, visitedAt, lat, overallState })),
+      diary: diary.map(({ id, note, updatedAt, visitedAt, lat, overallState }) => ({
+        id,
+        note,
+        updatedAt,
+        visitedAt,
+        lat,
+        overallState,
+      })),
       displacedNotes: displaced.flatMap(({ notes }) => notes.map(({ text }) => text)).sort(),
       photos: inDiary.map(({ id, visitId }) => ({ id, visitId })),
       listEntries: monumentIdsOf((await readList(device.db, device.owner(), listId)) ?? EMPTY_LIST),
@@ -55,9 +62,11 @@ export async function verdictOn(world) {
 
   for (const device of world.devices) {
     for (const { id, owner } of await device.db.all('SELECT id, owner FROM visits')) {
-      if (world.visits.ownerOf(id) !== world.ownerOn(device, owner)) faults.push(`visit leaked: ${id} on ${device.name}`);
+      if (world.visits.ownerOf(id) !== world.ownerOn(device, owner))
+        faults.push(`visit leaked: ${id} on ${device.name}`);
     }
-    if ((await storedOwners(device.db)).includes(world.deletedAccountId)) faults.push(`account kept: ${device.name}`);
+    if ((await storedOwners(device.db)).includes(world.deletedAccountId))
+      faults.push(`account kept: ${device.name}`);
   }
   const { rows } = await world.server.db.execute('select id from users');
   if (rows.some(({ id }) => id === world.deletedAccountId)) faults.push('account returned');

@@ -24,7 +24,8 @@ export function visitModel() {
 
   /** A visit may be merged into its twin, and go with it if that was deleted afterwards, by any clock involved. */
   function mayGiveWay(visit, change, diary) {
-    const isAfter = (deletion) => deletion.turn > change.turn || deletion.stamp >= change.stamp || deletion.isFuture;
+    const isAfter = (deletion) =>
+      deletion.turn > change.turn || deletion.stamp >= change.stamp || deletion.isFuture;
     return twinsOf(visit).some(
       (twin) => diary.has(twin.id) || twin.changes.some((other) => other.isDeletion && isAfter(other)),
     );
@@ -33,7 +34,8 @@ export function visitModel() {
   function faultOf(visit, diary) {
     const winners = possibleWinners(visit);
     const row = diary.get(visit.id);
-    if (!row) return !winners.some((change) => change.isDeletion || mayGiveWay(visit, change, diary)) && 'visit lost';
+    if (!row)
+      return !winners.some((change) => change.isDeletion || mayGiveWay(visit, change, diary)) && 'visit lost';
     if (winners.every(({ isDeletion, wentWithTwin }) => isDeletion || wentWithTwin)) return 'visit returned';
     if (twinsOf(visit).some(({ id }) => diary.has(id))) return 'visit doubled';
     // A twin brings notes of its own, and a photo leaves the note to the other changes.
@@ -58,11 +60,14 @@ export function visitModel() {
     },
     /** Without `ids`, all of the owner's visits. */
     moved(from, to, ids?) {
-      for (const visit of visits.values()) if (visit.owner === from && (ids?.includes(visit.id) ?? true)) visit.owner = to;
+      for (const visit of visits.values())
+        if (visit.owner === from && (ids?.includes(visit.id) ?? true)) visit.owner = to;
     },
     /** A later change to something else wins with the note that it had, even one that was replaced elsewhere. */
     wasCarriedOver: (note) =>
-      [...visits.values()].some(({ changes }) => changes.some((change) => change.keepsNote && change.note === note)),
+      [...visits.values()].some(({ changes }) =>
+        changes.some((change) => change.keepsNote && change.note === note),
+      ),
     ownerOf: (id) => visits.get(id).owner,
 
     /** What is wrong with an account's diary once everything has synced. */

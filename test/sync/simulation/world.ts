@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { vi } from 'vitest';
 import { syncLists } from '@/data/lists/syncLists.service';
 import { GUEST } from '@/data/session/owner';
-import { forgetDeletedAccounts } from '@/data/sync/deletedAccounts';
+import { forgetDeletedAccounts } from '@/data/session/deletedAccounts';
 import { adoptGuestData, queueFailedRecords } from '@/data/sync/recordKinds';
 import { seededRandom } from '../../../core/test/random';
 import { openDevice } from '../device';
@@ -33,7 +34,12 @@ export async function openWorld({ server, clock, accounts }, seed) {
     spareAccount: accounts.at(-1),
     deletedAccountId: undefined,
     /** Each seed leaves some kinds out, so that the others meet more often. */
-    has: { photos: random() < 0.5, lists: random() < 0.25, restores: seed % 2 === 1, accountDeletion: random() < 0.2 },
+    has: {
+      photos: random() < 0.5,
+      lists: random() < 0.25,
+      restores: seed % 2 === 1,
+      accountDeletion: random() < 0.2,
+    },
     listIds: new Map(accounts.map(({ user }) => [user.id, randomUUID()])),
     visits: visitModel(),
     notes: contentModel('note'),
@@ -46,7 +52,10 @@ export async function openWorld({ server, clock, accounts }, seed) {
 
     async learnOfDeletion(device) {
       if (!world.deletedAccountId) return;
-      await device.runPass((run) => forgetDeletedAccounts({ ...run, now: device.now }));
+      vi.setSystemTime(device.now());
+      await device
+        .runPass((run) => forgetDeletedAccounts(run, [world.deletedAccountId]))
+        .finally(vi.useRealTimers);
       if (device.owner() === world.deletedAccountId) device.signOut();
       world.visits.moved(world.deletedAccountId, device.name, device.recordedSinceDeletion);
     },

@@ -1,7 +1,7 @@
 import { ownedSavedDetails } from '@/data/details/ownedSavedDetails';
 import { ownedDrafts } from '@/data/drafts/ownedDrafts';
+import { importRecords } from '@/data/imports/importStore';
 import { ownedLists } from '@/data/lists/ownedLists';
-import { syncLists } from '@/data/lists/syncLists.service';
 import { mistakeRecords } from '@/data/mistakes/mistakeRecords';
 import { ownedVisitPhotos } from '@/data/photos/ownedVisitPhotos';
 import { ownedPurchases } from '@/data/plan/ownedPurchases';
@@ -17,9 +17,10 @@ import type { RecordKind } from './recordKind';
 export const RECORD_KINDS: Readonly<Record<string, RecordKind>> = {
   visits: ownedVisits,
   photos: ownedVisitPhotos,
-  lists: { exchange: syncLists, ...ownedLists },
+  lists: ownedLists,
   mistakes: mistakeRecords,
   drafts: ownedDrafts,
+  imports: importRecords,
   recentPlaces: ownedRecentPlaces,
   savedDetails: ownedSavedDetails,
   purchases: ownedPurchases,
@@ -77,6 +78,3 @@ export async function wipeOwner(db: SqlDatabase, owner: Owner, keepSince?: strin
   });
   emitAppEvent('diaryChanged', undefined);
 }
-
-/** @deprecated Use `wipeOwner`. */
-export const wipeData = (owner: Owner): Promise<void> => wipeOwner(phoneDatabase, owner);

@@ -7,7 +7,7 @@ const forEachField = (write: (field: { name: string; column: string }) => string
 
 const COLUMNS = forEachField(({ column }) => column);
 const COLUMNS_AS_FIELDS = forEachField(({ name, column }) => `${column} AS ${name}`);
-const VALUES_FROM_JSON = forEachField(({ name }) => `value ->> '$.${name}'`);
+const VALUES_FROM_JSON = forEachField(({ name }) => `visit ->> '$.${name}'`);
 const REPLACEMENTS = forEachField(({ column }) => `${column} = excluded.${column}`);
 
 /** SQLite has neither type. */
@@ -54,9 +54,11 @@ export function putVisits(
   state: SyncState,
   replaceIf = 'true',
 ): Promise<number> {
+  // The offset keeps the sub-query apart, so that each visit is parsed once and not once for each field.
   return tx.run(
     `INSERT INTO visits (owner, sync_state, ${COLUMNS})
-     SELECT ?, ?, ${VALUES_FROM_JSON} FROM json_each(?) WHERE true
+     SELECT ?, ?, ${VALUES_FROM_JSON}
+     FROM (SELECT jsonb(value) AS visit FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true
      ON CONFLICT (owner, id) DO UPDATE SET ${REPLACEMENTS}, sync_state = excluded.sync_state, sync_error = NULL
      WHERE ${replaceIf}`,
     owner,

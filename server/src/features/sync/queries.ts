@@ -2,22 +2,12 @@ import { MAX_VISITS_PER_CALL } from '@castles/core/api/sync';
 import type { StoredVisit } from '@castles/core/sync/storedVisit';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { eachOf } from '../../db/arrayParameter';
-import { type Database, rowsOf } from '../../db/database';
+import type { Database } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { ownDayHash, syncMarks } from '../../db/schema/visits';
 import { Refusal } from '../../http/errors';
 import type { Head } from './cursor';
-import { COLUMNS_AS_FIELDS } from './visitColumns';
-
-// Rows come out as one JSON value: a driver takes several times as long over a thousand rows of fields.
-
-async function readAsJson<Row>(db: Database, query: SQL): Promise<Row[]> {
-  const [result] = await rowsOf<{ found: Row[] | null }>(
-    db,
-    sql`select json_strip_nulls(json_agg(r)) as found from (${query}) r`,
-  );
-  return result?.found ?? [];
-}
+import { visitsOf } from './visitColumns';
 
 /** The sub-query hides how many keys there are, or a planner without statistics would read the whole table. */
 const anyOf = (keys: SQL): SQL => sql`any(array(select ${keys}))`;
@@ -26,9 +16,9 @@ const MOST_ROWS_READ = 4 * MAX_VISITS_PER_CALL;
 
 /** `is true` keeps the planner off the user's index, on which it would compare each of their visits with each key. */
 async function readOwn(db: Database, userId: string, hasKey: SQL): Promise<StoredVisit[]> {
-  const found = await readAsJson<StoredVisit>(
+  const found = await visitsOf(
     db,
-    sql`select ${COLUMNS_AS_FIELDS} from visits where ${hasKey} and (user_id = ${userId}) is true
+    sql`select * from visits where ${hasKey} and (user_id = ${userId}) is true
       limit ${MOST_ROWS_READ + 1}`,
   );
   if (found.length <= MOST_ROWS_READ) return found;
@@ -57,11 +47,10 @@ export function readChanges(
   lastSeq: number,
   limit: number,
 ): Promise<StoredVisit[]> {
-  return readAsJson(
+  return visitsOf(
     db,
-    sql`select ${COLUMNS_AS_FIELDS} from (
-      select * from visits where user_id = ${userId} and seq > ${afterSeq} and seq <= ${lastSeq}
-      order by seq limit ${limit}) v`,
+    sql`select * from visits where user_id = ${userId} and seq > ${afterSeq} and seq <= ${lastSeq}
+      order by seq limit ${limit}`,
   );
 }
 

@@ -3,6 +3,7 @@ import { columnNameOf, type ColumnType, type Visit, VISIT_FIELDS } from '@castle
 import type { StoredVisit } from '@castles/core/sync/storedVisit';
 import { type SQL, sql } from 'drizzle-orm';
 import { eachOf, type PlainValue } from '../../db/arrayParameter';
+import { type Database, rowsOf } from '../../db/database';
 
 const SERVER_FIELDS: Record<Exclude<keyof StoredVisit, keyof Visit>, { type: ColumnType }> = {
   duplicate: { type: 'boolean' },
@@ -24,30 +25,56 @@ const asUtcStamp = (column: string): string =>
 
 export const COLUMNS = listOf(({ column }) => column);
 export const REPLACEMENTS = listOf(({ column }) => `${column} = excluded.${column}`);
-export const COLUMNS_AS_FIELDS = listOf(
-  ({ name, type, column }) => `${type === 'instant' ? asUtcStamp(column) : column} as "${name}"`,
+const ARRAY_PER_FIELD = listOf(
+  ({ name, type, column }) => `json_agg(${type === 'instant' ? asUtcStamp(column) : column}) as "${name}"`,
 );
 
-const eachText = (values: unknown[]): SQL =>
-  sql`json_array_elements_text(${JSON.stringify(values)}::text::json)`;
-const eachPlain = (type: string) => (values: unknown[]) => eachOf(values as PlainValue[], type);
+/** The visits that a query on their table gives, without empty fields. An array for each is far quicker than rows. */
+export async function visitsOf(db: Database, query: SQL): Promise<StoredVisit[]> {
+  const [found] = await rowsOf<Record<string, unknown[] | null>>(
+    db,
+    sql`select ${ARRAY_PER_FIELD} from (${query}) v`,
+  );
+  const visits = (found?.id ?? []).map((): Record<string, unknown> => ({}));
+  for (const { name } of FIELDS) {
+    found?.[name]?.forEach((value, place) => {
+      if (value !== null) visits[place]![name] = value;
+    });
+  }
+  return visits as unknown as StoredVisit[];
+}
+
+const SQL_TYPES: Record<ColumnType, string> = {
+  uuid: 'uuid',
+  code: 'text',
+  text: 'text',
+  instant: 'bigint',
+  number: 'float8',
+  boolean: 'boolean',
+  json: 'json',
+};
 
 /** Parsing is half of an insert's time. It is quickest with an array for each column, and times as numbers. */
-const UNPACKERS: Record<ColumnType, (values: unknown[]) => SQL> = {
-  uuid: eachPlain('uuid'),
-  code: eachPlain('text'),
-  text: eachText,
-  instant(values) {
+function eachValue(type: ColumnType, values: unknown[]): SQL {
+  const sqlType = SQL_TYPES[type];
+  if (type === 'instant') {
     const millis = values.map((time) => (typeof time === 'string' ? Date.parse(time) : null));
-    return sql`to_timestamp(${eachOf(millis, 'bigint')} / 1000::float8)`;
-  },
-  number: eachPlain('float8'),
-  boolean: eachPlain('boolean'),
-  json: (values) => sql`${eachText(values)}::json`,
-};
+    return sql`to_timestamp(${eachOf(millis, sqlType)} / 1000::float8)`;
+  }
+  if (values.every((value) => value == null)) return sql.raw(`null::${sqlType}`);
+  if (type !== 'text' && type !== 'json') return eachOf(values as PlainValue[], sqlType);
+  return sql`json_array_elements_text(${JSON.stringify(values)}::text::json)::${sql.raw(sqlType)}`;
+}
 
 /** A select list that gives a row for each visit, in the order of `COLUMNS`. */
 export function valuesOf(visits: readonly StoredVisit[]): SQL {
-  const columns = FIELDS.map(({ name, type }) => UNPACKERS[type](visits.map((visit) => visit[name])));
-  return sql.join(columns, sql`, `);
+  return sql.join(
+    FIELDS.map(({ name, type }) =>
+      eachValue(
+        type,
+        visits.map((visit) => visit[name]),
+      ),
+    ),
+    sql`, `,
+  );
 }
