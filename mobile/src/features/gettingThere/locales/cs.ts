@@ -12,8 +12,7 @@ export const cs = {
   showLess: 'Skrýt mapku',
   closedToday: 'Dnes zavřeno',
   allClosed: 'Parkoviště: žádné z nich dnes není otevřené.',
-  stopsIncomplete:
-    'Může existovat i bližší zastávka. Ověřte si jízdní řád: do některých stanic vlaky jezdí jen v sezóně, nebo vůbec.',
+  stopsIncomplete: 'Může existovat i bližší zastávka a do některých stanic vlaky jezdí zřídka, nebo vůbec.',
   all: { parking: 'Parkoviště', stop: 'Zastávky', viewpoint: 'Vyhlídky' },
   other: { parking: 'Další parkoviště', stop: 'Další zastávky', viewpoint: 'Vyhlídky' },
   unnamed: {
@@ -31,8 +30,7 @@ export const cs = {
   walk: 'asi {{time}} pěšky',
   fromYou: 'Od vás: {{way}}',
   youAreHere: 'Jste přímo zde',
-  straightLine:
-    'Vzdálenosti jsou od památky vzdušnou čarou. Doba chůze je přibližná a nepočítá se stoupáním.',
+  straightLine: 'Vzdálenosti jsou od památky vzdušnou čarou a doba chůze nepočítá se stoupáním.',
   minutes: '{{minutes}}\u00a0min',
   hours: '{{hours}}\u00a0h',
   fact: {

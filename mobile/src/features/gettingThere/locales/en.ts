@@ -12,8 +12,7 @@ export const en = {
   showLess: 'Hide the map',
   closedToday: 'Closed today',
   allClosed: 'Car parks: none of them is open today.',
-  stopsIncomplete:
-    'There may be a closer stop. Check the timetable: some stations have trains only in season, or none.',
+  stopsIncomplete: 'A closer stop may exist, and some stations have few trains or none.',
   all: { parking: 'Car parks', stop: 'Stops', viewpoint: 'Viewpoints' },
   other: { parking: 'Other car parks', stop: 'Other stops', viewpoint: 'Viewpoints' },
   unnamed: {
@@ -31,8 +30,7 @@ export const en = {
   walk: 'about {{time}} walk',
   fromYou: 'From you: {{way}}',
   youAreHere: 'You are at this spot',
-  straightLine:
-    'Distances are from the monument in a straight line. Walking times are rough and leave out the climb.',
+  straightLine: 'Distances are from the monument in a straight line, and walking times leave out the climb.',
   minutes: '{{minutes}}\u00a0min',
   hours: '{{hours}}\u00a0h',
   fact: {

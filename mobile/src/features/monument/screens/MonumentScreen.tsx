@@ -24,13 +24,19 @@ import { AboutSection, GettingThereSection, PracticalSection } from '../sections
 /** The name has scrolled away once the page is this far past the photo. */
 const NAME_HEIGHT_PX = 40;
 
-const LowerSections = memo(function LowerSections({ monument }: { monument: Monument }) {
+interface LowerSectionsProps {
+  monument: Monument;
+  /** The notice above already says so, and the visitors' book would only repeat it. */
+  isServerOutOfReach: boolean;
+}
+
+const LowerSections = memo(function LowerSections({ monument, isServerOutOfReach }: LowerSectionsProps) {
   const monumentId = monument.id;
   return (
     <>
       <MonumentEvents monumentId={monumentId} />
       <OwnVisitsSection monumentId={monumentId} />
-      <GuestbookSection monumentId={monumentId} />
+      {!isServerOutOfReach && <GuestbookSection monumentId={monumentId} />}
       <Neighbours monument={monument} />
       <ReportMistake monumentId={monumentId} />
     </>
@@ -86,7 +92,7 @@ function MonumentPage({ monument, query }: { monument: Monument; query: DetailQu
                 <PhotosSection detail={detail} />
               </>
             )}
-            {isWhole && <LowerSections monument={monument} />}
+            {isWhole && <LowerSections monument={monument} isServerOutOfReach={Boolean(query.error)} />}
           </View>
         </View>
       </ScrollView>

@@ -70,13 +70,17 @@ export function MonumentHeader(props: MonumentHeaderProps): ReactElement {
         <Words tone="muted" className="pb-2">
           {[...new Set(whereabouts)].filter(Boolean).join(' · ')}
         </Words>
-        <WayFromHere monument={monument} />
-        {children}
         <KeyFact
           symbol={<MonumentSymbol monument={monument} isVisited={isVisited} size={28} />}
-          text={t(`common:condition.${condition}`)}
-          detail={condition === 'accessible' ? undefined : t(`common:conditionMeaning.${condition}`)}
+          {...(condition === 'accessible'
+            ? { text: t('opensRegularly') }
+            : {
+                text: t(`common:condition.${condition}`),
+                detail: t(`common:conditionMeaning.${condition}`),
+              })}
         />
+        <WayFromHere monument={monument} />
+        {children}
       </View>
     </View>
   );
