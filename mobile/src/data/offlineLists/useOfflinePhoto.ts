@@ -1,13 +1,13 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { OFFLINE_KEY, offlinePhotos } from './offlineLists.service';
 
-/** The address of the phone's own copy of a monument's photo, where an offline list keeps one. */
-export function useOfflinePhoto(photoId: string | undefined): string | undefined {
-  const { data } = useQuery({
+/** The address of the copy of a monument's photo that an offline list keeps. Null for none; undefined until known. */
+export function useOfflinePhoto(photoId: string): string | null | undefined {
+  const { data, isError } = useQuery({
     queryKey: [...OFFLINE_KEY, 'photo', photoId],
-    queryFn: photoId ? async () => (await offlinePhotos.uriOf(photoId)) ?? null : skipToken,
+    queryFn: async () => (await offlinePhotos.uriOf(photoId)) ?? null,
     // The address holds only as long as the file does.
     gcTime: 0,
   });
-  return data ?? undefined;
+  return isError ? null : data;
 }

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bar } from '@/features/statistics/components/Bar';
+import { Bar } from '@/components/ui/Bar';
 import { Icon } from '@/components/ui/Icon';
 import { LongList } from '@/components/ui/LongList';
 import { MonumentRow } from '@/components/ui/MonumentRow';

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FailureBanner } from '@/components/feedback/Failure';
-import { Bar } from '@/features/statistics/components/Bar';
+import { Bar } from '@/components/ui/Bar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';

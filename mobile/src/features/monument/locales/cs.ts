@@ -5,7 +5,6 @@ export const cs = {
   mapsApp: 'Navigace',
   showOnMap: 'Na mapě',
   addToList: 'Do seznamu',
-  opensRegularly: 'Pravidelně přístupné',
   fromHere: '{{way}} od vás',
   hoursLocked: 'Je dnes otevřeno?',
   checkWebsite: 'Podívejte se na oficiální web',

@@ -5,7 +5,6 @@ export const en = {
   mapsApp: 'Maps app',
   showOnMap: 'Show on map',
   addToList: 'Add to list',
-  opensRegularly: 'Open to visitors regularly',
   fromHere: '{{way}} of you',
   hoursLocked: 'Is it open today?',
   checkWebsite: 'Check the official site',

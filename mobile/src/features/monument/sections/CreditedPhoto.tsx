@@ -49,8 +49,8 @@ export function CreditedPhoto({ photo, alt, frame, onPress, whenFailed }: Credit
   );
   const picture = (
     <MonumentPhoto
-      photo={hasFailed ? null : photo}
-      localUri={localUri}
+      photo={hasFailed || localUri === undefined ? null : photo}
+      localUri={localUri ?? undefined}
       width={frame === 'whole' ? 1280 : 960}
       alt={alt}
       fit={frame === 'whole' ? 'contain' : 'cover'}

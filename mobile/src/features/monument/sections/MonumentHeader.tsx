@@ -72,12 +72,8 @@ export function MonumentHeader(props: MonumentHeaderProps): ReactElement {
         </Words>
         <KeyFact
           symbol={<MonumentSymbol monument={monument} isVisited={isVisited} size={28} />}
-          {...(condition === 'accessible'
-            ? { text: t('opensRegularly') }
-            : {
-                text: t(`common:condition.${condition}`),
-                detail: t(`common:conditionMeaning.${condition}`),
-              })}
+          text={t(`common:condition.${condition}`)}
+          detail={t(`common:conditionMeaning.${condition}`)}
         />
         <WayFromHere monument={monument} />
         {children}
