@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { KARLSTEJN, STARTER_MONUMENTS } from '../core/test/places';
+import { tickPlace } from './manualVisitForm';
 import { continueWithGoogle, START_TRIAL } from './support/billing';
 import { expect, test } from './support/fixtures';
 import { button, openTab, shownText } from './support/phone';
@@ -141,11 +142,7 @@ test('a visit that has an entry offers no second one, offline or after a warning
   await expect(shownText(page, 'Written once')).toBeVisible();
 
   await openInApp(page, `/diary/add?visitId=${id}`);
-  await button(page, new RegExp(from.name)).click();
-  await page.getByRole('searchbox').fill(to.name);
-  await button(page, new RegExp(`^${to.name}`))
-    .first()
-    .click();
+  await tickPlace(page, to.name, new RegExp(`^${to.name}`));
   await expect(
     shownText(page, `Your public entry for this visit will move to the visitors’ book of ${to.name}.`),
   ).toBeVisible();

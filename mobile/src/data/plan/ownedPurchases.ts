@@ -1,7 +1,7 @@
-import type { OwnedData } from '@/data/sync/recordKind';
+import type { RecordKind } from '@/data/sync/recordKind';
 import { readUnsentReceipts } from './receiptStore';
 
-export const ownedPurchases: OwnedData = {
+export const ownedPurchases: RecordKind = {
   countUnsent: async (db, owner) => (await readUnsentReceipts(db, owner)).length,
   async wipe(tx, owner) {
     await tx.run('DELETE FROM unsent_receipts WHERE owner = ?', owner);

@@ -4,19 +4,20 @@ import { z } from 'zod';
 import type { Database } from '../../db/database';
 import { guestbookEntries } from '../../db/schema/guestbook';
 import { reports } from '../../db/schema/moderation';
+import { closeMistake, describeOpenMistakes, HOW_TO_CLOSE } from '../../features/mistakes/openMistakes';
 import { describeOpenReports, HOW_TO_ANSWER, quoted } from '../../features/moderation/openReports';
 import { REPORTABLE } from '../../features/moderation/visibility';
 import { OperatorError } from '../../operatorError';
 import type { Job, JobContext } from '../frame/job';
 
-const VERDICTS = {
-  hide: { hidden: true, heading: 'Hidden' },
-  keep: { hidden: false, heading: 'Kept' },
-};
-
 async function listReports({ db, print }: JobContext): Promise<void> {
-  const lines = await describeOpenReports(db);
-  for (const line of [...lines, lines.length > 0 ? HOW_TO_ANSWER : 'No open reports.']) print(line);
+  const withAdvice = (lines: string[], advice: string): string[] =>
+    lines.length > 0 ? [...lines, advice] : [];
+  const lines = [
+    ...withAdvice(await describeOpenReports(db), HOW_TO_ANSWER),
+    ...withAdvice(await describeOpenMistakes(db), HOW_TO_CLOSE),
+  ];
+  for (const line of lines.length > 0 ? lines : ['No open reports.']) print(line);
 }
 
 async function setHidden(tx: Database, id: string, hidden: boolean): Promise<string> {
@@ -39,22 +40,34 @@ async function setHidden(tx: Database, id: string, hidden: boolean): Promise<str
   throw new OperatorError(`There is no entry or list with the id ${quoted(id)}. Nothing was changed.`);
 }
 
+async function close(tx: Database, id: string): Promise<string> {
+  if (z.uuid().safeParse(id).success && (await closeMistake(tx, id))) return `mistake ${id}`;
+  throw new OperatorError(`There is no reported mistake with the id ${quoted(id)}. Nothing was changed.`);
+}
+
+const VERDICTS = new Map<string, { heading: string; apply: typeof close }>([
+  ['hide', { heading: 'Hidden', apply: (tx, id) => setHidden(tx, id, true) }],
+  ['keep', { heading: 'Kept', apply: (tx, id) => setHidden(tx, id, false) }],
+  ['close', { heading: 'Closed', apply: close }],
+]);
+
 export const moderationJob: Job = {
   name: 'moderation',
   usage: {
-    moderation: 'List the reported entries and lists, oldest first',
+    moderation: 'List the reported entries, lists and mistakes, oldest first',
     'moderation hide ID...': 'Hide them from everyone but their authors, and close their reports',
     'moderation keep ID...': 'Close their reports, and show them again if they were hidden',
+    'moderation close ID...': 'Close reported mistakes',
   },
   async run(context) {
-    const [verdict, ...ids] = context.args;
-    if (verdict === undefined) return listReports(context);
-    if ((verdict !== 'hide' && verdict !== 'keep') || ids.length === 0) {
-      throw new OperatorError('Use "moderation", "moderation hide ID..." or "moderation keep ID...".');
+    const [name, ...ids] = context.args;
+    if (name === undefined) return listReports(context);
+    const verdict = VERDICTS.get(name);
+    if (!verdict || ids.length === 0) {
+      throw new OperatorError('Use "moderation" alone, or with "hide", "keep" or "close" and the ids.');
     }
-    const { hidden, heading } = VERDICTS[verdict];
     await context.write(async (tx) => {
-      for (const id of ids) context.report.note(heading, await setHidden(tx, id, hidden));
+      for (const id of ids) context.report.note(verdict.heading, await verdict.apply(tx, id));
     });
   },
 };
