@@ -36,6 +36,8 @@ module.exports = {
     '\\.css$': '<rootDir>/test/support/noStyles.ts',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  // Reaching a global through Jest's sandbox is slow, and clustering does so millions of times.
+  sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Symbol'],
   // The first test to render pays for compiling React Native.
   testTimeout: 180_000,
 };

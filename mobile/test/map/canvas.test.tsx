@@ -1,10 +1,8 @@
-import './phoneWindow';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '@castles/core/test/places';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { catalogueOf } from '../../../bench/support/largeCatalogue';
-import { symbolNameOf } from '@/components/ui/symbolArt';
-import { MapCanvas } from '@/features/map/components/MapCanvas';
+import { intoCluster } from '@/features/map/services/flights';
 import {
   boundsOf,
   contains,
@@ -13,9 +11,7 @@ import {
   shifted,
   wholeCountry,
 } from '@/features/map/services/viewport';
-import '@/providers/AppProviders';
 import {
-  becomeReady,
   countOf,
   MAP_SIZE,
   nativeMap,
@@ -23,34 +19,17 @@ import {
   positionOf,
   press,
   settleAt,
+  showCanvas,
   symbolOf,
 } from './nativeMap';
 
 const TEN_TIMES = catalogueOf(10 * STARTER_MONUMENTS.length);
+const MINOR = { ...KARLSTEJN, notable: false };
 const PRAGUE = { lat: 50.087, lon: 14.421 };
 // Clusters are closest together at a whole zoom, and furthest apart just before the next.
 const ZOOMS = [...Array.from({ length: 13 }, (_, step) => MIN_ZOOM + step + 0.001), 7.99, 12.99, MAX_ZOOM];
 
-const lookOf = (point) => ({ symbol: symbolNameOf(point), label: point.id });
 const sumOf = (markers) => markers.reduce((sum, marker) => sum + countOf(marker), 0);
-
-async function showCanvas(props) {
-  const canvas = (changes) => (
-    <MapCanvas
-      label="Map"
-      size={MAP_SIZE}
-      start={wholeCountry(MAP_SIZE)}
-      lookOf={lookOf}
-      onSelect={jest.fn()}
-      onOpenCluster={jest.fn()}
-      {...props}
-      {...changes}
-    />
-  );
-  render(canvas());
-  await becomeReady();
-  return (changes) => act(async () => screen.rerender(canvas(changes)));
-}
 
 afterEach(() => (Platform.OS = 'ios'));
 
@@ -65,7 +44,7 @@ describe.each([
 
   it('mounts at most 125 markers at any zoom', async () => {
     const fix = { ...PRAGUE, accuracyM: 20, takenAt: 0 };
-    await showCanvas({ points, fix, selectedId: KARLSTEJN.id });
+    await showCanvas({ points, fix, selected: KARLSTEJN });
     const counts = [];
     for (const zoom of ZOOMS) {
       await settleAt({ lat: 49.95, lon: 14.5, zoom });
@@ -96,7 +75,7 @@ it.each(ZOOMS)('at zoom %d, clusters and markers add up to the monuments in view
 });
 
 it('shows the right markers after the catalogue has changed', async () => {
-  const change = await showCanvas({ points: STARTER_MONUMENTS, selectedId: KARLSTEJN.id });
+  const change = await showCanvas({ points: STARTER_MONUMENTS, selected: KARLSTEJN });
   const fewer = STARTER_MONUMENTS.filter((_, index) => index % 3 === 0);
   await change({ points: fewer });
   expect(sumOf(nativeMarkers())).toBe(fewer.length);
@@ -104,22 +83,25 @@ it('shows the right markers after the catalogue has changed', async () => {
   expect(sumOf(nativeMarkers())).toBe(STARTER_MONUMENTS.length);
 });
 
-it('names a zoom at which a tapped cluster has fallen apart', async () => {
+it('shows a tapped cluster fallen apart', async () => {
   const onOpenCluster = jest.fn();
-  const points = [KARLSTEJN, { ...KARLSTEJN, ...northOf(KARLSTEJN, 60), id: 'neighbour' }];
+  const points = [MINOR, { ...MINOR, ...northOf(KARLSTEJN, 60), id: 'neighbour' }];
   await showCanvas({ points, onOpenCluster });
   await press(screen.getByLabelText('2 monuments'));
-  const [{ members, splitZoom }] = onOpenCluster.mock.lastCall;
+  const [members] = onOpenCluster.mock.lastCall;
   expect(members).toEqual(points);
-  await settleAt({ ...KARLSTEJN, zoom: splitZoom });
+  await settleAt(intoCluster(members, wholeCountry(MAP_SIZE), MAP_SIZE));
   expect(nativeMarkers().map(countOf)).toEqual([1, 1]);
 });
 
-it('stops picturing a cluster once it is laid out, and again after it is highlighted', async () => {
-  const change = await showCanvas({ points: [KARLSTEJN, { ...KARLSTEJN, id: 'twin' }] });
-  const cluster = () => screen.getByLabelText('2 monuments');
-  for (const selectedId of [undefined, 'twin']) {
-    await change({ selectedId });
+it('stops picturing a cluster once it is laid out, and again after a visit', async () => {
+  const change = await showCanvas({ points: [MINOR, { ...MINOR, id: 'twin' }] });
+  for (const [ids, label] of [
+    [[], '2 monuments'],
+    [['twin'], '2 monuments, 1 visited'],
+  ]) {
+    await change({ visited: new Set(ids) });
+    const cluster = () => screen.getByLabelText(label);
     expect(cluster().props.tracksViewChanges).toBe(true);
     await act(async () => cluster().findByProps({ collapsable: false }).props.onLayout());
     expect(cluster().props.tracksViewChanges).toBe(false);
@@ -133,7 +115,7 @@ it.each([
   Platform.OS = os;
   await showCanvas({ points: [KARLSTEJN] });
   const [marker] = nativeMarkers();
-  expect(symbolOf(marker)).toBe('castle-accessible');
+  expect(symbolOf(marker)).toBe('castle-accessible-notable');
   expect(marker.props).toMatchObject({
     [used]: expect.anything(),
     [unused]: undefined,

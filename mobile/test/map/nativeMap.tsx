@@ -1,5 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { regionOf } from '@/features/map/components/google/regions';
+import { symbolNameOf } from '@/components/ui/symbolArt';
+import { MapCanvas } from '@/features/map/components/MapCanvas';
+import { wholeCountry } from '@/features/map/services/viewport';
+import '@/providers/AppProviders';
 
 /** What is left of a 390 × 844 phone above its tab bar. */
 export const MAP_SIZE = { width: 390, height: 754 };
@@ -26,6 +30,27 @@ export const countOf = ({ props: { accessibilityLabel } }) =>
 export const press = (marker) => act(async () => marker.props.onPress({ nativeEvent: {} }));
 
 export const becomeReady = () => act(async () => nativeMap().props.onMapReady());
+
+const lookOf = (point) => ({ symbol: symbolNameOf(point), label: point.id });
+
+/** Renders the map alone, and gives the way to change its props. */
+export async function showCanvas(props) {
+  const canvas = (changes) => (
+    <MapCanvas
+      label="Map"
+      size={MAP_SIZE}
+      start={wholeCountry(MAP_SIZE)}
+      lookOf={lookOf}
+      onSelect={jest.fn()}
+      onOpenCluster={jest.fn()}
+      {...props}
+      {...changes}
+    />
+  );
+  render(canvas());
+  await becomeReady();
+  return (changes) => act(async () => screen.rerender(canvas(changes)));
+}
 
 export async function layOutMap() {
   fireEvent(await screen.findByTestId('map-frame'), 'layout', { nativeEvent: { layout: MAP_SIZE } });

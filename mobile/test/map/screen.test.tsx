@@ -1,16 +1,18 @@
-import './phoneWindow';
 import { distanceM } from '@castles/core/geo';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '@castles/core/test/places';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { BackHandler, Platform } from 'react-native';
+import { Polyline } from 'react-native-maps';
 import Supercluster from 'supercluster';
-import { viewportOf } from '@/features/map/components/google/regions';
+import { coordinateOf, viewportOf } from '@/features/map/components/google/regions';
 import { PinMap } from '@/features/map/components/PinMap';
+import { TripMap } from '@/features/map/components/TripMap';
 import { MapScreen } from '@/features/map/screens/MapScreen';
 import { boundsOf, contains } from '@/features/map/services/viewport';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
+import { useErrorLog } from '@/services/errors/logError';
 import { useForeground } from '@/services/lifecycle/foreground';
 import { locationSource } from '@/services/location/locationSource';
 import { keepQueriesFresh } from '@/data/sync/keepQueriesFresh';
@@ -33,7 +35,7 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { extra: {} } } };
 });
 
-const KARLSTEJN_LABEL = 'Karlštejn, castle, accessible';
+const KARLSTEJN_LABEL = 'Karlštejn, castle, open to visitors, notable';
 const VIENNA = { lat: 48.208, lon: 16.373 };
 
 const watchers = new Set();
@@ -140,9 +142,9 @@ it('never rebuilds the cluster index for a pan, a selection, a walk or a visit',
 
   await tap('Record visit: Karlštejn');
   expect(symbolOf(await screen.findByLabelText(`${KARLSTEJN_LABEL}, visited`, {}, PATIENCE))).toBe(
-    'castle-accessible-visited',
+    'castle-accessible-notable-visited',
   );
-  expect(screen.getByText(/^120\sm away · Last visit/)).toBeTruthy();
+  expect(await screen.findByText(/^120\sm away · Last visit/, {}, PATIENCE)).toBeTruthy();
   expect(load).toHaveBeenCalledTimes(1);
   await phoneDatabase.run('DELETE FROM visits');
 });
@@ -193,6 +195,54 @@ it('explains itself without a Google key, and still records a visit', async () =
   expect(screen.UNSAFE_queryByType('NativeMap')).toBeNull();
 });
 
+it('still records a visit when the map fails, logs why, and can try the map again', async () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const load = jest.spyOn(Supercluster.prototype, 'load').mockImplementation(() => {
+    throw new Error('No index');
+  });
+  await renderScreen(MapScreen);
+  fireEvent(await screen.findByTestId('map-frame'), 'layout', { nativeEvent: { layout: MAP_SIZE } });
+  await screen.findByText('The map could not be shown', {}, PATIENCE);
+  expect(useErrorLog.getState().errors.at(-1)).toMatchObject({
+    where: 'map',
+    description: expect.stringContaining('No index'),
+  });
+  await waitFor(() => expect(watchers.size).toBe(1), PATIENCE);
+  await walkTo(KARLSTEJN);
+  await tap('Record visit: Karlštejn');
+  await waitFor(
+    async () => expect(await phoneDatabase.all('SELECT id FROM visits')).toHaveLength(1),
+    PATIENCE,
+  );
+
+  load.mockRestore();
+  await tap('Try again');
+  await layOutMap();
+  expect(nativeMarkers().length).toBeGreaterThan(0);
+  await phoneDatabase.run('DELETE FROM visits');
+  quiet.mockRestore();
+});
+
+it('draws a trip’s places with their numbers, a line and the distances', async () => {
+  const monuments = [0, 12_000, 3000].map((metres) => ({
+    ...KARLSTEJN,
+    ...northOf(KARLSTEJN, metres),
+    id: `${metres}`,
+  }));
+  await renderScreen(() => (
+    <TripMap label="Map of a trip" monuments={monuments} visited={new Set()} onSelect={jest.fn()} />
+  ));
+  await layOutMap();
+  expect(screen.getAllByText(/^\d/).map(({ props }) => props.children)).toEqual([
+    '1',
+    '12\u00a0km',
+    '2',
+    '9\u00a0km',
+    '3',
+  ]);
+  expect(screen.UNSAFE_getByType(Polyline).props.coordinates).toEqual(monuments.map(coordinateOf));
+});
+
 it('fits a map of places to its pins, and clusters none of them', async () => {
   const pins = [
     { id: 'p', kind: 'parking', label: 'Car park', ...northOf(KARLSTEJN, -1500) },
@@ -203,7 +253,12 @@ it('fits a map of places to its pins, and clusters none of them', async () => {
     <PinMap monument={KARLSTEJN} pins={pins} selectedId="p" onSelect={onSelect} isInteractive />
   ));
   await layOutMap();
-  expect(nativeMarkers().map(symbolOf)).toEqual(['castle-accessible', 'parking', 'selection', 'stop']);
+  expect(nativeMarkers().map(symbolOf)).toEqual([
+    'castle-accessible-notable',
+    'parking',
+    'selection',
+    'stop',
+  ]);
   expect([KARLSTEJN, ...pins].every((place) => contains(boundsOf(startView(), MAP_SIZE), place))).toBe(true);
   expect(startView().zoom).toBeGreaterThan(14);
   await press(screen.getByLabelText('Stop'));
@@ -222,5 +277,5 @@ it('frames only the places that it is told to, and still draws the rest', async 
   ));
   await layOutMap();
   expect([near, far].map((pin) => contains(boundsOf(startView(), MAP_SIZE), pin))).toEqual([true, false]);
-  expect(nativeMarkers().map(symbolOf)).toEqual(['castle-accessible', 'station', 'station']);
+  expect(nativeMarkers().map(symbolOf)).toEqual(['castle-accessible-notable', 'station', 'station']);
 });
