@@ -76,7 +76,9 @@ it.each(ZOOMS)('at zoom %d, clusters and markers add up to the monuments in view
 
 it('shows the right markers after the catalogue has changed', async () => {
   const change = await showCanvas({ points: STARTER_MONUMENTS, selected: KARLSTEJN });
-  const fewer = STARTER_MONUMENTS.filter((_, index) => index % 3 === 0);
+  const fewer = STARTER_MONUMENTS.filter(
+    (_, index) => index % 3 === STARTER_MONUMENTS.indexOf(KARLSTEJN) % 3,
+  );
   await change({ points: fewer });
   expect(sumOf(nativeMarkers())).toBe(fewer.length);
   await change({ points: STARTER_MONUMENTS });

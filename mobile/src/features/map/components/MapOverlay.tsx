@@ -19,7 +19,7 @@ interface MapOverlayProps {
 
 /** On a lower map an open card takes the place of the search bar. */
 const ROOMY_HEIGHT = 600;
-const CHECK_IN_SHARE = 0.32;
+const CHECK_IN_SHARE = 0.4;
 
 const heightTo = (set: (height: number) => void) => (event: LayoutChangeEvent) =>
   set(event.nativeEvent.layout.height);

@@ -43,16 +43,19 @@ export const MapTopBar = memo(function MapTopBar(props: MapTopBarProps): ReactEl
         {filterButton}
       </View>
       {!isCompact && (
-        <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
+        <View pointerEvents="box-none" className="flex-row gap-2">
           <Chip glyph={Navigation} label={t('nearby')} onPress={onNearby} />
           <Tappable
             role="button"
             onPress={onLegend}
-            className="min-h-11 flex-row items-center rounded-control border border-line bg-ground pl-2 pr-3 active:bg-well"
+            className="min-h-11 shrink flex-row items-center rounded-control border border-line bg-ground pl-2 pr-3 active:bg-well"
           >
-            {ONE_OF_EACH.map((monument) => (
-              <MonumentSymbol key={monument.type} monument={monument} size={28} />
-            ))}
+            {/* Large text leaves room for fewer of them. */}
+            <View className="h-7 shrink flex-row flex-wrap overflow-hidden">
+              {ONE_OF_EACH.map((monument) => (
+                <MonumentSymbol key={monument.type} monument={monument} size={28} />
+              ))}
+            </View>
             <Words kind="label" className="pl-1.5">
               {t('legend.title')}
             </Words>

@@ -52,8 +52,8 @@ export function MonumentMap({ size, last, showId }: MonumentMapProps): ReactElem
   const { selected, choices, select, openCluster, keepWithin, clear } = useSelection(camera, size, showId);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
   const openLegend = useCallback(() => setIsLegendOpen(true), []);
-  const [isNew, setIsNew] = useState(last === null);
-  const hasIntro = isNew && !selected;
+  const [hasIntro, setHasIntro] = useState(last === null);
+  if (hasIntro && selected) setHasIntro(false);
 
   return (
     <>
@@ -79,7 +79,7 @@ export function MonumentMap({ size, last, showId }: MonumentMapProps): ReactElem
               {!isOnline && (
                 <Banner kind="warning" glyph={CloudOff} message={t(hasNetwork ? 'noServer' : 'offline')} />
               )}
-              {hasIntro && <IntroLine onDismiss={() => setIsNew(false)} />}
+              {hasIntro && <IntroLine onDismiss={() => setHasIntro(false)} />}
             </>
           )
         }

@@ -20,7 +20,9 @@ interface Disc extends Pixel {
   weight: number;
 }
 
-const WEIGHT = { cluster: 1, marker: 3, dot: 100, moving: 0.02 };
+const WEIGHT = { name: 0.5, cluster: 1, marker: 3, dot: 100, moving: 0.02 };
+/** The room that a notable place would like below it, for its name. */
+const NAME_REACH = 28;
 const FURTHEST_MOVE = 60;
 const MOVES = [10, 20, 30, 40, 50, FURTHEST_MOVE].flatMap((length) =>
   Array.from({ length: 12 }, (_, hour) => ({
@@ -93,7 +95,10 @@ export function layOutMarkers<Point extends MapPoint>(
     }))
     // A fixed order gives the same moves after a pan.
     .sort((a, b) => a.x - b.x);
-  const discs: Disc[] = [...markerDiscs, ...clusterDiscs];
+  const nameDiscs = markerDiscs
+    .filter(({ thing }) => thing.notable)
+    .map(({ x, y, reach }) => ({ x, y: y + reach + NAME_REACH / 2, reach: NAME_REACH, weight: WEIGHT.name }));
+  const discs: Disc[] = [...markerDiscs, ...nameDiscs, ...clusterDiscs];
   if (user) discs.push({ ...spotOf(user), reach: REACH.dot, weight: WEIGHT.dot });
 
   return {

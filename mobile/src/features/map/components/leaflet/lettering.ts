@@ -23,6 +23,7 @@ export interface Name {
 
 const LINE_HEIGHT = 1.2;
 const MAX_CHARACTERS = 26;
+const SHORT_NAME = 11;
 const AREA_OFFSETS = [0, 24, -24, 48, -48];
 
 export const boxAround = ({ x, y }: Pixel, width: number, height = width): Box => ({
@@ -41,13 +42,25 @@ const overlap = (a: Box, b: Box): boolean =>
 const shortened = (text: string): string =>
   text.length > MAX_CHARACTERS ? `${text.slice(0, MAX_CHARACTERS - 1).trimEnd()}…` : text;
 
+/** A long name on two lines, broken at the space nearest its middle. */
+export function broken(text: string): string[] {
+  const offMiddle = (at: number): number => Math.abs(at - text.length / 2);
+  const [at] = [...text.matchAll(/ /g)].map(({ index }) => index).sort((a, b) => offMiddle(a) - offMiddle(b));
+  return text.length > SHORT_NAME && at ? [text.slice(0, at), text.slice(at + 1)] : [text];
+}
+
 function spotsFor({ at, clearance }: Name, width: number, height: number): Box[] {
   const moved = (right: number, down: number): Box =>
     boxAround({ x: at.x + right, y: at.y + down }, width, height);
   if (clearance === undefined)
     return AREA_OFFSETS.flatMap((down) => AREA_OFFSETS.map((right) => moved(right, down)));
   const [across, along] = [clearance + width / 2, clearance + height / 2];
-  return [moved(0, along), moved(across, 0), moved(-across, 0), moved(0, -along)];
+  const flush = width / 2 - clearance;
+  return [
+    ...[0, flush, -flush].map((right) => moved(right, along)),
+    ...[0, -height, height].flatMap((down) => [moved(across, down), moved(-across, down)]),
+    ...[0, flush, -flush].map((right) => moved(right, -along)),
+  ];
 }
 
 function setType(context: CanvasRenderingContext2D, { family, size, color, spacing = 0 }: TypeStyle): void {

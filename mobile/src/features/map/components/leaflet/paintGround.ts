@@ -9,7 +9,7 @@ import { metresPerPoint, type Pixel, project, screenOf } from '@/features/map/se
 import type { MapCanvasProps, MapPoint, Size, Viewport } from '@/features/map/types';
 import { ACCURACY_TINT, ROUTE_LINE } from '../markerStyle';
 import type { Markers } from '../useMarkers';
-import { boxAround, type Name, type TypeStyle, writeNames } from './lettering';
+import { boxAround, broken, type Name, type TypeStyle, writeNames } from './lettering';
 import { CITIES, NEIGHBOURS, REGION_LOOKS } from './placeNames';
 import { paintSpecks, type Specks } from './specks';
 
@@ -127,7 +127,10 @@ function captionsOf({ viewport: { zoom }, markers, selectedId, route, pixelOf }:
     .sort((a, b) => b.level - a.level || (b.point.fame ?? 0) - (a.point.fame ?? 0))
     .flatMap(({ point, look: { caption: [name, note] = [] } }) => {
       if (!name) return [];
-      const lines: Name['lines'] = [{ text: name, style: point.notable ? TYPE.notable : TYPE.monument }];
+      const lines: Name['lines'] = broken(name).map((text) => ({
+        text,
+        style: point.notable ? TYPE.notable : TYPE.monument,
+      }));
       if (note && !point.notable && zoom >= FROM_ZOOM.secondLines)
         lines.push({ text: note, style: TYPE.note });
       return { lines, at: pixelOf(point), clearance: reachOf(point, selectedId) + 1 };
@@ -138,20 +141,14 @@ function paintNames(brush: Brush): void {
   const { context, size, viewport, markers, selectedId, fix, tags = [], pixelOf, t } = brush;
   const { zoom } = viewport;
   const named = (text: string, style: TypeStyle, at: Position, clearance?: number): Name => ({
-    lines: text.split('\n').map((line) => ({ text: line, style })),
+    lines: broken(text).map((line) => ({ text: line, style })),
     at: pixelOf(at),
     clearance,
   });
 
   const cities = zoom < FROM_ZOOM.regionNames ? [] : CITIES.map((city) => named(city.name, TYPE.city, city));
   const regions = (zoom < FROM_ZOOM.regionNames ? [] : NAMED_LANDS).map((land) =>
-    named(
-      t(`common:region.${land.name}`)
-        .toUpperCase()
-        .replace(/ (?=\S+$)/, '\n'),
-      TYPE.region,
-      land,
-    ),
+    named(t(`common:region.${land.name}`).toUpperCase(), TYPE.region, land),
   );
   const countries = NEIGHBOURS.map((land) =>
     named(t(`country.${land.id}`).toUpperCase(), TYPE.country, land),
