@@ -7,7 +7,7 @@ import { seedCatalogue } from '../../src/features/catalogue/seed';
 import { catalogueRig } from './support/catalogueRig';
 import { KARLSTEJN } from './support/smallWorld';
 
-const rig = catalogueRig();
+const rig = catalogueRig({ isWhole: true });
 const [VYSEHRAD, GROHMANN, BOUZOV] = ['Q616334', 'Q47532725', 'Q940492'];
 
 /** Takes from the database what the first release's starter lacked. */
