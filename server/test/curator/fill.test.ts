@@ -22,12 +22,10 @@ const areasAsked = () => rig.sources.requests.map(({ params }) => areaOfQuery(pa
 const holds = ([south, west, north, east], { lat, lon }) =>
   south < lat && lat < north && west < lon && lon < east;
 
-const OBSCURE = named('Durana');
-
 /** Somebody opens an obscure monument during one source's first step. That source fails from its third. */
-async function fillWhileOpened(isOfSource, asked) {
+async function fillWhileOpened(obscure, isOfSource, asked) {
   const premium = await rig.server.signIn({ state: 'premium' });
-  const open = async () => (await premium.get(`/monuments/${OBSCURE.id}`)).body;
+  const open = async () => (await premium.get(`/monuments/${obscure.id}`)).body;
   rig.sources.interfere = async (request) => {
     if (!isCzechWikipedia(request) && !isForAnArea(request)) return undefined;
     if (!isOfSource(request) || asked().length > 2) return { status: 403 };
@@ -40,11 +38,12 @@ async function fillWhileOpened(isOfSource, asked) {
 }
 
 test('the best known are described first, then one that is opened, and each is served as it arrives', async () => {
-  const detail = await fillWhileOpened(isCzechWikipedia, titlesAsked);
+  const obscure = named('Durana');
+  const detail = await fillWhileOpened(obscure, isCzechWikipedia, titlesAsked);
   const [first, second] = titlesAsked();
   expect(first).toEqual(expect.arrayContaining(['Pražský hrad', 'Karlštejn', 'Vyšehrad']));
-  expect(second).toEqual([TITLES.get(OBSCURE.id)]);
-  expect(detail.description).toMatchObject({ body: `Text of ${OBSCURE.id}.`, licence: 'CC BY-SA 4.0' });
+  expect(second).toEqual([TITLES.get(obscure.id)]);
+  expect(detail.description).toMatchObject({ body: `Text of ${obscure.id}.`, licence: 'CC BY-SA 4.0' });
   expect(await rig.row(KARLSTEJN.id)).toMatchObject({
     openingHours: 'Tu-Su 09:00-17:00',
     cover: { author: 'Jana & Petr' },
@@ -52,9 +51,10 @@ test('the best known are described first, then one that is opened, and each is s
 });
 
 test('the area of the best known is surveyed first, then that of one that is opened', async () => {
-  const { pois, surveyed } = await fillWhileOpened(isForAnArea, areasAsked);
+  const obscure = named('Krásný Buk');
+  const { pois, surveyed } = await fillWhileOpened(obscure, isForAnArea, areasAsked);
   const [first, second] = areasAsked();
-  expect([holds(first, named('Pražský hrad')), holds(second, OBSCURE)]).toEqual([true, true]);
+  expect([holds(first, named('Pražský hrad')), holds(second, obscure)]).toEqual([true, true]);
   expect(pois[0].kind).toBe('parking');
   expect(surveyed).toEqual(['parking', 'stop', 'viewpoint']);
 });

@@ -304,7 +304,7 @@ describe('losses need --accept-losses', () => {
 
   test('when more than 3% would retire', async () => {
     const { cs } = rig.sources.world;
-    for (const [index, { id }] of starter.monuments
+    for (const [index, { id }] of (await rig.rows())
       .filter((each) => each.condition === 'limited')
       .slice(0, 100)
       .entries()) {

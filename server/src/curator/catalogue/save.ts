@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { distanceM } from '@castles/core/geo';
-import { inArray, type SQL, sql } from 'drizzle-orm';
+import { gt, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import {
   catalogueVersions,
@@ -137,8 +137,10 @@ export async function saveCatalogue(
 ): Promise<void> {
   await lockCatalogue(tx);
   await saveMemory(tx, outcome, stored);
-  // Read again, since a gallery may have brought a new cover without touching the memory.
-  const held = await tx.select().from(monuments);
+  // A gallery may have brought a new cover since, without touching the memory.
+  const rows = [...stored.rows.values()];
+  const lastSeen = rows.reduce((last, { changedIn }) => Math.max(last, changedIn), 0);
+  const held = rows.concat(await tx.select().from(monuments).where(gt(monuments.changedIn, lastSeen)));
   await saveMonuments(tx, outcome.entries.values(), held, outcome.photos, context);
   if (outcome.photos) await savePhotos(tx, outcome.photos, context);
   if (outcome.texts)

@@ -1,6 +1,5 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
 import { text } from 'node:stream/consumers';
 import type { ScheduledJob } from './timetable';
 
@@ -19,7 +18,7 @@ function errorIn(report: string, progress: string): string {
   return (failures ?? progress.replace(/^\[\w+\] .*\n/gm, '')).trim().slice(0, LONGEST_ERROR);
 }
 
-/** Each job gets a process of its own at the lowest priority, so that its work and its memory spare the requests. */
+/** Each job gets a process of its own, so that its work and its memory spare the requests. */
 export function inOwnProcess(databaseUrl: string): RunJob {
   return async ({ name, options = [] }, signal) => {
     if (signal.aborted) return { state: 'cut' };
@@ -27,7 +26,6 @@ export function inOwnProcess(databaseUrl: string): RunJob {
       env: { ...process.env, DATABASE_URL: databaseUrl },
       silent: true,
     });
-    child.once('spawn', () => setPriority(child.pid!, constants.priority.PRIORITY_LOW));
     signal.addEventListener('abort', () => child.kill());
     const [report, progress] = await Promise.all([
       text(child.stdout!),
