@@ -1,7 +1,8 @@
 import type { Region } from '@castles/core/models/monument';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { curatorMemory, type MonumentRow, monuments, type PhotoRow, photos } from '../../db/schema/catalogue';
+import { readNewestVersion } from '../../features/catalogue/changes';
 import type { HeritageRecord, NpuList } from '../clients/npu';
 import type { OsmElement } from '../clients/overpass';
 import type { Article } from '../clients/wikipedia';
@@ -41,6 +42,8 @@ export interface Memory {
 
 export interface Stored {
   revision: number;
+  /** The number of the catalogue's version. The rows are no older than that. */
+  version: number;
   memory: Memory;
   rows: Map<string, MonumentRow>;
   /** The file name of each monument's first photo. */
@@ -50,11 +53,36 @@ export interface Stored {
 export const fileNamesOf = (covers: PhotoRow[]): Record<string, string> =>
   Object.fromEntries(covers.map((photo) => [photo.monumentId, fileNameOf(photo) ?? '']));
 
+/** Few enough that the embedded database keeps no request waiting. */
+const ROWS_A_READ = 100;
+
+async function readInPages<Row extends { id: string }>(
+  after: (id: string) => { limit(count: number): PromiseLike<Row[]> },
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  for (;;) {
+    const page = await after(rows.at(-1)?.id ?? '').limit(ROWS_A_READ);
+    rows.push(...page);
+    if (page.length < ROWS_A_READ) return rows.sort((a, b) => (a.id < b.id ? -1 : 1));
+  }
+}
+
 export async function readStored(db: Database): Promise<Stored> {
   // The revision is read first: whatever is written after it makes this run's save fail.
   const [saved] = await db.select().from(curatorMemory);
-  const rows = (await db.select().from(monuments)).sort((a, b) => (a.id < b.id ? -1 : 1));
-  const covers = fileNamesOf(await db.select().from(photos).where(eq(photos.order, 0)));
+  const { number: version } = await readNewestVersion(db);
+  const rows = await readInPages((id) =>
+    db.select().from(monuments).where(gt(monuments.id, id)).orderBy(monuments.id),
+  );
+  const covers = fileNamesOf(
+    await readInPages((id) =>
+      db
+        .select()
+        .from(photos)
+        .where(and(eq(photos.order, 0), gt(photos.id, id)))
+        .orderBy(photos.id),
+    ),
+  );
   const memory = (saved?.memory as Memory | undefined) ?? {
     starter: rows.map(entryOf),
     starterCovers: covers,
@@ -63,5 +91,11 @@ export async function readStored(db: Database): Promise<Stored> {
     corrections: [],
     links: {},
   };
-  return { revision: saved?.revision ?? 0, memory, rows: new Map(rows.map((row) => [row.id, row])), covers };
+  return {
+    revision: saved?.revision ?? 0,
+    version,
+    memory,
+    rows: new Map(rows.map((row) => [row.id, row])),
+    covers,
+  };
 }

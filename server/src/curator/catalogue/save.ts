@@ -138,9 +138,8 @@ export async function saveCatalogue(
   await lockCatalogue(tx);
   await saveMemory(tx, outcome, stored);
   // A gallery may have brought a new cover since, without touching the memory.
-  const rows = [...stored.rows.values()];
-  const lastSeen = rows.reduce((last, { changedIn }) => Math.max(last, changedIn), 0);
-  const held = rows.concat(await tx.select().from(monuments).where(gt(monuments.changedIn, lastSeen)));
+  const newer = await tx.select().from(monuments).where(gt(monuments.changedIn, stored.version));
+  const held = [...stored.rows.values(), ...newer];
   await saveMonuments(tx, outcome.entries.values(), held, outcome.photos, context);
   if (outcome.photos) await savePhotos(tx, outcome.photos, context);
   if (outcome.texts)
