@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { OpenDatabase } from '../../db/database';
 import { contactSetting } from '../../outbound';
 import { inOwnProcess } from './jobProcess';
-import { releaseAllRuns } from './runs';
+import { resumeAtOnce } from './runs';
 import { Scheduler } from './scheduler';
 
 export const scheduleSettings = z.object({
@@ -25,8 +25,7 @@ export function curateOnSchedule(app: FastifyInstance, { db, url }: OpenDatabase
   const { log, mailCurator } = app;
   const scheduler = new Scheduler({ db, now: () => new Date(), runJob: inOwnProcess(url), mailCurator, log });
   app.addHook('onListen', async () => {
-    // The embedded database has one server, so any lease in it is that of a server that was killed.
-    if (!settings.DATABASE_URL) await releaseAllRuns(db);
+    if (!settings.DATABASE_URL) await resumeAtOnce(db, new Date());
     scheduler.start();
   });
   app.addHook('preClose', () => scheduler.stop());

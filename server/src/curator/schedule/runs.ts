@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@castles/core/durations';
-import { eq, sql } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { type ScheduledJobRow, scheduledJobs } from '../../db/schema/curator';
 import { nextRunAfter, nextTryAfter, type ScheduledJob, TIMETABLE } from './timetable';
@@ -30,7 +30,7 @@ export function claimRun(db: Database, now: Date): Promise<Run | undefined> {
     const job = TIMETABLE.find(({ name }) => (rows.get(name)?.nextRunAt ?? now) <= now);
     if (!job || [...rows.values()].some((row) => isRunning(row, now))) return undefined;
     // An instance that wakes from a long pause must find that its run has been taken from it.
-    await releaseAllRuns(tx);
+    await tx.update(scheduledJobs).set(NOT_RUNNING);
     const claim = { runId: randomUUID(), leaseUntil: leaseFrom(now) };
     await tx
       .insert(scheduledJobs)
@@ -59,8 +59,10 @@ export async function releaseRun(db: Database, run: Run): Promise<void> {
   await updateRun(db, run, NOT_RUNNING);
 }
 
-export async function releaseAllRuns(db: Database): Promise<void> {
+/** For a database with one server: any lease is that of a run that was killed, and a restart may have mended a failure. */
+export async function resumeAtOnce(db: Database, now: Date): Promise<void> {
   await db.update(scheduledJobs).set(NOT_RUNNING);
+  await db.update(scheduledJobs).set({ nextRunAt: now }).where(gt(scheduledJobs.failures, 0));
 }
 
 export async function recordSuccess(db: Database, run: Run, now: Date): Promise<void> {
