@@ -58,6 +58,11 @@ export async function openDevice(url, { file, now = () => new Date() } = {}) {
     owner: () => session.owner,
     close: sqlite.closeAsync,
     crashAfter: (statements) => void (statementsLeft = statements),
+    async reinstall() {
+      switchTo(GUEST, null);
+      const tables = await db.all(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
+      await db.script(tables.map(({ name }) => `DELETE FROM ${name};`).join(''));
+    },
     signOut: () => switchTo(GUEST, null),
     async signIn(
       { user, token },

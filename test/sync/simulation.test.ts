@@ -6,6 +6,7 @@ import * as listMerge from '../../core/src/lists/merge';
 import * as history from '../../core/src/sync/history';
 import { startTestServer } from '../../server/test/support/testServer';
 import { serverBackup } from './backup';
+import { openDevice } from './device';
 import { simulate } from './simulation/run';
 
 // Each device has a database of its own, and its photos need no files.
@@ -15,16 +16,35 @@ vi.mock('expo-file-system', () => ({}));
 
 const [first, last = first] = (process.env.SEEDS ?? '1-200').split('-').map(Number);
 const SEEDS_A_TEST = 50;
-const START_MS = Date.parse('2027-03-26T08:00:00Z');
+const START_MS = Date.parse('2026-03-27T08:00:00Z');
 
-const clock = { ms: START_MS };
+const clock = { ms: START_MS, skewsMs: [0, 0, 0, 0] };
 let stage;
+
+/** A `fetch` that hands its request straight to the server, since sockets would take a third of the time. */
+const withoutSocket =
+  (app) =>
+  async (url, { method, headers, body }) => {
+    const reply = await app.inject({ url, method, headers, body });
+    const content = reply.statusCode === 204 ? null : reply.rawPayload;
+    return new Response(content, {
+      status: reply.statusCode,
+      headers: { 'content-type': reply.headers['content-type'] },
+    });
+  };
 
 beforeAll(async () => {
   const now = () => new Date(clock.ms);
   const server = { ...(await startTestServer({ now })), now };
   const accounts = await Promise.all([1, 2, 3].map(() => server.signIn({ state: 'premium' })));
+  const phones = await Promise.all(
+    clock.skewsMs.map((_, place) =>
+      openDevice(server.url, { now: () => new Date(clock.ms + clock.skewsMs[place]) }),
+    ),
+  );
+  vi.stubGlobal('fetch', withoutSocket(server.app));
   stage = {
+    phones,
     server,
     clock,
     accounts,

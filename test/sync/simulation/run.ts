@@ -1,10 +1,10 @@
 import { GUEST } from '@/data/session/owner';
 import { inFlight, LOSING_REPLIES } from '../device';
-import { userActs } from './userActs';
+import { NOTHING_TO_DO, userActs } from './userActs';
 import { verdictOn } from './verdict';
 import { HOUR_MS, openWorld } from './world';
 
-const STEPS = 40;
+const STEPS = 36;
 /** How late a request may arrive. The app gives one up after 10 s. */
 const LATEST_MS = 10 * 60_000;
 
@@ -20,7 +20,7 @@ export async function simulate(stage, seed) {
 
   const USER_ACTS = userActs(world);
   const userDeck = deckOf({
-    ...{ record: 7, editNote: 9, editTime: 2, remove: 4, takeBack: 2, drop: 2, switchAccount: 2 },
+    ...{ record: 5, editNote: 9, editTime: 3, remove: 3, takeBack: 6, drop: 6, switchAccount: 2 },
     ...(has.photos && { addPhoto: 6, removePhoto: 2 }),
     ...(has.lists && { addToList: 5, removeFromList: 3, deleteList: 1 }),
   });
@@ -55,7 +55,7 @@ export async function simulate(stage, seed) {
   const ACTS = {
     ...USER_ACTS,
     async sync(device) {
-      if (device.owner() === GUEST) return;
+      if (device.owner() === GUEST) return NOTHING_TO_DO;
       const name = pick(['working', 'working', 'interrupted', ...Object.keys(NETWORKS)]);
       steps.push(`  over a network that is ${name}`);
       const error = await world
@@ -68,7 +68,7 @@ export async function simulate(stage, seed) {
     async deliverLate() {
       const [url, request] =
         pick(heldRequests.filter(([, , sentAt]) => clock.ms - sentAt <= LATEST_MS)) ?? [];
-      if (url) await inFlight(() => {})(url, request);
+      return url ? inFlight(() => {})(url, request) : NOTHING_TO_DO;
     },
     backUp: backup.retake,
     // Phones alone keep all but an account deleted, even if the deletion log is lost with the database.
@@ -78,6 +78,11 @@ export async function simulate(stage, seed) {
       const [account] = world.accounts.splice(0, 1, world.spareAccount);
       await account.delete('/me');
       world.deletedAccountId = account.user.id;
+      world.deletedAt = new Date(clock.ms).toISOString();
+      // The database stamps it by its own clock.
+      await stage.server.db.execute(
+        `update deletions set deleted_at = '${world.deletedAt}' where kind = 'account'`,
+      );
     },
   };
   const deck = userDeck.concat(
@@ -90,13 +95,14 @@ export async function simulate(stage, seed) {
 
   for (const device of devices) if (random() < 0.8) await world.signIn(device, world.accounts[0]);
   for (let step = 0; step < STEPS; step++) {
-    clock.ms += pick([100, 100, 1000, 1000, 60_000, 60_000, HOUR_MS / 2, 6 * HOUR_MS]);
-    const [act, device] = [pick(deck), pick(devices)];
-    steps.push(`${new Date(clock.ms).toISOString()} ${device.name} (${device.skewMs} ms off): ${act}`);
-    await ACTS[act](device);
+    clock.ms += pick([100, 100, 1000, 1000, 60_000, 60_000, HOUR_MS / 2, 3 * HOUR_MS]);
+    for (;;) {
+      const [act, device] = [pick(deck), pick(devices)];
+      steps.push(`${new Date(clock.ms).toISOString()} ${device.name} (${device.skewMs} ms off): ${act}`);
+      if ((await ACTS[act](device)) !== NOTHING_TO_DO) break;
+      steps.pop();
+    }
   }
 
-  const faults = await verdictOn(world);
-  for (const device of devices) await device.close();
-  return { faults, steps };
+  return { faults: await verdictOn(world), steps };
 }

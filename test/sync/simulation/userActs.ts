@@ -8,6 +8,7 @@ import { pragueDay } from '../../../core/src/pragueTime';
 import { STARTER_MONUMENTS } from '../../../core/test/places';
 
 const MOST_PHOTOS = 5;
+export const NOTHING_TO_DO = Symbol();
 
 /** What a user does on a device. Each act also tells the models. */
 export function userActs(world) {
@@ -32,12 +33,13 @@ export function userActs(world) {
   const onShownVisit = (act) => async (device) => {
     const shown = pick((await device.diary()).sort(oldestFirst));
     const more = shown && (await act(device, shown, () => visits.ownerOf(shown.id)));
-    if (more) visits.changed(shown, await latestChange(device, shown.id, more));
+    if (!more) return NOTHING_TO_DO;
+    visits.changed(shown, await latestChange(device, shown.id, more));
   };
 
   const onDisplaced = (act) => async (device) => {
     const displaced = pick((await device.displaced()).sort((a, b) => oldestFirst(a.visit, b.visit)));
-    if (!displaced) return;
+    if (!displaced) return NOTHING_TO_DO;
     const texts = displaced.notes.map(({ text }) => text);
     steps.push(`  ${displaced.visit.id} ${[...texts, ...displaced.photoIds]}`);
     await act(device, displaced, texts);
@@ -45,7 +47,7 @@ export function userActs(world) {
 
   const onList = (act) => async (device) => {
     const owner = device.owner();
-    if (owner === GUEST) return;
+    if (owner === GUEST) return NOTHING_TO_DO;
     const id = world.listIds.get(owner);
     const list = (await readList(device.db, owner, id)) ?? renameList(EMPTY_LIST, 'Autumn', device.now());
     const all = entriesByOwner.get(owner) ?? entriesByOwner.set(owner, { ids: [] }).get(owner);
@@ -82,7 +84,7 @@ export function userActs(world) {
       photos.mayBeGone((await device.photos()).flatMap((photo) => (photo.visitId === id ? photo.id : [])));
       notes.removed([note, ...(history?.displacedNotes ?? []).map(({ text }) => text)].filter(Boolean));
       await device.remove(id);
-      return { isDeletion: true };
+      return { isDeletion: true, deletedNote: note };
     }),
     takeBack: onDisplaced(async (device, displaced, [text]) => {
       await device.takeBack(displaced);
@@ -103,7 +105,7 @@ export function userActs(world) {
     }),
     async removePhoto(device) {
       const photo = pick(await device.photos());
-      if (!photo) return;
+      if (!photo) return NOTHING_TO_DO;
       steps.push(`  ${photo.id}`);
       await device.removePhoto(photo.id);
       photos.removed([photo.id]);

@@ -1,7 +1,6 @@
 import { readList } from '@/data/lists/listStore';
 import { storedOwners } from '@/data/sync/recordKinds';
 import { EMPTY_LIST, monumentIdsOf } from '../../../core/src/lists/merge';
-import { openDevice } from '../device';
 
 /** All that a device shows of its account. */
 async function shownOn(device, listId) {
@@ -26,8 +25,8 @@ async function shownOn(device, listId) {
   };
 }
 
-async function faultsOfAccount(world, account, newPhone) {
-  const { devices, visits, notes, photos, listEntries } = world;
+async function faultsOfAccount(world, account) {
+  const { devices, newPhone, visits, notes, photos, listEntries } = world;
   const owner = account.user.id;
   for (const device of devices) await world.signIn(device, account);
   await newPhone.signIn(account);
@@ -56,9 +55,7 @@ async function faultsOfAccount(world, account, newPhone) {
 /** Lets everything sync, and gives what is wrong then. A new phone stands for what the server has. */
 export async function verdictOn(world) {
   const faults = [];
-  const newPhone = await openDevice(world.server.url);
-  for (const account of world.accounts) faults.push(...(await faultsOfAccount(world, account, newPhone)));
-  await newPhone.close();
+  for (const account of world.accounts) faults.push(...(await faultsOfAccount(world, account)));
 
   for (const device of world.devices) {
     for (const { id, owner } of await device.db.all('SELECT id, owner FROM visits')) {

@@ -63,10 +63,14 @@ export function visitModel() {
       for (const visit of visits.values())
         if (visit.owner === from && (ids?.includes(visit.id) ?? true)) visit.owner = to;
     },
-    /** A later change to something else wins with the note that it had, even one that was replaced elsewhere. */
+    /** A later change to something else wins with the note that it found, even one that was removed elsewhere. */
     wasCarriedOver: (note) =>
       [...visits.values()].some(({ changes }) =>
-        changes.some((change) => change.keepsNote && change.note === note),
+        changes.some(
+          (change) =>
+            (change.keepsNote && change.note === note) ||
+            (change.deletedNote === note && changes.some(({ isPhoto }) => isPhoto)),
+        ),
       ),
     ownerOf: (id) => visits.get(id).owner,
 

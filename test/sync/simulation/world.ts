@@ -5,7 +5,6 @@ import { GUEST } from '@/data/session/owner';
 import { forgetDeletedAccounts } from '@/data/session/deletedAccounts';
 import { adoptGuestData, queueFailedRecords } from '@/data/sync/recordKinds';
 import { seededRandom } from '../../../core/test/random';
-import { openDevice } from '../device';
 import { contentModel } from './contentModel';
 import { visitModel } from './visitModel';
 
@@ -13,15 +12,16 @@ export const HOUR_MS = 3_600_000;
 const SKEWS_MS = [0, 0, 0, 120_000, -120_000, 3 * HOUR_MS, -3 * HOUR_MS, 9000 * HOUR_MS, -9000 * HOUR_MS];
 
 /** One seed's three devices and two accounts, and the models of what their users have done. */
-export async function openWorld({ server, clock, accounts }, seed) {
+export async function openWorld({ server, clock, accounts, phones }, seed) {
   const random = seededRandom(seed);
   const pick = (choices) => choices[Math.floor(random() * choices.length)];
   const devices = [];
-  for (const name of 'abc') {
-    const skewMs = pick(SKEWS_MS);
-    const device = await openDevice(server.url, { now: () => new Date(clock.ms + skewMs) });
-    devices.push({ ...device, name, skewMs, recordedSinceDeletion: [] });
+  for (const [place, phone] of phones.entries()) {
+    await phone.reinstall();
+    clock.skewsMs[place] = pick(SKEWS_MS);
+    devices.push({ ...phone, name: 'abcd'[place], skewMs: clock.skewsMs[place], recordedSinceDeletion: [] });
   }
+  const newPhone = devices.pop();
 
   const world = {
     server,
@@ -29,10 +29,12 @@ export async function openWorld({ server, clock, accounts }, seed) {
     random,
     pick,
     devices,
+    newPhone,
     /** The last is held back, to take the place of one that is deleted. */
-    accounts: accounts.slice(0, -1),
+    accounts: accounts.slice(0, random() < 0.3 ? 2 : 1),
     spareAccount: accounts.at(-1),
     deletedAccountId: undefined,
+    deletedAt: undefined,
     /** Each seed leaves some kinds out, so that the others meet more often. */
     has: {
       photos: random() < 0.5,
@@ -52,12 +54,17 @@ export async function openWorld({ server, clock, accounts }, seed) {
 
     async learnOfDeletion(device) {
       if (!world.deletedAccountId) return;
+      const unsent = await device.db.all(`SELECT id FROM visits WHERE sync_state <> 'synced'`);
       vi.setSystemTime(device.now());
       await device
         .runPass((run) => forgetDeletedAccounts(run, [world.deletedAccountId]))
         .finally(vi.useRealTimers);
       if (device.owner() === world.deletedAccountId) device.signOut();
-      world.visits.moved(world.deletedAccountId, device.name, device.recordedSinceDeletion);
+      // By a wrong clock, an unsent visit can seem to be later than the deletion. It is then kept.
+      const isInDoubt = ({ id, createdAt }) =>
+        unsent.some((row) => row.id === id) && (device.skewMs < 0 || createdAt >= world.deletedAt);
+      const kept = (await device.diary(GUEST)).filter(isInDoubt).map(({ id }) => id);
+      world.visits.moved(world.deletedAccountId, device.name, [...device.recordedSinceDeletion, ...kept]);
     },
 
     async signIn(device, account) {

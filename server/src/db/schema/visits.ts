@@ -55,7 +55,6 @@ export const visits = pgTable(
     // `StoredVisit` says what these three hold.
     duplicate: boolean().notNull().default(false),
     dayKey: text(),
-    clampedStamps: text().array(),
     seq: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [

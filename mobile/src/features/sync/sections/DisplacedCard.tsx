@@ -48,7 +48,7 @@ export function DisplacedCard({ displaced }: { displaced: Displaced }): ReactEle
       message: t('displaced.dropMessage'),
       isDestructive: true,
     };
-    if (await askToConfirm({ ...question, confirmLabel: t('displaced.drop') })) choice.mutate('drop');
+    if (await askToConfirm({ ...question, confirmLabel: t('displaced.dropConfirm') })) choice.mutate('drop');
   }
 
   return (
