@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@castles/core/durations';
+import { DELETED_LIST } from '@castles/core/lists/merge';
 import { STARTER_MONUMENTS } from '@castles/core/test/places';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
@@ -255,6 +256,19 @@ describe('moderation', () => {
     await curate(server.db, ['moderation', 'keep', entry.id]);
     await write(author, id, 'Sorry');
     expect(await textsIn(server.guest, id)).toEqual(['Sorry']);
+  });
+
+  it('keeps a hidden list out when its owner deletes it and makes it anew', async () => {
+    const [author, reader] = [await premium(), await premium()];
+    const id = await putCustomList(author, 'Cheap loans', { isPublic: true });
+    await curate(server.db, ['moderation', 'hide', (await listNamed(reader, 'Cheap loans')).id]);
+    expect((await author.put(`/me/lists/${id}`, DELETED_LIST)).status).toBe(200);
+    const names = ['CHEAP loans!', 'Fine ruins'];
+    for (const name of names) await putCustomList(author, name, { isPublic: true });
+    expect(await Promise.all(names.map((name) => listNamed(reader, name)))).toMatchObject([
+      undefined,
+      { name: 'Fine ruins' },
+    ]);
   });
 
   it("deletes an account's entries, lists, reports and blocks with it", async () => {

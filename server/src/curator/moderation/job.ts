@@ -1,10 +1,11 @@
 import { REPORTED_KINDS } from '@castles/core/models/report';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
-import { guestbookEntries } from '../../db/schema/guestbook';
 import { reports } from '../../db/schema/moderation';
+import { dropIfNoLongerHidden } from '../../features/guestbook/removeEntries';
 import { closeMistake, describeOpenMistakes, HOW_TO_CLOSE } from '../../features/mistakes/openMistakes';
+import { noteListVerdict } from '../../features/moderation/hiddenText';
 import { describeOpenReports, HOW_TO_ANSWER, quoted } from '../../features/moderation/openReports';
 import { REPORTABLE } from '../../features/moderation/visibility';
 import { OperatorError } from '../../operatorError';
@@ -30,11 +31,7 @@ async function setHidden(tx: Database, id: string, hidden: boolean): Promise<str
       .returning({ id: idColumn });
     if (changed.length === 0) continue;
     await tx.update(reports).set({ handled: true }).where(eq(reports[reportKey], id));
-    // An entry that its author has deleted was held only because it was hidden.
-    if (!hidden)
-      await tx
-        .delete(guestbookEntries)
-        .where(and(eq(guestbookEntries.id, id), isNotNull(guestbookEntries.erasedDigest)));
+    await (kind === 'list' ? noteListVerdict(tx, id) : dropIfNoLongerHidden(tx, id));
     return `${kind} ${id}`;
   }
   throw new OperatorError(`There is no entry or list with the id ${quoted(id)}. Nothing was changed.`);

@@ -26,6 +26,13 @@ export const reports = pgTable(
   ],
 );
 
+/** It outlives the list, whose name is erased when its owner deletes it. */
+export const hiddenListNames = pgTable(
+  'hidden_list_names',
+  { listId: uuid().primaryKey(), userId: userReference(), digest: text().notNull() },
+  (table) => [index().on(table.userId)],
+);
+
 export const blocks = pgTable(
   'blocks',
   { userId: userReference(), blockedId: userReference(), createdAt: instant().notNull() },

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@castles/core/durations';
 import { czechRoot } from '@castles/core/search/czechRoot';
 import { createMonumentSearch, type MonumentSearch } from '@castles/core/search/monumentSearch';
 import { namingWordsOf, wordsOfQuery } from '@castles/core/search/query';
@@ -5,20 +6,22 @@ import { and, or, type SQL, sql } from 'drizzle-orm';
 import { eachOf } from '../../db/arrayParameter';
 import type { Database } from '../../db/database';
 import { events } from '../../db/schema/events';
-import { FROM_THE_START, readChanges, readStanding } from '../catalogue/changes';
+import { FROM_THE_START, readChanges } from '../catalogue/changes';
 import { countEvents } from './queries';
 
 const SHORTEST_STEM = 4;
 const NOTHING = sql`false`;
 
-const lastBuilt = new WeakMap<Database, { version: string; search: MonumentSearch }>();
+/** A refresh makes many versions of the catalogue and changes few names, so the index goes by its age. */
+const INDEX_LIFETIME_MS = HOUR_MS;
 
-async function monumentSearchOf(db: Database): Promise<MonumentSearch> {
+const lastBuilt = new WeakMap<Database, { atMs: number; search: MonumentSearch }>();
+
+async function monumentSearchOf(db: Database, now: Date): Promise<MonumentSearch> {
   const built = lastBuilt.get(db);
-  if (built?.version === (await readStanding(db)).version) return built.search;
-  const { version, monuments } = await readChanges(db, FROM_THE_START);
-  const search = createMonumentSearch(monuments);
-  lastBuilt.set(db, { version, search });
+  if (built && now.getTime() - built.atMs < INDEX_LIFETIME_MS) return built.search;
+  const search = createMonumentSearch((await readChanges(db, FROM_THE_START)).monuments);
+  lastBuilt.set(db, { atMs: now.getTime(), search });
   return search;
 }
 
@@ -39,7 +42,7 @@ const hasWord = (word: string): SQL => sql`' ' || ${events.searchText} like ${`%
 export async function matchingQuery(db: Database, now: Date, query: string): Promise<SQL> {
   const words = namingWordsOf(wordsOfQuery(query));
   if (words.length === 0) return NOTHING;
-  const search = await monumentSearchOf(db);
+  const search = await monumentSearchOf(db, now);
 
   function matching(allowsNearMiss: boolean): SQL {
     const isAt = (name: string): SQL => {

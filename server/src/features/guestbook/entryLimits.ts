@@ -1,18 +1,11 @@
-import { createHash } from 'node:crypto';
 import { EntryRefusal } from '@castles/core/api/guestbook';
 import { DAY_MS } from '@castles/core/durations';
 import { ENTRY_LIMITS } from '@castles/core/models/guestbook';
-import { fold } from '@castles/core/text';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { guestbookEntries as entries } from '../../db/schema/guestbook';
 import { Refusal } from '../../http/errors';
-
-/** The same for texts that differ only in case, accents, spacing and punctuation. */
-export const digestOf = (text: string): string =>
-  createHash('sha256')
-    .update(fold(text).replaceAll(' ', '') || text)
-    .digest('base64url');
+import { digestOf } from '../moderation/hiddenText';
 
 const hiddenByCurator = (what: string): Refusal =>
   new Refusal(409, EntryRefusal.hidden, `A curator has hidden an entry of yours ${what}`);

@@ -1,10 +1,10 @@
-import { and, eq, inArray, isNull, not, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { guestbookEntries as entries } from '../../db/schema/guestbook';
 import { recordDeletion } from '../deletions/recordDeletion';
-import { digestOf } from './entryLimits';
+import { digestOf } from '../moderation/hiddenText';
 
 /** A hidden entry loses its text and keeps its row, or deleting it would undo the curator's decision. */
 async function erase(tx: Database, userId: string, which: SQL): Promise<string[]> {
@@ -21,6 +21,13 @@ async function erase(tx: Database, userId: string, which: SQL): Promise<string[]
       .where(eq(entries.id, id));
   }
   return [...deleted, ...hidden].map(({ id }) => id);
+}
+
+/** An entry that its author has deleted is held only for as long as it is hidden. */
+export async function dropIfNoLongerHidden(tx: Database, id: string): Promise<void> {
+  await tx
+    .delete(entries)
+    .where(and(eq(entries.id, id), isNotNull(entries.erasedDigest), not(entries.hidden)));
 }
 
 /** Deletes those of a user's entries that match, and tells how many there were. */

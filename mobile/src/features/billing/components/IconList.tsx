@@ -12,7 +12,7 @@ interface IconListProps {
 
 export function IconList({ label, glyph, color, items }: IconListProps): ReactElement {
   return (
-    <View role="list" aria-label={label} className="gap-1.5">
+    <View role="list" aria-label={label} className="gap-1.5 py-1">
       {items.map(({ title, detail }) => (
         <View key={title} accessible role="listitem" className="flex-row gap-2">
           <View className="pt-0.5">

@@ -33,7 +33,7 @@ export function PaywallPitch({ pitch, benefits }: { pitch: Pitch; benefits: Bene
             .map(({ content, count }) =>
               t(`content.${content}`, { number: count, monuments: t('atMonuments', { count }) }),
             )
-            .join(' · '),
+            .join('\u00a0· '),
         }))}
       />
     </>

@@ -3,8 +3,9 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { useFormats } from '@/hooks/useFormats';
 import { formatPrice, monthlyShareOf, yearlySavingPercent } from '../services/prices';
@@ -27,9 +28,10 @@ export function PlanChoice({ offers, chosen, isDisabled, onChoose }: PlanChoiceP
       {offers.map(({ planId, price }) => {
         const isChosen = planId === chosen;
         return (
-          <Pressable
+          <Tappable
             key={planId}
             role="radio"
+            isRepeatable
             aria-checked={isChosen}
             disabled={isDisabled}
             onPress={() => onChoose(planId)}
@@ -57,7 +59,7 @@ export function PlanChoice({ offers, chosen, isDisabled, onChoose }: PlanChoiceP
                 </Words>
               </View>
             )}
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

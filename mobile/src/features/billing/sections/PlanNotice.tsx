@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
 import { useFormats } from '@/hooks/useFormats';
@@ -33,7 +34,7 @@ export function PlanNotice(): ReactNode {
 
   return (
     <View role="status" className="flex-row items-center border-t border-line bg-well pr-1">
-      <Pressable
+      <Tappable
         role="link"
         onPress={() => goTo(kind === 'trialEnding' ? Route.Paywall : Route.Account)}
         className="min-h-11 flex-1 justify-center py-2 pl-4 active:opacity-70"
@@ -46,7 +47,7 @@ export function PlanNotice(): ReactNode {
             {t('notice.seeSummary')}
           </Words>
         )}
-      </Pressable>
+      </Tappable>
       <IconButton glyph={X} color="quiet" label={t('notice.dismiss')} onPress={dismiss} />
     </View>
   );
