@@ -37,11 +37,11 @@ export const cs = {
     title: 'Návštěva zapsána',
     safe: 'Signál není třeba: návštěva je bezpečně v tomto telefonu.',
     safeUntilSent: 'Návštěva je bezpečně v tomto telefonu a zálohuje se, až bude signál.',
-    next: 'Nejbližší nenavštívené',
+    next: 'Kam dál',
     places_one: '{{count, number}} místo ve sbírce',
     places_few: '{{count, number}} místa ve sbírce',
     places_other: '{{count, number}} míst ve sbírce',
-    addNote: 'Přidat poznámku',
+    addNote: 'Poznámka',
   },
   unknown: {
     title: 'Tato památka v katalogu není',

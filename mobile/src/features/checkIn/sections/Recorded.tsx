@@ -3,7 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -94,13 +94,17 @@ export function RecordedSummary({ recorded }: RecordedProps): ReactElement {
   );
 }
 
+/** Of the screen's height, so that on a small phone the words stay in view below it. */
+const STAMP_SHARE = 0.27;
+
 /** Fills the Record Visit screen. */
 export function RecordedScene({ recorded }: RecordedProps): ReactElement {
+  const { height } = useWindowDimensions();
   const { title, count } = useNews(recorded);
   return (
     <>
       <View className="grow items-center justify-center gap-4 py-2">
-        <FallingStamp recorded={recorded} size={232} />
+        <FallingStamp recorded={recorded} size={Math.min(232, Math.round(height * STAMP_SHARE))} />
         <View className="max-w-full gap-1">
           <Heading kind="title" className="text-center">
             {title}

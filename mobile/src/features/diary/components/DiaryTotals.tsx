@@ -9,7 +9,7 @@ function Total({ count, unit }: { count: number; unit: 'visitUnit' | 'placeUnit'
   const { t } = useTranslation('diary');
   const [figure, words] = [useFormats().number(count), t(unit, { count })];
   return (
-    <View accessible role="group" aria-label={`${figure} ${words}`} className="max-w-full grow basis-[7rem]">
+    <View accessible role="group" aria-label={`${figure} ${words}`} className="max-w-full grow">
       <Words kind="display" tone="deep">
         {figure}
       </Words>
@@ -22,7 +22,7 @@ function Total({ count, unit }: { count: number; unit: 'visitUnit' | 'placeUnit'
 
 export function DiaryTotals({ collection }: { collection: Collection }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-8 gap-y-2 rounded-card bg-tint px-4 py-3">
+    <View className="flex-row flex-wrap gap-x-4 gap-y-2 rounded-card bg-tint px-4 py-3">
       <Total count={collection.visitCount} unit="visitUnit" />
       <Total count={collection.placeIds.size} unit="placeUnit" />
     </View>

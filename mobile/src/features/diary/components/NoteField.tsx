@@ -7,15 +7,16 @@ import { isValidNote } from '@/data/visits/note';
 interface NoteFieldProps {
   note: string;
   autoFocus?: boolean;
+  onFocus?: () => void;
   onChange: (note: string) => void;
 }
 
-export function NoteField({ note, autoFocus, onChange }: NoteFieldProps): ReactElement {
+export function NoteField({ note, onChange, ...focus }: NoteFieldProps): ReactElement {
   const { t } = useTranslation(['diary', 'common']);
   return (
     <TextField
       multiline
-      autoFocus={autoFocus}
+      {...focus}
       label={t('note.label')}
       placeholder={t('note.placeholder')}
       maxCharacters={NOTE_MAX_CHARACTERS}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/feedback/Loaded';
 import { MonumentRow } from '@/components/ui/MonumentRow';
@@ -67,6 +67,8 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
   const query = useVisit(id);
   const note = useNoteDraft(id);
   const mayEdit = useAccess().may('manualVisits') || query.data?.method === 'gps';
+  // Once only: after signing in the field is mounted anew, and must not take the focus from a book entry.
+  const [isToFocus, setToFocus] = useState(write === 'note');
   useSyncOnFocus();
 
   return (
@@ -81,7 +83,12 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
               <AboveNote visit={visit} />
               {mayEdit ? (
                 note.isLoaded && (
-                  <NoteField note={note.text} autoFocus={write === 'note'} onChange={note.type} />
+                  <NoteField
+                    note={note.text}
+                    autoFocus={isToFocus}
+                    onFocus={() => setToFocus(false)}
+                    onChange={note.type}
+                  />
                 )
               ) : (
                 <LockedNote saved={visit.note} note={note} />

@@ -27,7 +27,7 @@ export function YearSheet({ chosen, onChoose, onClose }: YearSheetProps): ReactE
                 isSelected={year === chosen}
                 spokenLabel={`${year}, ${t('common:visits', { count: visits })}`}
                 onPress={() => onChoose(year)}
-                className="min-w-[31%] max-w-full"
+                className="min-w-[30%] max-w-full grow"
               >
                 <View>
                   <Words kind="heading">{year}</Words>

@@ -12,7 +12,7 @@ export const cs = {
     fromList: 'Vybrat ze seznamu',
   },
   picker: {
-    title: 'Zaškrtněte navštívená místa',
+    title: 'Vyberte místa',
     source: 'Seznam',
     notable: 'Významné',
     favourites: 'Oblíbené',
