@@ -1,6 +1,6 @@
 import { KARLSTEJN } from '@castles/core/test/places';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Text } from 'react-native';
 import { keepQueriesFresh } from '@/data/sync/keepQueriesFresh';
 import { addVisit } from '@/data/visits/visitStore';
 import { openVisit } from '@/features/diary/services/openVisit';
@@ -17,7 +17,14 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
 jest.mock('expo-linking', () => ({ createURL: () => 'castles://' }));
 jest.mock('@/navigation/screens', () => ({
   SCREENS: [
-    { name: 'Map', tab: 'Map', path: '', component: () => null },
+    {
+      name: 'Map',
+      tab: 'Map',
+      path: '',
+      component: function Home() {
+        return mockHome();
+      },
+    },
     {
       name: 'Visit',
       tab: 'Map',
@@ -26,6 +33,8 @@ jest.mock('@/navigation/screens', () => ({
     },
   ],
 }));
+
+const mockHome = () => <Text>Home</Text>;
 
 const TEXT = 'Goats on the wall';
 const SLOW_MACHINE = { timeout: 20_000 };
@@ -44,6 +53,7 @@ async function launchOn(id) {
       <ScreenTree />
     </AppProviders>,
   );
+  await screen.findByText('Home', {}, SLOW_MACHINE);
   await act(async () => openVisit(id));
   return screen.findByLabelText('Note', {}, SLOW_MACHINE);
 }
