@@ -10,15 +10,18 @@ async function mapped(keys, valueOf) {
   return JSON.parse(JSON.stringify(values));
 }
 
-/** What a server's database holds, as its API shows it to a user. */
-export async function serverContent(db, user, paths) {
+export async function serverRowCounts(db) {
   const { rows } = await db.execute(`select tablename as name from pg_tables where schemaname = 'public'`);
   const count = async (table) => Number((await db.execute(`select count(*) from ${table}`)).rows[0].count);
+  return mapped(
+    rows.map(({ name }) => name),
+    count,
+  );
+}
+
+/** What a server's database holds, as its API shows it to a user. */
+export async function serverContent(user, paths) {
   return {
-    rowCounts: await mapped(
-      rows.map(({ name }) => name),
-      count,
-    ),
     replies: await mapped(paths, async (path) => (await user.get(path)).body),
     sync: (await user.post('/sync', { cursor: null })).body,
   };

@@ -52,8 +52,8 @@ await ok(user.post('/reports', { kind: 'entry', id: entries[0].id, reason: 'spam
 await ok(user.put(`/blocks/${entries[1].userId}`));
 const detail = await ok(user.get(`/monuments/${KARLSTEJN.id}`));
 await ok(user.get(`/photos/${detail.photos[0].id}?width=120`));
-const errand = { challenge: randomBytes(32).toString('base64url'), redirectUri: `${url}/sign-in` };
-await ok(apiClient(url).post('/auth/email', { email: 'petr@example.org', ...errand }));
+const signInRequest = { challenge: randomBytes(32).toString('base64url'), redirectUri: `${url}/sign-in` };
+await ok(apiClient(url).post('/auth/email', { email: 'petr@example.org', ...signInRequest }));
 await db.execute(`insert into revocations values ('sample-refresh-token')`);
 await db.execute(`insert into handoffs (state_hash, provider, nonce, purpose, language, expires_at)
   values ('sample', 'google', 'sample', 'signIn', 'cs', now() + interval '15 minutes')`);
@@ -122,7 +122,7 @@ const expected = {
   owner,
   token: user.token,
   paths,
-  server: await serverContent(db, user, paths),
+  server: { rowCounts: await serverRowCounts(db), ...(await serverContent(user, paths)) },
   phone: await phoneContent(phone.db, owner),
 };
 await phone.close();

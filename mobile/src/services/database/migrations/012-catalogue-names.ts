@@ -2,7 +2,6 @@
 // and any later catalogue gets a version that no server knows, which brings all of it again.
 export const catalogueNames = `
   UPDATE monuments SET record = json_insert(record, '$.aliases', json('[]'), '$.fame', 0);
-  DELETE FROM catalogue_version WHERE version = 'b1151aff876f09ea';
-  UPDATE catalogue_version SET version = 'without-aliases';
+  UPDATE catalogue_version SET version = iif(version = 'b1151aff876f09ea', '', 'without-aliases');
   CREATE TABLE recent_places (owner TEXT NOT NULL, monument_id TEXT NOT NULL, UNIQUE (owner, monument_id));
 `;
