@@ -43,7 +43,7 @@ test('list, search and nearby work on a first launch that never reaches the serv
   await page.getByRole('searchbox').fill('karlstejn');
   await expect
     .poll(async () => (await rowLabels(page))[0])
-    .toMatch(/^Karlštejn, castle, Středočeský kraj, accessible$/);
+    .toMatch(/^Karlštejn, castle, Central Bohemia, open to visitors, notable$/);
   await button(page, /^Karlštejn, castle/).click();
   await expect(page).toHaveURL(/\/monument\/Q266698$/);
 });
@@ -52,7 +52,7 @@ test('a list that is covered mounts no more rows, and is where it was left on re
   newPhone,
 }) => {
   const page = await newPhone({ path: '/list' });
-  const mountedRows = page.locator('[aria-label*=" kraj, "]');
+  const mountedRows = page.getByLabel(/, (castle|chateau|ruin), /);
   await mountedRows.first().hover();
   await page.mouse.wheel(0, 5000);
   const lastInView = async () => (await rowLabels(page)).at(-1);

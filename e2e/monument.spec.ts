@@ -174,6 +174,7 @@ test('the first screen gives the way and today’s hours, and no car park that i
     monument: { ...monument, openingHours: 'Nov-Mar Sa,Su 10:00-15:00' },
     pois: pois.map((poi, at) => (at === 0 ? { ...poi, openingHours: '24/7; Nov-Mar off' } : poi)),
   }));
+  await page.route('**/time', (route) => route.abort());
   await page.clock.install({ time: new Date('2027-01-09T13:50Z') });
   await page.goto(KARLSTEJN);
   await signIn(page, { state: 'premium' });

@@ -24,9 +24,10 @@ export function useSteadyPosition(isWanted = true): SteadyPosition {
   if (hasMoved) setLast({ origin: fix, takenAt: fix.takenAt });
   else if (fix && last && fix.takenAt !== last.takenAt) setLast({ ...last, takenAt: fix.takenAt });
 
-  const minute = useMinute(Boolean(last && !fix));
+  // Without new fixes, only the clock would bring the next look at its age.
+  useMinute(Boolean(last && !fix));
   const isAllowed = access === 'precise' || access === 'approximate';
-  const origin = isAllowed && last && minute - last.takenAt < OUTLIVES_FIX_MS ? last.origin : undefined;
+  const origin = isAllowed && last && Date.now() - last.takenAt < OUTLIVES_FIX_MS ? last.origin : undefined;
 
   const isWaiting = isWanted && isAllowed && !origin;
   useEffect(() => {

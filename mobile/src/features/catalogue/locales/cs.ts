@@ -1,14 +1,6 @@
 export const cs = {
   lists: 'Seznamy',
-  search: {
-    title: 'Hledat',
-    field: 'Název nebo obec',
-    invite: 'Najděte hrad, zámek nebo zříceninu',
-    hint: 'Diakritiku psát nemusíte a signál není potřeba.',
-    nearMisses: 'Přesná shoda není. Nehledáte některou z těchto památek?',
-    none: 'Nic jsme nenašli',
-    tryOther: 'Zkontrolujte překlepy, nebo zkuste nejbližší město.',
-  },
+  search: 'Hledat',
   nearby: {
     title: 'V okolí',
     reason: 'Památky do {{radius}} ukážeme jen s vaší polohou.',

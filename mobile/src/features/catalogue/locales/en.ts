@@ -1,14 +1,6 @@
 export const en = {
   lists: 'Lists',
-  search: {
-    title: 'Search',
-    field: 'Name or municipality',
-    invite: 'Find a castle, chateau or ruin',
-    hint: 'No need for diacritics, and it works without signal.',
-    nearMisses: 'No match. Did you mean one of these?',
-    none: 'Nothing found',
-    tryOther: 'Check the spelling, or try the nearest town.',
-  },
+  search: 'Search',
   nearby: {
     title: 'Nearby',
     reason: 'Nearby needs your position to list the monuments within {{radius}}.',

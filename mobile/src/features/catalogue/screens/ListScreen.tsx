@@ -41,7 +41,7 @@ export function ListScreen(): ReactElement {
     <Page
       isBare
       title={t('common:tab.List')}
-      actions={<IconButton glyph={Search} label={t('search.title')} onPress={() => goTo(Route.Search)} />}
+      actions={<IconButton glyph={Search} label={t('search')} onPress={() => goTo(Route.Search)} />}
     >
       <View className="gap-2 border-b border-line px-4 pb-3">
         <ChipRow>

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@castles/core/durations';
 import { pragueDay } from '@castles/core/pragueTime';
 import { useSyncExternalStore } from 'react';
+import { trustedNow } from '@/data/sync/trustedTime';
 import { onForeground } from '@/services/lifecycle/foreground';
 
 const LOOK_EVERY_MS = 10_000;
@@ -14,7 +15,7 @@ function watchClock(onChange: () => void): () => void {
   };
 }
 
-const thisMinute = (): number => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+const thisMinute = (): number => Math.floor(trustedNow().getTime() / MINUTE_MS) * MINUTE_MS;
 const watchNothing = () => (): void => undefined;
 
 /** The start of the current minute, so that "open now" does not outlive the closing time. Zero while unwanted. */
@@ -23,4 +24,4 @@ export function useMinute(isWanted = true): number {
 }
 
 /** The day in Prague, as YYYY-MM-DD. */
-export const useToday = (): string => useSyncExternalStore(watchClock, () => pragueDay(Date.now()));
+export const useToday = (): string => useSyncExternalStore(watchClock, () => pragueDay(trustedNow()));
