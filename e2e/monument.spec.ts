@@ -114,7 +114,7 @@ test('a row and its symbol highlight each other, on the small map and full scree
   const page = await premiumPhone(newPhone);
   await button(page, /^Map and all places/).click();
   await button(page, 'Sample crossroads').click();
-  await expect(page.locator('.leaflet-container').getByText('Sample crossroads')).toBeInViewport();
+  await expect(page.getByRole('status').getByText('Sample crossroads')).toBeInViewport();
   await expect(button(page, 'Sample station')).toHaveCount(0);
   await placeRow(page, 'Sample station').click();
   await expect(button(page, 'Sample station')).toHaveAttribute('aria-current', 'true');

@@ -3,6 +3,7 @@ import type { OwnList } from '@castles/core/models/list';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { lists } from '../../db/schema/lists';
+import { isHiddenListName } from '../moderation/hiddenText';
 
 export const versionOf = (list: OwnList): string =>
   createHash('sha256').update(JSON.stringify(list)).digest('base64url').slice(0, 16);
@@ -37,7 +38,13 @@ export async function writeList(
   now: Date,
 ): Promise<void> {
   const isShown = list.isPublic.value && list.items.length > 0;
-  const change = { content: list, version: versionOf(list), deletedAt: list.deleted ? now : null };
+  const change = {
+    content: list,
+    version: versionOf(list),
+    deletedAt: list.deleted ? now : null,
+    // What a curator hid stays hidden when it is deleted and made anew.
+    ...(isShown && (await isHiddenListName(tx, userId, list.name.value)) && { hidden: true }),
+  };
   await tx
     .insert(lists)
     .values({ userId, id, ...change, publishedAt: isShown ? now : null })

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAccess } from '@/data/plan/useAccess';
+import { useAccess, useWithPremium } from '@/data/plan/useAccess';
 import { FilterSheet } from './FilterSheet';
 
 interface FilterButtonProps {
@@ -15,11 +15,11 @@ interface FilterButtonProps {
 /** Opens the filter, or the Paywall. */
 export function FilterButton({ look, sorting }: FilterButtonProps): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
-  const { may, unlock } = useAccess();
+  const { may } = useAccess();
   const [isOpen, setOpen] = useState(false);
   const isLocked = !may('filters');
   const label = t('filter.open');
-  const open = (): void => unlock('filters', () => setOpen(true));
+  const open = useWithPremium('filter', 'filters', () => setOpen(true));
   return (
     <>
       {look === 'chip' ? (
