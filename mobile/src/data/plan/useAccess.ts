@@ -10,8 +10,8 @@ export interface Access {
   /** A store will charge again unless the user cancels there. */
   isBilled: boolean;
   may(capability: Capability): boolean;
-  /** Runs `action` now if the user may. Otherwise opens the Paywall, and runs it once they have bought. */
-  unlock(capability: PremiumCapability, action?: () => void): void;
+  /** Only opens the Paywall. To go on with something afterwards, see `useWithPremium`. */
+  unlock(capability: PremiumCapability): void;
 }
 
 export function useAccess(): Access {

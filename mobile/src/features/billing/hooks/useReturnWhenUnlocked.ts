@@ -3,14 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentAudience } from '@/data/plan/planState';
-import { takeWantedAction } from '@/data/plan/unlock.service';
 import { dropIntent, useIntents } from '@/data/session/intents.service';
 import { showToast } from '@/services/feedback/toasts';
 import { goBack } from '@/services/navigation/goTo';
 
 /** A purchase that was waiting for a sign-in must never go ahead on a later visit to the Paywall. */
 function forgetWhatCannotGoOn(): void {
-  takeWantedAction();
   dropIntent('account');
   if (!isSubscriber(currentAudience())) dropIntent('premium');
 }
@@ -30,10 +28,8 @@ export function useReturnWhenUnlocked(hasPremium: boolean): void {
     if (progress.current === 'opened' && (!hasPremium || hasIntent)) progress.current = 'locked';
     if (progress.current !== 'locked' || !hasPremium || !isFocused) return;
     progress.current = 'returned';
-    const wanted = takeWantedAction();
     goBack();
     showToast(t('unlocked'));
-    wanted?.();
   }, [hasPremium, hasIntent, isFocused, t]);
 
   useEffect(() => forgetWhatCannotGoOn, []);

@@ -12,13 +12,12 @@ import { Route } from '@/constants/routes';
 import { useWithAccount } from '@/data/session/useIntent';
 import { goTo } from '@/services/navigation/goTo';
 import { PaymentTerms, TermsSummary } from '../components/PaymentTerms';
-import { PaywallPitch } from '../components/PaywallPitch';
 import { PlanChoice } from '../components/PlanChoice';
 import { StoreNote } from '../components/StoreNote';
 import { useCheckout } from '../hooks/usePurchases';
 import { useOffers } from '../hooks/useOffers';
-import { usePitch } from '../hooks/usePitch';
 import type { Offer, Pitch, PlanSummary } from '../types';
+import { PaywallPitch } from './PaywallPitch';
 import { RestorePurchases } from './RestorePurchases';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
@@ -28,7 +27,6 @@ export function PaywallOffers({ pitch, plan }: { pitch: Pitch; plan: PlanSummary
   const { t } = useTranslation('billing');
   const { t: common } = useTranslation();
   const { data: offers, isError, isFetching, refetch } = useOffers(plan.audience);
-  const promises = usePitch(pitch);
   const [planId, choosePlan] = useState<PlanId>('yearly');
   const { run: checkOut, isBusy, feedback } = useCheckout();
   const buy = useWithAccount<Offer>('buy', (shown) => {
@@ -53,7 +51,7 @@ export function PaywallOffers({ pitch, plan }: { pitch: Pitch; plan: PlanSummary
   return (
     <Page title={t('title')} footer={footer}>
       {plan.wasDeclined && <Banner kind="neutral" message={t('declined')} />}
-      <PaywallPitch {...promises} />
+      <PaywallPitch wanted={pitch} />
       {!offers && (isFetching || !isError) && <Shimmer rows={1} height={150} />}
       {!offers && !isFetching && isError && (
         <Banner kind="error" message={t('storeUnreachable')}>

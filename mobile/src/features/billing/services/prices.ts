@@ -2,10 +2,19 @@ import type { Price } from '@castles/core/models/plan';
 import type { Language } from '@castles/core/models/primitives';
 import type { Offer } from '../types';
 
+/** Building one costs far more than using it. */
+const formats: Record<string, Intl.NumberFormat> = {};
+
 /** A whole amount shows no decimals, as Czech prices are written. */
 export function formatPrice({ amount, currency }: Price, language: Language): string {
-  const digits = Number.isInteger(amount) ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {};
-  return new Intl.NumberFormat(language, { style: 'currency', currency, ...digits }).format(amount);
+  const isWhole = Number.isInteger(amount);
+  const digits = isWhole ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {};
+  const key = [language, currency, isWhole].join();
+  return (formats[key] ??= new Intl.NumberFormat(language, {
+    style: 'currency',
+    currency,
+    ...digits,
+  })).format(amount);
 }
 
 export const monthlyShareOf = ({ amount, currency }: Price): Price => ({ amount: amount / 12, currency });

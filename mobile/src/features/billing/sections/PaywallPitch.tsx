@@ -1,15 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Heading, Words } from '@/components/ui/Words';
-import type { Benefit, Pitch } from '../types';
-import { IconList } from './IconList';
-import { PITCH_GLYPHS } from './pitches';
+import { IconList } from '../components/IconList';
+import { PITCH_GLYPHS } from '../components/pitches';
+import { usePitch } from '../hooks/usePitch';
+import type { Pitch } from '../types';
 
 /** The feature that opened the Paywall, then all that comes with it. */
-export function PaywallPitch({ pitch, benefits }: { pitch: Pitch; benefits: Benefit[] }): ReactElement {
+export const PaywallPitch = memo(function PaywallPitch({ wanted }: { wanted: Pitch }): ReactElement {
+  const { pitch, benefits } = usePitch(wanted);
   const { t } = useTranslation('billing');
   return (
     <>
@@ -38,4 +40,4 @@ export function PaywallPitch({ pitch, benefits }: { pitch: Pitch; benefits: Bene
       />
     </>
   );
-}
+});
