@@ -9,6 +9,7 @@ import { expectVisitCount, recordVisit, visitRow } from './support/visits';
 
 const [FIRST, SECOND, THIRD] = STARTER_MONUMENTS.filter(({ notable }) => notable);
 const newAddress = () => `${randomUUID().slice(0, 8)}@example.org`;
+const emailField = (page) => page.getByLabel('E-mail address', { exact: true });
 const visitsOf = async (client) => (await client.post('/sync', { cursor: null, visits: [] })).body.visits;
 
 async function openSignIn(page) {
@@ -26,14 +27,14 @@ async function openProvider(page, provider) {
 
 async function continueWith(page, provider, email) {
   const popup = await openProvider(page, provider);
-  await popup.getByLabel('E-mail address').fill(email);
+  await emailField(popup).fill(email);
   await button(popup, 'Continue').click();
   await expect(page.getByRole('heading', { name: 'Sign in', exact: true })).toBeHidden({ timeout: 60_000 });
 }
 
 async function askForLink(page, server, email) {
   await openSignIn(page);
-  await page.getByLabel('E-mail address').fill(email);
+  await emailField(page).fill(email);
   await button(page, 'Send me a link').click();
   await expect(shownText(page, 'Check your mail')).toBeVisible();
   return (await server.api.get('/local/mail')).body.mail.find(({ to }) => to === email.toLowerCase()).link;
@@ -70,10 +71,10 @@ test('signing in with the e-mail link that local mode shows, and changing the na
   const email = newAddress();
   const page = await newPhone();
   await openSignIn(page);
-  await page.getByLabel('E-mail address').fill('eva@');
+  await emailField(page).fill('eva@');
   await button(page, 'Send me a link').click();
   await expect(shownText(page, 'Enter an address such as eva@example.org.')).toBeVisible();
-  await page.getByLabel('E-mail address').fill(` ${email.toUpperCase()} `);
+  await emailField(page).fill(` ${email.toUpperCase()} `);
   await page.keyboard.press('Enter');
   await button(page, 'Open the link').click();
   await expect(page.getByRole('heading', { name: /^Visitor \d{4}$/ })).toBeVisible();
@@ -267,7 +268,7 @@ test('the web page deletes an account without the app', async ({ newPhone, serve
   const page = await newPhone({ path: '/delete-account' });
   await button(page, 'Continue with Google').click();
   await expect(shownText(page, 'Stand-in for Google')).toBeVisible();
-  await page.getByLabel('E-mail address').fill(email);
+  await emailField(page).fill(email);
   await button(page, 'Continue').click();
   await button(page, 'Delete everything').dblclick();
   await expect(shownText(page, 'Your account is deleted')).toBeVisible();

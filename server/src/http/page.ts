@@ -24,6 +24,7 @@ h1 { margin: 0; font-size: 1.5rem; line-height: 1.25 }
 header, small { color: #6b7280; font-size: .8125rem }
 label { display: block; margin-top: 12px; font-size: .8125rem; font-weight: 600 }
 input, button, .button { display: block; box-sizing: border-box; width: 100%; margin: 4px 0 12px; padding: 11px 12px; border: 1px solid #e5e7eb; border-radius: 8px; background: #fff; color: #111827; font: inherit }
+input { border-color: #6b7280 }
 button, .button { font-weight: 600; text-align: center; text-decoration: none; cursor: pointer }
 button:active, .button:active { opacity: .7 }
 .primary { border-color: #2563eb; background: #2563eb; color: #fff }

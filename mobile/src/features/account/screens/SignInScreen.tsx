@@ -27,7 +27,7 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const signIn = useSignIn(route.params);
   const { user, token } = useSession();
-  const account = user && [t(`provider.${user.provider}`), user.email].filter(Boolean).join(' · ');
+  const account = user && [t(`provider.${user.provider}`), user.email].filter(Boolean).join('\n');
   const [email, setEmail] = useState(user?.provider === 'email' ? (user.email ?? '') : '');
   const { sent, failure, retry } = signIn;
 
