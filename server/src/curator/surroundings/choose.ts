@@ -60,9 +60,10 @@ export function chooserFor(places: readonly Place[]): (monument: Position) => Ch
   const indexOf = (isWanted: (place: Place) => unknown): PlaceIndex<Place> =>
     indexPlaces(places.filter(isWanted));
   const publicParking = indexOf((place) => place.kind === 'parking' && !place.customersOnly);
-  const allYearParking = indexOf(
-    (place) => place.kind === 'parking' && !place.customersOnly && !isSeasonal(place),
-  );
+  const allYearParking: PlaceIndex<Place> = (origin, radiusM, limit) =>
+    publicParking(origin, radiusM)
+      .filter((place) => !isSeasonal(place))
+      .slice(0, limit);
   const customerParking = indexOf((place) => place.customersOnly);
   const stops = indexOf((place) => place.kind === 'stop');
   const stations = indexOf(isRailway);

@@ -54,7 +54,7 @@ export const isSeasonal = ({ openingHours }: PoiFacts): boolean =>
 /** Timetables write "Lety,,Karlštejnská". A decimal comma, as in "rozcestí (1,0 km)", stays. */
 export function tidyName(name = ''): string {
   return name
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/ ?,[ ,]*/g, (comma, at: number, text: string) =>
       /^\d,\d$/.test(text.slice(at - 1, at + 2)) ? comma : ', ',
     )

@@ -5,7 +5,7 @@ export const cs = {
   kind: { position: 'Chybná poloha', closed: 'Zavřeno', gone: 'Už nestojí', other: 'Něco jiného' },
   placeGone: 'Už neexistuje',
   place: { parking: 'Parkoviště', stop: 'Zastávka', viewpoint: 'Vyhlídka' },
-  sendPosition: 'Stojím přímo u ní: odeslat mou polohu',
+  sendPosition: 'Stojím na místě: odeslat mou polohu',
   note: 'Podrobnosti',
   optionalNote: 'Podrobnosti (nepovinné)',
   noteNeeded: 'Napište nám, co je špatně.',
