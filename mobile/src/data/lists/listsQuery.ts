@@ -1,6 +1,4 @@
-import type { Catalogue } from '@castles/core/catalogue';
 import { monumentIdsOf } from '@castles/core/lists/merge';
-import type { Monument } from '@castles/core/models/monument';
 import { queryOptions } from '@tanstack/react-query';
 import { currentOwner } from '@/data/session/sessionStore';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
@@ -29,9 +27,5 @@ async function readOverviews(): Promise<ListOverview[]> {
 
 export const listsQuery = queryOptions({ queryKey: LISTS_KEY, queryFn: readOverviews });
 
-/** Retired monuments stay, and two that were merged show as one. */
-export function monumentsOf(ids: readonly string[], catalogue: Catalogue): Monument[] {
-  return [...new Set(ids.flatMap((id) => catalogue.byId(id) ?? []))];
-}
-
-export const notableIn = ({ monuments }: Catalogue): Monument[] => monuments.filter(({ notable }) => notable);
+/** @deprecated Import it from core. */
+export { monumentsOf } from '@castles/core/lists/monuments';

@@ -1,10 +1,11 @@
+import { monumentsOf, notableIn } from '@castles/core/lists/monuments';
 import type { Catalogue } from '@castles/core/catalogue';
 import { FAVOURITES_ID, NOTABLE_ID } from '@castles/core/models/list';
 import type { Monument } from '@castles/core/models/monument';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { type ListOverview, listsQuery, monumentsOf, notableIn } from './listsQuery';
+import { type ListOverview, listsQuery } from './listsQuery';
 
 export interface CustomList extends ListOverview {
   monuments: Monument[];

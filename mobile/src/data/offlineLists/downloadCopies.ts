@@ -27,7 +27,13 @@ export interface Download extends SyncRun {
   onProgress(progress: DownloadProgress): void;
 }
 
-/** After a failure it starts nothing more, and rejects once the calls under way have ended. */
+const isOnlyAboutThisOne = (error: unknown): boolean =>
+  error instanceof CallFailure && ['notFound', 'server'].includes(error.kind);
+
+/**
+ * What the server cannot supply holds up nothing else. After any other failure it starts nothing more, and rejects
+ * once the calls under way have ended.
+ */
 async function fetchEach(
   { signal, onProgress }: Download,
   part: DownloadProgress['part'],
@@ -38,10 +44,12 @@ async function fetchEach(
   let done = 0;
   async function step(id: string): Promise<void> {
     if (signal.aborted || failures.length > 0) return;
-    onProgress({ part, done, total: ids.length });
-    await fetchOne(id).catch((error: unknown) => failures.push(error));
+    await fetchOne(id).catch((error: unknown) =>
+      isOnlyAboutThisOne(error) ? logError(`offline ${part}`, error) : failures.push(error),
+    );
     onProgress({ part, done: ++done, total: ids.length });
   }
+  if (ids.length > 0) onProgress({ part, done, total: ids.length });
   await pMap(ids, step, { concurrency: CALLS_AT_ONCE });
   if (failures.length > 0 && !signal.aborted) throw failures[0];
 }
@@ -52,24 +60,12 @@ async function fetchPlace({ db, owner, call, signal, language }: Download, id: s
   if (!signal.aborted) await saveDetail(db, owner, id, { detail, language });
 }
 
-/** A photo that the server cannot get holds up no other. */
 async function fetchPhoto({ db, call, signal, files }: Download, id: string): Promise<void> {
-  try {
-    const request = {
-      params: { id },
-      query: { width: 960 },
-      token: null,
-      signal,
-      timeoutMs: PHOTO_TIMEOUT_MS,
-    };
-    const jpeg = await call(getMonumentPhoto, request);
-    await notePhotoSize(db, id, null);
-    await files.write(id, jpeg);
-    await notePhotoSize(db, id, jpeg.length);
-  } catch (error) {
-    if (!(error instanceof CallFailure && ['notFound', 'server'].includes(error.kind))) throw error;
-    logError('offline photo', error);
-  }
+  const request = { params: { id }, query: { width: 960 }, token: null, signal };
+  const jpeg = await call(getMonumentPhoto, { ...request, timeoutMs: PHOTO_TIMEOUT_MS });
+  await notePhotoSize(db, id, null);
+  await files.write(id, jpeg);
+  await notePhotoSize(db, id, jpeg.length);
 }
 
 /** Fetches what the phone lacks of these places, or has held for a day. Texts come first, as they matter most. */

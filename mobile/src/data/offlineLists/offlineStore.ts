@@ -1,7 +1,7 @@
+import { monumentsOf, notableIn } from '@castles/core/lists/monuments';
 import type { Catalogue } from '@castles/core/catalogue';
 import { monumentIdsOf } from '@castles/core/lists/merge';
 import { NOTABLE_ID } from '@castles/core/models/list';
-import { monumentsOf, notableIn } from '@/data/lists/listsQuery';
 import { readList } from '@/data/lists/listStore';
 import type { Owner } from '@/data/session/owner';
 import type { Sql } from '@/services/database/sqlDatabase';

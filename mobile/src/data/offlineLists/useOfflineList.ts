@@ -48,7 +48,7 @@ export function useOfflineList(listId: string, placeIds: readonly string[]): Off
   const change = useMutation({ mutationFn: (isKept: boolean) => keepListOffline(listId, isKept) });
   return {
     ...download,
-    error: change.error ?? held.error ?? download.error,
+    error: change.error ?? held.error ?? (held.data && download.error),
     held: held.data,
     setKept: change.mutate,
     retry: updateOfflineCopies,

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { LongList } from '@/components/ui/LongList';
 import { MonumentRow } from '@/components/ui/MonumentRow';
@@ -20,7 +20,8 @@ interface MonumentRowsProps {
   onOpen: (id: string) => void;
 }
 
-export function MonumentRows(props: MonumentRowsProps): ReactElement {
+/** Its screens render again at each fix and each tap in the filter, and the rows need not. */
+export const MonumentRows = memo(function MonumentRows(props: MonumentRowsProps): ReactElement {
   const { rows, visited, caption, hasThumbnails, question, noteOf, onOpen } = props;
   const formats = useFormats();
   const list = useRef<FlashListRef<ListedMonument>>(null);
@@ -50,4 +51,4 @@ export function MonumentRows(props: MonumentRowsProps): ReactElement {
       )}
     />
   );
-}
+});

@@ -2,7 +2,7 @@ import type { Monument } from '@castles/core/models/monument';
 import { filterMonuments, isFilterOn, type MonumentFilter, NO_FILTER } from '@castles/core/monumentFilter';
 import { openingAt, openingOn } from '@castles/core/openingHours/evaluate';
 import { type MonumentOpening, monumentOpening } from '@castles/core/openingHours/monumentOpening';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useAccess } from '@/data/plan/useAccess';
 import { type TripFactsQuery, useTripFacts } from '@/data/tripFacts/useTripFacts';
@@ -26,11 +26,16 @@ export interface FilteredMonuments {
 
 const NOTHING = new Map<string, never>();
 
-/** The monuments that the one filter lets through. Without Premium that is all of them. */
+/** The one filter. Without Premium it is off. */
+export function useFilter(): MonumentFilter {
+  const chosen = useStoredChoices((choices) => choices.filter);
+  return useAccess().may('filters') ? chosen : NO_FILTER;
+}
+
+/** The monuments that the filter lets through. They follow a moment after it, so that a tap shows at once. */
 export function useFilteredMonuments(): FilteredMonuments {
   const all = useCatalogue().monuments;
-  const chosen = useStoredChoices((choices) => choices.filter);
-  const filter = useAccess().may('filters') ? chosen : NO_FILTER;
+  const filter = useDeferredValue(useFilter());
   const needsFacts = Boolean(filter.open || filter.isNearStation);
   const factsQuery = useTripFacts(needsFacts);
   const facts = factsQuery.data ?? NOTHING;

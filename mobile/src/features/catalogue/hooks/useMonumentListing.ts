@@ -1,6 +1,6 @@
 import { nearestFirst } from '@castles/core/geo';
 import type { Monument } from '@castles/core/models/monument';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useAccess } from '@/data/plan/useAccess';
 import { choose, type FilterChoices, useStoredChoices } from '../services/filterChoices';
 import type { ListedMonument } from '../types';
@@ -18,7 +18,7 @@ export function useMonumentListing(monuments: readonly Monument[]): MonumentList
   const chosen = useStoredChoices((choices) => choices.sort);
   const sort = useAccess().may('filters') ? chosen : 'name';
   const position = useSteadyPosition(sort === 'distance');
-  const origin = sort === 'distance' ? position.origin : undefined;
+  const origin = useDeferredValue(sort === 'distance' ? position.origin : undefined);
   const rows = useMemo(
     () => (origin ? nearestFirst(monuments, origin) : monuments.map((place) => ({ place }))),
     [monuments, origin],

@@ -1,4 +1,4 @@
-import { NEAR_STATION_M, NO_FILTER } from '@castles/core/monumentFilter';
+import { isFilterOn, NEAR_STATION_M, NO_FILTER } from '@castles/core/monumentFilter';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { Words } from '@/components/ui/Words';
 import { useOpeningWords } from '@/features/openingHours/hooks/useOpeningWords';
 import { useFormats } from '@/hooks/useFormats';
 import { useMonumentWords } from '@/hooks/useMonumentWords';
-import { useFilteredMonuments } from '../hooks/useFilteredMonuments';
+import { useFilter, useFilteredMonuments } from '../hooks/useFilteredMonuments';
 import { choose, NO_CHOICES } from '../services/filterChoices';
 
 /** Says what the filter lets through, and clears it with one tap. With no filter on it shows nothing. */
@@ -17,8 +17,9 @@ export function FilterBar({ isByDistance }: { isByDistance?: boolean }): ReactEl
   const words = useMonumentWords();
   const openingWords = useOpeningWords();
   const distance = useFormats().distance(NEAR_STATION_M);
-  const { filter, isOn, facts, lacksFacts, unknownHoursCount } = useFilteredMonuments();
-  if (!isOn && !isByDistance) return null;
+  const filter = useFilter();
+  const { facts, lacksFacts, unknownHoursCount } = useFilteredMonuments();
+  if (!isFilterOn(filter) && !isByDistance) return null;
 
   const { visited, open } = filter;
   const labels = [

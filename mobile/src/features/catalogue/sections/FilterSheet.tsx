@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useFormats } from '@/hooks/useFormats';
 import { useMonumentWords } from '@/hooks/useMonumentWords';
 import { AnyOf, ChipGroup } from '../components/ChipGroup';
-import { useFilteredMonuments } from '../hooks/useFilteredMonuments';
+import { useFilter, useFilteredMonuments } from '../hooks/useFilteredMonuments';
 import { choose } from '../services/filterChoices';
 import { OpenChoice } from './OpenChoice';
 
@@ -23,7 +23,8 @@ export function FilterSheet({ sorting, onClose }: FilterSheetProps): ReactElemen
   const { t } = useTranslation(['catalogue', 'common']);
   const words = useMonumentWords();
   const distance = useFormats().distance(NEAR_STATION_M);
-  const { filter, monuments, facts, lacksFacts, unknownHoursCount } = useFilteredMonuments();
+  const filter = useFilter();
+  const { monuments, facts, lacksFacts, unknownHoursCount } = useFilteredMonuments();
   const change = (part: Partial<MonumentFilter>): void => choose({ filter: { ...filter, ...part } });
   return (
     <Sheet

@@ -1,5 +1,6 @@
+import type { Monument } from '@castles/core/models/monument';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
@@ -9,7 +10,6 @@ import { useOpeningWords } from '@/features/openingHours/hooks/useOpeningWords';
 import { goTo } from '@/services/navigation/goTo';
 import { MonumentRows } from '../components/MonumentRows';
 import type { FilteredMonuments } from '../hooks/useFilteredMonuments';
-import { useStoredChoices } from '../services/filterChoices';
 import type { ListedMonument } from '../types';
 
 interface FilteredRowsProps {
@@ -19,12 +19,19 @@ interface FilteredRowsProps {
   hasThumbnails?: boolean;
 }
 
+const openMonument = (id: string): void => goTo(Route.Monument, { id });
+
 /** What the filter let through, or why that is nothing. */
 export function FilteredRows({ filtered, ...list }: FilteredRowsProps): ReactElement {
   const { t } = useTranslation('catalogue');
   const visited = useVisited();
-  const choices = useStoredChoices();
   const words = useOpeningWords();
+  const { filter, openingOf } = filtered;
+  const noteOf = useMemo(
+    () => (filter.open ? (monument: Monument) => words.state(openingOf(monument)) : undefined),
+    [filter.open, openingOf, words],
+  );
+  const isByDistance = list.rows[0]?.distanceM !== undefined;
   if (filtered.lacksFacts) {
     return (
       <Loaded place="bare" query={filtered.facts}>
@@ -38,9 +45,9 @@ export function FilteredRows({ filtered, ...list }: FilteredRowsProps): ReactEle
     <MonumentRows
       {...list}
       visited={visited}
-      question={choices}
-      noteOf={filtered.filter.open ? (monument) => words.state(filtered.openingOf(monument)) : undefined}
-      onOpen={(id) => goTo(Route.Monument, { id })}
+      question={JSON.stringify([filter, isByDistance])}
+      noteOf={noteOf}
+      onOpen={openMonument}
     />
   );
 }

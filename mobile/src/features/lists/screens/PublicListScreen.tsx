@@ -1,3 +1,4 @@
+import { monumentsOf } from '@castles/core/lists/monuments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { goBack } from '@/services/navigation/goTo';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { ReportButton } from '@/features/moderation/sections/ReportButton';
-import { monumentsOf } from '@/data/lists/listsQuery';
 import { usePublicList } from '../hooks/usePublicLists';
 import { ListedMonuments } from '../sections/ListedMonuments';
 

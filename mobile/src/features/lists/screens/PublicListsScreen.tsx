@@ -1,3 +1,4 @@
+import { monumentsOf } from '@castles/core/lists/monuments';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { Route } from '@/constants/routes';
 import { goTo } from '@/services/navigation/goTo';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { monumentsOf } from '@/data/lists/listsQuery';
 import { useListWords } from '../hooks/useListWords';
 import { usePublicLists } from '../hooks/usePublicLists';
 

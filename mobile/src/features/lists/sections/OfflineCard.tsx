@@ -42,13 +42,16 @@ export function OfflineCard({
   if (monuments.length === 0) return null;
   if (!held) {
     return (
-      <LinkRow
-        glyph={Download}
-        title={t('offline.keep')}
-        detail={t('offline.keepHint')}
-        isLocked={isLocked}
-        onPress={keep}
-      />
+      <>
+        <LinkRow
+          glyph={Download}
+          title={t('offline.keep')}
+          detail={t('offline.keepHint')}
+          isLocked={isLocked}
+          onPress={keep}
+        />
+        <FailureBanner error={error} />
+      </>
     );
   }
 

@@ -1,7 +1,7 @@
 export const cs = {
   day: { Mo: 'po', Tu: 'út', We: 'st', Th: 'čt', Fr: 'pá', Sa: 'so', Su: 'ne', PH: 'svátky' },
   datePattern: 'D. M.',
-  dayPattern: 'dd D. M.',
+  dayPattern: 'dddd D. M.',
   state: {
     openUntil: 'Dnes otevřeno do {{until}}',
     openBetween: 'Otevřeno {{from}}–{{until}}',
