@@ -18,6 +18,8 @@ interface Held {
   bytes: number;
 }
 
+const NOTHING_YET: Held = { places: 0, missingPhotos: 0, bytes: 0 };
+
 interface OfflineList extends DownloadState {
   /** Null for a list that is not kept offline, and undefined until that is known. */
   held: Held | null | undefined;
@@ -46,10 +48,12 @@ export function useOfflineList(listId: string, placeIds: readonly string[]): Off
     placeholderData: (previous) => previous,
   });
   const change = useMutation({ mutationFn: (isKept: boolean) => keepListOffline(listId, isKept) });
+  const isStarting = change.isPending && change.variables;
   return {
     ...download,
+    isRunning: download.isRunning || isStarting,
     error: change.error ?? held.error ?? (held.data && download.error),
-    held: held.data,
+    held: isStarting ? NOTHING_YET : held.data,
     setKept: change.mutate,
     retry: updateOfflineCopies,
   };

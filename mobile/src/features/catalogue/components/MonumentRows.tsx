@@ -2,10 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { LongList } from '@/components/ui/LongList';
-import { MonumentRow } from '@/components/ui/MonumentRow';
 import { Words } from '@/components/ui/Words';
 import { useFormats } from '@/hooks/useFormats';
 import type { ListedMonument } from '../types';
+import { ListedRow } from './ListedRow';
 
 interface MonumentRowsProps {
   rows: readonly ListedMonument[];
@@ -40,13 +40,13 @@ export const MonumentRows = memo(function MonumentRows(props: MonumentRowsProps)
         </View>
       }
       renderItem={({ item: { place, distanceM } }) => (
-        <MonumentRow
+        <ListedRow
           monument={place}
           isVisited={visited.has(place.id)}
           aside={distanceM === undefined ? undefined : formats.distance(distanceM)}
           note={noteOf?.(place)}
           hasThumbnail={hasThumbnails}
-          onPress={() => onOpen(place.id)}
+          onPress={onOpen}
         />
       )}
     />

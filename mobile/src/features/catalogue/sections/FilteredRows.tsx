@@ -4,12 +4,11 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
-import { Route } from '@/constants/routes';
 import { useVisited } from '@/data/visits/diary/useVisited';
 import { useOpeningWords } from '@/features/openingHours/hooks/useOpeningWords';
-import { goTo } from '@/services/navigation/goTo';
 import { MonumentRows } from '../components/MonumentRows';
 import type { FilteredMonuments } from '../hooks/useFilteredMonuments';
+import { openMonument } from '../services/openMonument';
 import type { ListedMonument } from '../types';
 
 interface FilteredRowsProps {
@@ -18,8 +17,6 @@ interface FilteredRowsProps {
   caption: string;
   hasThumbnails?: boolean;
 }
-
-const openMonument = (id: string): void => goTo(Route.Monument, { id });
 
 /** What the filter let through, or why that is nothing. */
 export function FilteredRows({ filtered, ...list }: FilteredRowsProps): ReactElement {

@@ -1,5 +1,6 @@
 import { LIST_LIMITS } from '@castles/core/models/list';
 import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listChanges, ListLimitError, OffensiveNameError } from '@/data/lists/changeLists.service';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
@@ -26,7 +27,7 @@ export function useListEditing(): ListEditing {
   }
 
   return {
-    apply: (change, onDone) => mutate(change, { onSuccess: () => onDone?.() }),
+    apply: useCallback((change, onDone) => mutate(change, { onSuccess: () => onDone?.() }), [mutate]),
     isBusy: isPending,
     problem: problem(),
   };

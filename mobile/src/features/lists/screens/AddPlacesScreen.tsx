@@ -9,13 +9,13 @@ import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { LongList } from '@/components/ui/LongList';
-import { MonumentRow } from '@/components/ui/MonumentRow';
 import { Page } from '@/components/ui/Page';
 import { SearchField } from '@/components/ui/SearchField';
 import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
 import type { CustomList } from '@/data/lists/useLists';
 import { useVisited } from '@/data/visits/diary/useVisited';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
+import { ListedRow } from '@/features/catalogue/components/ListedRow';
 import { useFilteredMonuments } from '@/features/catalogue/hooks/useFilteredMonuments';
 import { useSteadyPosition } from '@/features/catalogue/hooks/useSteadyPosition';
 import { FilterBar } from '@/features/catalogue/sections/FilterBar';
@@ -25,7 +25,7 @@ import { PositionHint } from '@/features/catalogue/sections/PositionHint';
 import { useWayText } from '@/features/directions/hooks/useWayText';
 import type { ScreenProps } from '@/navigation/screenSpec';
 import { goBack } from '@/services/navigation/goTo';
-import { useListEditing } from '../hooks/useListEditing';
+import { useTicking } from '../hooks/useTicking';
 import { WithCustomList } from '../sections/WithCustomList';
 
 /** Suggests the unvisited places around the user, or around the list's last place. A search looks at them all. */
@@ -33,7 +33,7 @@ function PlacePicker({ list }: { list: CustomList }): ReactElement {
   const { t } = useTranslation(['lists', 'catalogue']);
   const wayText = useWayText();
   const visited = useVisited();
-  const { apply, problem } = useListEditing();
+  const { isHeld, toggle, problem } = useTicking(list);
   const [query, setQuery] = useState('');
   const [hidesVisited, setHidesVisited] = useState(true);
   const [anchor, setAnchor] = useState<Monument>();
@@ -47,7 +47,6 @@ function PlacePicker({ list }: { list: CustomList }): ReactElement {
     const wanted = hidesVisited ? filtered.filter(({ id }) => !visited.has(id)) : filtered;
     return origin ? nearestFirst(wanted, origin).map(({ place }) => place) : wanted;
   }, [filtered, hidesVisited, visited, origin]);
-  const held = new Set(list.monuments.map(({ id }) => id));
   const offeredAnchor = anchor ?? list.monuments[list.monuments.length - 1];
 
   const choices = (
@@ -86,12 +85,12 @@ function PlacePicker({ list }: { list: CustomList }): ReactElement {
         ListHeaderComponent={isSearching ? null : choices}
         ListEmptyComponent={<Notice glyph={SearchX} title={t('add.none')} message={t('add.noneHint')} />}
         renderItem={({ item }) => (
-          <MonumentRow
+          <ListedRow
             monument={item}
             isVisited={visited.has(item.id)}
             aside={origin && origin !== item ? wayText(origin, item) : undefined}
-            isChecked={held.has(item.id)}
-            onPress={() => apply((lists) => lists.setHolds(list.id, item.id, !held.has(item.id)))}
+            isChecked={isHeld(item.id)}
+            onPress={toggle}
           />
         )}
       />

@@ -1,13 +1,13 @@
 import type { Position } from '@castles/core/geo';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Words } from '@/components/ui/Words';
 import { useWayText } from '@/features/directions/hooks/useWayText';
 
 /** The way from one place of a route to the next. The first place has none. */
-export function Leg({ from, to }: { from: Position | undefined; to: Position }): ReactElement | null {
+export const Leg = memo(function Leg({ from, to }: { from: Position | undefined; to: Position }) {
   const wayText = useWayText();
   if (!from) return null;
   return (
@@ -18,4 +18,4 @@ export function Leg({ from, to }: { from: Position | undefined; to: Position }):
       </Words>
     </View>
   );
-}
+});

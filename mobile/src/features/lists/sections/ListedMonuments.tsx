@@ -6,11 +6,10 @@ import { View } from 'react-native';
 import { Bar } from '@/components/ui/Bar';
 import { Icon } from '@/components/ui/Icon';
 import { LongList } from '@/components/ui/LongList';
-import { MonumentRow } from '@/components/ui/MonumentRow';
 import { Words } from '@/components/ui/Words';
-import { Route } from '@/constants/routes';
 import { useVisited } from '@/data/visits/diary/useVisited';
-import { goTo } from '@/services/navigation/goTo';
+import { ListedRow } from '@/features/catalogue/components/ListedRow';
+import { openMonument } from '@/features/catalogue/services/openMonument';
 import { useListWords } from '../hooks/useListWords';
 import { Leg } from './Leg';
 
@@ -77,12 +76,7 @@ export function ListedMonuments(props: ListedMonumentsProps): ReactElement {
         row?.(item, index) ?? (
           <>
             {isRoute && <Leg from={monuments[index - 1]} to={item} />}
-            <MonumentRow
-              hasThumbnail
-              monument={item}
-              isVisited={visited.has(item.id)}
-              onPress={() => goTo(Route.Monument, { id: item.id })}
-            />
+            <ListedRow hasThumbnail monument={item} isVisited={visited.has(item.id)} onPress={openMonument} />
           </>
         )
       }
