@@ -4,7 +4,7 @@ import { FileProblem } from '../fileProblem';
 import type { Progress } from '../progress';
 import { ARCHIVE, type ArchivedDiary, archivedDiarySchema, photoPathOf } from './format';
 
-/** fflate writes no ZIP64, and its offsets would wrap around unnoticed. */
+/** A larger zip needs ZIP64, which the app could not open again. */
 const LARGEST_ZIP = 2 ** 32 - 1;
 
 /**
