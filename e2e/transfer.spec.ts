@@ -203,3 +203,59 @@ test('an archive without the photos of another phone is made only if the user ag
   await page.unroute('**/media/*');
   expect(readFileSync(await exportAs(page, 'Archive'), 'latin1')).toContain('photos/');
 });
+
+test('photos join the visits that a sheet brought, and undoing loses nothing that came later', async ({
+  newPhone,
+}) => {
+  const { page, api } = await premiumPhone(newPhone);
+  await paste(page, 'Kost 10. 6. 2005\nBouzov 1998');
+  await button(page, 'Add 2 visits').click();
+  await button(page, 'Import more').click();
+  await chooseFiles(page, 'Chosen photos', { 'a.jpg': await photoAt(KOST, '2005:06:10 14:30:00') });
+  await button(page, 'Add the photos').click();
+  await button(page, 'Import more').click();
+  await expect.poll(() => albumOf(api)).toHaveLength(1);
+
+  await button(page, 'Undo this import: Pasted lines').click();
+  await expect(shownText(page, '1 visit removed. Kept, because you changed them since: 1.')).toBeVisible();
+  await button(page, 'Undo this import: a.jpg').click();
+  await expect.poll(() => albumOf(api)).toEqual([]);
+  await expect.poll(() => backedUp(api)).toMatchObject([{ monumentId: KOST.id }]);
+});
+
+test('an old archive, restored before signing in, undoes no later edit or deletion', async ({ newPhone }) => {
+  const first = await newPhone();
+  const api = await signIn(first);
+  for (const monument of [KARLSTEJN, KOST]) await recordVisit(first, monument);
+  const archive = readFileSync(await exportAs(first, 'Archive'));
+  await expect.poll(() => backedUp(api)).toHaveLength(2);
+  const [edited, removed] = await backedUp(api);
+  const updatedAt = new Date().toISOString();
+  const visits = [
+    { ...edited, updatedAt, note: 'Written later' },
+    { ...removed, updatedAt, deleted: true },
+  ];
+  await api.post('/sync', { cursor: null, visits });
+
+  const page = await newPhone();
+  await chooseFiles(page, 'Diary archive', { 'diary.zip': archive });
+  await button(page, 'Restore').click();
+  await button(page, 'Open the diary').click();
+  await expectVisitCount(page, 2);
+  await signIn(page, { subject: api.subject });
+  await expectVisitCount(page, 1);
+  expect(await backedUp(api)).toMatchObject([{ id: edited.id, note: 'Written later' }]);
+});
+
+test('an archive with a damaged photo changes nothing', async ({ newPhone }) => {
+  const { page } = await premiumPhone(newPhone);
+  const archive = readFileSync('core/test/transfer/fixtures/archive-format-1.zip');
+  archive[200] ^= 1;
+  await chooseFiles(page, 'Diary archive', { 'diary.zip': archive });
+  await button(page, 'Restore').click();
+  await expect(
+    shownText(page, /photos\/.*\.jpg is missing or damaged\..* Nothing was changed\.$/),
+  ).toBeVisible();
+  await openInApp(page, '/diary/export');
+  await expect(shownText(page, 'Nothing to export yet')).toBeVisible();
+});

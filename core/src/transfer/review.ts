@@ -1,6 +1,7 @@
 import { type Catalogue, placeIdOf } from '../catalogue';
 import type { Monument } from '../models/monument';
 import { periodOf, type VisitDate } from '../visitDate';
+import type { HeldDiary } from './archive/planRestore';
 import { type Finding, isBadDate } from './finding';
 import type { WrittenDate } from './writtenDate';
 
@@ -10,31 +11,48 @@ export interface Decided extends Finding {
   isWanted?: boolean;
 }
 
-/** `similar`: the diary has the place within or around that time, such as in "1998" beside "4 July 1998". */
-export type Standing = 'new' | 'similar' | 'inDiary' | 'needsDate' | 'needsChoice' | 'notFound';
+/**
+ * `similar`: the diary has the place within or around that time, such as in "1998" beside "4 July 1998".
+ * `lacksPhotos`: the diary has this visit, but without any photo.
+ */
+export type Standing =
+  'new' | 'similar' | 'lacksPhotos' | 'inDiary' | 'needsDate' | 'needsChoice' | 'notFound';
 
 export interface ReviewRow {
   index: number;
   finding: Decided;
   standing: Standing;
-  similarTo?: VisitDate;
+  /** The diary's visit that it is similar to, or has photos for. */
+  visit?: IndexedVisit;
   isTicked: boolean;
 }
 
-export type ReadyFinding = Finding & { monument: Monument; date: WrittenDate };
+/** With a `visitId`, only its photos are added, to that visit. */
+export type ReadyFinding = Finding & { monument: Monument; date: WrittenDate; visitId?: string };
 
-/** Each place's visits, with the day, month or year of each. */
-export type DiaryIndex = ReadonlyMap<string, readonly (VisitDate & { period: string })[]>;
+interface IndexedVisit extends VisitDate {
+  id: string;
+  /** Its day, month or year. */
+  period: string;
+  hasPhotos: boolean;
+}
 
-export function indexDiary(
-  visits: readonly (VisitDate & { monumentId: string })[],
-  catalogue: Catalogue,
-): DiaryIndex {
-  const index = new Map<string, (VisitDate & { period: string })[]>();
-  for (const { monumentId, visitedAt, datePrecision } of visits) {
-    const placeId = placeIdOf(catalogue, monumentId);
-    const dated = { visitedAt, datePrecision, period: periodOf({ visitedAt, datePrecision }) };
-    if (!index.get(placeId)?.push(dated)) index.set(placeId, [dated]);
+/** The visits of each place. */
+export type DiaryIndex = ReadonlyMap<string, readonly IndexedVisit[]>;
+
+export function indexDiary({ visits, photoIdsByVisit }: HeldDiary, catalogue: Catalogue): DiaryIndex {
+  const index = new Map<string, IndexedVisit[]>();
+  for (const visit of visits) {
+    const { id, visitedAt, datePrecision } = visit;
+    const indexed = {
+      id,
+      visitedAt,
+      datePrecision,
+      period: periodOf(visit),
+      hasPhotos: photoIdsByVisit.has(id),
+    };
+    const placeId = placeIdOf(catalogue, visit.monumentId);
+    if (!index.get(placeId)?.push(indexed)) index.set(placeId, [indexed]);
   }
   return index;
 }
@@ -60,20 +78,17 @@ export function review(findings: readonly Decided[], diary: DiaryIndex): ReviewR
     const same = visits.find((visit) => visit.period === period && !accountedFor.has(visit));
     if (same) {
       accountedFor.add(same);
-      return unticked('inDiary');
+      if (same.hasPhotos || !finding.photos) return unticked('inDiary');
+      return { index, finding, standing: 'lacksPhotos', visit: same, isTicked: isWanted ?? true };
     }
-    const similarTo = visits.find(
-      (visit) => visit.period.startsWith(period) || period.startsWith(visit.period),
-    );
-    return {
-      index,
-      finding,
-      standing: similarTo ? 'similar' : 'new',
-      similarTo,
-      isTicked: isWanted ?? !similarTo,
-    };
+    const visit = visits.find((other) => other.period.startsWith(period) || period.startsWith(other.period));
+    return { index, finding, standing: visit ? 'similar' : 'new', visit, isTicked: isWanted ?? !visit };
   });
 }
 
-export const tickedIn = (rows: readonly ReviewRow[]): ReadyFinding[] =>
-  rows.filter(({ isTicked }) => isTicked).map(({ finding }) => finding as ReadyFinding);
+export function tickedIn(rows: readonly ReviewRow[]): ReadyFinding[] {
+  return rows.flatMap(({ finding, standing, visit, isTicked }) => {
+    if (!isTicked) return [];
+    return (standing === 'lacksPhotos' ? { ...finding, visitId: visit?.id } : finding) as ReadyFinding;
+  });
+}

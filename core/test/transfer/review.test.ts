@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { indexDiary, review, tickedIn } from '../../src/transfer/review';
 import { read } from './reading';
-import { catalogue, collectorsSheet } from './samples';
+import { catalogue, collectorsSheet, named, photoAt } from './samples';
+
+const indexOf = (visits, photoIdsByVisit = new Map()) => indexDiary({ visits, photoIdsByVisit }, catalogue);
 
 async function reviewOf(text, diary = []) {
-  return review((await read(text)).findings, indexDiary(diary, catalogue));
+  return review((await read(text)).findings, indexOf(diary));
 }
 const visitsOf = (rows) => tickedIn(rows).map(({ monument, date }) => ({ monumentId: monument.id, ...date }));
 const standingsOf = (rows) => rows.map(({ standing, isTicked }) => (isTicked ? 'ticked' : standing));
@@ -34,11 +36,18 @@ test('what may be a visit in the diary, remembered more or less exactly, waits f
   expect(standingsOf(rows)).toEqual(['similar', 'ticked', 'similar', 'inDiary', 'ticked']);
 
   const allWanted = rows.map(({ finding }) => ({ ...finding, isWanted: true }));
-  expect(standingsOf(review(allWanted, indexDiary(diary, catalogue)))).toEqual([
+  expect(standingsOf(review(allWanted, indexOf(diary)))).toEqual([
     'ticked',
     'ticked',
     'ticked',
     'inDiary',
     'ticked',
   ]);
+});
+
+test("photos join the diary's visit of their day, unless it has some", async () => {
+  const diary = visitsOf(await reviewOf('Kost 10. 6. 2005')).map((visit) => ({ ...visit, id: 'typed' }));
+  const { findings } = await read(await photoAt(named('Kost'), '2005:06:10 14:30:00'));
+  expect(tickedIn(review(findings, indexOf(diary)))).toMatchObject([{ visitId: 'typed', photos: ['file'] }]);
+  expect(tickedIn(review(findings, indexOf(diary, new Map([['typed', ['a photo']]]))))).toEqual([]);
 });

@@ -15,6 +15,9 @@ describe('layouts', () => {
     'Hrad;Datum;Poznámka\nKost;10. 6. 2005;s dětmi\nBouzov;1998;',
     'Note,Date visited,Castle\r\ns dětmi,2005-06-10,Kost\r\n,1998,Bouzov\r\n',
     'Naše výlety\nStav k 1. 1. 2020\n\nNázev\tKdy\tPozn.\n\nKost\t10.6.2005\ts dětmi\n\t\t\nNázev\tKdy\tPozn.\nBouzov\t1998',
+    'Hrad;Datum;Poznámka\nKost;38513;s dětmi\nBouzov;1998;',
+    'Kost, 10. 6. 2005, s dětmi\nBouzov, 1998, Olomouc',
+    '"Kost" 10. 6. 2005 s dětmi\nBouzov 1998',
     'sep=;\nKost;10. 6. 2005;s dětmi\nBouzov;1998',
     '1|10.6.2005|hrad|Libošovice|Kost|s dětmi\n2|1998|hrad|Bouzov|Bouzov|',
     'Objekt;Místo;Den;Měsíc;Rok;Poznámka\nKost;Libošovice;10;červen;2005;s dětmi\nBouzov;Bouzov;;;1998;',
@@ -54,6 +57,11 @@ describe('layouts', () => {
       [5, undefined, '1998'],
       [6, 'Loket', 'ambiguous'],
     ]);
+  });
+
+  test('a pasted note keeps all its parts', async () => {
+    for (const line of ['Kost 1998, s dětmi, 35 °C, 5/5', 'Kost, 1998, s dětmi, 35 °C, 5/5'])
+      expect(await linesIn(line)).toEqual(['Kost | 1998 | s dětmi, 35 °C, 5/5']);
   });
 
   test('a note that is too long is shortened, and says so', async () => {

@@ -64,6 +64,5 @@ export function findColumns(rows: Table, header: Header | undefined, matcher: Pl
   }
 
   columns.town.push(...take((column) => headed('place')(column) || mostly(matcher.isTown)(column)));
-  if (!header) columns.note = take(hasWords);
   return columns;
 }

@@ -35,19 +35,30 @@ export function datesIn(cell: string): string[] {
   return parts.length > 1 && parts.every(isDateLike) ? parts : [cell];
 }
 
+/** What stands beside a name and a date: a type, towns, and the rest as the note. */
+export function sortRemarks(
+  remarks: readonly string[],
+  isTown: (text: string) => boolean,
+): Pick<WrittenVisit, 'type' | 'towns' | 'note'> {
+  const type = remarks.find(isTypeName);
+  const note = remarks.filter((remark) => remark !== type && !isTown(remark)).join(', ');
+  return { type, towns: remarks.filter(isTown), note };
+}
+
 /** Reads a line that is no table's row: "3. Kost (1998) - s dětmi", "10. 6. 2005 hrad Loket". */
 export function readFreeLine(line: string, isTown: (text: string) => boolean): WrittenVisit {
   const unmarked = line.replace(LIST_MARK, '');
   // "10. června 2005" starts like a numbered line.
   const [before, date, after] = cutAtDate(line) ?? [unmarked, '', ''];
   const parts = [before.replace(LIST_MARK, ''), after].flatMap((text) => text.split(BREAK)).map(trimmed);
-  const [name = '', ...rest] = parts.filter((part) => /\p{L}/u.test(part) && !isDateLike(part));
-  const type = rest.find(isTypeName);
+  const texts = parts.filter((part) => /[^\s\p{P}]/u.test(part) && !isDateLike(part));
+  const nameAt = Math.max(
+    0,
+    texts.findIndex((text) => /\p{L}/u.test(text)),
+  );
   return {
-    name,
-    type,
-    towns: rest.filter(isTown),
+    name: texts[nameAt] ?? '',
     dates: date ? [date, ...parts.filter(isDateLike)] : [],
-    note: rest.filter((part) => part !== type && !isTown(part)).join(', '),
+    ...sortRemarks(texts.slice(nameAt + 1), isTown),
   };
 }

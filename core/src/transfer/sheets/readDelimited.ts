@@ -18,7 +18,8 @@ function separatorOf(text: string): string | undefined {
 /** CSV with any separator, or pasted lines. */
 export function readDelimited(written: string): Table {
   const text = written.replace(/\r\n?/g, '\n').replace(/^"?sep=."?\n/i, '');
-  const delimiter = separatorOf(text) ?? '\t';
+  const delimiter = separatorOf(text);
+  if (!delimiter) return tableOf(text.split('\n').map((line) => [line]));
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   // From such a quote on, the rows would all be taken for one cell.
   const [quote] = errors;

@@ -1,6 +1,6 @@
 import { isDateLike } from '../writtenDate';
 import { type Columns, findColumns } from './columns';
-import { datesIn, readFreeLine, type WrittenVisit } from './freeLine';
+import { datesIn, readFreeLine, sortRemarks, type WrittenVisit } from './freeLine';
 import { findHeader, isHeadingRow } from './headings';
 import type { PlaceMatcher } from './matchPlace';
 import type { Table } from './table';
@@ -10,10 +10,18 @@ const FORMULA_GUARD = /^'(?=[=+\-@\t\r])/;
 /** A comma has parted this from its year. */
 const MONTH_AND_DAY = /\p{L} \d\d?(?:st|nd|rd|th)?$/u;
 
+/** A date whose cell has lost its format shows as Excel's count of days, such as 38513. */
+const withoutDayCount = (cell: string): string =>
+  /^[1-5]\d{4}$/.test(cell)
+    ? new Date(Date.UTC(1899, 11, 30 + Number(cell))).toISOString().slice(0, 10)
+    : cell;
+
 function readByColumns(cells: readonly string[], columns: Columns): WrittenVisit {
   const values = (kind: keyof Columns): string[] => columns[kind].flatMap((column) => cells[column] || []);
   const inParts = [...values('day'), ...values('month'), ...values('year')].join(' ');
-  const [first, ...others] = (values('date').length > 0 ? values('date') : [inParts]).flatMap(datesIn);
+  const [first, ...others] = (
+    values('date').length > 0 ? values('date').map(withoutDayCount) : [inParts]
+  ).flatMap(datesIn);
   const timed = [first, ...values('time')].join(' ');
   return {
     id: values('id')[0],
@@ -43,12 +51,20 @@ export function writtenVisitsOf(table: Table, matcher: PlaceMatcher): (WrittenVi
     return date === '' || (isDateLike(date ?? '') && !MONTH_AND_DAY.test(cells[dateColumn - 1] ?? ''));
   }
 
+  function read(cells: readonly string[]): WrittenVisit {
+    if (!fitsColumns(cells)) return readFreeLine(cells.filter(Boolean).join(', '), matcher.isTown);
+    const visit = readByColumns(cells, columns);
+    if (header) return visit;
+    // Without headings, one row's town may stand where another has its note. A number in front is the row's own.
+    const known = [...columns.name, ...columns.date];
+    const others = cells.filter((cell, at) => cell && !known.includes(at) && (at > 0 || /\p{L}/u.test(cell)));
+    return { ...visit, ...sortRemarks(others, matcher.isTown) };
+  }
+
   // A date on a line of its own holds for the places below it.
   let datesAbove: string[] = [];
   return rows.flatMap(({ number, cells }) => {
-    const visit = fitsColumns(cells)
-      ? readByColumns(cells, columns)
-      : readFreeLine(cells.filter(Boolean).join(', '), matcher.isTown);
+    const visit = read(cells);
     const namesPlace = visit.name || visit.id || visit.towns.length > 0;
     if (namesPlace || visit.note)
       return { ...visit, row: number, dates: visit.dates.length > 0 ? visit.dates : datesAbove };

@@ -1,44 +1,49 @@
 import { utcStamp } from '@castles/core/sync/versions';
+import { markPhotoDeleted } from '@/data/photos/photoStore';
 import type { Owner } from '@/data/session/owner';
 import type { RecordKind } from '@/data/sync/recordKind';
 import { deleteVisits } from '@/data/visits/visitStore';
 import type { Sql } from '@/services/database/sqlDatabase';
 
-/** An import that can be undone. Its record never leaves this phone. */
+/** An import that can be undone. Its record never leaves this phone. The counts are of what is still in the diary. */
 export interface PastImport {
   id: number;
   /** What the user would know it by, such as the file's name. */
   source: string;
   madeAt: string;
-  /** How many of its visits are still in the diary. */
   visitCount: number;
+  photoCount: number;
 }
 
 const IMPORTS_KEPT = 10;
 
-const ITS_VISITS = `json_each(imports.visit_ids)
-  CROSS JOIN visits ON visits.owner = imports.owner AND visits.id = value AND visits.deleted = 0`;
+/** An import's rows that are still in the diary, as `own`. A cross join makes SQLite look each up by its id. */
+const rowsOf = (table: string, ids: string): string =>
+  `json_each(imports.${ids}) CROSS JOIN ${table} own ON own.owner = imports.owner AND own.id = value AND own.deleted = 0`;
+const ITS_VISITS = rowsOf('visits', 'visit_ids');
+const ITS_PHOTOS = rowsOf('visit_photos', 'photo_ids');
 
 /** Newest first. */
-export function readImports(db: Sql, owner: Owner): Promise<PastImport[]> {
-  return db.all(
-    `SELECT imports.id, source, made_at AS madeAt, count(*) AS visitCount FROM imports, ${ITS_VISITS}
-     WHERE imports.owner = ? GROUP BY imports.id ORDER BY imports.id DESC`,
+export async function readImports(db: Sql, owner: Owner): Promise<PastImport[]> {
+  const imports = await db.all<PastImport>(
+    `SELECT id, source, made_at AS madeAt,
+       (SELECT count(*) FROM ${ITS_VISITS}) AS visitCount, (SELECT count(*) FROM ${ITS_PHOTOS}) AS photoCount
+     FROM imports WHERE owner = ? ORDER BY id DESC`,
     owner,
   );
+  return imports.filter(({ visitCount, photoCount }) => visitCount + photoCount > 0);
 }
 
-/** Gives the import's id. `now` is the time at which the visits and their photos were added. */
+/** Gives the import's id. `now` is the stamp that its visits were given. */
 export async function recordImport(
   tx: Sql,
   owner: Owner,
-  source: string,
-  visitIds: string[],
+  { source, visitIds, photoIds }: { source: string; visitIds: string[]; photoIds: string[] },
   now: Date,
 ): Promise<number | undefined> {
   const made = await tx.first<{ id: number }>(
-    'INSERT INTO imports (owner, source, made_at, visit_ids) VALUES (?, ?, ?, ?) RETURNING id',
-    ...[owner, source, utcStamp(now), JSON.stringify(visitIds)],
+    'INSERT INTO imports (owner, source, made_at, visit_ids, photo_ids) VALUES (?, ?, ?, ?, ?) RETURNING id',
+    ...[owner, source, utcStamp(now), JSON.stringify(visitIds), JSON.stringify(photoIds)],
   );
   await tx.run(
     'DELETE FROM imports WHERE id IN (SELECT id FROM imports WHERE owner = ? ORDER BY id DESC LIMIT -1 OFFSET ?)',
@@ -49,23 +54,30 @@ export async function recordImport(
 
 export interface UndoneImport {
   removedCount: number;
-  /** The user has since edited these or given them a photo, and undoing must not lose that. */
+  /** The user has since edited these visits or given them a photo, and undoing must not lose that. */
   keptCount: number;
 }
 
 export async function undoImport(tx: Sql, owner: Owner, id: number, now: Date): Promise<UndoneImport> {
-  const visits = await tx.all<{ id: string; isChanged: number }>(
-    `SELECT visits.id, visits.updated_at > made_at OR EXISTS (
-       SELECT 1 FROM visit_photos WHERE owner = visits.owner AND visit_id = visits.id AND deleted = 0
-         AND unixepoch(added_at) > unixepoch(made_at) + 1
-     ) AS isChanged
-     FROM imports, ${ITS_VISITS} WHERE imports.owner = ? AND imports.id = ?`,
-    ...[owner, id],
+  const select = <Row>(columns: string, rows: string): Promise<Row[]> =>
+    tx.all(
+      `SELECT own.id, ${columns} FROM imports, ${rows} WHERE imports.owner = ? AND imports.id = ?`,
+      owner,
+      id,
+    );
+
+  const visits = await select<{ id: string; isChanged: number }>(
+    'updated_at > made_at AS isChanged',
+    ITS_VISITS,
   );
-  const untouched = visits.filter(({ isChanged }) => !isChanged).map((visit) => visit.id);
+  const kept = new Set(visits.filter(({ isChanged }) => isChanged).map((visit) => visit.id));
+  const untouched = visits.map((visit) => visit.id).filter((visitId) => !kept.has(visitId));
   await deleteVisits(tx, owner, untouched, now);
+  for (const photo of await select<{ id: string; visitId: string }>('visit_id AS visitId', ITS_PHOTOS))
+    if (!kept.has(photo.visitId)) await markPhotoDeleted(tx, owner, photo.id);
+
   await tx.run('DELETE FROM imports WHERE owner = ? AND id = ?', owner, id);
-  return { removedCount: untouched.length, keptCount: visits.length - untouched.length };
+  return { removedCount: untouched.length, keptCount: kept.size };
 }
 
 export const importRecords: RecordKind = {

@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { currentOwner } from '@/data/session/sessionStore';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import { QueryRoot } from '@/services/query/queryClient';
-import { readWholeDiary } from './wholeDiary';
+import { type DiarySize, readDiarySize, readWholeDiary } from './wholeDiary';
 
 export function useWholeDiary(): UseQueryResult<HeldDiary> {
   return useQuery({
@@ -12,5 +12,13 @@ export function useWholeDiary(): UseQueryResult<HeldDiary> {
     // It is large, and a change to a list does not refresh it.
     gcTime: 0,
     structuralSharing: false,
+  });
+}
+
+export function useDiarySize(): UseQueryResult<DiarySize> {
+  return useQuery({
+    queryKey: [QueryRoot.visits, 'size'],
+    queryFn: () => readDiarySize(phoneDatabase, currentOwner()),
+    refetchOnMount: 'always',
   });
 }

@@ -23,3 +23,18 @@ export function readWholeDiary(db: SqlDatabase, owner: Owner): Promise<HeldDiary
     };
   });
 }
+
+export interface DiarySize extends Pick<HeldDiary, 'lists'> {
+  visits?: number;
+  photos?: number;
+}
+
+export async function readDiarySize(db: SqlDatabase, owner: Owner): Promise<DiarySize> {
+  const counts = await db.first<Omit<DiarySize, 'lists'>>(
+    `SELECT (SELECT count(*) FROM visits WHERE owner = ? AND deleted = 0) AS visits,
+       (SELECT count(*) FROM visit_photos WHERE owner = ? AND deleted = 0) AS photos`,
+    owner,
+    owner,
+  );
+  return { ...counts, lists: await readListContents(db, owner) };
+}

@@ -44,7 +44,7 @@ export function FindingCard({
   const { t } = useTranslation('transfer');
   const formats = useFormats();
   const words = useMonumentWords();
-  const { finding, standing, similarTo, isTicked } = row;
+  const { finding, standing, visit, isTicked } = row;
   const { monument, candidates, date, written, photos = [] } = finding;
 
   const when = isBadDate(date) ? undefined : formats.visitDate(date);
@@ -55,10 +55,10 @@ export function FindingCard({
   ];
   const remarks = [
     isBadDate(date) && t(`date.problem.${date.problem}`, { written: date.written }),
-    similarTo && t('review.similar', { date: formats.visitDay(similarTo) }),
+    standing === 'similar' && visit && t('review.similar', { date: formats.visitDay(visit) }),
     finding.isNoteCut && t('review.noteCut'),
   ].filter(Boolean);
-  const isTickable = standing === 'new' || standing === 'similar';
+  const isTickable = standing === 'new' || visit !== undefined;
 
   const facts = (
     <View className="flex-1">
@@ -113,10 +113,11 @@ export function FindingCard({
           className="flex-row gap-1"
         >
           {photos.map((uri) => (
-            <Image key={uri} source={{ uri }} alt="" cachePolicy="memory" style={THUMBNAIL} />
+            <Image key={uri} source={{ uri }} accessibilityLabel="" cachePolicy="memory" style={THUMBNAIL} />
           ))}
         </View>
       )}
+      {standing === 'needsChoice' && <Words kind="label">{t('place.title')}</Words>}
       {!monument &&
         candidates
           .slice(0, SHOWN_CANDIDATES)

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Bar } from '@/components/ui/Bar';
 import { Button } from '@/components/ui/Button';
 import { Words } from '@/components/ui/Words';
 
@@ -31,9 +32,8 @@ export function WorkProgress({ label, share, onCancel }: WorkProgressProps): Rea
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        className="h-2 overflow-hidden rounded-full bg-tint"
       >
-        <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
+        <Bar share={share} />
       </View>
       <Button kind="secondary" label={t('common:cancel')} onPress={onCancel} />
     </>

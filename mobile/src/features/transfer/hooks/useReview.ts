@@ -8,8 +8,8 @@ import { importSaving } from '../services/onDemand';
 import type { FoundVisits } from '../services/pendingImport';
 import { type LongWork, useLongWork } from './useLongWork';
 
-const GROUPS = ['doubtful', 'notFound', 'matched', 'inDiary'] as const;
-export type ReviewGroup = (typeof GROUPS)[number];
+const GROUPS = ['doubtful', 'notFound', 'matched', 'lacksPhotos', 'inDiary'] as const;
+type ReviewGroup = (typeof GROUPS)[number];
 
 const GROUP_OF: Record<Standing, ReviewGroup> = {
   new: 'matched',
@@ -17,6 +17,7 @@ const GROUP_OF: Record<Standing, ReviewGroup> = {
   needsDate: 'doubtful',
   needsChoice: 'doubtful',
   notFound: 'notFound',
+  lacksPhotos: 'lacksPhotos',
   inDiary: 'inDiary',
 };
 
@@ -27,6 +28,7 @@ interface Review {
   /** The rows under their groups' headings, those that need the user first. */
   items: ReviewItem[];
   tickedCount: number;
+  newVisitCount: number;
   /** Neither ticked nor in the diary. */
   leftOutCount: number;
   /** Sorts the rows into their groups afresh. */
@@ -64,6 +66,7 @@ export function useReview(found: FoundVisits, diary: HeldDiary): Review {
     source,
     items,
     tickedCount: ticked.length,
+    newVisitCount: ticked.filter(({ visitId }) => !visitId).length,
     leftOutCount: rows.filter(({ isTicked, standing }) => !isTicked && standing !== 'inDiary').length,
     regroup: () => setGroups(undefined),
     work,

@@ -11,7 +11,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { Section } from '@/components/ui/Section';
 import { Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
-import { useWholeDiary } from '@/data/imports/useWholeDiary';
+import { useDiarySize } from '@/data/imports/useWholeDiary';
 import { goTo } from '@/services/navigation/goTo';
 import { CountsCard } from '../components/CountsCard';
 import { WorkPage } from '../components/WorkPage';
@@ -27,14 +27,13 @@ const KINDS = [
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation('transfer');
-  const diary = useWholeDiary();
+  const diary = useDiarySize();
   const work = useLongWork();
   return (
     <WorkPage title={t('export.title')} work={work} workLabel={t('export.working')}>
       <Loaded query={diary}>
-        {({ visits, photoIdsByVisit, lists }) => {
-          const photos = [...photoIdsByVisit.values()].flat().length;
-          const counts = { visits: visits.length, photos, ...countLists(lists) };
+        {({ visits, photos, lists }) => {
+          const counts = { visits, photos, ...countLists(lists) };
           if (!countsAnything(counts))
             return (
               <Notice glyph={BookOpen} title={t('export.empty.title')} message={t('export.empty.message')}>

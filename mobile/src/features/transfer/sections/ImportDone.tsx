@@ -22,6 +22,7 @@ export function ImportDone({ added, importId, unreadablePhotos }: ImportOutcome)
   const { t } = useTranslation('transfer');
   // The outcome is shown once, unlike a review, which waits for the user's return.
   useEffect(() => startOver, []);
+  const imported = added.visits ? t('done.added', { count: added.visits }) : t('done.photosAdded');
   return (
     <Page
       title={t('import.title')}
@@ -37,10 +38,10 @@ export function ImportDone({ added, importId, unreadablePhotos }: ImportOutcome)
           <Icon glyph={CircleCheck} size={32} color="success" />
         </View>
         <Words role="status" kind="title" className="text-center">
-          {importId ? t('done.added', { count: added.visits ?? 0 }) : t('done.restored')}
+          {importId ? imported : t('done.restored')}
         </Words>
       </View>
-      <CountsCard title={t('done.new')} counts={added} />
+      {(!importId || Boolean(added.photos)) && <CountsCard title={t('done.new')} counts={added} />}
       {unreadablePhotos ? (
         <Banner kind="warning" message={t('done.unreadable', { photos: unreadablePhotos })} />
       ) : null}

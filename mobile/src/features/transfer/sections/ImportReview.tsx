@@ -17,6 +17,7 @@ import { LongList } from '@/components/ui/LongList';
 import { Heading, Words } from '@/components/ui/Words';
 import { useAccess } from '@/data/plan/useAccess';
 import { trustedNow } from '@/data/sync/trustedTime';
+import { askToConfirm } from '@/services/feedback/dialogs';
 import { DateQuestions } from '../components/DateQuestions';
 import { FindingCard } from '../components/FindingCard';
 import { ReviewSummary } from '../components/ReviewSummary';
@@ -32,7 +33,10 @@ type Asking = { placeOf: Finding } | { dateOf: Finding } | { dateOfFile: string 
 export function ImportReview({ found, diary }: { found: FoundVisits; diary: HeldDiary }): ReactElement {
   const { t } = useTranslation('transfer');
   const isLocked = !useAccess().may('manualVisits');
-  const { source, items, tickedCount, leftOutCount, regroup, work, save } = useReview(found, diary);
+  const { source, items, tickedCount, newVisitCount, leftOutCount, regroup, work, save } = useReview(
+    found,
+    diary,
+  );
   const [asking, setAsking] = useState<Asking>();
   const close = (): void => setAsking(undefined);
   const namesFile = found.findings.some(({ file }) => file !== found.findings[0]?.file);
@@ -66,6 +70,11 @@ export function ImportReview({ found, diary }: { found: FoundVisits; diary: Held
     regroup();
   }
 
+  async function discard(): Promise<void> {
+    const question = { title: t('review.discard'), confirmLabel: t('startOver'), isDestructive: true };
+    if (!found.hasDecisions || (await askToConfirm(question))) startOver();
+  }
+
   function renderItem({ item }: { item: ReviewItem }): ReactElement {
     if ('group' in item)
       return <Heading className="pt-2">{t(`review.group.${item.group}`, { rows: item.count })}</Heading>;
@@ -93,7 +102,11 @@ export function ImportReview({ found, diary }: { found: FoundVisits; diary: Held
       <>
         <Button
           glyph={isLocked ? Lock : undefined}
-          label={t('review.add', { count: tickedCount })}
+          label={
+            tickedCount > 0 && newVisitCount === 0
+              ? t('review.addPhotos')
+              : t('review.add', { count: newVisitCount })
+          }
           isDisabled={tickedCount === 0}
           onPress={() => save()}
         />
@@ -112,7 +125,7 @@ export function ImportReview({ found, diary }: { found: FoundVisits; diary: Held
       work={work}
       workLabel={t('review.adding')}
       footer={footer}
-      onStartOver={startOver}
+      onStartOver={() => void discard()}
     >
       <View className={`flex-1 ${work.share === undefined ? '' : 'pointer-events-none opacity-50'}`}>
         <LongList

@@ -15,12 +15,18 @@ export function PastImports(): ReactElement | null {
   if (imports.length === 0) return null;
   return (
     <Section title={t('undo.title')}>
-      {imports.map(({ id, source, madeAt, visitCount }) => (
+      {imports.map(({ id, source, madeAt, visitCount, photoCount }) => (
         <Card key={id}>
           <View>
             <Words kind="strong">{source}</Words>
             <Words kind="meta" tone="muted">
-              {`${t('common:visits', { count: visitCount })} · ${formats.dateTime(madeAt)}`}
+              {[
+                visitCount && t('common:visits', { count: visitCount }),
+                photoCount && t('photos', { count: photoCount }),
+                formats.dateTime(madeAt),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
             </Words>
           </View>
           <UndoButton importId={id} source={source} />

@@ -10,7 +10,7 @@ import { startOver } from '../services/pendingImport';
 export function UndoButton({ importId, source }: { importId: number; source?: string }): ReactElement {
   const { t } = useTranslation('transfer');
   const undo = useUndoImport(({ removedCount, keptCount }) => {
-    const removed = t('undo.removed', { count: removedCount });
+    const removed = removedCount > 0 ? t('undo.removed', { count: removedCount }) : t('undo.done');
     showToast(keptCount > 0 ? `${removed}. ${t('undo.kept', { visits: keptCount })}` : removed);
     startOver();
   });

@@ -10,6 +10,7 @@ export interface FoundVisits extends Found {
   origin: 'files' | 'pasted' | 'library';
   files: readonly ChosenFile[];
   findings: Decided[];
+  hasDecisions?: boolean;
 }
 
 export interface OpenedArchive {
@@ -55,5 +56,5 @@ export function decide(
     const decision = decisionFor(finding);
     return decision ? { ...finding, ...decision } : finding;
   });
-  goToStep({ ...found, findings });
+  goToStep({ ...found, findings, hasDecisions: true });
 }

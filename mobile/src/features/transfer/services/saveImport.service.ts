@@ -13,7 +13,7 @@ import { currentOwner } from '@/data/session/sessionStore';
 import { trustedNow } from '@/data/sync/trustedTime';
 import { writeDiary } from '@/data/visits/changeVisit.service';
 import { storedNote } from '@/data/visits/note';
-import { addVisits, putVisits } from '@/data/visits/visitStore';
+import { addVisits, type NewVisit, putVisits } from '@/data/visits/visitStore';
 import type { Sql } from '@/services/database/sqlDatabase';
 import { libraryFileOf } from '@/services/files/photoLibrary';
 import { countLists } from './diaryCounts';
@@ -27,25 +27,30 @@ interface IncomingPhoto {
 
 /**
  * Writes the photos' files first and then commits everything at once, so that a failure or a cancel changes nothing.
- * Gives the number of photos stored.
+ * `write` stores `newVisits`. Gives the number of photos stored.
  */
 async function commitWithPhotos(
+  newVisits: readonly { id: string }[],
   photos: readonly IncomingPhoto[],
   progress: Progress,
-  write: (tx: Sql, owner: Owner, photoIds: ReadonlyMap<string, string[]>, now: Date) => Promise<void>,
+  write: (tx: Sql, owner: Owner, now: Date, photoIds: string[]) => Promise<void>,
 ): Promise<number> {
   const askingOwner = currentOwner();
-  const photoIds = new Map<string, string[]>();
-  const heldIds = (): string[] => [...photoIds.values()].flat();
+  const newIds = new Set(newVisits.map(({ id }) => id));
+  const idsByVisit = new Map<string, string[]>();
+  const heldIds = (): string[] => [...idsByVisit.values()].flat();
   try {
     for (const [index, { visitId, hold }] of photos.entries()) {
       await progress(index / photos.length);
       const id = await hold();
-      if (id) photoIds.set(visitId, [...(photoIds.get(visitId) ?? []), id]);
+      if (id) idsByVisit.set(visitId, [...(idsByVisit.get(visitId) ?? []), id]);
     }
     await writeDiary(async (tx, owner) => {
       if (owner !== askingOwner) throw new Cancelled();
-      await write(tx, owner, photoIds, trustedNow());
+      const now = trustedNow();
+      await write(tx, owner, now, heldIds());
+      for (const [visitId, ids] of idsByVisit)
+        await (newIds.has(visitId) ? addPhotos : attachPhotos)(tx, owner, visitId, ids, now);
       await progress(1);
     });
     return heldIds().length;
@@ -66,18 +71,18 @@ export async function saveFindings(
     return file && holdPhoto(file);
   }
   const photos: IncomingPhoto[] = [];
-  const visits = ticked.map(({ monument, date, note = '', photos: uris = [] }) => {
-    const id = randomUUID();
+  const visits: NewVisit[] = [];
+  for (const { visitId, monument, date, note = '', photos: uris = [] } of ticked) {
+    const id = visitId ?? randomUUID();
+    if (!visitId)
+      visits.push({ id, monumentId: monument.id, method: 'manual', note: storedNote(note), ...date });
     photos.push(...uris.map((uri) => ({ visitId: id, hold: () => hold(uri) })));
-    return { id, monumentId: monument.id, method: 'manual' as const, note: storedNote(note), ...date };
-  });
+  }
 
   let importId: number | undefined;
-  const photoCount = await commitWithPhotos(photos, progress, async (tx, owner, photoIds, now) => {
+  const photoCount = await commitWithPhotos(visits, photos, progress, async (tx, owner, now, photoIds) => {
     await addVisits(tx, owner, visits, now);
-    for (const [visitId, ids] of photoIds) await addPhotos(tx, owner, visitId, ids, now);
-    const visitIds = visits.map(({ id }) => id);
-    importId = await recordImport(tx, owner, source, visitIds, now);
+    importId = await recordImport(tx, owner, { source, visitIds: visits.map(({ id }) => id), photoIds }, now);
   });
   if (origin === 'pasted') setPasted('');
   const added = { visits: visits.length, photos: photoCount };
@@ -89,17 +94,11 @@ export async function restoreArchive(archive: Archive, plan: RestorePlan, progre
     visitId,
     hold: async () => holdFile(id, await archive.readPhoto(archivedId)).then(() => id),
   }));
-  const restoredIds = new Set(plan.visits.map(({ id }) => id));
-
-  const photoCount = await commitWithPhotos(photos, progress, async (tx, owner, photoIds, now) => {
+  const photoCount = await commitWithPhotos(plan.visits, photos, progress, async (tx, owner) => {
     await putVisits(tx, owner, plan.visits, 'pending', 'false');
-    for (const [visitId, ids] of photoIds)
-      await (restoredIds.has(visitId) ? addPhotos : attachPhotos)(tx, owner, visitId, ids, now);
     await fillLists(tx, owner, plan.lists);
   });
-  goToStep({
-    step: 'done',
-    added: { visits: plan.visits.length, photos: photoCount, ...countLists(plan.lists) },
-  });
+  const added = { visits: plan.visits.length, photos: photoCount, ...countLists(plan.lists) };
+  goToStep({ step: 'done', added });
   await announceListChange();
 }
