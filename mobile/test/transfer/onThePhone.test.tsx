@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { KARLSTEJN, northOf } from '@castles/core/test/places';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -8,7 +9,8 @@ import { useSession } from '@/data/session/sessionStore';
 import { addVisit, readVisits } from '@/data/visits/visitStore';
 import { ExportScreen } from '@/features/transfer/screens/ExportScreen';
 import { ImportScreen } from '@/features/transfer/screens/ImportScreen';
-import { startOver } from '@/features/transfer/services/pendingImport';
+import { importReading } from '@/features/transfer/services/onDemand';
+import { startOver, usePendingImport } from '@/features/transfer/services/pendingImport';
 import { startTransfer } from '@/features/transfer/services/startTransfer.service';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import { shareFile } from '@/services/files/shareFile';
@@ -20,6 +22,7 @@ const mockLibrary = new Map();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn(async () => ({ assets: null })) }));
 jest.mock('expo-file-system', () => {
+  const { Buffer } = require('node:buffer');
   class Directory {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
@@ -66,9 +69,12 @@ jest.mock('expo-media-library', () => ({
   },
 }));
 
-const SLOW_MACHINE = { timeout: 60_000 };
+const SLOW_MACHINE = { timeout: 20_000 };
 const find = (role, name) => screen.findByRole(role, { name }, SLOW_MACHINE);
 const press = async (name) => fireEvent.press(await find('button', name));
+
+// As on Hermes. With Node's Buffer in sight, the parsers would take paths that no phone does.
+beforeAll(() => void delete globalThis.Buffer);
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -100,6 +106,21 @@ it('shares an archive as a file, and restores it from the copy that the picker m
   await find('button', 'Open the diary');
   expect(await readVisits(phoneDatabase, 'guest', '')).toMatchObject([visit]);
   expect(mockDisk.has(copy)).toBe(false);
+});
+
+it('reads every kind of file with the text decoder of a phone, which knows only UTF-8', async () => {
+  const assets = readdirSync(`${__dirname}/fixtures`).map((name) => ({ name, uri: `file:///cache/${name}` }));
+  for (const { name, uri } of assets) mockDisk.set(uri, readFileSync(`${__dirname}/fixtures/${name}`));
+  getDocumentAsync.mockResolvedValueOnce({ assets });
+  await importReading().readChosenFiles(async () => {});
+  const { findings } = usePendingImport.getState().current;
+  expect(findings.map(({ monument, date, note }) => [monument.name, date.datePrecision, note])).toEqual([
+    ['Karlštejn', 'time', undefined],
+    ['Křivoklát', 'month', 's dětmi'],
+    ['Kost', 'time', undefined],
+    ['Žleby', 'year', 'příliš žluťoučký'],
+    ['Pernštejn', 'day', 'déšť'],
+  ]);
 });
 
 it('finds visits in the photo library, though one photo cannot be read', async () => {

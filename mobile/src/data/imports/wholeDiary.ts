@@ -2,6 +2,7 @@ import type { HeldDiary } from '@castles/core/transfer/archive/planRestore';
 import { readListContents } from '@/data/lists/listStore';
 import { readPhotos } from '@/data/photos/photoStore';
 import type { Owner } from '@/data/session/owner';
+import { countRows } from '@/data/sync/recordKind';
 import { readVisits } from '@/data/visits/visitStore';
 import type { SqlDatabase } from '@/services/database/sqlDatabase';
 
@@ -25,16 +26,14 @@ export function readWholeDiary(db: SqlDatabase, owner: Owner): Promise<HeldDiary
 }
 
 export interface DiarySize extends Pick<HeldDiary, 'lists'> {
-  visits?: number;
-  photos?: number;
+  visits: number;
+  photos: number;
 }
 
 export async function readDiarySize(db: SqlDatabase, owner: Owner): Promise<DiarySize> {
-  const counts = await db.first<Omit<DiarySize, 'lists'>>(
-    `SELECT (SELECT count(*) FROM visits WHERE owner = ? AND deleted = 0) AS visits,
-       (SELECT count(*) FROM visit_photos WHERE owner = ? AND deleted = 0) AS photos`,
-    owner,
-    owner,
-  );
-  return { ...counts, lists: await readListContents(db, owner) };
+  return {
+    visits: await countRows(db, 'visits', owner, 'deleted = 0'),
+    photos: await countRows(db, 'visit_photos', owner, 'deleted = 0'),
+    lists: await readListContents(db, owner),
+  };
 }

@@ -41,7 +41,7 @@ export function useReview(found: FoundVisits, diary: HeldDiary): Review {
   const { t } = useTranslation('transfer');
   const catalogue = useCatalogue();
   const work = useLongWork();
-  const index = useMemo(() => indexDiary(diary.visits, catalogue), [diary, catalogue]);
+  const index = useMemo(() => indexDiary(diary, catalogue), [diary, catalogue]);
   const rows = useMemo(() => review(found.findings, index), [found.findings, index]);
 
   // A row stays where it is once it is settled, so that the list does not move under the thumb.
