@@ -192,6 +192,7 @@ it.each([
   ['🐐', [2003]],
   ['[*', []],
   ['zmrzlina', []],
+  ['zmrzlina karlstejn', []],
 ])('finds "%s" in places and notes', async (query, years) => {
   const monuments = [KARLSTEJN, named('Bezděz'), named('Kost')];
   const { db } = await diaryOf(

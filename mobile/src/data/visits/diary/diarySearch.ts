@@ -38,18 +38,22 @@ export function searchConditions(
   query: string,
   search: (query: string) => SearchResult,
 ): { exact: Condition; nearMiss?: Condition } {
-  const idsOf = ({ monuments }: SearchResult): string => JSON.stringify(monuments.map(({ id }) => id));
-  const surely = (found: SearchResult): string => (found.isNearMiss ? '[]' : idsOf(found));
+  const idsOf = (monuments: SearchResult['monuments']): string =>
+    JSON.stringify(monuments.map(({ id }) => id));
+  const surely = (found: SearchResult): string => idsOf(found.isNearMiss ? [] : found.monuments);
   const words = fold(query).split(' ').filter(Boolean);
   // An emoji or "?!" folds to nothing.
   if (words.length === 0) return { exact: { sql: 'instr(note, ?)', params: [query.trim()] } };
 
   const named = search(query);
+  const mistyped = named.isNearMiss
+    ? named.monuments.filter((_, index) => named.matchAt(index) !== 'partial')
+    : [];
   return {
     exact: {
       sql: `${AT_PLACES} OR ${words.map(() => `(${AT_PLACES} OR note GLOB ?)`).join(' AND ')}`,
       params: [surely(named), ...words.flatMap((word) => [surely(search(word)), patternOf(word)])],
     },
-    nearMiss: named.isNearMiss ? { sql: AT_PLACES, params: [idsOf(named)] } : undefined,
+    nearMiss: mistyped.length > 0 ? { sql: AT_PLACES, params: [idsOf(mistyped)] } : undefined,
   };
 }

@@ -6,7 +6,7 @@ import {
   type UseInfiniteQueryResult,
   useQuery,
 } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { currentOwner } from '@/data/session/sessionStore';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
@@ -49,7 +49,8 @@ function useVisitedSearch(isWanted: boolean): ((query: string) => SearchResult) 
 }
 
 export function useDiaryPages({ year, query }: DiaryScope): DiaryPages {
-  const search = useVisitedSearch(query !== undefined);
+  // The field shows first; its index is built while the keyboard opens.
+  const search = useVisitedSearch(useDeferredValue(query !== undefined));
   const words = query?.trim() ?? '';
   const pages = useInfiniteQuery({
     queryKey: [QueryRoot.visits, 'diary', year, words],
