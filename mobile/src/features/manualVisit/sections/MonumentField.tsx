@@ -1,3 +1,4 @@
+import { monumentsOf } from '@castles/core/lists/monuments';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Section } from '@/components/ui/Section';
 import { Words } from '@/components/ui/Words';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
-import { monumentsOf } from '@/data/lists/listsQuery';
 import { type PickerStart, TICKED } from './PlacePicker';
 import { TickablePlace, type Ticks } from './TickablePlace';
 

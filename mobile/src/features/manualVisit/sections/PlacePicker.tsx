@@ -1,3 +1,4 @@
+import { monumentsOf } from '@castles/core/lists/monuments';
 import { FAVOURITES_ID, NOTABLE_ID } from '@castles/core/models/list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Words } from '@/components/ui/Words';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { useMonumentSearch } from '@/data/catalogue/useMonumentSearch';
-import { monumentsOf } from '@/data/lists/listsQuery';
 import { useListMonuments, useOwnLists } from '@/data/lists/useLists';
 import { TickablePlace, type Ticks } from './TickablePlace';
 
