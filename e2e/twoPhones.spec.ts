@@ -27,25 +27,24 @@ async function saveNote(page, text) {
   await expect(shownText(page, 'Note saved')).toBeVisible();
 }
 
-async function expectSynced(page) {
-  await button(page, 'Back').click();
-  await expect(row(page)).toContainText('Synced');
-}
+const expectOnServer = (account, visit) =>
+  expect.poll(async () => (await account.post('/sync', {})).body.visits[0]).toMatchObject(visit);
 
 test('a note from another phone arrives when its visit is opened, and unasked while the app is open', async ({
   newPhone,
 }) => {
-  const [a, b] = await phonesWithVisit(newPhone, 2);
+  const [a, b, account] = await phonesWithVisit(newPhone, 2);
   await b.clock.install();
   await b.reload();
   await expectVisitCount(b, 1);
   await saveNote(a, 'First');
-  await expectSynced(a);
+  await expectOnServer(account, { note: 'First' });
   await row(b).click();
   await expect(noteField(b)).toHaveValue('First');
 
+  await button(a, 'Back').click();
   await saveNote(a, 'Second');
-  await expectSynced(a);
+  await expectOnServer(account, { note: 'Second' });
   await b.clock.fastForward(30_000);
   await expect(noteField(b)).toHaveValue('Second');
 });
@@ -53,18 +52,18 @@ test('a note from another phone arrives when its visit is opened, and unasked wh
 test('a note that lost to a later one is shown on the visit, to be taken back or dropped', async ({
   newPhone,
 }) => {
-  const [a, b] = await phonesWithVisit(newPhone, 2);
+  const [a, b, account] = await phonesWithVisit(newPhone, 2);
   await setOffline(a, true);
   await saveNote(a, 'The well is 78 metres deep, said the guide.');
   await saveNote(b, 'Ice cream at the gate.');
-  await expectSynced(b);
+  await expectOnServer(account, { note: 'Ice cream at the gate.' });
   await setOffline(a, false);
   await expect(noteField(a)).toHaveValue('Ice cream at the gate.');
   await button(a, 'Use this note').click();
   await expect(noteField(a)).toHaveValue(/^The well/);
-  await expectSynced(a);
+  await expectOnServer(account, { note: expect.stringMatching(/^The well/) });
 
-  for (const tab of ['Account', 'Diary']) await openTab(b, tab);
+  await button(b, 'Back').click();
   await button(b, /^Karlštejn, Changed on two phones/).click();
   await expect(noteField(b)).toHaveValue(/^The well/);
   await expect(shownText(b, 'Ice cream at the gate.')).toBeVisible();
@@ -83,7 +82,7 @@ test('a note and a photo that a deletion never saw wait in the Diary, and bring 
   await expect(button(a, /^Photo 1 of 1/)).toBeVisible();
   await button(a, 'Back').click();
   await deleteVisit(b, 'Karlštejn');
-  await expect.poll(async () => (await account.post('/sync', {})).body.visits[0].deleted).toBe(true);
+  await expectOnServer(account, { deleted: true });
 
   await setOffline(a, false);
   await expect(a.getByRole('img', { name: 'Photo 1 of the deleted visit' })).toBeVisible();

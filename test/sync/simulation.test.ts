@@ -1,6 +1,6 @@
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
-import * as albumStore from '@/data/photos/albumStore';
 import { ownedVisitPhotos } from '@/data/photos/ownedVisitPhotos';
+import * as photoStore from '@/data/photos/photoStore';
 import { ownedVisits } from '@/data/visits/ownedVisits';
 import * as listMerge from '../../core/src/lists/merge';
 import * as history from '../../core/src/sync/history';
@@ -76,3 +76,33 @@ for (let from = first; from <= last; from += SEEDS_A_TEST) {
     },
   );
 }
+
+describe('a planted fault', () => {
+  const plant = (owner, name, faulty) => () => vi.spyOn(owner, name).mockImplementation(faulty);
+  const doNothing = async () => [];
+  const deleteUntold = (tx, _, id) => tx.run('DELETE FROM visit_photos WHERE id = ?', id);
+  const [{ notesOf }, { mergeLists }] = [history, listMerge];
+
+  // The search starts at a seed that is known to show the fault, to save time.
+  it.each([
+    ['note lost', 1, plant(history, 'keptNotes', notesOf)],
+    ['note returned', 1, plant(history, 'keptNotes', (...versions) => versions.flatMap(notesOf))],
+    ['photo lost', 1, plant(photoStore, 'followMergedVisits', doNothing)],
+    ['photo returned', 1, plant(photoStore, 'markPhotoDeleted', deleteUntold)],
+    [
+      'list entry returned',
+      6,
+      plant(listMerge, 'mergeLists', (...lists) =>
+        mergeLists(...lists.map((list) => ({ ...list, removals: [] }))),
+      ),
+    ],
+    ['visit lost', 23, plant(ownedVisits, 'keepForGuest', doNothing)],
+    ['account kept', 23, plant(ownedVisitPhotos, 'wipe', doNothing)],
+  ])('is caught as "%s"', { timeout: 300_000 }, async (expected, firstSeed, plantFault) => {
+    plantFault();
+    let seed = firstSeed;
+    while (!(await runSeed(seed)).faults.some((fault) => fault.startsWith(expected))) {
+      expect(++seed).toBeLessThan(firstSeed + 500);
+    }
+  });
+});

@@ -26,9 +26,6 @@ export interface RecordKind {
   wipe(tx: Sql, owner: Owner): Promise<void>;
 }
 
-/** @deprecated Use `RecordKind`. */
-export type OwnedData = RecordKind;
-
 export async function countRows(db: Sql, table: string, owner: Owner, condition = 'true'): Promise<number> {
   const query = `SELECT count(*) AS count FROM ${table} WHERE owner = ? AND (${condition})`;
   return (await db.first<{ count: number }>(query, owner))?.count ?? 0;
