@@ -29,7 +29,18 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['<rootDir>/test', '<rootDir>/src'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`],
+  // The app and React Native are compiled as for a phone. Other libraries need only their types and imports
+  // rewritten, which Sucrase does many times faster.
+  transform: {
+    '/node_modules/(?!@?react-native/|jest-expo/).*\\.[jt]sx?$': [
+      '@sucrase/jest-plugin',
+      { jsxRuntime: 'automatic' },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`,
+    '/react-native/Libraries/Renderer/implementations/',
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
@@ -37,7 +48,7 @@ module.exports = {
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   // Reaching a global through Jest's sandbox is slow, and clustering does so millions of times.
-  sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Symbol'],
+  sandboxInjectedGlobals: ['Math', 'Object', 'Array'],
   // The first test to render pays for compiling React Native.
   testTimeout: 180_000,
 };
