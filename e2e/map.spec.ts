@@ -2,9 +2,10 @@ import sharp from 'sharp';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../core/test/places';
 import { expect, test } from './support/fixtures';
 import { button, moveTo, openTab, shownText } from './support/phone';
-import { openInApp } from './support/visits';
+import { signIn } from './support/signIn';
+import { openInApp, recordVisit } from './support/visits';
 
-const KARLSTEJN_LABEL = 'Karlštejn, castle, accessible';
+const KARLSTEJN_LABEL = 'Karlštejn, castle, open to visitors, notable';
 const SHOW_KARLSTEJN = `/?show=${KARLSTEJN.id}`;
 const OFFLINE = 'Offline: map and details need a connection';
 
@@ -16,10 +17,23 @@ async function monumentsShown(page) {
   const labels = await mapOf(page)
     .getByRole('button')
     .evaluateAll((markers) => markers.map((marker) => marker.ariaLabel.replace(',', '')));
-  return labels.reduce((sum, label) => sum + Number(label.match(/^(\d+) monuments$/)?.[1] ?? 1), 0);
+  return labels.reduce((sum, label) => sum + Number(label.match(/^(\d+) monuments?$/)?.[1] ?? 1), 0);
 }
 
 const expectWholeCountry = (page) => expect.poll(() => monumentsShown(page)).toBe(STARTER_MONUMENTS.length);
+
+const favouriteOf = (page) => page.getByRole('checkbox', { name: 'Favourite' });
+
+/** A tap reaches it at its top and at its bottom. */
+async function expectUncovered(control) {
+  const isReached = (element) => {
+    const { left, width, top, bottom } = element.getBoundingClientRect();
+    return [top + 2, bottom - 2].every((y) =>
+      element.contains(document.elementFromPoint(left + width / 2, y)),
+    );
+  };
+  await expect.poll(() => control.evaluate(isReached)).toBe(true);
+}
 
 async function drag(page, right, down) {
   await page.mouse.move(120, 200);
@@ -101,7 +115,7 @@ test('a marker opens its card, which leads to the detail and back', async ({ new
   const [marker, card] = [button(page, KARLSTEJN_LABEL), cardOf(page, 'Karlštejn')];
   await marker.click();
   await expect(marker).toHaveAttribute('aria-current', 'true');
-  await expect(card).toContainText(/Castle · .*2\.5\skm away.*Accessible\. Open to visitors regularly/);
+  await expect(card).toContainText(/Castle · .*2\.5\skm away.*Open to visitors\. It opens regularly/);
 
   await button(page, 'Details of Karlštejn').click();
   await expect(page).toHaveURL(`/monument/${KARLSTEJN.id}`);
@@ -128,14 +142,22 @@ test('“Show on map” works from another tab, and again for the same monument'
 });
 
 test('monuments on one spot get a chooser', async ({ newPhone }) => {
-  const twin = { ...KARLSTEJN, id: 'twin', name: 'Sample twin', type: 'ruin', condition: 'ruin' };
+  const twin = {
+    ...KARLSTEJN,
+    id: 'twin',
+    name: 'Sample twin',
+    type: 'ruin',
+    condition: 'ruin',
+    notable: false,
+  };
   const page = await phoneWith(newPhone, [twin], '/?show=twin');
   await expect(cardOf(page, 'Sample twin')).toBeVisible();
-  await mapOf(page).locator('[aria-current]').click();
+  await button(page, 'Close').click();
+  await button(page, '1 monument').click();
   await expect(page.getByRole('heading', { name: '2 monuments on this spot' })).toBeVisible();
-  await button(page, /^Karlštejn, castle/).click();
+  await button(page.getByRole('dialog'), /^Karlštejn, castle/).click();
   await expect(cardOf(page, 'Karlštejn')).toBeVisible();
-  await expect(button(page, '2 monuments')).toHaveAttribute('aria-current', 'true');
+  await expect(button(page, KARLSTEJN_LABEL)).toHaveAttribute('aria-current', 'true');
 });
 
 test('a card shows a photo only with its credit', async ({ newPhone }) => {
@@ -164,14 +186,21 @@ test('offline, the banner shows while markers, card and check-in go on working',
   await expect(shownText(page, OFFLINE)).toHaveCount(0);
 });
 
-test('on a small phone with large text nothing covers the credits, and the check-in is in reach', async ({
+test('on a small phone with large text, offline, the actions and the marker stay in view', async ({
   newPhone,
 }) => {
   const viewport = { width: 320, height: 568 };
   const page = await newPhone({ viewport, position: northOf(KARLSTEJN, 120), path: SHOW_KARLSTEJN });
+  await expect(cardOf(page, 'Karlštejn')).toBeVisible();
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
-  await button(page, 'Record visit: Karlštejn').click({ trial: true });
-  await button(page, 'Details of Karlštejn').click({ trial: true });
+  await page.context().setOffline(true);
+  await expect(shownText(page, OFFLINE)).toBeInViewport();
+  for (const name of ['Record visit: Karlštejn', 'Details of Karlštejn', KARLSTEJN_LABEL, 'Close']) {
+    await expectUncovered(button(page, name));
+  }
+  await expectUncovered(favouriteOf(page));
+  await button(page, 'Close').click();
+  await expectUncovered(button(page, 'Record visit: Karlštejn'));
   // Google's logo is in the bottom left corner on a phone.
   const { y, height } = await mapOf(page).boundingBox();
   const isMap = (top) => Boolean(document.elementFromPoint(40, top).closest('.leaflet-container'));
@@ -187,7 +216,8 @@ test('the legend explains shapes, colours and the badge; Search and Nearby open 
     'Castle',
     'Chateau',
     'Ruin',
-    'Accessible',
+    'Open to visitors',
+    'Notable',
     'Limited access',
     'Exterior only',
     'Visited',
@@ -204,4 +234,70 @@ test('the legend explains shapes, colours and the badge; Search and Nearby open 
 
 test('a link to a monument that does not exist leaves the map as it is', async ({ newPhone }) => {
   await expectWholeCountry(await newPhone({ path: '/?show=no-such-castle' }));
+});
+
+test('a first launch in Prague says what the app is for, once, and shows the castle by itself', async ({
+  newPhone,
+}) => {
+  const page = await newPhone({ position: { lat: 50.087, lon: 14.421 } });
+  const [intro, castle] = [
+    shownText(page, /^Collect Czech castles/),
+    button(page, /^Pražský hrad, .*notable$/),
+  ];
+  await expect(intro).toBeVisible();
+  await expectUncovered(castle);
+  await button(page, 'Dismiss').click();
+  await expect(intro).toHaveCount(0);
+  await page.reload();
+  await expect(castle).toBeVisible();
+  await expect(intro).toHaveCount(0);
+});
+
+test('a cluster counts the visited among its monuments', async ({ newPhone }) => {
+  const page = await newPhone();
+  await button(page, 'Zoom out').click();
+  await recordVisit(
+    page,
+    STARTER_MONUMENTS.find(({ notable }) => !notable),
+  );
+  await expect(button(page, /^[\d,]+ monuments, 1 visited$/)).toBeVisible();
+});
+
+test('the card’s heart adds the monument to Favourites', async ({ newPhone }) => {
+  const page = await newPhone({ path: SHOW_KARLSTEJN });
+  await favouriteOf(page).click();
+  await expect(favouriteOf(page)).toBeChecked();
+  await openInApp(page, '/collections/mine/favourites');
+  await expect(button(page, /^Karlštejn, castle, Central Bohemia/)).toBeVisible();
+});
+
+test('the filter holds on the map, is shown there, and clears with one tap', async ({ newPhone }) => {
+  const page = await newPhone();
+  await signIn(page, { state: 'premium' });
+  await openTab(page, 'Map');
+  await button(page, 'Filter').click();
+  await page.getByRole('checkbox', { name: 'Ruin', exact: true }).click();
+  await button(page, 'Close').click();
+  await expect
+    .poll(() => monumentsShown(page))
+    .toBe(STARTER_MONUMENTS.filter(({ type }) => type === 'ruin').length);
+  await button(page, /^Clear/).click();
+  await expectWholeCountry(page);
+});
+
+test('a photo that failed without signal appears when the signal returns', async ({ newPhone }) => {
+  const page = await phoneWith(newPhone, [], '/');
+  const fail = (route) => route.abort();
+  await expectWholeCountry(page);
+  await page.route('**/photos/*', fail);
+  await page.context().setOffline(true);
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().includes('/photos/')),
+    openInApp(page, SHOW_KARLSTEJN),
+  ]);
+  const photo = cardOf(page, 'Karlštejn').locator('img');
+  await expect(photo).toHaveCount(0);
+  await page.unroute('**/photos/*', fail);
+  await page.context().setOffline(false);
+  await expect(photo).toHaveJSProperty('naturalWidth', 8);
 });

@@ -1,5 +1,7 @@
 // jest-expo otherwise replaces fetch with a stub, and these tests speak real HTTP.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// Babel would write this into Expo's modules.
+process.env.EXPO_OS = 'ios';
 
 const SHIPPED_AS_SOURCE = [
   '(jest-)?react-native.*',
@@ -29,10 +31,10 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['<rootDir>/test', '<rootDir>/src'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  // The app and React Native are compiled as for a phone. Other libraries need only their types and imports
-  // rewritten, which Sucrase does many times faster.
+  // The app, React Native and its maps are compiled as for a phone. Other libraries need only their types
+  // and imports rewritten, which Sucrase does many times faster.
   transform: {
-    '/node_modules/(?!@?react-native/|jest-expo/).*\\.[jt]sx?$': [
+    '/node_modules/(?!@?react-native/|react-native-maps/|jest-expo/).*\\.[jt]sx?$': [
       '@sucrase/jest-plugin',
       { jsxRuntime: 'automatic' },
     ],

@@ -6,8 +6,6 @@ import { useConnection } from '@/services/network/connection';
 /** `offline` is the phone's lack of a network; `unreachable` is a network on which the server does not answer. */
 export type FailureCause = FailureKind | 'offline' | 'diskFull' | 'unknown';
 
-export { isDiskFull };
-
 export function useFailureCause(): (error: unknown) => FailureCause {
   const hasNetwork = useConnection((connection) => connection.hasNetwork);
   return (error) => {

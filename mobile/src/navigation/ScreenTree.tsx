@@ -24,6 +24,8 @@ export function ScreenTree(): ReactElement {
     if (Platform.OS === 'web') document.documentElement.setAttribute('lang', i18n.language);
   }, [i18n.language]);
 
+  useEffect(() => () => setNavigator(undefined), []);
+
   // What was open in the other tabs, such as a visit or a list, left with the account.
   useEffect(
     () =>

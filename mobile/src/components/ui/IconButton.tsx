@@ -9,7 +9,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   isFilled?: boolean;
-  /** Makes it a switch, whose icon is filled while it is on. */
+  /** Makes it a checkbox, whose icon is filled while it is on. */
   isChecked?: boolean;
   /** With a ground and a border of its own, for use over a map or a photo. */
   isFramed?: boolean;
@@ -22,7 +22,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   const { label, onPress, isFramed, isDisabled, isRepeatable, isChecked, ...icon } = props;
   return (
     <Tappable
-      role={isChecked === undefined ? 'button' : 'switch'}
+      role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       aria-label={label}
       disabled={isDisabled}

@@ -38,9 +38,4 @@ export class CallFailure extends Error {
   get isTemporary(): boolean {
     return TEMPORARY.includes(this.kind);
   }
-
-  /** @deprecated Use `isTemporary`. */
-  get isPassing(): boolean {
-    return this.isTemporary;
-  }
 }

@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import type { RouteName, RouteParams } from '@/constants/routes';
 
 export interface AppNavigator {
@@ -6,13 +5,12 @@ export interface AppNavigator {
   goBack(): void;
 }
 
-/** @deprecated `goTo` waits for the navigator by itself. */
-export const useMover = create<{ mover?: AppNavigator }>(() => ({}));
+let appNavigator: AppNavigator | undefined;
 let wantedScreen: Parameters<AppNavigator['goTo']> | undefined;
 
 /** The navigator plugs itself in here, so that any layer can open a screen without importing the screens. */
 export function setNavigator(ready: AppNavigator | undefined): void {
-  useMover.setState({ mover: ready });
+  appNavigator = ready;
   if (wantedScreen) ready?.goTo(...wantedScreen);
   wantedScreen = undefined;
 }
@@ -26,11 +24,10 @@ type ParamsArgument<Name extends RouteName> = undefined extends RouteParams[Name
  * While the app is starting, the screen opens as soon as it can.
  */
 export function goTo<Name extends RouteName>(name: Name, ...[params]: ParamsArgument<Name>): void {
-  const appNavigator = useMover.getState().mover;
   if (appNavigator) appNavigator.goTo(name, params);
   else wantedScreen = [name, params];
 }
 
 export function goBack(): void {
-  useMover.getState().mover?.goBack();
+  appNavigator?.goBack();
 }
