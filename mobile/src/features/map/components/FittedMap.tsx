@@ -28,7 +28,8 @@ function FittedCanvas<Point extends MapPoint>({
   ...canvas
 }: FittedMapProps<Point> & { size: Size }): ReactElement {
   const { size, selected, isStill } = canvas;
-  const { lat, lon, zoom } = fitted(fitTo, size, CREDIT_STRIP + 12);
+  // A full-screen map also has room for the names at its edges.
+  const { lat, lon, zoom } = fitted(fitTo, size, CREDIT_STRIP + (isStill ? 12 : 40));
   const fit = useMemo(() => ({ lat, lon, zoom: Math.min(zoom, CLOSEST_FIT) }), [lat, lon, zoom]);
   const [shown, setShown] = useState(fit);
   const [flight, setFlight] = useState<Viewport>();
