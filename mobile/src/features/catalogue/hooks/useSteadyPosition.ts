@@ -11,6 +11,8 @@ const OUTLIVES_FIX_MS = 10 * MINUTE_MS;
 
 export interface SteadyPosition extends Omit<PositionState, 'fix'> {
   origin: Position | undefined;
+  /** A position is expected any moment. */
+  isLocating: boolean;
   /** Allowed, but no reading has come for a long while. It goes on listening. */
   isWeak: boolean;
 }
@@ -36,5 +38,11 @@ export function useSteadyPosition(isWanted = true): SteadyPosition {
     return () => clearTimeout(timer);
   }, [isWaiting]);
 
-  return { access, ask, origin, isWeak: isWaiting && hasWaited };
+  return {
+    access,
+    ask,
+    origin,
+    isLocating: !access || (isWaiting && !hasWaited),
+    isWeak: isWaiting && hasWaited,
+  };
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { Notice } from '@/components/feedback/Notice';
+import { Shimmer } from '@/components/feedback/Shimmer';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { LongList } from '@/components/ui/LongList';
@@ -28,8 +29,37 @@ import { goBack } from '@/services/navigation/goTo';
 import { useTicking } from '../hooks/useTicking';
 import { WithCustomList } from '../sections/WithCustomList';
 
+interface RowsProps {
+  header?: ReactElement;
+  row: (monument: Monument) => ReactElement;
+}
+
+/** Undefined `monuments` are on their way. */
+function Rows({
+  monuments,
+  header,
+  row,
+}: RowsProps & { monuments: readonly Monument[] | undefined }): ReactElement {
+  const { t } = useTranslation('lists');
+  const nothingFound = <Notice glyph={SearchX} title={t('add.none')} message={t('add.noneHint')} />;
+  return (
+    <LongList
+      data={monuments}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={monuments ? nothingFound : <Shimmer rows={5} />}
+      renderItem={({ item }) => row(item)}
+    />
+  );
+}
+
+/** Apart, so that the search index is built only for someone who searches. */
+function FoundRows({ query, row }: RowsProps & { query: string }): ReactElement {
+  return <Rows monuments={useMonumentSearch(query).monuments} row={row} />;
+}
+
 /** Suggests the unvisited places around the user, or around the list's last place. A search looks at them all. */
-function PlacePicker({ list }: { list: CustomList }): ReactElement {
+function PlacesToAdd({ list }: { list: CustomList }): ReactElement {
   const { t } = useTranslation(['lists', 'catalogue']);
   const wayText = useWayText();
   const visited = useVisited();
@@ -40,8 +70,7 @@ function PlacePicker({ list }: { list: CustomList }): ReactElement {
   const position = useSteadyPosition();
   const origin = anchor ?? position.origin;
   const filtered = useFilteredMonuments().monuments;
-  const found = useMonumentSearch(query).monuments;
-  const isSearching = query.trim() !== '';
+  const isLocating = !anchor && position.isLocating;
 
   const suggested = useMemo(() => {
     const wanted = hidesVisited ? filtered.filter(({ id }) => !visited.has(id)) : filtered;
@@ -68,8 +97,18 @@ function PlacePicker({ list }: { list: CustomList }): ReactElement {
         )}
       </ChipRow>
       <FilterBar />
-      {!anchor && <PositionHint position={position} />}
+      {!anchor && !isLocating && <PositionHint position={position} />}
     </View>
+  );
+
+  const row = (monument: Monument): ReactElement => (
+    <ListedRow
+      monument={monument}
+      isVisited={visited.has(monument.id)}
+      aside={origin && origin !== monument ? wayText(origin, monument) : undefined}
+      isChecked={isHeld(monument.id)}
+      onPress={toggle}
+    />
   );
 
   return (
@@ -78,22 +117,11 @@ function PlacePicker({ list }: { list: CustomList }): ReactElement {
         <SearchField label={t('add.search')} value={query} onChange={setQuery} />
         {problem && <Banner kind="error" message={problem} />}
       </View>
-      <LongList
-        key={String(isSearching)}
-        data={isSearching ? found : suggested}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={isSearching ? null : choices}
-        ListEmptyComponent={<Notice glyph={SearchX} title={t('add.none')} message={t('add.noneHint')} />}
-        renderItem={({ item }) => (
-          <ListedRow
-            monument={item}
-            isVisited={visited.has(item.id)}
-            aside={origin && origin !== item ? wayText(origin, item) : undefined}
-            isChecked={isHeld(item.id)}
-            onPress={toggle}
-          />
-        )}
-      />
+      {query.trim() ? (
+        <FoundRows query={query} row={row} />
+      ) : (
+        <Rows monuments={isLocating ? undefined : suggested} header={choices} row={row} />
+      )}
     </>
   );
 }
@@ -110,7 +138,7 @@ export function AddPlacesScreen({ route }: ScreenProps<'AddPlaces'>): ReactEleme
           footer={<Button label={t('add.done', { count: list.monuments.length })} onPress={goBack} />}
         >
           <PremiumOnly feature="customLists">
-            <PlacePicker list={list} />
+            <PlacesToAdd list={list} />
           </PremiumOnly>
         </Page>
       )}

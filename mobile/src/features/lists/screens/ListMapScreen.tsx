@@ -3,7 +3,7 @@ import { LIST_LIMITS } from '@castles/core/models/list';
 import type { Monument } from '@castles/core/models/monument';
 import type { FlashListRef } from '@shopify/flash-list';
 import MapIcon from 'lucide-react-native/icons/map';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '@/components/feedback/Notice';
@@ -26,6 +26,8 @@ function MapAndStops({ list: { name, monuments } }: { list: CustomList }): React
   const visited = useVisited();
   const stops = useRef<FlashListRef<Monument>>(null);
   const [selectedId, setSelectedId] = useState<string>();
+  // The map is drawn first.
+  const listed = useDeferredValue(monuments, []);
   const max = LIST_LIMITS.placesOnRoute;
   if (monuments.length === 0) return <Notice glyph={MapIcon} title={t('empty')} message={t('emptyHint')} />;
   if (monuments.length > max)
@@ -54,7 +56,7 @@ function MapAndStops({ list: { name, monuments } }: { list: CustomList }): React
       <View className="flex-1">
         <LongList
           ref={stops}
-          data={monuments}
+          data={listed}
           keyExtractor={({ id }) => id}
           ItemSeparatorComponent={null}
           ListHeaderComponent={
@@ -64,7 +66,7 @@ function MapAndStops({ list: { name, monuments } }: { list: CustomList }): React
           }
           renderItem={({ item, index }) => (
             <>
-              <Leg from={monuments[index - 1]} to={item} />
+              <Leg from={listed[index - 1]} to={item} />
               <RouteStop
                 monument={item}
                 number={index + 1}

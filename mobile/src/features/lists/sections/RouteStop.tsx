@@ -5,7 +5,7 @@ import Castle from 'lucide-react-native/icons/castle';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Parking from 'lucide-react-native/icons/square-parking';
 import Train from 'lucide-react-native/icons/train-front';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -31,7 +31,12 @@ interface RouteStopProps {
 }
 
 /** One place of a route, which the maps app can open at its car park, its stop, its station or its gate. */
-export function RouteStop({ monument, number, isVisited, isSelected }: RouteStopProps): ReactElement {
+export const RouteStop = memo(function RouteStop({
+  monument,
+  number,
+  isVisited,
+  isSelected,
+}: RouteStopProps) {
   const { id, name } = monument;
   const { t } = useTranslation('lists');
   const words = useMonumentWords();
@@ -73,4 +78,4 @@ export function RouteStop({ monument, number, isVisited, isSelected }: RouteStop
       </ChipRow>
     </Card>
   );
-}
+});
