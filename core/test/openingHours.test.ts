@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { nextOpenDay, openingAt, openingOn } from '../src/openingHours/evaluate';
+import { monumentOpening } from '../src/openingHours/monumentOpening';
 import { parseOpeningHours } from '../src/openingHours/parse';
 
 const month = (from, to = from) => [{ month: from }, { month: to }];
@@ -142,4 +143,13 @@ test.each([
   ['Nov-Mar off', '2026-01-02', undefined],
 ])('%s next opens after %s on %s', (text, day, next) => {
   expect(nextOpenDay(text, day)).toBe(next);
+});
+
+test.each([
+  ['ruin', { isFreelyAccessible: true }, 'free'],
+  ['ruin', { isFreelyAccessible: true, openingHours: 'Apr-Oct 09:00-17:00' }, 'closed'],
+  ['chateau', { isFreelyAccessible: true }, 'unknown'],
+  ['ruin', undefined, 'unknown'],
+])('in January a %s with %o is %s', (type, facts, state) => {
+  expect(monumentOpening({ type }, facts, openingOn('2027-01-09')).state).toBe(state);
 });

@@ -12,7 +12,9 @@ import { createCall } from '@/services/api/transport';
 import { migrateDatabase } from '@/services/database/migrate';
 import { sqlDatabase } from '@/services/database/sqlDatabase';
 import { sqliteDriver } from '../../mobile/test/support/sqliteDriver';
+import { deletions } from '../../server/src/db/schema/deletions';
 import { lists } from '../../server/src/db/schema/lists';
+import { deleteListsAgain } from '../../server/src/features/lists/deleteListsAgain';
 import { customList, putCustomList, withMonuments } from '../../server/test/support/community';
 import { startTestServer } from '../../server/test/support/testServer';
 
@@ -218,6 +220,18 @@ it('keeps a list deleted against a stale phone, however many were deleted since'
   await b.edit((list) => withMonuments(list, 'Q940492'), id);
   await b.sync();
   expect((await b.read(id)).deleted).toBe(true);
+});
+
+it('makes a list private again on a server restored to when it was public', async () => {
+  const { a, account, id } = await sharedList({ isPublic: true });
+  const shown = await a.read(id);
+  await a.edit((list) => setListPublic(list, false, secondsOn(0)), id);
+  await a.sync();
+  await server.db.update(lists).set({ content: shown, publishedAt: server.now() }).where(eq(lists.id, id));
+  const [{ records }] = await server.db.select().from(deletions).where(eq(deletions.userId, account.user.id));
+  await deleteListsAgain(server, account.user.id, records);
+  const [row] = await server.db.select().from(lists).where(eq(lists.id, id));
+  expect([row.content.isPublic.value, row.publishedAt]).toEqual([false, null]);
 });
 
 it('serves others neither invented monuments nor more than a list may hold', async () => {

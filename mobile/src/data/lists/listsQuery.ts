@@ -26,6 +26,3 @@ async function readOverviews(): Promise<ListOverview[]> {
 }
 
 export const listsQuery = queryOptions({ queryKey: LISTS_KEY, queryFn: readOverviews });
-
-/** @deprecated Import it from core. */
-export { monumentsOf } from '@castles/core/lists/monuments';
