@@ -65,9 +65,9 @@ it.each(ZOOMS)('at zoom %d, clusters and markers add up to the monuments in view
     for (const down of [-0.5, 0.5]) {
       const view = shifted(middle, right * MAP_SIZE.width, down * MAP_SIZE.height);
       await settleAt(view);
-      shown += sumOf(
-        nativeMarkers().filter((marker) => contains(boundsOf(view, MAP_SIZE), positionOf(marker))),
-      );
+      // A cluster that gives way to a marker may stand just outside the area.
+      const isInQuarter = ({ lat, lon }) => (lon - middle.lon) * right > 0 && (middle.lat - lat) * down > 0;
+      shown += sumOf(nativeMarkers().filter((marker) => isInQuarter(positionOf(marker))));
     }
   }
   expect(points.length).toBeGreaterThan(0);

@@ -24,8 +24,6 @@ const WEIGHT = { name: 0.5, cluster: 1, marker: 3, dot: 100, moving: 0.02 };
 /** The room that a notable place would like below it, for its name. */
 const NAME_REACH = 28;
 const FURTHEST_MOVE = 60;
-/** How far outside the view clusters are moved too, so that those at its edge stay put after a pan. */
-const TIDIED_MARGIN = 180;
 const MOVES = [10, 20, 30, 40, 50, FURTHEST_MOVE].flatMap((length) =>
   Array.from({ length: 12 }, (_, hour) => ({
     x: length * Math.cos((hour * Math.PI) / 6),
@@ -73,44 +71,46 @@ export function layOutMarkers<Point extends MapPoint>(
 ): Clustered<Point> {
   const onScreen = screenOf(viewport, size);
   const spotOf = (position: Position): Pixel => onScreen(project(position));
-  const beyondEdge = ({ x, y }: Pixel): number => Math.max(0, -x, x - size.width, -y, y - size.height);
-  const isNearView = (spot: Pixel): boolean => beyondEdge(spot) < TIDIED_MARGIN;
+  const placed = <Thing extends Position>(thing: Thing) => {
+    const { x, y } = spotOf(thing);
+    return { thing, x, y, beyondEdge: Math.max(0, -x, x - size.width, -y, y - size.height) };
+  };
+  const [singles, clusters] = [all.singles.map(placed), all.clusters.map(placed)];
+  const margin = [...singles, ...clusters].map(({ beyondEdge }) => beyondEdge).sort((a, b) => a - b)[
+    MARKER_BUDGET - 1
+  ];
+  const isKept = ({ beyondEdge }: { beyondEdge: number }): boolean => beyondEdge <= (margin ?? Infinity);
 
-  const markers = all.singles.map((point) => ({
-    point,
-    ...spotOf(point),
-    reach: reachOf(point, selectedId),
-    weight: WEIGHT.marker,
-  }));
-  const names = markers
-    .filter(({ point }) => point.notable)
-    .map(({ x, y, reach }) => ({ x, y: y + reach + NAME_REACH / 2, reach: NAME_REACH, weight: WEIGHT.name }));
-  const dot = user ? [{ ...spotOf(user), reach: REACH.dot, weight: WEIGHT.dot }] : [];
-  const bubbles = all.clusters
-    .map((cluster) => ({
-      cluster,
-      ...spotOf(cluster),
-      reach: clusterReach(cluster.members.length),
+  const markerDiscs = singles
+    .filter(isKept)
+    .map(({ thing, x, y }) => ({ thing, x, y, reach: reachOf(thing, selectedId), weight: WEIGHT.marker }));
+  const clusterDiscs = clusters
+    .filter(isKept)
+    .map(({ thing, x, y }) => ({
+      thing,
+      x,
+      y,
+      reach: clusterReach(thing.members.length),
       weight: WEIGHT.cluster,
     }))
     // A fixed order gives the same moves after a pan.
     .sort((a, b) => a.x - b.x);
+  const nameDiscs = markerDiscs
+    .filter(({ thing }) => thing.notable)
+    .map(({ x, y, reach }) => ({ x, y: y + reach + NAME_REACH / 2, reach: NAME_REACH, weight: WEIGHT.name }));
+  const discs: Disc[] = [...markerDiscs, ...nameDiscs, ...clusterDiscs];
+  if (user) discs.push({ ...spotOf(user), reach: REACH.dot, weight: WEIGHT.dot });
 
-  const discs: Disc[] = [...markers, ...names, ...dot, ...bubbles].filter(isNearView);
-  for (const bubble of bubbles.filter(isNearView)) {
-    const move = bestMove(bubble, discs);
-    if (!move) continue;
-    const { lat, lon } = shifted({ ...bubble.cluster, zoom: viewport.zoom }, move.x, move.y);
-    bubble.cluster = { ...bubble.cluster, lat, lon };
-    bubble.x += move.x;
-    bubble.y += move.y;
-  }
-
-  const margin = [...markers, ...bubbles].map(beyondEdge).sort((a, b) => a - b)[MARKER_BUDGET - 1];
-  const isKept = (spot: Pixel): boolean => beyondEdge(spot) <= (margin ?? Infinity);
   return {
-    singles: markers.filter(isKept).map(({ point }) => point),
-    clusters: bubbles.filter(isKept).map(({ cluster }) => cluster),
+    singles: markerDiscs.map(({ thing }) => thing),
+    clusters: clusterDiscs.map((disc) => {
+      const move = bestMove(disc, discs);
+      if (!move) return disc.thing;
+      disc.x += move.x;
+      disc.y += move.y;
+      const { lat, lon } = shifted({ ...disc.thing, zoom: viewport.zoom }, move.x, move.y);
+      return { ...disc.thing, lat, lon };
+    }),
   };
 }
 
