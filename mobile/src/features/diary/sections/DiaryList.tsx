@@ -6,6 +6,9 @@ import { usePullToSync } from '@/features/sync/hooks/usePullToSync';
 
 const PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
 
+/** FlashList's own value on a phone. In a browser it would draw twice that. */
+const DRAWN_BEYOND_SCREEN = 250;
+
 interface DiaryListProps<Line> extends FlashListProps<Line> {
   /** Names what is listed. When it changes, the list starts from its top. */
   subject: string;
@@ -21,6 +24,7 @@ export function DiaryList<Line>({ subject, ...list }: DiaryListProps<Line>): Rea
       ref={ref}
       contentContainerStyle={PADDING}
       ItemSeparatorComponent={null}
+      drawDistance={DRAWN_BEYOND_SCREEN}
       {...usePullToSync()}
       {...list}
     />

@@ -11,14 +11,15 @@ import { project, screenOf, wholeCountry } from '@/features/map/services/viewpor
 import { visitRanges } from '../services/statistics';
 import type { Tally } from '../types';
 
-const DRAWING = { width: 700, height: 420 };
+/** Large enough for whole numbers, which are far quicker to write out than fractions. */
+const DRAWING = { width: 2100, height: 1260 };
 const SHADES = ['#BFDBFE', '#60A5FA', colors.primary, '#1E3A8A'];
 
 function regionPaths(): { region: Region; d: string }[] {
   const onScreen = screenOf(wholeCountry(DRAWING), DRAWING);
   const lineOf = (ring: Ring): string => {
     const pixels = ring.map(([lon, lat]) => onScreen(project({ lat, lon })));
-    return `M${pixels.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
+    return `M${pixels.map(({ x, y }) => `${Math.round(x)} ${Math.round(y)}`).join('L')}Z`;
   };
   return REGIONS.map((region) => ({ region, d: REGION_OUTLINES[region].map(lineOf).join('') }));
 }
@@ -52,7 +53,7 @@ export function RegionMap({ byRegion }: { byRegion: Record<Region, Tally> }): Re
               fill={classes.find(({ to }) => byRegion[region].visits <= to)?.shade}
               fillRule="evenodd"
               stroke="#9CA3AF"
-              strokeWidth={1.5}
+              strokeWidth={4.5}
               strokeLinejoin="round"
             />
           ))}
