@@ -1,7 +1,7 @@
 import { distanceM, type Position } from '@castles/core/geo';
 import { isRailway, POI_REACH_M, type PoiKind, STATION_REACH_M } from '@castles/core/models/poi';
 import { groupPlaces, mergeGroup } from './merge';
-import { type Group, isSeasonal, type Place } from './place';
+import { type Group, isSeasonal, originOf, type Place } from './place';
 import { indexPlaces, type PlaceIndex } from './placeIndex';
 import { SAME_NAME_M } from './sameStop';
 
@@ -18,6 +18,8 @@ const RECORDS_CONSIDERED = 80;
 export interface Choice {
   place: Place;
   records: Group;
+  /** Those of the records that `place` is made from. */
+  used: Group;
 }
 
 /** How much farther a visitor would walk to avoid this one. */
@@ -35,7 +37,14 @@ function handicapM({ kind, name, layout, capacity, hasMoreSpaces, fee, maxStayMi
   );
 }
 
-const choiceOf = (records: Group): Choice => ({ place: mergeGroup(records), records });
+/** The starter's record gives way to any other, unless it alone knows that trains stop there. */
+function choiceOf(records: Group): Choice {
+  const others = records.filter((record) => originOf(record) !== 'starter');
+  const isNeeded = (record: Place): boolean =>
+    others.length === 0 || others.includes(record) || (isRailway(record) && !others.some(isRailway));
+  const used = records.filter(isNeeded) as Group;
+  return { place: mergeGroup(used), records, used };
+}
 
 function bestAround(monument: Position, kind: PoiKind, index: PlaceIndex<Place>): Choice[] {
   const { usualM, keep } = RULES[kind];

@@ -46,8 +46,8 @@ export function matchSurroundings(
   const choose = chooserFor([...credits.keys()]);
   const surveyedAround = surveyorFor(sources);
 
-  function creditsOf({ records }: Choice): Credit[] {
-    const all = records.map((record) => credits.get(record)!);
+  function creditsOf({ used }: Choice): Credit[] {
+    const all = used.map((record) => credits.get(record)!);
     return [...new Map(all.map((credit) => [`${credit.author} ${credit.licence}`, credit])).values()];
   }
 
