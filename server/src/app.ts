@@ -51,6 +51,8 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
     requestTimeout: RECEIVE_LIMIT_MS,
     // A request that arrives on an open connection during shutdown is served like any other.
     return503OnClosing: false,
+    // Closing waits for background work, and has a time limit of its own.
+    pluginTimeout: 0,
     frameworkErrors: answerError,
     ...parts.fastify,
   });

@@ -29,6 +29,8 @@ export async function listenUntilStopped(
 
   closeWithGrace({ delay: STOP_LIMIT_MS, logger: false }, async ({ err }) => {
     if (err) app.log.error({ err }, 'stopping after an uncaught error');
+    // Fastify would go on listening until its background work has ended.
+    app.server.close();
     const deadline = Date.now() + DRAIN_LIMIT_MS;
     // A kept-alive connection would otherwise hold the server open long after its last reply.
     setInterval(() => {

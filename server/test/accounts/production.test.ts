@@ -97,15 +97,17 @@ describe.skipIf(!postgresUrl)('production', () => {
   it.each(['dropping', 'silent'])(
     'loses no pooled connection to a transaction that begins while it is %s',
     async (mode) => {
-      const { db, close } = await openPostgres(proxy.url, { size: 1, holdLimitMs: 3000 });
+      const own = await startDatabaseProxy(database.url);
+      const { db, close } = await openPostgres(own.url, { size: 1, holdLimitMs: 3000 });
       const transact = () => db.transaction((tx) => tx.execute(sql`select 1`));
       await transact();
-      proxy.set(mode);
+      own.set(mode);
       const error = await transact().catch((failure) => failure);
-      proxy.set('working');
+      own.set('working');
       expect(isOutage(error)).toBe(true);
       expect((await transact()).rowCount).toBe(1);
       await close();
+      own.close();
     },
   );
 

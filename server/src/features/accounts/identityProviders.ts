@@ -77,11 +77,7 @@ function configure(issuer: string, access: ProviderAccess): openid.Configuration
     jwks_uri: access.keysUrl,
     revocation_endpoint: access.revokeUrl,
   };
-  // Apple's secret is a short-lived token, so it is made for each call.
-  const config = new openid.Configuration(server, access.clientId, {}, async (_server, _client, body) => {
-    body.set('client_id', access.clientId);
-    body.set('client_secret', await access.clientSecret());
-  });
+  const config = new openid.Configuration(server, access.clientId);
   config.timeout = TIMEOUT_SECONDS;
   if (access.fetch) config[openid.customFetch] = access.fetch;
   // Only a mock on loopback is reached without TLS.
@@ -94,6 +90,10 @@ function configure(issuer: string, access: ProviderAccess): openid.Configuration
 export function identityProvider(provider: BrowserProvider, access: ProviderAccess): IdentityProvider {
   const rules = RULES[provider];
   const config = configure(rules.issuer, access);
+  // Apple's secret is a short-lived token, so it is made for each call.
+  const secret = async (): Promise<Record<string, string>> => ({
+    client_secret: await access.clientSecret(),
+  });
 
   return {
     authorizeUrl({ callbackUrl, state, nonce }) {
@@ -105,7 +105,12 @@ export function identityProvider(provider: BrowserProvider, access: ProviderAcce
     async identify(answer) {
       const callback = new URL(answer.callbackUrl);
       callback.searchParams.set('code', answer.code);
-      const tokens = await openid.authorizationCodeGrant(config, callback, { expectedNonce: answer.nonce });
+      const tokens = await openid.authorizationCodeGrant(
+        config,
+        callback,
+        { expectedNonce: answer.nonce },
+        await secret(),
+      );
       const claims = tokens.claims()!;
       const email = emailAddressSchema.safeParse(claims.email).data ?? null;
       return {
@@ -119,7 +124,11 @@ export function identityProvider(provider: BrowserProvider, access: ProviderAcce
     },
 
     async revoke(token) {
-      if (access.revokeUrl) await openid.tokenRevocation(config, token, { token_type_hint: 'refresh_token' });
+      if (access.revokeUrl)
+        await openid.tokenRevocation(config, token, {
+          token_type_hint: 'refresh_token',
+          ...(await secret()),
+        });
     },
   };
 }
