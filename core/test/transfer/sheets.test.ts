@@ -128,6 +128,7 @@ describe('names', () => {
     ['Cimburk', 'Zlín Region', 'ruin in Koryčany'],
     ['Cimburk', 'Moravská Třebová', 'ruin in Městečko Trnávka'],
     ['Cimburk (Koryčany)', '', 'ruin in Koryčany'],
+    ['Cimburk', 'u Koryčan', 'ruin in Koryčany'],
     ['Boskovice', 'Boskovice', 'doubtful'],
     ['hrad Boskovice', '', 'ruin in Boskovice'],
     ['zámek', 'Lednice', 'chateau in Lednice'],
@@ -187,6 +188,13 @@ describe('refusals', () => {
     ['tooManyRows', 'Kost;1998\n'.repeat(TRANSFER_LIMITS.rows + 1)],
     ['tooLarge', 'x'.repeat(TRANSFER_LIMITS.sheetBytes + 1)],
   ])('%s', async (kind, content) => expect(await problemWith(content)).toMatchObject({ kind, file: 'file' }));
+
+  test('endless runs of one character do not stall the reader', async () => {
+    const lines = [' ', '-', '(', ', '].map((run) => `Kost${run.repeat(400_000)}x 1998`);
+    for (const text of [...lines, `Hrad;Datum\n${lines.join(';')}`])
+      expect(await linesIn(text)).toHaveLength(1);
+    expect(await problemWith('\n'.repeat(9_000_000))).toMatchObject({ kind: 'tooManyRows' });
+  });
 
   test('an open quote names its row', async () => {
     expect(await problemWith('Hrad;Datum\nKost;1998\n"Loket;1999\nBouzov;2000')).toMatchObject({

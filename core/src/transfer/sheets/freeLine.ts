@@ -10,14 +10,14 @@ export interface WrittenVisit extends WrittenPlace {
 
 const MOST_DATE_WORDS = 7;
 const MOST_WORDS_BEFORE_DATE = 25;
-const BREAK = /\s+[-–—]\s+|[;|\t]|[,:]\s/;
+const BREAK = /\s[-–—]\s|[;|\t]|[,:]\s/;
 const LIST_MARK = /^(?:[-–—•*·]|\d{1,4}[.)])\s*(?=\p{L})/u;
 
-const trimmed = (part: string): string => part.replace(/^[\s,;:–—-]+|[\s,;:(–—-]+$/g, '');
+const trimmed = (part: string): string => part.trim().replace(/^[\s,;:–—-]+|[\s,;:(–—-]{1,20}$/g, '');
 
 /** Cuts the first date out of a text, taking as many words as still make a date. */
 function cutAtDate(text: string): [before: string, date: string, after: string] | undefined {
-  const words = text.match(/[^\s,;|]+[\s,;|]*/g) ?? [];
+  const words = text.replace(/(\p{L})[-–/](?=\d{4})/u, '$1 ').match(/[^\s,;|]+[\s,;|]*/g) ?? [];
   const joined = (from: number, to?: number): string => words.slice(from, to).join('');
   for (let from = 0; from < Math.min(words.length, MOST_WORDS_BEFORE_DATE); from++) {
     for (let to = Math.min(words.length, from + MOST_DATE_WORDS); to > from; to--) {
@@ -31,7 +31,7 @@ function cutAtDate(text: string): [before: string, date: string, after: string] 
 
 /** "1998, 2005 a 2011" is three visits, and "June 10, 2005" is one. */
 export function datesIn(cell: string): string[] {
-  const parts = cell.split(/\s*[,;+\n]\s*|\s+(?:a|and)\s+/);
+  const parts = cell.split(/[,;+\n]|\s(?:a|and)\s/).map(trimmed);
   return parts.length > 1 && parts.every(isDateLike) ? parts : [cell];
 }
 

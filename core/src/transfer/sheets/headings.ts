@@ -31,7 +31,7 @@ const KNOWN_WORDS = new Set([...KINDS.flatMap(([, words]) => words), ...LINKING_
 
 /** Every word must be known, or "datum založení" would pass for the date of the visit. */
 function kindOf(heading: string): HeadingKind | undefined {
-  const spaced = heading.replace(/\(.*\)/, '').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
+  const spaced = heading.replace(/\(.{0,40}\)/, '').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
   const words: string[] = fold(spaced).match(/[a-z]+/g) ?? [];
   if (!words.every((word) => KNOWN_WORDS.has(word))) return undefined;
   return KINDS.find(([, known]) => words.some((word) => known.includes(word)))?.[0];

@@ -26,7 +26,7 @@ const MOST_CONSIDERED = 40;
 const MOST_CANDIDATES = 6;
 const SAME_TOWN_M = 5000;
 /** "Kost (Podkost)", "Hrádek, Nechanice", "Karlštejn u Berouna". */
-const NAME_AND_TOWN = /^(.+?)\s*(?:\(|,| [-–] | u | near )\s*(.+?)\)?$/;
+const NAME_AND_TOWN = /^(.{1,80}?)(?:\(|,| [-–] | u | near )(.{1,80}?)\)?$/;
 
 export function isTypeName(text: string): boolean {
   const words = wordsOfQuery(text);
@@ -93,7 +93,9 @@ export function createPlaceMatcher(catalogue: Catalogue, search: MonumentSearch)
     if (!bare || !town) return whole;
     const inParts = decide(typed(bare), [...towns, town]);
     // An unknown addition may be just what tells this place from the one that we know.
-    const monument = townIndex.isKnown(town) || inParts.monument?.notable ? inParts.monument : null;
+    const { monument: found } = inParts;
+    const monument =
+      found && (found.notable || townIndex.fitOf(town)(found) > TownFit.unknown) ? found : null;
     return inParts.candidates.length > 0 ? { ...inParts, monument } : whole;
   }
 

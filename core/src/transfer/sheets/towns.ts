@@ -1,5 +1,6 @@
 import { distanceM } from '../../geo';
 import type { Monument, Region } from '../../models/monument';
+import { czechRoot } from '../../search/czechRoot';
 import { fold } from '../../text';
 
 /** Folded and without "kraj" or "region": how else people name each region. */
@@ -28,8 +29,11 @@ export const TownFit = { elsewhere: -1, unknown: 0, inRegion: 1, nearby: 2, inTo
 
 const keyOf = (name: string): string =>
   fold(name)
-    .replace(/\b(?:kraj|region|okres|okr|district|obec|\d+)\b/g, '')
+    .replace(/^u |\b(?:kraj|region|okres|okr|district|obec|\d+)\b/g, '')
     .trim();
+
+/** The same for "Humpolec" and for the "Humpolce" of "u Humpolce". */
+const rootOf = (key: string): string => key.split(' ').map(czechRoot).join(' ');
 
 interface Area {
   monuments: Monument[];
@@ -57,16 +61,19 @@ export function indexTowns(monuments: readonly Monument[]): Towns {
   for (const [region, names] of Object.entries(REGION_NAMES))
     for (const key of [keyOf(region), ...names]) areaOf(key).region = region as Region;
   areas.delete('');
+  const areasByRoot = new Map([...areas].map(([key, area]) => [rootOf(key), area]));
 
   return {
     isKnown: (written) => areas.has(keyOf(written)),
     fitOf(written) {
-      const area = areas.get(keyOf(written));
+      const exact = areas.get(keyOf(written));
+      const area = exact ?? areasByRoot.get(rootOf(keyOf(written)));
       return (monument) => {
         if (!area) return TownFit.unknown;
         if (area.monuments.includes(monument)) return TownFit.inTown;
         if (area.monuments.some((other) => distanceM(other, monument) <= NEARBY_M)) return TownFit.nearby;
-        return area.region === monument.region ? TownFit.inRegion : TownFit.elsewhere;
+        if (area.region === monument.region) return TownFit.inRegion;
+        return exact ? TownFit.elsewhere : TownFit.unknown;
       };
     },
   };
