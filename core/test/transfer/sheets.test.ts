@@ -132,6 +132,8 @@ describe('names', () => {
     ['Boskovice', 'Boskovice', 'doubtful'],
     ['hrad Boskovice', '', 'ruin in Boskovice'],
     ['zámek', 'Lednice', 'chateau in Lednice'],
+    ['Dačice', '', 'chateau in Dačice'],
+    ['Praha', '', 'doubtful'],
     ['Nové Hrady', '', 'doubtful'],
     ['Petrovice', '', 'doubtful'],
     ['Bojnice', '', 'doubtful'],

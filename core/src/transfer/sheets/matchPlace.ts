@@ -55,7 +55,13 @@ const initialOf = (name: string): string | undefined => namingWordsOf(wordsOfQue
 
 /** A name that we lack, such as a foreign castle's, is often a letter or two away from one that we have. */
 const isLikelySlipFor = (query: string, monument: Monument): boolean =>
-  monument.notable && initialOf(query) === initialOf(monument.name);
+  initialOf(query) === initialOf(monument.name);
+
+/** People say "Dačice" for "Nový zámek Dačice". */
+function isCalledByItsTown(query: string, { name, municipality }: Monument): boolean {
+  const town = namingWordsOf(wordsOfQuery(query)).join(' ');
+  return fold(municipality) === town && fold(name).includes(town);
+}
 
 /** Decides which of the search's results a row means. It would rather ask than be wrong. */
 export function createPlaceMatcher(catalogue: Catalogue, search: MonumentSearch): PlaceMatcher {
@@ -69,15 +75,17 @@ export function createPlaceMatcher(catalogue: Catalogue, search: MonumentSearch)
       return { monument, match: matchAt(place), townFit: townFits.reduce((sum, fit) => sum + fit, 0) };
     });
     const named = (match: NameMatch): typeof results => results.filter((result) => result.match === match);
-    const closest =
-      [named('exact'), named('inflected'), named('mistyped')].find(({ length }) => length) ?? [];
+    const whole = [named('exact'), named('inflected'), named('mistyped')].find(({ length }) => length);
+    const closest = whole ?? results.filter(({ monument }) => isCalledByItsTown(query, monument));
     const townFit = Math.max(TownFit.unknown, ...closest.map((result) => result.townFit));
     const namesakes = closest.filter((result) => result.townFit === townFit).map(({ monument }) => monument);
 
     const leader = clearLeader(namesakes, query);
     const isSure =
       leader &&
-      (closest[0]?.match === 'exact' || townFit >= TownFit.nearby || isLikelySlipFor(query, leader));
+      (closest[0]?.match === 'exact' ||
+        townFit >= TownFit.nearby ||
+        (leader.notable && (!whole || isLikelySlipFor(query, leader))));
     const byTown = results.sort((a, b) => b.townFit - a.townFit).map(({ monument }) => monument);
     const others = namesakes.length > 1 || (isNearMiss && closest.length === 0) ? [] : byTown;
     return {
