@@ -276,3 +276,13 @@ test('in its last three days, a trial shows what was made with it and what would
   }
   await expect(page.getByRole('list', { name: 'What would lock without Premium' })).toBeInViewport();
 });
+
+test('a guest who restores from “Add to list” is shown the account’s lists', async ({ newPhone, server }) => {
+  const email = newAddress();
+  await putCustomList(await signedInClient(server.url, { email, state: 'premium' }), 'Autumn');
+  const page = await newPhone({ path: KARLSTEJN });
+  await button(page, /^Add to list/).click();
+  await button(page, 'Restore purchases').click();
+  await continueWithGoogle(page, email);
+  await expect(page.getByRole('dialog').getByText('Autumn')).toBeVisible({ timeout: 60_000 });
+});
