@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { ownedVisits } from '@/data/visits/ownedVisits';
 import { addVisits, deleteVisits, editVisit, survivingVisitId } from '@/data/visits/visitStore';
 import { KARLSTEJN } from '../../core/test/places';
 import { pastVisits } from '../../server/test/support/furnishedAccount';
@@ -211,6 +212,15 @@ it('an import can be made twice, undone and made again', async () => {
   }
   expect(counts).toEqual([1200, 1200, 0, 1200]);
   expect(await b.displaced()).toEqual([]);
+});
+
+it('of a deleted account a phone keeps no visit that the server had, even one edited since by a slow clock', async () => {
+  const { a, id } = await sharing();
+  await a.edit(id, 'Unsent');
+  const unsent = await a.record(KARLSTEJN, MANUAL);
+  await a.write((tx, owner) => ownedVisits.keepForGuest(tx, owner, '2000-01-01T00:00:00.000Z'));
+  a.signOut();
+  expect(await a.diary()).toMatchObject([{ id: unsent }]);
 });
 
 it('a guest who opened an exported diary signs in to its account, and keeps a note that differs', async () => {

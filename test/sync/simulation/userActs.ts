@@ -32,7 +32,8 @@ export function userActs(world) {
   /** `act` gets a visit that the device shows, and gives what the model must know of its change. */
   const onShownVisit = (act) => async (device) => {
     const shown = pick((await device.diary()).sort(oldestFirst));
-    const more = shown && (await act(device, shown, () => visits.ownerOf(shown.id)));
+    const more =
+      shown && (await act(device, shown, () => !visits.isInDoubt(shown.id) && visits.ownerOf(shown.id)));
     if (!more) return NOTHING_TO_DO;
     visits.changed(shown, await latestChange(device, shown.id, more));
   };
@@ -66,7 +67,7 @@ export function userActs(world) {
       const id = await device.record(monument, isManual ? { method: 'manual', visitedAt } : {});
       const visit = (await device.diary()).find((row) => row.id === id);
       visits.recorded(world.ownerOn(device), visit, await latestChange(device, id));
-      if (device.owner() === world.deletedAccountId) device.recordedSinceDeletion.push(id);
+      (world.deletedAccountId ? device.recordedSinceDeletion : device.recordedEarlier).push(id);
     },
     editNote: onShownVisit(async (device, shown, ownerNow) => {
       const note = `note ${notes.count() + 1}`;

@@ -59,9 +59,10 @@ export function visitModel() {
       visit.changes.push(Object.assign(change, { turn: turn++ }));
     },
     /** Without `ids`, all of the owner's visits. */
-    moved(from, to, ids?) {
+    moved(from, to, ids?, more?) {
       for (const visit of visits.values())
-        if (visit.owner === from && (ids?.includes(visit.id) ?? true)) visit.owner = to;
+        if (visit.owner === from && (ids?.includes(visit.id) ?? true))
+          Object.assign(visit, { owner: to }, more);
     },
     /** A later change to something else wins with the note that it found, even one that was removed elsewhere. */
     wasCarriedOver: (note) =>
@@ -72,6 +73,8 @@ export function visitModel() {
             (change.deletedNote === note && changes.some(({ isPhoto }) => isPhoto)),
         ),
       ),
+    /** It outlived its account on one device, without what the others had done to it. */
+    isInDoubt: (id) => visits.get(id).isInDoubt,
     ownerOf: (id) => visits.get(id).owner,
 
     /** What is wrong with an account's diary once everything has synced. */
@@ -84,7 +87,7 @@ export function visitModel() {
         change.wentWithTwin = final.some(([winner]) => winner === change.wentWithTwin);
       }
       return own.flatMap((visit) => {
-        const fault = faultOf(visit, diary);
+        const fault = !visit.isInDoubt && faultOf(visit, diary);
         return fault ? `${fault}: ${JSON.stringify([visit, ...twinsOf(visit)])}` : [];
       });
     },

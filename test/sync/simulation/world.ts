@@ -19,7 +19,13 @@ export async function openWorld({ server, clock, accounts, phones }, seed) {
   for (const [place, phone] of phones.entries()) {
     await phone.reinstall();
     clock.skewsMs[place] = pick(SKEWS_MS);
-    devices.push({ ...phone, name: 'abcd'[place], skewMs: clock.skewsMs[place], recordedSinceDeletion: [] });
+    devices.push({
+      ...phone,
+      name: 'abcd'[place],
+      skewMs: clock.skewsMs[place],
+      recordedEarlier: [],
+      recordedSinceDeletion: [],
+    });
   }
   const newPhone = devices.pop();
 
@@ -60,11 +66,12 @@ export async function openWorld({ server, clock, accounts, phones }, seed) {
         .runPass((run) => forgetDeletedAccounts(run, [world.deletedAccountId]))
         .finally(vi.useRealTimers);
       if (device.owner() === world.deletedAccountId) device.signOut();
-      // By a wrong clock, an unsent visit can seem to be later than the deletion. It is then kept.
-      const isInDoubt = ({ id, createdAt }) =>
-        unsent.some((row) => row.id === id) && (device.skewMs < 0 || createdAt >= world.deletedAt);
-      const kept = (await device.diary(GUEST)).filter(isInDoubt).map(({ id }) => id);
-      world.visits.moved(world.deletedAccountId, device.name, [...device.recordedSinceDeletion, ...kept]);
+      // By a wrong clock, a visit that was recorded here and never acknowledged can seem later than the deletion.
+      const isInDoubt = (id) =>
+        device.skewMs !== 0 && device.recordedEarlier.includes(id) && unsent.some((row) => row.id === id);
+      const kept = (await device.diary(GUEST)).map(({ id }) => id).filter(isInDoubt);
+      world.visits.moved(world.deletedAccountId, device.name, kept, { isInDoubt: true });
+      world.visits.moved(world.deletedAccountId, device.name, device.recordedSinceDeletion);
     },
 
     async signIn(device, account) {

@@ -24,12 +24,14 @@ export interface BackupStatus {
 
 export async function readBackupStatus(): Promise<BackupStatus> {
   const owner = currentOwner();
+  const [{ syncedAt }, unsent] = await Promise.all([readLastSync(phoneDatabase, owner), countUnsent(owner)]);
+  if (unsent === 0)
+    return { syncedAt, waiting: 0, failed: { visits: 0, photos: 0, others: 0 }, failedVisits: [] };
+
   const hasFailed = `AND id IN (
     SELECT id FROM visits WHERE owner = ? AND ${hasSyncState('failed')}
     UNION SELECT visit_id FROM visit_photos WHERE owner = ? AND upload_state = 'failed' AND deleted = 0) LIMIT ?`;
-  const [{ syncedAt }, unsent, allFailed, visits, photos, failedVisits] = await Promise.all([
-    readLastSync(phoneDatabase, owner),
-    countUnsent(owner),
+  const [allFailed, visits, photos, failedVisits] = await Promise.all([
     countFailed(owner),
     ownedVisits.countFailed(phoneDatabase, owner),
     ownedVisitPhotos.countFailed(phoneDatabase, owner),

@@ -15,8 +15,8 @@ export function keepQueriesFresh(): void {
   // The backup's status counts records of every kind.
   const countAgain = (): void => void readAgain(BACKUP_KEY);
   onAppEvent('syncWanted', countAgain);
-  useSyncProgress.subscribe((now, before) => {
-    if (Object.keys(before).some((name) => before[name]?.isSyncing && !now[name]?.isSyncing)) countAgain();
+  useSyncProgress.subscribe((kinds) => {
+    if (!Object.values(kinds).some(({ isSyncing }) => isSyncing)) countAgain();
   });
   // The cache holds one account's data at a time, so keys need not name the owner.
   useSession.subscribe((now, before) => {

@@ -66,7 +66,7 @@ async function settleSent(tx: Sql, owner: Owner, sent: Visit[], { rejected }: Sy
 const sendAllAgain = (tx: Sql, owner: Owner): Promise<number> =>
   tx.run(
     `UPDATE visits SET sync_state = 'pending', deleted = deleted AND lat IS NULL AND merged_into IS NULL,
-       merged_into = NULL
+       merged_into = NULL, was_synced = 1
      WHERE owner = ? AND sync_state = 'synced'`,
     owner,
   );

@@ -40,7 +40,7 @@ export const ownedVisits = {
   async keepForGuest(tx, owner, madeSince) {
     await tx.run(
       `UPDATE OR IGNORE visits SET owner = ?, sync_state = 'pending', sync_error = NULL
-       WHERE owner = ? AND sync_state <> 'synced' AND deleted = 0 AND created_at >= ?`,
+       WHERE owner = ? AND sync_state <> 'synced' AND NOT was_synced AND deleted = 0 AND created_at >= ?`,
       GUEST,
       owner,
       madeSince,

@@ -59,7 +59,8 @@ export function putVisits(
     `INSERT INTO visits (owner, sync_state, ${COLUMNS})
      SELECT ?, ?, ${VALUES_FROM_JSON}
      FROM (SELECT jsonb(value) AS visit FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true
-     ON CONFLICT (owner, id) DO UPDATE SET ${REPLACEMENTS}, sync_state = excluded.sync_state, sync_error = NULL
+     ON CONFLICT (owner, id) DO UPDATE SET ${REPLACEMENTS}, sync_state = excluded.sync_state, sync_error = NULL,
+       was_synced = was_synced OR sync_state = 'synced'
      WHERE ${replaceIf}`,
     owner,
     state,

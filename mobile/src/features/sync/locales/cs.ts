@@ -51,7 +51,7 @@ export const cs = {
     note: 'Návštěva byla upravena ve dvou telefonech. V pozdější úpravě chybí tato poznámka:',
     useNote: 'Použít poznámku',
     onVisit: 'Upraveno ve dvou telefonech. Vyberte, která poznámka zůstane.',
-    deleted: 'Návštěva byla smazána v telefonu, do kterého ještě nedorazilo toto:',
+    deleted: 'Návštěva byla smazána v jiném telefonu dřív, než do něj dorazil tento obsah:',
     photo: 'Fotka {{number}} ze smazané návštěvy',
     restore: 'Obnovit návštěvu',
     drop: 'Zahodit',

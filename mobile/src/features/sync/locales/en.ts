@@ -47,7 +47,7 @@ export const en = {
     note: 'This visit was changed on two phones. The later change left out this note:',
     useNote: 'Use this note',
     onVisit: 'Changed on two phones. Choose which note to keep.',
-    deleted: 'This visit was deleted on a phone that had not seen this yet:',
+    deleted: 'Another phone deleted this visit without seeing what had been added to it:',
     photo: 'Photo {{number}} of the deleted visit',
     restore: 'Restore visit',
     drop: 'Discard',

@@ -11,6 +11,8 @@ export const visitHistoryTables = `
   ALTER TABLE visits ADD COLUMN date_precision TEXT;
   ALTER TABLE visits ADD COLUMN history TEXT;
   ALTER TABLE visits ADD COLUMN merged_into TEXT;
+  -- Of an unsent visit: the server has had an earlier version of it.
+  ALTER TABLE visits ADD COLUMN was_synced INTEGER NOT NULL DEFAULT 0;
   CREATE INDEX visits_merged ON visits (owner, id, merged_into) WHERE merged_into IS NOT NULL;
   CREATE INDEX visits_displaced ON visits (owner) WHERE history ->> '$.displacedNotes[0]' IS NOT NULL;
   CREATE VIEW merged_visits AS
