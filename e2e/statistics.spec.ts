@@ -56,4 +56,6 @@ test('a free user sees no statistics', async ({ newPhone }) => {
   const page = await newPhone({ path: '/diary/statistics' });
   await expect(shownText(page, /Premium/).first()).toBeVisible();
   await expect(page.getByRole('group', { name: '0 visits' })).toHaveCount(0);
+  // Nor does the Diary below it keep a shimmer running.
+  await expect(page.getByRole('progressbar', { includeHidden: true })).toHaveCount(0);
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,8 @@ export function DiaryContent({ view, header, year, query }: DiaryContentProps): 
   const album = useAlbum(view === 'album');
   const shown = view === 'album' ? album : { query: pages, lines: visitLines };
 
+  // A covered Diary reads nothing, so its shimmer would run for ever.
+  const isAsleep = !useIsFocused() && shown.query.data === undefined;
   const nothing = query?.trim() ? (
     <Notice glyph={SearchX} title={t('search.none')} message={t('search.hint')} />
   ) : (
@@ -66,9 +69,7 @@ export function DiaryContent({ view, header, year, query }: DiaryContentProps): 
       }
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <View className="pt-3">
-          <Loaded query={shown.query}>{() => nothing}</Loaded>
-        </View>
+        <View className="pt-3">{!isAsleep && <Loaded query={shown.query}>{() => nothing}</Loaded>}</View>
       }
       ListFooterComponent={
         shown.lines.length > 0 ? (
