@@ -1,5 +1,5 @@
 import type { Monument } from '@castles/core/models/monument';
-import { isBadDate } from '@castles/core/transfer/finding';
+import { type Finding, isBadDate } from '@castles/core/transfer/finding';
 import type { ReviewRow } from '@castles/core/transfer/review';
 import { Image } from 'expo-image';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -7,7 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -23,28 +23,22 @@ import { PlaceChoice } from './PlaceChoice';
 const SHOWN_CANDIDATES = 4;
 const THUMBNAIL = { width: 44, height: 44, borderRadius: 8 };
 
-interface FindingCardProps {
-  row: ReviewRow;
+interface FindingCardProps extends ReviewRow {
   /** Whether to name the file, as there are several. */
   namesFile: boolean;
-  onTick: (isWanted: boolean) => void;
-  onChoose: (monument: Monument) => void;
-  onSearch: () => void;
-  onSetDate: () => void;
+  onTick: (finding: Finding, isWanted: boolean) => void;
+  onChoose: (finding: Finding, monument: Monument) => void;
+  onSearch: (finding: Finding) => void;
+  onSetDate: (finding: Finding) => void;
 }
 
-export function FindingCard({
-  row,
-  namesFile,
-  onTick,
-  onChoose,
-  onSearch,
-  onSetDate,
-}: FindingCardProps): ReactElement {
+/** Memoised, so that a tick draws one card again and not all that are in view. */
+export const FindingCard = memo(function FindingCard(props: FindingCardProps): ReactElement {
   const { t } = useTranslation('transfer');
   const formats = useFormats();
   const words = useMonumentWords();
-  const { finding, standing, visit, isTicked } = row;
+  const { finding, standing, visit, isTicked, namesFile, onTick, onChoose } = props;
+  const onSearch = (): void => props.onSearch(finding);
   const { monument, candidates, date, written, photos = [] } = finding;
 
   const when = isBadDate(date) ? undefined : formats.visitDate(date);
@@ -87,7 +81,7 @@ export function FindingCard({
             role="checkbox"
             aria-checked={isTicked}
             aria-label={`${words.introduction(monument)}, ${when}`}
-            onPress={() => onTick(!isTicked)}
+            onPress={() => onTick(finding, !isTicked)}
             className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
           >
             <Icon glyph={isTicked ? SquareCheck : Square} size={24} color={isTicked ? 'primary' : 'muted'} />
@@ -122,7 +116,11 @@ export function FindingCard({
         candidates
           .slice(0, SHOWN_CANDIDATES)
           .map((candidate) => (
-            <PlaceChoice key={candidate.id} monument={candidate} onPress={() => onChoose(candidate)} />
+            <PlaceChoice
+              key={candidate.id}
+              monument={candidate}
+              onPress={() => onChoose(finding, candidate)}
+            />
           ))}
       {remarks.length > 0 && (
         <Words kind="meta" tone="warning">
@@ -144,11 +142,11 @@ export function FindingCard({
               glyph={Calendar}
               label={t('date.set')}
               spokenLabel={`${t('date.set')}: ${monument?.name ?? written}`}
-              onPress={onSetDate}
+              onPress={() => props.onSetDate(finding)}
             />
           )}
         </ChipRow>
       )}
     </Card>
   );
-}
+});

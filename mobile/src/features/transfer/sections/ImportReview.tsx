@@ -1,12 +1,5 @@
-import type { Monument } from '@castles/core/models/monument';
 import type { HeldDiary } from '@castles/core/transfer/archive/planRestore';
-import {
-  findDate,
-  type Finding,
-  type FoundDate,
-  hasDateProblem,
-  isBadDate,
-} from '@castles/core/transfer/finding';
+import type { Finding, FoundDate } from '@castles/core/transfer/finding';
 import type { DayOrder } from '@castles/core/transfer/writtenDate';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
@@ -23,12 +16,10 @@ import { FindingCard } from '../components/FindingCard';
 import { ReviewSummary } from '../components/ReviewSummary';
 import { WorkPage } from '../components/WorkPage';
 import { type ReviewItem, useReview } from '../hooks/useReview';
-import { decide, type FoundVisits, startOver } from '../services/pendingImport';
+import { chooseDayOrder, choosePlace, setDate, setMissingDates, tick } from '../services/decisions';
+import { type FoundVisits, startOver } from '../services/pendingImport';
 import { DateSheet } from './DateSheet';
 import { PlaceSheet } from './PlaceSheet';
-
-/** What a sheet over the list asks for: a row's place, a row's date, or the date of all of a file's undated rows. */
-type Asking = { placeOf: Finding } | { dateOf: Finding } | { dateOfFile: string };
 
 export function ImportReview({ found, diary }: { found: FoundVisits; diary: HeldDiary }): ReactElement {
   const { t } = useTranslation('transfer');
@@ -37,36 +28,21 @@ export function ImportReview({ found, diary }: { found: FoundVisits; diary: Held
     found,
     diary,
   );
-  const [asking, setAsking] = useState<Asking>();
-  const close = (): void => setAsking(undefined);
+  const [placeAskedFor, askForPlace] = useState<Finding>();
+  /** One row, or the name of a file for all its undated rows. */
+  const [dateAskedFor, askForDate] = useState<Finding | string>();
   const namesFile = found.findings.some(({ file }) => file !== found.findings[0]?.file);
 
-  /** The choice also holds for the other open rows that are written the same way. */
-  function choose(chosenFor: Finding, monument: Monument): void {
-    const isAlike = (other: Finding): boolean => !other.monument && other.written === chosenFor.written;
-    decide(found, (other) => (other === chosenFor || isAlike(other)) && { monument });
-    close();
-  }
-
-  function setDate(date: FoundDate): void {
-    if (asking && 'dateOf' in asking) decide(found, (other) => other === asking.dateOf && { date });
-    if (asking && 'dateOfFile' in asking) {
-      decide(
-        found,
-        (other) => other.file === asking.dateOfFile && hasDateProblem(other, 'missing') && { date },
-      );
+  function giveDate(date: FoundDate): void {
+    if (typeof dateAskedFor === 'string') {
+      setMissingDates(dateAskedFor, date);
       regroup();
-    }
-    close();
+    } else if (dateAskedFor) setDate(dateAskedFor, date);
+    askForDate(undefined);
   }
 
   function chooseOrder(order: DayOrder): void {
-    decide(
-      found,
-      ({ date }) =>
-        isBadDate(date) &&
-        date.problem === 'ambiguous' && { date: findDate(date.written, trustedNow(), order) },
-    );
+    chooseDayOrder(order);
     regroup();
   }
 
@@ -78,15 +54,14 @@ export function ImportReview({ found, diary }: { found: FoundVisits; diary: Held
   function renderItem({ item }: { item: ReviewItem }): ReactElement {
     if ('group' in item)
       return <Heading className="pt-2">{t(`review.group.${item.group}`, { rows: item.count })}</Heading>;
-    const { finding } = item;
     return (
       <FindingCard
-        row={item}
+        {...item}
         namesFile={namesFile}
-        onTick={(isWanted) => decide(found, (other) => other === finding && { isWanted })}
-        onChoose={(monument) => choose(finding, monument)}
-        onSearch={() => setAsking({ placeOf: finding })}
-        onSetDate={() => setAsking({ dateOf: finding })}
+        onTick={tick}
+        onChoose={choosePlace}
+        onSearch={askForPlace}
+        onSetDate={askForDate}
       />
     );
   }
@@ -136,25 +111,13 @@ export function ImportReview({ found, diary }: { found: FoundVisits; diary: Held
           ListHeaderComponent={
             <View className="gap-3 pb-2">
               <ReviewSummary source={source} found={found} isAllInDiary={tickedCount + leftOutCount === 0} />
-              <DateQuestions
-                findings={found.findings}
-                onChooseOrder={chooseOrder}
-                onDateFile={(file) => setAsking({ dateOfFile: file })}
-              />
+              <DateQuestions findings={found.findings} onChooseOrder={chooseOrder} onDateFile={askForDate} />
             </View>
           }
         />
       </View>
-      {asking &&
-        ('placeOf' in asking ? (
-          <PlaceSheet
-            finding={asking.placeOf}
-            onChoose={(monument) => choose(asking.placeOf, monument)}
-            onClose={close}
-          />
-        ) : (
-          <DateSheet onSet={setDate} onClose={close} />
-        ))}
+      {placeAskedFor && <PlaceSheet finding={placeAskedFor} onClose={() => askForPlace(undefined)} />}
+      {dateAskedFor !== undefined && <DateSheet onSet={giveDate} onClose={() => askForDate(undefined)} />}
     </WorkPage>
   );
 }

@@ -46,15 +46,3 @@ export function goToStep(current: ImportStep): void {
 export const setPasted = (pasted: string): void => usePendingImport.setState({ pasted });
 
 export const startOver = (): void => goToStep({ step: 'start' });
-
-/** `decisionFor` gives what changes about a finding, or false to leave it. */
-export function decide(
-  found: FoundVisits,
-  decisionFor: (finding: Decided) => Partial<Decided> | false,
-): void {
-  const findings = found.findings.map((finding) => {
-    const decision = decisionFor(finding);
-    return decision ? { ...finding, ...decision } : finding;
-  });
-  goToStep({ ...found, findings, hasDecisions: true });
-}
