@@ -1,6 +1,7 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import type { LongWork } from '../hooks/useLongWork';
 import { WorkProblem } from './WorkProblem';
@@ -27,11 +28,7 @@ export function WorkPage({ work, workLabel, footer, onStartOver, ...page }: Work
   return (
     <Page
       {...page}
-      actions={
-        onStartOver && (
-          <Button kind="plain" label={t('startOver')} onPress={onStartOver} className="max-w-[45%]" />
-        )
-      }
+      actions={onStartOver && <IconButton glyph={X} label={t('startOver')} onPress={onStartOver} />}
       footer={
         work.error ? (
           <>

@@ -40,7 +40,7 @@ export const cs = {
     },
   },
   review: {
-    title: 'Kontrola návštěv',
+    title: 'Kontrola',
     found_one: 'Nalezena {{count, number}} návštěva',
     found_few: 'Nalezeny {{count, number}} návštěvy',
     found_other: 'Nalezeno {{count, number}} návštěv',
@@ -68,7 +68,7 @@ export const cs = {
     addPhotos: 'Přidat fotky',
     discard: 'Zahodit tento import i vaše volby?',
     adding: 'Přidáváme návštěvy…',
-    leftOut: 'Nezaškrtnuté se vynechají: {{rows, number}}.',
+    leftOut: 'Vynechá se: {{rows, number}}.',
     premium: 'Přidání vyžaduje Premium.',
     chooseOther: 'Importovat něco jiného',
   },
