@@ -52,7 +52,9 @@ function limitJson(api: FastifyInstance): void {
     } catch (refusal) {
       return done(refusal as Refusal);
     }
-    void parse(request, body, done);
+    // Other requests get a turn between the parsing of a large body and its route.
+    const doneNextTurn: typeof done = (...outcome) => void setImmediate(done, ...outcome);
+    void parse(request, body, body.length > BODY_LIMITS.bytes ? doneNextTurn : done);
   });
 }
 
