@@ -55,7 +55,7 @@ test('a list that is covered mounts no more rows, and is where it was left on re
   const mountedRows = page.getByLabel(/, (castle|chateau|ruin), /);
   await mountedRows.first().hover();
   await page.mouse.wheel(0, 5000);
-  const lastInView = async () => (await rowLabels(page)).at(-1);
+  const lastInView = async () => (await rowNames(page)).at(-1);
   await expect.poll(lastInView).toMatch(/^B/);
   const left = await lastInView();
 
@@ -63,7 +63,7 @@ test('a list that is covered mounts no more rows, and is where it was left on re
   await page.getByRole('searchbox').waitFor();
   expect(await mountedRows.count()).toBeLessThan(80);
   await button(page, 'Back').click();
-  await expect.poll(() => rowLabels(page)).toContain(left);
+  await expect.poll(() => rowNames(page)).toContain(left);
 });
 
 test('search offers near misses, and says when it has none', async ({ newPhone }) => {
