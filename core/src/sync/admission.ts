@@ -62,6 +62,9 @@ function manualProblem(visit: Visit, isNew: boolean, facts: AdmissionFacts): Rej
   return problem && (problem === 'future' ? 'future_date' : 'too_early');
 }
 
+/** The schema has counted a note's characters already, which is slow for a long one. */
+const ANY_LENGTH = { ...NOTE_RULE, maxCharacters: Infinity };
+
 /** Why a version may not replace `held`, if it may not. A deletion is always admitted. */
 export function refusalOf(
   visit: StoredVisit,
@@ -69,7 +72,7 @@ export function refusalOf(
   facts: AdmissionFacts,
 ): RejectionCode | null {
   if (isTombstone(visit)) return null;
-  if (visit.note && visit.note !== held?.note && textProblem(visit.note, NOTE_RULE)) return 'invalid';
+  if (visit.note && visit.note !== held?.note && textProblem(visit.note, ANY_LENGTH)) return 'invalid';
   if (held && !isTombstone(held)) {
     const isEdited = VISIT_FIELD_LIST.some(
       (field) => isEditable(field, held) && (visit[field.name] ?? null) !== (held[field.name] ?? null),

@@ -4,8 +4,7 @@ import { type SQL, sql } from 'drizzle-orm';
 export type PlainValue = string | number | boolean | null | undefined;
 
 /** The drivers write an array element by element, which takes several times as long. */
-export const arrayLiteral = (values: readonly PlainValue[]): string =>
-  `{${JSON.stringify(values).slice(1, -1)}}`;
+const arrayLiteral = (values: readonly PlainValue[]): string => `{${JSON.stringify(values).slice(1, -1)}}`;
 
 /** A row for each value, from one parameter. */
 export const eachOf = (values: readonly PlainValue[], type: string): SQL =>

@@ -12,7 +12,7 @@ const isTooMuch = (error: unknown): boolean =>
   error instanceof CallFailure && (error.kind === 'timeout' || error.code === 'too_large');
 
 /** Whether a pass that failed so is tried again unasked. A programming error or a refusal would only repeat. */
-export const isRetried = (error: unknown): error is CallFailure =>
+const isRetried = (error: unknown): error is CallFailure =>
   (error instanceof CallFailure && error.isTemporary) || isTooMuch(error);
 
 /**

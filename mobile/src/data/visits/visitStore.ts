@@ -24,8 +24,7 @@ export interface LocalVisit extends Visit {
 const hasPhoto = (condition: string): string =>
   `EXISTS (SELECT 1 FROM visit_photos p WHERE p.owner = visits.owner AND p.visit_id = visits.id AND (${condition}))`;
 
-/** A visit's `overallState`, for any query on `visits`. */
-export const OVERALL_STATE = `CASE
+const OVERALL_STATE = `CASE
   WHEN sync_state = 'failed' OR ${hasPhoto(`upload_state = 'failed' AND p.deleted = 0`)} THEN 'failed'
   WHEN ${hasPhoto(`upload_state = 'pending' OR p.deleted = 1`)} THEN 'pending'
   ELSE sync_state END`;

@@ -1,9 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   MAX_VISITS_PER_CALL,
   type SentVisit,
   type SyncReply,
   type SyncRequest,
 } from '@castles/core/api/sync';
+import { NOTE_MAX_CHARACTERS } from '@castles/core/models/visit';
 import { readSentVisit } from '@castles/core/sync/admission';
 import { pulledVisit, type StoredVisit, withoutHistory } from '@castles/core/sync/storedVisit';
 import type { ServerContext } from '../../context';
@@ -26,14 +28,20 @@ async function knownCursor(
   return isCurrent || (await isPastHead(db, userId, cursor.head)) ? cursor : null;
 }
 
-function readBatch(sent: readonly unknown[]): { batch: SentVisit[]; malformed: SyncReply['rejected'] } {
-  const batch: SentVisit[] = [];
-  const malformed: SyncReply['rejected'] = [];
+interface Batch {
+  batch: SentVisit[];
+  malformed: SyncReply['rejected'];
+}
+
+async function readBatch(sent: readonly unknown[]): Promise<Batch> {
+  const { batch, malformed }: Batch = { batch: [], malformed: [] };
   for (const item of sent) {
     const visit = readSentVisit(item);
-    const id = (item as { id?: unknown } | null)?.id;
+    const { id, note, history } = Object(item) as Partial<SentVisit>;
     if (visit) batch.push(visit);
     else malformed.push({ id: typeof id === 'string' ? id : null, code: 'invalid' });
+    // Counting the characters of many such notes in one go would hold up every other request.
+    if ((note?.length ?? 0) > NOTE_MAX_CHARACTERS || history?.displacedNotes?.length) await setImmediate();
   }
   return { batch, malformed };
 }
@@ -81,7 +89,7 @@ export async function exchangeVisits(
     };
   }
 
-  const { batch, malformed } = readBatch(visits);
+  const { batch, malformed } = await readBatch(visits);
   const pushed = batch.length > 0 ? await pushVisits(context, user.id, batch, seenSeq) : undefined;
   const { head = current, upheld = [], rejected = [] } = pushed ?? {};
   const own = replica ? pushed?.own : undefined;

@@ -7,7 +7,6 @@ import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Section } from '@/components/ui/Section';
-import { Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
 import { useFormats } from '@/hooks/useFormats';
 import { goTo } from '@/services/navigation/goTo';
