@@ -46,15 +46,11 @@ const LowerSections = memo(function LowerSections({ monument, isServerOutOfReach
 function MonumentPage({ monument, query }: { monument: Monument; query: DetailQuery }): ReactElement {
   const { t } = useTranslation('monument');
   const detail = query.data;
-  // The first screenful is drawn first.
-  const isWhole = useDeferredValue(true, false);
-  const hasEverySection = useDeferredValue(detail !== undefined, false);
-  const { scrollRef, contentRef, part } = useLockedParts(
-    monument.id,
-    Boolean(hasEverySection && detail?.isComplete),
-  );
+  const { scrollRef, contentRef, part } = useLockedParts(monument.id, detail?.isComplete ?? false);
   const nameY = useRef(0);
   const [isNameInView, setNameInView] = useState(true);
+  // The first screenful is drawn first.
+  const isWhole = useDeferredValue(true, false);
   return (
     <Page
       isBare
@@ -85,14 +81,12 @@ function MonumentPage({ monument, query }: { monument: Monument; query: DetailQu
             <DetailActions monument={monument} />
             <DetailStatus query={query} />
             {detail && (
-              <AboutSection
-                detail={detail}
-                part={part('about')}
-                isOfOtherLanguage={query.isOfOtherLanguage}
-              />
-            )}
-            {detail && hasEverySection && (
               <>
+                <AboutSection
+                  detail={detail}
+                  part={part('about')}
+                  isOfOtherLanguage={query.isOfOtherLanguage}
+                />
                 <GettingThereSection detail={detail} part={part('gettingThere')} />
                 <PracticalSection detail={detail} part={part('practical')} />
                 <PhotosSection detail={detail} />
