@@ -4,7 +4,7 @@ import { openTestDatabase } from './testDatabase';
 
 /** The real server on loopback, with the starter catalogue. Options are those of `buildLocalServer`. */
 export async function startTestServer(options = {}) {
-  const database = await openTestDatabase();
+  const database = await openTestDatabase(process.env.SEEDED_TEMPLATE);
   let aheadMs = 0;
   const now = () => new Date(Date.now() + aheadMs);
   const app = await buildLocalServer({ db: database.db, now, ...options });
