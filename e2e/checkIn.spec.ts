@@ -44,6 +44,7 @@ test('acceptance check 3: at 800 m it is too far, and nothing is saved', async (
 
 test('acceptance check 11: a second visit on the same day is refused', async ({ newPhone }) => {
   const page = await newPhone();
+  await page.route('**/time', (route) => route.abort());
   await page.clock.setSystemTime('2026-06-10T10:00:00Z');
   await recordVisit(page, KARLSTEJN);
   await openInApp(page, DETAIL);

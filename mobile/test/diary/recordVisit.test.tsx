@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
+import { storeClockCheck } from '@/data/sync/trustedTime';
 import { RecordVisitScreen } from '@/features/checkIn/screens/RecordVisitScreen';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import { useForeground } from '@/services/lifecycle/foreground';
@@ -182,6 +183,20 @@ it('saves one visit for a double tap, with one haptic', async () => {
   expect(await savedVisits()).toEqual([{ monument_id: KARLSTEJN.id, method: 'gps', accuracy_m: 20 }]);
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   expect(watchers.size).toBe(0);
+});
+
+it('keeps showing a saved visit when the clock is then found to be wrong', async () => {
+  const setOffset = (offsetMs) =>
+    storeClockCheck(phoneDatabase, { offsetMs, checkedAt: new Date().toISOString() });
+  await open();
+  await report(120);
+  fireEvent.press(recordButton());
+  await pass(0);
+  await setOffset(3 * 86_400_000);
+  await pass(60_000);
+  const news = screen.queryByText('Visit recorded');
+  await setOffset(0);
+  expect(news).toBeTruthy();
 });
 
 it('on a full disk says so and shows no success, and saves once there is room', async () => {

@@ -24,7 +24,7 @@ interface CheckIn extends Outcome {
 
 /** The one tap, wherever it is offered. Its outcome lasts until the screen is left or the day ends. */
 export function useCheckIn(): CheckIn {
-  const [outcome, setOutcome] = useState<Outcome>({});
+  const [outcome, setOutcome] = useState<Outcome & { phoneDay?: string }>({});
   // A ref, because the second of two quick taps comes before the next render.
   const isTaken = useRef(false);
 
@@ -34,8 +34,12 @@ export function useCheckIn(): CheckIn {
   }, []);
   useFocusEffect(useCallback(() => dismiss, [dismiss]));
 
+  // The diary's day also changes when a wrong clock is found out, so the phone's own must have changed too.
   const today = useToday();
-  const isOldNews = outcome.recorded !== undefined && pragueDay(outcome.recorded.visitedAt) !== today;
+  const isOldNews =
+    outcome.recorded !== undefined &&
+    pragueDay(outcome.recorded.visitedAt) !== today &&
+    outcome.phoneDay !== pragueDay(Date.now());
   useEffect(() => {
     if (isOldNews) dismiss();
   }, [isOldNews, dismiss]);
@@ -46,7 +50,7 @@ export function useCheckIn(): CheckIn {
     try {
       const recorded = await recordVisit(monument, fix);
       if (recorded) {
-        setOutcome({ recorded });
+        setOutcome({ recorded, phoneDay: pragueDay(Date.now()) });
         // A phone without a motor has saved the visit all the same.
         notificationAsync(NotificationFeedbackType.Success).catch((error: unknown) =>
           logError('haptic', error),
