@@ -26,8 +26,8 @@ const TREES = 'M84 110l8-24 8 24ZM99 104l6-17 6 17ZM256 106l8-23 8 23ZM272 110l6
 export function MonumentScene({ type }: { type: MonumentType }): ReactElement {
   return (
     <View aria-hidden className="bg-tint" style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 128" preserveAspectRatio="xMidYMax meet">
-        <Circle cx={292} cy={36} r={14} fill={colors.ground} />
+      <Svg width="100%" height="100%" viewBox="50 0 260 128" preserveAspectRatio="xMidYMax meet">
+        <Circle cx={268} cy={24} r={14} fill={colors.ground} />
         <Path d={FAR_HILLS} fill={colors.primary} opacity={0.16} />
         <Path d={OUTLINES[type]} fill={colors.primary} fillRule="evenodd" />
         <Path d={TREES} fill={colors.deep} />

@@ -12,7 +12,6 @@ import { GuestbookSection } from '@/features/guestbook/sections/GuestbookSection
 import { ReportMistake } from '@/features/mistakes/sections/ReportMistake';
 import type { ScreenProps } from '@/navigation/screenSpec';
 import { useLockedParts } from '../hooks/useLockedParts';
-import { DetailActions } from '../sections/DetailActions';
 import { DetailStatus } from '../sections/DetailStatus';
 import { MissingMonument } from '../sections/MissingMonument';
 import { MonumentHeader } from '../sections/MonumentHeader';
@@ -78,7 +77,6 @@ function MonumentPage({ monument, query }: { monument: Monument; query: DetailQu
           </MonumentHeader>
           <View className="gap-3 px-4 pb-4 pt-2">
             {detail?.monument.retired && <Banner kind="neutral" message={t('retired')} />}
-            <DetailActions monument={monument} />
             <DetailStatus query={query} />
             {detail && (
               <>

@@ -25,7 +25,7 @@ interface CreditedPhotoProps {
   alt: string;
   frame: keyof typeof FRAMES;
   onPress?: () => void;
-  /** Replaces the photo and its credit when the photo cannot be loaded. */
+  /** Fills the frame when the photo cannot be loaded. The credit goes, and its line stays so that nothing jumps. */
   whenFailed?: ReactElement;
 }
 
@@ -35,7 +35,14 @@ export function CreditedPhoto({ photo, alt, frame, onPress, whenFailed }: Credit
   const localUri = useOfflinePhoto(photo.id);
   const failure = usePhotoFailure(photo.id);
   const hasFailed = failure.hasFailed && !localUri;
-  if (hasFailed && whenFailed) return whenFailed;
+  if (hasFailed && whenFailed) {
+    return (
+      <View aria-hidden className="gap-1">
+        <View className={`w-full overflow-hidden ${FRAMES[frame]}`}>{whenFailed}</View>
+        <Words kind="meta"> </Words>
+      </View>
+    );
+  }
 
   const fallback = (
     <View className="items-center gap-1 p-2">

@@ -17,6 +17,7 @@ import { goTo } from '@/services/navigation/goTo';
 import { KeyFact } from '../components/KeyFact';
 import { MonumentScene } from '../components/MonumentScene';
 import { CreditedPhoto, type ShownPhoto } from './CreditedPhoto';
+import { DetailActions } from './DetailActions';
 
 /** It never asks for the permission. A fix too rough to give a direction gives nothing. */
 function WayFromHere({ monument }: { monument: Monument }): ReactElement | null {
@@ -45,11 +46,7 @@ export function MonumentHeader(props: MonumentHeaderProps): ReactElement {
   const words = useMonumentWords();
   const isVisited = useVisited().has(id);
   const whereabouts = [t(`common:type.${type}`), municipality !== name && municipality, words.region(region)];
-  const scene = (
-    <View className="h-32 overflow-hidden">
-      <MonumentScene type={type} />
-    </View>
-  );
+  const scene = <MonumentScene type={type} />;
   return (
     <View>
       <View onLayout={({ nativeEvent }) => onNameLayout(nativeEvent.layout.height)}>
@@ -62,7 +59,7 @@ export function MonumentHeader(props: MonumentHeaderProps): ReactElement {
             whenFailed={scene}
           />
         ) : (
-          scene
+          <View className="h-32 overflow-hidden">{scene}</View>
         )}
       </View>
       <View className="px-4 pt-3">
@@ -70,6 +67,10 @@ export function MonumentHeader(props: MonumentHeaderProps): ReactElement {
         <Words tone="muted" className="pb-2">
           {[...new Set(whereabouts)].filter(Boolean).join(' · ')}
         </Words>
+        {/* Above what arrives later, so that nothing moves under the thumb. */}
+        <View className="gap-2 pb-2 pt-1">
+          <DetailActions monument={monument} />
+        </View>
         <KeyFact
           symbol={<MonumentSymbol monument={monument} isVisited={isVisited} size={28} />}
           text={t(`common:condition.${condition}`)}
