@@ -8,7 +8,7 @@ import { useForeground } from '@/services/lifecycle/foreground';
 import { renderScreen } from '../support/renderApp';
 
 jest.mock('expo-location', () => ({
-  Accuracy: {},
+  ...jest.requireActual('expo-location'),
   hasServicesEnabledAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),

@@ -13,7 +13,7 @@ interface MapOverlayProps {
   buttons: ReactNode;
   card: ReactElement | undefined;
   checkIn: ReactNode;
-  /** Tells which part of the map is left free, whenever that or the card changes. */
+  /** While a card or the check-in is shown, tells which part of the map is left free. */
   onFreeBand: (band: Band) => void;
 }
 
@@ -32,7 +32,7 @@ export function MapOverlay(props: MapOverlayProps): ReactElement {
   const [cardsHeight, setCardsHeight] = useState(0);
   const bottom = size.height - CREDIT_STRIP - cardsHeight;
   const report = useEffectEvent(() => onFreeBand({ top: bottom - freeHeight, bottom }));
-  useEffect(() => void (freeHeight > 0 && report()), [freeHeight, bottom, card?.key]);
+  useEffect(() => void (freeHeight > 0 && cardsHeight > 0 && report()), [freeHeight, cardsHeight, card?.key]);
 
   return (
     <View
@@ -49,7 +49,7 @@ export function MapOverlay(props: MapOverlayProps): ReactElement {
       <View
         pointerEvents="box-none"
         onLayout={heightTo(setFreeHeight)}
-        className={`flex-1 ${card ? 'min-h-[72px]' : 'py-2'}`}
+        className={`flex-1 ${card ? 'min-h-[72px]' : 'min-h-11 py-2'}`}
       >
         {!card && buttons}
       </View>

@@ -1,12 +1,13 @@
+import type { Position } from '@castles/core/geo';
 import type { Fix } from '@castles/core/models/fix';
 import { isAbroad } from '@castles/core/regionOutlines';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/services/feedback/toasts';
-import { aroundUser } from '../services/flights';
+import { aroundUser, uncovering } from '../services/flights';
 import { rememberViewport } from '../services/lastViewport';
 import { wholeCountry, withinZoomRange } from '../services/viewport';
-import type { Size, Viewport } from '../types';
+import type { Band, Size, Viewport } from '../types';
 
 export interface Camera {
   start: Viewport;
@@ -15,6 +16,8 @@ export interface Camera {
   current(): Viewport;
   flyTo(viewport: Viewport): void;
   zoomBy(steps: number): void;
+  /** Brings a place out from under the controls, if they cover it. */
+  uncover(place: Position | undefined, free: Band): void;
   /** Flies to the user, at once or when the first fix comes. */
   locate(): void;
   /** The user is moving the map, so no late fix may take it from them. */
@@ -58,6 +61,10 @@ export function useCamera(size: Size, last: Viewport | null, fix: Fix | undefine
     current: () => viewport.current,
     flyTo,
     zoomBy: (steps) => flyTo({ ...viewport.current, zoom: withinZoomRange(viewport.current.zoom + steps) }),
+    uncover(place, free) {
+      const view = place && uncovering(place, free, viewport.current, size);
+      if (view) flyTo(view);
+    },
     locate: () => setWantsUser('asked'),
     yieldToUser: () => setWantsUser(null),
     settle,

@@ -5,8 +5,8 @@ import { BackHandler, Platform } from 'react-native';
 import type { RouteParams } from '@/constants/routes';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
 import { announce } from '@/services/feedback/announce';
-import { aboveCard, intoCluster, uncovering, zoomToSingleOut } from '../services/flights';
-import type { Band, Size } from '../types';
+import { aboveCard, intoCluster, zoomToSingleOut } from '../services/flights';
+import type { Size } from '../types';
 import type { Camera } from './useCamera';
 
 export interface Selection {
@@ -15,8 +15,6 @@ export interface Selection {
   choices: readonly Monument[] | undefined;
   select(monument: Monument): void;
   openCluster(group: readonly Monument[]): void;
-  /** Keeps the selected marker in the part of the map that nothing covers. */
-  keepWithin(free: Band): void;
   clear(): void;
 }
 
@@ -63,10 +61,6 @@ export function useSelection(camera: Camera, size: Size, showId: string | undefi
       const closer = intoCluster(group, camera.current(), size);
       if (closer) camera.flyTo(closer);
       else setChoices(group);
-    },
-    keepWithin(free) {
-      const view = selected && uncovering(selected, free, camera.current(), size);
-      if (view) camera.flyTo(view);
     },
     clear() {
       setChoices(undefined);

@@ -49,7 +49,7 @@ export function MonumentMap({ size, last, showId }: MonumentMapProps): ReactElem
   const { fix } = position;
   const camera = useCamera(size, last, fix);
   const locate = useLocateButton(position, camera);
-  const { selected, choices, select, openCluster, keepWithin, clear } = useSelection(camera, size, showId);
+  const { selected, choices, select, openCluster, clear } = useSelection(camera, size, showId);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
   const openLegend = useCallback(() => setIsLegendOpen(true), []);
   const [hasIntro, setHasIntro] = useState(last === null);
@@ -93,7 +93,7 @@ export function MonumentMap({ size, last, showId }: MonumentMapProps): ReactElem
         }
         card={selected && <SelectedCard key={selected.id} monument={selected} user={fix} onClose={clear} />}
         checkIn={<MapCheckIn fix={fix} preferredId={selected?.id} />}
-        onFreeBand={keepWithin}
+        onFreeBand={(free) => camera.uncover(selected ?? fix, free)}
       />
 
       <MapCanvas

@@ -36,7 +36,7 @@ export function aboveCard(
   return shifted({ lat, lon, zoom }, 0, size.height / 2 - top);
 }
 
-/** The view that frees a selected marker from what covers it. One that is free, or out of sight, needs none. */
+/** The view that frees a marker from what covers it. One that is free, or out of sight, needs none. */
 export function uncovering(place: Position, free: Band, from: Viewport, size: Size): Viewport | undefined {
   const { y } = screenOf(from, size)(project(place));
   const isFree = y - REACH.selected >= free.top && y + REACH.selected <= free.bottom;

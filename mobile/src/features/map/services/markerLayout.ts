@@ -21,7 +21,7 @@ interface Disc extends Pixel {
 }
 
 const WEIGHT = { name: 0.5, cluster: 1, marker: 3, dot: 100, moving: 0.02 };
-/** The room that a notable place would like below it, for its name. */
+/** The room that a notable place would like beside it, for its name. */
 const NAME_REACH = 28;
 const FURTHEST_MOVE = 60;
 const MOVES = [10, 20, 30, 40, 50, FURTHEST_MOVE].flatMap((length) =>
@@ -52,6 +52,20 @@ function bestMove(disc: Disc, all: readonly Disc[]): Pixel | undefined {
     if (cost < leastCost) [best, leastCost] = [move, cost];
   }
   return best;
+}
+
+/** The first side of a marker on which no other stands: below, above, right or left. */
+function roomForName(marker: Disc, fixed: readonly Disc[]): Disc | undefined {
+  const away = marker.reach + NAME_REACH / 2;
+  const side = (right: number, down: number): Disc => ({
+    x: marker.x + right,
+    y: marker.y + down,
+    reach: NAME_REACH,
+    weight: WEIGHT.name,
+  });
+  return [side(0, away), side(0, -away), side(away, 0), side(-away, 0)].find((room) =>
+    fixed.every((other) => other === marker || pixelsApart(room, other) >= room.reach + other.reach),
+  );
 }
 
 interface Scene {
@@ -95,11 +109,10 @@ export function layOutMarkers<Point extends MapPoint>(
     }))
     // A fixed order gives the same moves after a pan.
     .sort((a, b) => a.x - b.x);
-  const nameDiscs = markerDiscs
-    .filter(({ thing }) => thing.notable)
-    .map(({ x, y, reach }) => ({ x, y: y + reach + NAME_REACH / 2, reach: NAME_REACH, weight: WEIGHT.name }));
-  const discs: Disc[] = [...markerDiscs, ...nameDiscs, ...clusterDiscs];
-  if (user) discs.push({ ...spotOf(user), reach: REACH.dot, weight: WEIGHT.dot });
+  const fixed: Disc[] = [...markerDiscs];
+  if (user) fixed.push({ ...spotOf(user), reach: REACH.dot, weight: WEIGHT.dot });
+  const nameDiscs = markerDiscs.flatMap((disc) => (disc.thing.notable && roomForName(disc, fixed)) || []);
+  const discs = [...fixed, ...nameDiscs, ...clusterDiscs];
 
   return {
     singles: markerDiscs.map(({ thing }) => thing),

@@ -75,6 +75,7 @@ export function writeNames(
   names: readonly Name[],
   symbols: readonly Box[],
 ): void {
+  const mapWidth = context.canvas.width / devicePixelRatio;
   const taken = [...symbols];
   Object.assign(context, {
     textAlign: 'center',
@@ -89,7 +90,12 @@ export function writeNames(
     });
     const width = Math.max(...lines.map((line) => line.width)) + 4;
     const height = lines.reduce((sum, { style }) => sum + style.size * LINE_HEIGHT, 0);
-    const spot = spotsFor(name, width, height).find((box) => !taken.some((other) => overlap(box, other)));
+    // An area's name stays where it is while the map moves. A marker's is never cut by the edge.
+    const isCut = ({ left }: Box): boolean =>
+      name.clearance !== undefined && (left < 0 || left + width > mapWidth);
+    const spot = spotsFor(name, width, height).find(
+      (box) => !isCut(box) && !taken.some((other) => overlap(box, other)),
+    );
     if (!spot) continue;
     taken.push(spot);
     let top = spot.top;
