@@ -279,3 +279,10 @@ it('frames only the places that it is told to, and still draws the rest', async 
   expect([near, far].map((pin) => contains(boundsOf(startView(), MAP_SIZE), pin))).toEqual([true, false]);
   expect(nativeMarkers().map(symbolOf).sort()).toEqual(['castle-accessible-notable', 'station', 'station']);
 });
+
+it('names the selected pin on the small map', async () => {
+  const pins = [{ id: 'p', kind: 'parking', label: 'Car park', ...northOf(KARLSTEJN, -500) }];
+  await renderScreen(() => <PinMap monument={KARLSTEJN} pins={pins} selectedId="p" isInteractive={false} />);
+  await layOutMap();
+  expect(screen.getByText('Car park')).toBeTruthy();
+});

@@ -8,7 +8,6 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
-  isFilled?: boolean;
   /** Makes it a checkbox, whose icon is filled while it is on. */
   isChecked?: boolean;
   /** With a ground and a border of its own, for use over a map or a photo. */

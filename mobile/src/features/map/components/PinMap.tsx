@@ -55,7 +55,7 @@ export function PinMap(props: PinMapProps): ReactElement {
       />
       {/* On a page, the tapped pin's card may be far below. */}
       {selected && !isInteractive && (
-        <View pointerEvents="none" className="absolute inset-x-2 top-1 items-center">
+        <View pointerEvents="none" className="absolute left-2 right-14 top-1 items-start">
           <View className="max-w-full rounded-control bg-ink px-2 py-0.5">
             <Words role="status" kind="label" tone="ground" numberOfLines={1}>
               {selected.label}

@@ -58,7 +58,7 @@ function spotsFor({ at, clearance }: Name, width: number, height: number): Box[]
   const flush = width / 2 - clearance;
   return [
     ...[0, flush, -flush].map((right) => moved(right, along)),
-    ...[0, -height, height].flatMap((down) => [moved(across, down), moved(-across, down)]),
+    ...[0, -clearance / 2, clearance / 2].flatMap((down) => [moved(across, down), moved(-across, down)]),
     ...[0, flush, -flush].map((right) => moved(right, -along)),
   ];
 }
