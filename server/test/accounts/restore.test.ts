@@ -56,6 +56,7 @@ it.skipIf(!postgresUrl)('keeps all that was deleted since a backup deleted after
   await eva.post('/sync', { visits: [first, second, deleted] });
   const [kept, gone] = [await addRecords(eva, first), await addRecords(eva, second)];
   const withVisit = await addRecords(eva, deleted);
+  const signedOut = await signedInClient(before.url);
   const dump = join(dataDir, 'castles.dump');
   await run('pg_dump', ['--format=custom', `--file=${dump}`, original.url]);
 
@@ -64,6 +65,7 @@ it.skipIf(!postgresUrl)('keeps all that was deleted since a backup deleted after
   await eva.delete(`/media/${gone.photo}`);
   expect((await eva.delete(`${gone.book}/${gone.entry}`)).status).toBe(204);
   await leaver.delete('/me');
+  await signedOut.delete('/auth/session');
   await eva.put(`/me/lists/${gone.list}`, DELETED_LIST);
   const { cursor } = (await eva.post('/sync', {})).body;
   await eva.post('/sync', { cursor, visits: [deleted, deletedLater].map(asDeleted) });
@@ -80,7 +82,8 @@ it.skipIf(!postgresUrl)('keeps all that was deleted since a backup deleted after
   expect(idsOf(lists.filter((list) => !list.deleted))).toEqual([kept.list, withVisit.list].sort());
   const books = await Promise.all([kept, gone, withVisit].map(({ book }) => evaAfter.get(book)));
   expect(books.map(({ body }) => idsOf(body.entries))).toEqual([[kept.entry], [], []]);
-  expect((await apiClient(after.url, leaver.token).get('/me')).status).toBe(401);
+  for (const { token } of [leaver, signedOut])
+    expect((await apiClient(after.url, token).get('/me')).status).toBe(401);
 });
 
 it('logs a deleted account before it replies, so that a database which never had it tells phones', async () => {

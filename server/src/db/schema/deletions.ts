@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
-export const DELETION_KINDS = ['account', 'visit', 'photo', 'list', 'entry'] as const;
+export const DELETION_KINDS = ['account', 'session', 'visit', 'photo', 'list', 'entry'] as const;
 export type DeletionKind = (typeof DELETION_KINDS)[number];
 
 /** What users have deleted. Each row is copied to a file, by which a restored backup is brought up to date. */

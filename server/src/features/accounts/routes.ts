@@ -13,7 +13,6 @@ import { users } from '../../db/schema/accounts';
 import { accessTokenOf, userOf } from '../../http/guard';
 import { clientOf, rateLimiter } from '../../http/rateLimits';
 import { serve } from '../../http/serve';
-import { hashOf } from '../../tokens';
 import { refuseOffensiveText } from '../moderation/offensiveText';
 import { deleteAccount, deletedAccounts } from './deletion';
 import { deletionPageRoutes } from './deletionPage';
@@ -21,7 +20,7 @@ import { emailLinkRoutes, linkMailer } from './emailLink';
 import { handoffRoutes } from './handoff';
 import { keepAccountsTidy } from './housekeeping';
 import type { AccountsContext } from './parts';
-import { closeSession } from './sessions';
+import { signOut } from './sessions';
 import { signIn } from './signIn';
 import { userView } from './userView';
 
@@ -43,9 +42,7 @@ export async function accountsRoutes(api: FastifyInstance, context: AccountsCont
   keepAccountsTidy(api, context);
   await api.register((limited) => signInRoutes(limited, context));
 
-  serve(api, deleteSession, async (request) => {
-    await closeSession(db, hashOf(accessTokenOf(request)));
-  });
+  serve(api, deleteSession, (request) => signOut(db, userOf(request).id, accessTokenOf(request)));
 
   serve(api, getMe, (request) => ({ user: userView(userOf(request), now()) }));
 

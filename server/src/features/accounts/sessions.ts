@@ -5,6 +5,7 @@ import { batched } from '../../db/batched';
 import { type Database, preparedOnce } from '../../db/database';
 import { sessions, type UserRow, users } from '../../db/schema/accounts';
 import { hashOf, newToken } from '../../tokens';
+import { recordDeletion } from '../deletions/recordDeletion';
 
 /** Over a year, so that someone who visits castles every summer stays signed in. */
 const UNUSED_LIMIT_MS = 400 * DAY_MS;
@@ -18,6 +19,14 @@ export async function openSession(db: Database, userId: string, now: Date): Prom
 /** Tells whether the session was still open. */
 export async function closeSession(db: Database, tokenHash: string): Promise<boolean> {
   return (await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash)).returning()).length > 0;
+}
+
+/** Recorded, so that a restored backup does not make the token good again. */
+export function signOut(db: Database, userId: string, token: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await closeSession(tx, hashOf(token));
+    await recordDeletion(tx, userId, 'session', [hashOf(token)]);
+  });
 }
 
 export async function closeUnusedSessions({ db, now }: ServerContext): Promise<void> {

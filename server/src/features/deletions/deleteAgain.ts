@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context';
 import { users } from '../../db/schema/accounts';
 import { type Deletion, type DeletionKind, deletions } from '../../db/schema/deletions';
 import { eraseAccount } from '../accounts/deletion';
+import { closeSession } from '../accounts/sessions';
 import { deleteEntriesAgain } from '../guestbook/removeEntries';
 import { deleteListsAgain } from '../lists/deleteListsAgain';
 import { deletePhotosAgain } from '../media/service';
@@ -15,6 +16,7 @@ type DeleteAgain = (context: ServerContext, userId: string, records: unknown[]) 
 
 const DELETE_AGAIN: Record<DeletionKind, DeleteAgain> = {
   account: ({ db }, userId) => eraseAccount(db, userId),
+  session: ({ db }, _userId, [tokenHash]) => closeSession(db, String(tokenHash)),
   visit: deleteVisitsAgain,
   photo: deletePhotosAgain,
   list: deleteListsAgain,
