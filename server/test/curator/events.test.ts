@@ -56,6 +56,17 @@ describe("a curator's sheet", () => {
     expect((await importFiles({ 'events.csv': czech.join('\r\n') })).output).toContain('Nothing changed.');
   });
 
+  it.each([
+    ['Státní zámek Vranov', 'Q1417125'],
+    ['Zámek Slavkov, Slavkov u Brna', 'Q1418278'],
+    ['Zámek Hluboká', 'Q2142483'],
+    ['hrad a zámek Bečov', 'Q13217210'],
+    ['Hrad Helfštejn', 'Q1012308'],
+  ])('knows %j as Search does', async (name, id) => {
+    await importFiles({ 'events.csv': `title;monument;start\nSample;${name};1. 7. 2027` });
+    expect(await rows()).toMatchObject([{ monumentId: id }]);
+  });
+
   it('reads Windows-1250', async () => {
     const sheet =
       'N\xe1zev;Pam\xe1tka;Za\xe8\xe1tek\r\nSample \x9aerm\xed\xf8i;Z\xe1mek Tel\xe8;3.7.2027 14:00\r\n';
@@ -105,7 +116,7 @@ describe("a curator's sheet", () => {
       'events.csv': ['title,monument,start,end', ...wrong].join('\n'),
     });
     for (const cause of [
-      /row 2: .*Q10815830.* or Q916931/,
+      /row 2: .*Q916931.* or Q10815830/,
       /row 3: .*no day/,
       /row 4: .*month first/,
       /row 5: it ends before/,

@@ -1,22 +1,8 @@
 import { fromPragueClock } from '@castles/core/pragueTime';
 import { fold } from '@castles/core/text';
+import { MONTH_OF_WORD } from '@castles/core/transfer/dateWords';
 import { CellError, type CellReader } from '../frame/cells';
 import { type Moment, momentAt } from './listing';
-
-const MONTH_NAMES = [
-  /^(led|jan)/,
-  /^(uno|feb)/,
-  /^(bre|mar)/,
-  /^(dub|apr)/,
-  /^(kve|may)/,
-  /^(cervna|cerven$|jun)/,
-  /^(cervenc|cervenec|jul)/,
-  /^(srp|aug)/,
-  /^(zar|sep)/,
-  /^(rij|oct)/,
-  /^(lis|nov)/,
-  /^(pro|dec)/,
-];
 
 const SPELLINGS = [
   /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})(?!\d)/,
@@ -43,7 +29,7 @@ export const timeCell: CellReader<string> = (text) => {
 function dayOf(parts: Record<string, string | undefined>): string {
   const year = Number(parts.year) + (parts.year?.length === 2 ? 2000 : 0);
   let day = Number(parts.day);
-  let month = Number(parts.month) || MONTH_NAMES.findIndex((name) => name.test(fold(parts.month ?? ''))) + 1;
+  let month = Number(parts.month) || (MONTH_OF_WORD.get(fold(parts.month ?? '')) ?? 0);
   if (parts.eitherWay && day <= 12 && month <= 12 && day !== month) {
     throw new CellError(
       `could have the day or the month first; write it as ${day}. ${month}. ${year} or ${month}. ${day}. ${year}`,
