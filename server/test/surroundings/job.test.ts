@@ -114,6 +114,10 @@ describe('from files', () => {
     }
     expect(await offeredOn('2027-07-15')).toEqual(['Summer', 'Summer', 'Summer', 'All year']);
     expect(await offeredOn('2027-01-15')).toEqual(['All year']);
+
+    // The app marks it as closed; leaving it out would make the app say that there is no car park.
+    await importFiles({ 'osm.json': overpassReply(seasonal.slice(0, 1)) });
+    expect(await offeredOn('2027-01-15')).toEqual(['Summer']);
   });
 
   test('it shows progress and coverage; a repeat and a dry run change nothing', async () => {
