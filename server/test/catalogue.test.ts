@@ -80,6 +80,10 @@ describe('the starter catalogue', () => {
   test('tells namesakes apart, and knows the better known one', () => {
     const petrovice = named('Petrovice').filter(({ region }) => region === 'Středočeský kraj');
     expect(petrovice.map(({ district }) => district).sort()).toEqual(['Benešov', 'Příbram', 'Rakovník']);
+    const shown = starter.monuments.map(({ name, type, municipality, region, district, near }) =>
+      [name, type, municipality, district ?? near ?? (name === municipality && region)].join(),
+    );
+    expect(shown.filter((row, at) => shown.indexOf(row) !== at)).toEqual([]);
     const [lodge, castle] = named('Karlštejn');
     expect(castle.fame).toBeGreaterThan(lodge.fame + 50);
     expect(named('Slavkov u Brna')).toMatchObject([{ aliases: ['Austerlitz'] }]);
