@@ -66,6 +66,20 @@ test('a list that is covered mounts no more rows, and is where it was left on re
   await expect.poll(() => rowNames(page)).toContain(left);
 });
 
+test('an empty search suggests notable places, and after a restart the recent ones first', async ({
+  newPhone,
+}) => {
+  const page = await newPhone({ path: '/search' });
+  await expect.poll(() => rowNames(page, 1)).toEqual(['Pražský hrad']);
+  await page.getByRole('searchbox').fill('Austerlitz');
+  await button(page, /^Slavkov u Brna/).click();
+  await button(page, 'Back').click();
+  await page.getByRole('searchbox').fill('');
+  await expect(shownText(page, 'Recent')).toBeVisible();
+  await page.reload();
+  await expect.poll(() => rowNames(page, 2)).toEqual(['Slavkov u Brna', 'Pražský hrad']);
+});
+
 test('search offers near misses, and says when it has none', async ({ newPhone }) => {
   const page = await newPhone({ path: '/search' });
   await page.getByRole('searchbox').fill('bozuov');

@@ -27,6 +27,11 @@ const everyPath = () =>
   readdirSync(settings.DATA_DIR, { recursive: true }).map((name) => join(settings.DATA_DIR, name));
 const nameOnServer = async () => (await user.get('/me')).body.user.displayName;
 
+it('says in one line how to start fetching content, and serves meanwhile', async () => {
+  await expect.poll(server.output).toContain('CURATOR_CONTACT=you@example.org npm start\n');
+  expect((await user.get('/health')).status).toBe(200);
+});
+
 it('keeps its data folder from a second server, however long it is paused', async () => {
   process.kill(server.pid, 'SIGSTOP');
   const yesterday = new Date(Date.now() - 86_400_000);

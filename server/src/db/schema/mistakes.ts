@@ -23,4 +23,3 @@ export const mistakes = pgTable(
   },
   (table) => [index().on(table.monumentId)],
 );
-export type MistakeRow = typeof mistakes.$inferSelect;

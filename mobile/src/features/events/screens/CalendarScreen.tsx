@@ -1,5 +1,4 @@
 import { monthOf } from '@castles/core/calendar';
-import { pragueDay } from '@castles/core/pragueTime';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +6,14 @@ import { FailureBanner } from '@/components/feedback/Failure';
 import { Notice } from '@/components/feedback/Notice';
 import { MonthGrid } from '@/components/ui/MonthGrid';
 import { Page } from '@/components/ui/Page';
+import { useToday } from '@/data/visits/diary/useToday';
 import { PremiumOnly } from '@/features/billing/sections/PremiumOnly';
 import { useEventCounts, useEventPages } from '../hooks/useEvents';
 import { EventList } from '../sections/EventList';
 
 function Calendar(): ReactElement {
   const { t } = useTranslation('events');
-  const today = pragueDay(new Date());
+  const today = useToday();
   const [day, setDay] = useState(today);
   const counts = useEventCounts(monthOf(day));
   const pages = useEventPages({ day });
