@@ -212,3 +212,23 @@ test('nearby gives no distances from a fix that is hours old', async ({ newPhone
   await page.clock.fastForward('05:00:00');
   await expect.poll(() => rowNames(page, 1)).toEqual([]);
 });
+
+test('"open on a day" follows the season and the holidays', async ({ newPhone }) => {
+  const page = await newPhone({ path: null });
+  const facts = [{ id: KARLSTEJN.id, openingHours: 'Oct Sa,Su,PH 09:00-16:00' }];
+  await page.route('**/trip-facts', (route) => route.fulfill({ json: { facts } }));
+  await page.route('**/time', (route) => route.abort());
+  await page.clock.install({ time: new Date('2026-10-26T10:00Z') });
+  await page.goto('/list');
+  await signIn(page, { state: 'premium' });
+  await button(page, 'Filter').click();
+  await tick(page, 'Sat 31 Oct');
+  await expect(button(page, 'Show 1 monument')).toBeVisible();
+  await tick(page, 'Sun 1 Nov');
+  await expect(button(page, 'Show 0 monuments')).toBeVisible();
+  await button(page, 'Another day').click();
+  await button(page, 'Previous month').click();
+  await page.getByRole('radio', { name: /28.Oct/ }).click();
+  await button(page, 'Show 1 monument').click();
+  await expect(button(page, /^Karlštejn, .*Open 9:00–16:00/)).toBeVisible();
+});

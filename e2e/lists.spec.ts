@@ -178,8 +178,10 @@ test('"Make private" without a connection says that others still see the list', 
   await button(page, 'Make private').click();
   await expect(shownText(page, /^Others can still see this list/)).toBeVisible();
   await expect(shownText(page, 'Private')).toHaveCount(0);
+  await expect(shownText(page, 'Pending')).toBeVisible();
   await page.context().setOffline(false);
   await expect(shownText(page, 'Private')).toBeVisible();
+  await expect(shownText(page, 'Synced')).toBeVisible();
 });
 
 test('editing tells namesakes apart, and a removal can be undone', async ({ newPhone, server }) => {
@@ -234,4 +236,15 @@ test('after 24 hours offline, Lists gives the reason and no sales line', async (
   await expect(shownText(page, /24 hours/).first()).toBeVisible();
   await expect(button(page, /^Trip/)).toBeVisible();
   await expect(shownText(page, /Without Premium/)).toHaveCount(0);
+});
+
+test('Favourites can be kept offline, and ticked off as visited', async ({ newPhone }) => {
+  const page = await newPhone();
+  await signIn(page, { state: 'premium' });
+  await toggleFavourite(page, BOUZOV, true);
+  await openInApp(page, '/collections/mine/favourites');
+  await button(page, /^Keep offline/).click();
+  await expect(shownText(page, 'Available offline')).toBeVisible();
+  await button(page, 'Mark as visited').click();
+  await expect(page.getByRole('checkbox', { name: /, (castle|chateau|ruin), / })).toHaveText([/Bouzov/]);
 });

@@ -1,3 +1,5 @@
+import { nearestFirst } from '../core/src/geo';
+import { KARLSTEJN as KARLSTEJN_CASTLE, STARTER_MONUMENTS } from '../core/test/places';
 import { expect, test } from './support/fixtures';
 import { continueWithGoogle, START_TRIAL } from './support/billing';
 import { button, moveTo, shownText } from './support/phone';
@@ -267,4 +269,30 @@ test('an unknown monument leads to the search', async ({ newPhone }) => {
   await expect(page.getByRole('heading', { name: 'Monument not found' })).toBeVisible();
   await button(page, 'Search monuments').click();
   await expect(page).toHaveURL(/\/search/);
+});
+
+test('Detail gives the founding, takes a report on a car park, and leads to its neighbours', async ({
+  newPhone,
+}) => {
+  const page = await newPhone({ path: null });
+  await editDetail(page, () => ({
+    background: { founded: { precision: 'century', value: 14 }, firstMention: 1401 },
+  }));
+  await page.goto(KARLSTEJN);
+  await signIn(page, { state: 'premium' });
+  for (const row of ['Founded14th century', 'First mentioned1401'])
+    await expect(shownText(page, row)).toBeVisible();
+
+  await placeRow(page, 'Best car park').click();
+  await button(page, /^Report a mistake/)
+    .first()
+    .click();
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  const sent = page.waitForRequest('**/mistakes');
+  await button(page, 'Send report').click();
+  expect((await sent).postData()).toContain('sample-place-0');
+
+  const [, { place }] = nearestFirst(STARTER_MONUMENTS, KARLSTEJN_CASTLE);
+  await button(page, new RegExp(`^${place.name}, `)).click();
+  await expect(page).toHaveURL(new RegExp(`/monument/${place.id}$`));
 });

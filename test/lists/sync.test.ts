@@ -234,6 +234,16 @@ it('makes a list private again on a server restored to when it was public', asyn
   expect([row.content.isPublic.value, row.publishedAt]).toEqual([false, null]);
 });
 
+it('sends a change that was made while the one before it was being refused', async () => {
+  const { a, b, id } = await sharedList({ isPublic: true });
+  await a.edit((list) => setListPublic(renameList(list, 'a\nb', secondsOn(0)), false, secondsOn(0)), id);
+  await a.sync(
+    (method) => method === 'PUT' && a.edit((list) => renameList(list, 'Mended', secondsOn(1)), id),
+  );
+  await syncInTurn(a, b);
+  expect((await b.read(id)).name.value).toBe('Mended');
+});
+
 it('serves others neither invented monuments nor more than a list may hold', async () => {
   const [owner, reader] = [
     await server.signIn({ state: 'premium' }),
@@ -304,6 +314,9 @@ it('after a lapse takes earlier edits, withdrawal and deletion, and keeps the re
   await syncInTurn(b, a);
   expect((await a.read(offline)).deleted).toBe(true);
   await account.put('/local/entitlement', { state: 'premium' });
+  expect(await a.sync()).not.toContain('PUT');
+  expect(await ownedLists.countFailed(a.db, account.user.id)).toBe(2);
+  await ownedLists.retryFailed(a.db, account.user.id);
   await syncInTurn(a, b);
   expect([await b.held(late), await a.unsent()]).toEqual([['Q266698'], 0]);
 });

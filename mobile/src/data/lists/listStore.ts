@@ -60,25 +60,44 @@ export async function putList(
   );
 }
 
-/** What the server has made of a list. */
-export interface ServerState {
-  /** Others can see it, or may be able to because an answer was lost. */
-  isPublicOnServer: boolean;
-  /** The code with which it turned down the waiting change. */
-  refusal: string | null;
-}
-
-export async function noteServerState(tx: Sql, owner: Owner, id: string, state: ServerState): Promise<void> {
+export async function notePublicOnServer(
+  tx: Sql,
+  owner: Owner,
+  id: string,
+  isPublic: boolean,
+): Promise<void> {
   await tx.run(
-    'UPDATE lists SET public_on_server = ?, refusal = ? WHERE owner = ? AND id = ?',
-    Number(state.isPublicOnServer),
-    state.refusal,
+    'UPDATE lists SET public_on_server = ? WHERE owner = ? AND id = ?',
+    Number(isPublic),
     owner,
     id,
   );
 }
 
-export interface ListState extends ServerState {
+/** It is noted only while the list is still the refused one, since a later edit deserves its own try. */
+export async function noteRefusal(
+  tx: Sql,
+  owner: Owner,
+  id: string,
+  refused: OwnList,
+  code: string,
+): Promise<void> {
+  const content = JSON.stringify(tidyList(refused));
+  await tx.run(
+    'UPDATE lists SET refusal = ? WHERE owner = ? AND id = ? AND content = ?',
+    code,
+    owner,
+    id,
+    content,
+  );
+}
+
+/** What the server has made of a list. */
+export interface ListState {
+  /** Others can see it, or may be able to because an answer was lost. */
+  isPublicOnServer: boolean;
+  /** The code with which it turned down the waiting change. */
+  refusal: string | null;
   /** The server's version of exactly this content; null while a change waits to be sent. */
   version: string | null;
 }

@@ -1,12 +1,19 @@
 import { monumentIdsOf } from '@castles/core/lists/merge';
+import type { SyncState } from '@castles/core/models/visit';
 import { queryOptions } from '@tanstack/react-query';
 import { currentOwner } from '@/data/session/sessionStore';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
-import { type ListContents, LISTS_KEY, readLists, readListStates, type ServerState } from './listStore';
+import { type ListContents, LISTS_KEY, readLists, readListStates, type ListState } from './listStore';
 
-export interface ListOverview extends ListContents, ServerState {
+export interface ListOverview extends ListContents, Omit<ListState, 'version'> {
+  syncState: SyncState;
   /** What the user chose, which the server may not have heard yet. */
   isPublic: boolean;
+}
+
+function syncStateOf(state: ListState | undefined): SyncState {
+  if (state?.refusal) return 'failed';
+  return state?.version ? 'synced' : 'pending';
 }
 
 async function readOverviews(): Promise<ListOverview[]> {
@@ -21,6 +28,7 @@ async function readOverviews(): Promise<ListOverview[]> {
     monumentIds: monumentIdsOf(list),
     isPublic: list.isPublic.value,
     isPublicOnServer: states.get(list.id)?.isPublicOnServer ?? false,
+    syncState: syncStateOf(states.get(list.id)),
     refusal: states.get(list.id)?.refusal ?? null,
   }));
 }

@@ -4,7 +4,7 @@ import { withoutFutureRevisions } from '@castles/core/lists/revisions';
 import type { SyncRun } from '@/data/sync/types';
 import { CallFailure } from '@/services/api/failure';
 import { readAgain } from '@/services/query/readAgain';
-import { LISTS_KEY, noteServerState, putList, readList, readListStates } from './listStore';
+import { LISTS_KEY, notePublicOnServer, noteRefusal, putList, readList, readListStates } from './listStore';
 
 /** Merges the server's copy in, and tells whether the phone holds something that it lacks. */
 function take({ db, owner, signal }: SyncRun, id: string, theirs: StoredList): Promise<boolean> {
@@ -16,28 +16,33 @@ function take({ db, owner, signal }: SyncRun, id: string, theirs: StoredList): P
       theirs.list,
     );
     const isAhead = !isSameList(merged, theirs.list);
+    const refusal = (await readListStates(tx, owner)).get(id)?.refusal;
     await putList(tx, owner, id, merged, isAhead ? null : theirs.version);
-    const refusal = (isAhead && theirs.refusal) || null;
-    await noteServerState(tx, owner, id, { isPublicOnServer: theirs.list.isPublic.value, refusal });
+    await notePublicOnServer(tx, owner, id, theirs.list.isPublic.value);
+    if (isAhead && refusal) await noteRefusal(tx, owner, id, merged, refusal);
     return isAhead;
   });
 }
 
-/** A list that the server refuses, as after a lapse, stays on the phone and holds up no other. */
+/** A list that the server refuses, as after a lapse, holds up no other, and waits for an edit or a retry. */
 async function send(run: SyncRun, id: string, isOnServer: boolean): Promise<void> {
   const { db, owner, call, signal } = run;
   const request = { params: { id }, signal };
   const body = await readList(db, owner, id);
   if (!body) return;
+  const state = (await readListStates(db, owner)).get(id);
+  const takesBack = body.deleted ? isOnServer : state?.isPublicOnServer && !body.isPublic.value;
+  if (state?.refusal && !takesBack) return;
   // Noted ahead, since the answer may be lost.
-  if (body.isPublic.value) await noteServerState(db, owner, id, { isPublicOnServer: true, refusal: null });
+  if (body.isPublic.value) await notePublicOnServer(db, owner, id, true);
   try {
-    await take(run, id, await call(mergeOwnList, { ...request, body }));
+    const reply = await call(mergeOwnList, { ...request, body });
+    if (reply.refusal) await noteRefusal(db, owner, id, body, reply.refusal);
+    await take(run, id, reply);
   } catch (error) {
     if (!(error instanceof CallFailure) || error.isTemporary || error.kind === 'unauthorized') throw error;
-    const refusal = error.code ?? error.kind;
-    if (isOnServer) await take(run, id, { ...(await call(getOwnList, request)), refusal });
-    else await noteServerState(db, owner, id, { isPublicOnServer: false, refusal });
+    await noteRefusal(db, owner, id, body, error.code ?? error.kind);
+    await notePublicOnServer(db, owner, id, isOnServer && Boolean(state?.isPublicOnServer));
   }
 }
 
@@ -57,7 +62,7 @@ export async function syncLists(run: SyncRun): Promise<void> {
     try {
       const isAhead =
         !theirs ||
-        ours?.version === null ||
+        (ours?.version === null && !ours.refusal) ||
         (await take(run, id, await call(getOwnList, { params: { id }, signal })));
       if (isAhead) await send(run, id, theirs !== undefined);
     } finally {

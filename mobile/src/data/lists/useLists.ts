@@ -2,6 +2,7 @@ import { monumentsOf, notableIn } from '@castles/core/lists/monuments';
 import type { Catalogue } from '@castles/core/catalogue';
 import { FAVOURITES_ID, NOTABLE_ID } from '@castles/core/models/list';
 import type { Monument } from '@castles/core/models/monument';
+import type { SyncState } from '@castles/core/models/visit';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
@@ -42,4 +43,9 @@ export function useListMonuments(listId: string | undefined): Monument[] | undef
   const lists = useOwnLists().data;
   if (listId === FAVOURITES_ID || listId === NOTABLE_ID) return lists?.[listId];
   return lists?.custom.find(({ id }) => id === listId)?.monuments;
+}
+
+/** Undefined for a list that is not stored, such as Notable. */
+export function useListSyncState(listId: string | undefined): SyncState | undefined {
+  return useQuery(listsQuery).data?.find(({ id }) => id === listId)?.syncState;
 }

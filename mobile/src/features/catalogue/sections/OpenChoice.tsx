@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { MonthGrid } from '@/components/ui/MonthGrid';
-import { useToday } from '@/features/openingHours/hooks/useClock';
+import { useToday } from '@/data/visits/diary/useToday';
 import { useOpeningWords } from '@/features/openingHours/hooks/useOpeningWords';
 import { ChipGroup } from '../components/ChipGroup';
 

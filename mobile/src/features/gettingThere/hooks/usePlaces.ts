@@ -4,7 +4,7 @@ import type { Poi } from '@castles/core/models/poi';
 import { placesToFrame } from '@castles/core/wayfinding';
 import { useMemo, useState } from 'react';
 import type { Pin } from '@/features/map/components/PinMap';
-import { useToday } from '@/features/openingHours/hooks/useClock';
+import { useToday } from '@/data/visits/diary/useToday';
 import type { PlaceCardProps } from '../components/PlaceCard';
 import { symbolOf } from '../services/placeSymbol';
 import { useCloseFix } from './useCloseFix';

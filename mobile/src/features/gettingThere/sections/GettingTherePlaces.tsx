@@ -13,7 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Heading } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
 import { PinMap } from '@/features/map/components/PinMap';
-import { useToday } from '@/features/openingHours/hooks/useClock';
+import { useToday } from '@/data/visits/diary/useToday';
 import { goTo } from '@/services/navigation/goTo';
 import { PlacesFootnote } from '../components/PlacesFootnote';
 import { type Places, usePlaces } from '../hooks/usePlaces';

@@ -29,7 +29,7 @@ function BuiltInListPage({ id }: { id: typeof FAVOURITES_ID | typeof NOTABLE_ID 
     <Page isBare title={t(id)}>
       <Loaded place="bare" query={useOwnLists()}>
         {({ [id]: monuments }) => (
-          <ListedMonuments monuments={monuments} empty={empty}>
+          <ListedMonuments listId={id} monuments={monuments} empty={empty}>
             <UnconfirmedPremium />
             <ChipRow>
               <CommonTools id={id} name={t(id)} monuments={monuments} />

@@ -113,6 +113,7 @@ export function CustomListPage({ list }: { list: CustomList }): ReactElement {
       footer={isEditing ? editingFooter : <Button glyph={Plus} label={t('add.title')} onPress={addPlaces} />}
     >
       <ListedMonuments
+        listId={id}
         monuments={monuments}
         caption={monuments.length > 1 ? `${visibility} · ${length}` : visibility}
         empty={<Notice glyph={Castle} title={t('empty')} message={t('emptyHint')} />}

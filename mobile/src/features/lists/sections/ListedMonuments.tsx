@@ -7,14 +7,19 @@ import { Bar } from '@/components/ui/Bar';
 import { Icon } from '@/components/ui/Icon';
 import { LongList } from '@/components/ui/LongList';
 import { Words } from '@/components/ui/Words';
+import { useListSyncState } from '@/data/lists/useLists';
+import { useBackupState } from '@/data/sync/useBackupState';
 import { useVisited } from '@/data/visits/diary/useVisited';
 import { ListedRow } from '@/features/catalogue/components/ListedRow';
 import { openMonument } from '@/features/catalogue/services/openMonument';
+import { BackupBadge } from '@/features/sync/components/BackupBadge';
 import { useListWords } from '../hooks/useListWords';
 import { Leg } from './Leg';
 
 interface ListedMonumentsProps {
   monuments: readonly Monument[];
+  /** Of the user's own list, whose backup state is then shown. */
+  listId?: string;
   heading?: ReactNode;
   /** Below the bar of visited places. */
   caption?: string;
@@ -52,6 +57,8 @@ function Progress({ monuments }: Pick<ListedMonumentsProps, 'monuments'>): React
 export function ListedMonuments(props: ListedMonumentsProps): ReactElement {
   const { monuments, heading, caption, children, empty, isRoute, row } = props;
   const visited = useVisited();
+  const syncState = useListSyncState(props.listId);
+  const backupStateOf = useBackupState();
   return (
     <LongList
       data={monuments}
@@ -62,11 +69,14 @@ export function ListedMonuments(props: ListedMonumentsProps): ReactElement {
           {heading}
           <View className="gap-1.5">
             {monuments.length > 0 && <Progress monuments={monuments} />}
-            {caption ? (
-              <Words kind="meta" tone="muted">
-                {caption}
-              </Words>
-            ) : null}
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              {caption ? (
+                <Words kind="meta" tone="muted" className="max-w-full">
+                  {caption}
+                </Words>
+              ) : null}
+              {syncState && <BackupBadge state={backupStateOf(syncState)} />}
+            </View>
           </View>
           {children}
         </View>

@@ -17,7 +17,7 @@ import { Words } from '@/components/ui/Words';
 import { Route } from '@/constants/routes';
 import { useMonumentDetail } from '@/data/details/useMonumentDetail';
 import { usePlaceActions } from '@/features/gettingThere/hooks/usePlaceActions';
-import { useToday } from '@/features/openingHours/hooks/useClock';
+import { useToday } from '@/data/visits/diary/useToday';
 import { useMonumentWords } from '@/hooks/useMonumentWords';
 import { goTo } from '@/services/navigation/goTo';
 

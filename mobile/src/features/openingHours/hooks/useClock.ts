@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@castles/core/durations';
-import { pragueDay } from '@castles/core/pragueTime';
 import { useSyncExternalStore } from 'react';
 import { trustedNow } from '@/data/sync/trustedTime';
 import { onForeground } from '@/services/lifecycle/foreground';
@@ -22,6 +21,3 @@ const watchNothing = () => (): void => undefined;
 export function useMinute(isWanted = true): number {
   return useSyncExternalStore(isWanted ? watchClock : watchNothing, () => (isWanted ? thisMinute() : 0));
 }
-
-/** The day in Prague, as YYYY-MM-DD. */
-export const useToday = (): string => useSyncExternalStore(watchClock, () => pragueDay(trustedNow()));
