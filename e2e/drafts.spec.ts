@@ -109,18 +109,22 @@ test('a note begun on a duplicate moves to the visit that survives', async ({ ne
   await expect.poll(notes).toEqual([`${TEXT}!`]);
 });
 
-test('a note stays readable when another phone deletes its visit', async ({ newPhone }) => {
+test('a note and an entry stay readable when another phone deletes their visit', async ({ newPhone }) => {
   const [first, second] = [await newPhone(), await newPhone()];
   const { subject } = await signIn(first);
   await recordVisit(first, KARLSTEJN);
   await signIn(second, { subject });
   await beginNote(second);
+  await button(second, 'Write an entry').click();
+  await second.getByRole('textbox', { name: /entry/i }).fill('Worth the climb');
   await deleteVisit(first, KARLSTEJN.name);
   await expect(async () => {
     await returnToForeground(second);
     await expect(shownText(second, 'This visit is not in your diary')).toBeVisible({ timeout: 2000 });
   }).toPass();
-  await expect(shownText(second, TEXT)).toBeVisible();
+  await button(second, 'Open the diary').click();
+  await button(second, 'Unpublished book entry').click();
+  for (const text of [TEXT, 'Worth the climb']) await expect(shownText(second, text)).toBeVisible();
 });
 
 test("after a lapse a manual visit's open note is shown and not saved, until Premium returns", async ({

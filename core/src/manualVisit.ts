@@ -22,14 +22,9 @@ export interface TypedDate {
 export const TIME_PROBLEMS = ['noSuchTime', 'timeWithoutDay', 'laterToday'] as const;
 export type TypedDateProblem = RangeProblem | 'unreadable' | 'noSuchDate' | (typeof TIME_PROBLEMS)[number];
 
-/** "14:30", "14.30", "1430", "14" or "2:30 pm", as HH:mm. */
-function readTime(typed: string): string | undefined {
-  const [, hour, minute = '00', half] =
-    /^(\d\d?)(?:[:., ]?([0-5]\d))? ?(?:([ap])m|h|hod)?\.?$/i.exec(typed) ?? [];
-  if (!hour || Number(hour) > (half ? 12 : 23)) return undefined;
-  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : hour;
-  return `${hours}:${minute}`.padStart(5, '0');
-}
+/** In a field of its own, "14", "1430" and "14.30" are times too. */
+const withColon = (time: string): string =>
+  time.trim().replace(/^(\d\d?)(?:[:., ]?(\d\d))?(?![\d:])/, (_, hour, minute = '00') => `${hour}:${minute}`);
 
 function dateOf(typed: TypedDate, now: Instant): VisitDate | TypedDateProblem {
   // The form shows in words how it has read the date, so 10/6 needs no question.
@@ -37,9 +32,9 @@ function dateOf(typed: TypedDate, now: Instant): VisitDate | TypedDateProblem {
   if (typeof date === 'string') return date === 'noSuchDate' ? date : 'unreadable';
   if (typed.time.trim() === '') return date;
   if (date.datePrecision !== 'day' && !hasHour(date)) return 'timeWithoutDay';
-  const time = readTime(typed.time.trim());
-  if (!time) return 'noSuchTime';
-  return { visitedAt: fromPragueClock(pragueDay(date.visitedAt), time).toISOString(), datePrecision: 'time' };
+  const timed = readWrittenDate(`${pragueDay(date.visitedAt)} ${withColon(typed.time)}`, now);
+  if (typeof timed === 'string' || !/\d/.test(typed.time)) return 'noSuchTime';
+  return { ...timed, datePrecision: 'time' };
 }
 
 /** The date as exactly as it was typed, or why a manual visit cannot have it. */

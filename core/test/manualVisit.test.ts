@@ -43,6 +43,8 @@ describe("a manual visit's date", () => {
     ['10. 6.', '', 'unreadable'],
     ['10.6.2005', '24:00', 'noSuchTime'],
     ['10.6.2005', '12:60', 'noSuchTime'],
+    ['10.6.2005', '?', 'noSuchTime'],
+    ['10.6.2005', '12:5', 'noSuchTime'],
     ['June 2005', '12:00', 'timeWithoutDay'],
   ])('typed as "%s" and "%s" gives %s', (date, time, expected) => expect(read(date, time)).toBe(expected));
 

@@ -67,8 +67,9 @@ export function useDraft<Value>(kind: DraftKind, visitId = ''): Draft<Value> {
   };
 }
 
-const unsavedNotesOf = (all: StoredDraft[]): string[] =>
-  all.filter(({ kind }) => kind === 'note').map(({ visitId }) => visitId);
-
-/** The ids of the visits that have a note typed and not saved. */
-export const useUnsavedNotes = (): string[] => useQuery({ ...DRAFTS, select: unsavedNotesOf }).data ?? [];
+/** The ids of the visits that have a draft of this kind. */
+export function useVisitsWithDraft(kind: DraftKind): string[] {
+  const select = (all: StoredDraft[]): string[] =>
+    all.filter((draft) => draft.kind === kind).map(({ visitId }) => visitId);
+  return useQuery({ ...DRAFTS, select }).data ?? [];
+}

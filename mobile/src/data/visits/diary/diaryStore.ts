@@ -1,5 +1,6 @@
+import { endOfDay } from '@castles/core/calendar';
 import { type Catalogue, placeIdOf } from '@castles/core/catalogue';
-import { fromPragueClock, pragueClock, pragueDay } from '@castles/core/pragueTime';
+import { fromPragueClock, pragueDay } from '@castles/core/pragueTime';
 import type { SearchResult } from '@castles/core/search/monumentSearch';
 import { periodOf } from '@castles/core/visitDate';
 import { readPhotos } from '@/data/photos/photoStore';
@@ -22,7 +23,7 @@ async function withPhotos(db: Sql, owner: Owner, visits: LocalVisit[]): Promise<
 export type DiaryCursor = Pick<LocalVisit, 'visitedAt' | 'id'>;
 
 export const endOfYear = (year: number): DiaryCursor => ({
-  visitedAt: fromPragueClock(`${year + 1}-01-01`).toISOString(),
+  visitedAt: endOfDay(`${year}-12-31`).toISOString(),
   id: '',
 });
 
@@ -77,13 +78,11 @@ export async function readVisit(db: Sql, owner: Owner, id: string): Promise<Loca
 
 /** The GPS visits of a day (YYYY-MM-DD) in Prague. */
 export function readCheckInsOfDay(db: Sql, owner: Owner, day: string): Promise<LocalVisit[]> {
-  const start = fromPragueClock(day);
-  const nextDay = pragueClock(start).add(1, 'day').format('YYYY-MM-DD');
   return readVisits(
     db,
     owner,
     `AND visited_at >= ? AND visited_at < ? AND method = 'gps'`,
-    ...[start.toISOString(), fromPragueClock(nextDay).toISOString()],
+    ...[fromPragueClock(day).toISOString(), endOfDay(day).toISOString()],
   );
 }
 

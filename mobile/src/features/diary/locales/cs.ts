@@ -31,6 +31,7 @@ export const cs = {
     firstInRegion: '{{region}} poprvé',
   },
   unfinished: 'Rozepsaná návštěva',
+  unpublished: 'Nezveřejněný zápis do knihy',
   otherVisits: 'Vaše další návštěvy zde',
   empty: {
     title: 'Zatím žádné návštěvy',

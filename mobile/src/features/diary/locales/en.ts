@@ -27,6 +27,7 @@ export const en = {
     firstInRegion: 'First in {{region}}',
   },
   unfinished: 'Unfinished visit',
+  unpublished: 'Unpublished book entry',
   otherVisits: 'Your other visits here',
   empty: {
     title: 'No visits yet',

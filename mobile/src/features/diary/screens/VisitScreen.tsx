@@ -20,6 +20,7 @@ import { NoteField } from '../components/NoteField';
 import { VisitGone } from '../components/VisitGone';
 import { useNoteDraft } from '../hooks/useNoteDraft';
 import { OwnVisitsSection } from '../sections/OwnVisitsSection';
+import { StrandedEntry } from '../sections/StrandedEntry';
 import { VisitActions } from '../sections/VisitActions';
 import { VisitCover } from '../sections/VisitCover';
 import { VisitFacts } from '../sections/VisitFacts';
@@ -98,6 +99,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
           ) : (
             <>
               <StrandedNote note={note} />
+              <StrandedEntry visitId={id} />
               <VisitGone onOpenDiary={() => goTo(Route.Diary)} />
             </>
           )

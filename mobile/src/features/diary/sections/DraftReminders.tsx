@@ -4,26 +4,35 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Route } from '@/constants/routes';
 import { useCatalogue } from '@/data/catalogue/useCatalogue';
-import { useDraft, useUnsavedNotes } from '@/data/drafts/useDraft';
+import { useDraft, useVisitsWithDraft } from '@/data/drafts/useDraft';
 import { useVisit } from '@/data/visits/diary/useVisit';
 import { goTo } from '@/services/navigation/goTo';
 import { useNoteDraft } from '../hooks/useNoteDraft';
-import { openNoteOf } from '../services/openVisit';
+import { openNoteOf, openVisit } from '../services/openVisit';
+
+interface ReminderProps {
+  visitId: string;
+  title: string;
+  onOpen: (visitId: string) => void;
+}
+
+function Reminder({ visitId, title, onOpen }: ReminderProps): ReactNode {
+  const visit = useVisit(visitId).data;
+  const monument = useCatalogue().byId(visit?.monumentId ?? '');
+  if (visit === undefined) return null;
+  return <LinkRow glyph={PencilLine} title={title} detail={monument?.name} onPress={() => onOpen(visitId)} />;
+}
 
 function UnsavedNote({ visitId }: { visitId: string }): ReactNode {
   const { t } = useTranslation('diary');
-  const visit = useVisit(visitId).data;
-  const monument = useCatalogue().byId(visit?.monumentId ?? '');
-  const { isUnsaved } = useNoteDraft(visitId);
-  if (visit === undefined || !isUnsaved) return null;
-  return (
-    <LinkRow
-      glyph={PencilLine}
-      title={t('note.unsaved')}
-      detail={monument?.name}
-      onPress={() => openNoteOf(visitId)}
-    />
-  );
+  if (!useNoteDraft(visitId).isUnsaved) return null;
+  return <Reminder visitId={visitId} title={t('note.unsaved')} onOpen={openNoteOf} />;
+}
+
+function UnpublishedEntry({ visitId }: { visitId: string }): ReactNode {
+  const { t } = useTranslation('diary');
+  if (!useDraft<string>('bookEntry', visitId).value?.trim()) return null;
+  return <Reminder visitId={visitId} title={t('unpublished')} onOpen={openVisit} />;
 }
 
 function UnfinishedVisit(): ReactNode {
@@ -37,8 +46,11 @@ export function DraftReminders(): ReactElement {
   return (
     <>
       <UnfinishedVisit />
-      {useUnsavedNotes().map((visitId) => (
+      {useVisitsWithDraft('note').map((visitId) => (
         <UnsavedNote key={visitId} visitId={visitId} />
+      ))}
+      {useVisitsWithDraft('bookEntry').map((visitId) => (
+        <UnpublishedEntry key={visitId} visitId={visitId} />
       ))}
     </>
   );
