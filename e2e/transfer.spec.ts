@@ -29,8 +29,13 @@ async function backedUp(api) {
   const { visits } = (await api.post('/sync', { cursor: null, visits: [] })).body;
   return visits.filter(({ deleted }) => !deleted).sort((a, b) => a.id.localeCompare(b.id));
 }
-const albumOf = async (api) =>
-  (await api.get('/media')).body.album.photos.map(({ id, visitId }) => `${visitId} ${id}`).sort();
+
+/** Each backed-up photo as its visit and its bytes. */
+async function albumOf(api) {
+  const describe = async ({ id, visitId }) =>
+    `${visitId} ${(await api.get(`/media/${id}`)).body.toString('base64')}`;
+  return (await Promise.all((await api.get('/media')).body.album.photos.map(describe))).sort();
+}
 
 test("a collector's 400 rows come in with no wrong match, only once, and go with one tap", async ({
   newPhone,
@@ -258,4 +263,25 @@ test('an archive with a damaged photo changes nothing', async ({ newPhone }) => 
   ).toBeVisible();
   await openInApp(page, '/diary/export');
   await expect(shownText(page, 'Nothing to export yet')).toBeVisible();
+});
+
+test('a tap on Add that waited for Premium confirms no later review, whose rows take one date', async ({
+  newPhone,
+}) => {
+  const page = await newPhone();
+  const api = await signIn(page);
+  await paste(page, 'Kost 1998');
+  await button(page, 'Add 1 visit').click();
+  await button(page, START_TRIAL).waitFor();
+  await page.goto('about:blank');
+  await api.put('/local/entitlement', { state: 'premium' });
+
+  await page.goto('/diary/import');
+  await paste(page, 'Trosky 1999\nBouzov\nLoket');
+  await expect(shownText(page, '2 not ticked, and left out.')).toBeVisible();
+  await button(page, 'Give them all one date').click();
+  await page.getByRole('textbox', { name: 'Date' }).fill('2001');
+  await button(page, 'Use this date').click();
+  await expect(button(page, 'Add 3 visits')).toBeVisible();
+  expect(await backedUp(api)).toEqual([]);
 });

@@ -163,6 +163,15 @@ describe('restoring', () => {
     ]);
   });
 
+  test('brings a deleted photo back under a new id each time, and never twice', () => {
+    const { id, photoIds } = DIARY.visits[0];
+    const held = { ...restored(EMPTY, plan(DIARY)), photoIdsByVisit: new Map([[id, [photoIds[0]]]]) };
+    const [first, again] = [plan(DIARY, held), plan(DIARY, held)];
+    expect(first.photos).toMatchObject([{ visitId: id, archivedId: photoIds[1] }]);
+    expect(new Set([photoIds[1], first.photos[0].id, again.photos[0].id]).size).toBe(3);
+    expect(added(plan(DIARY, restored(held, first)))).toEqual([0, 0, 0]);
+  });
+
   test('leaves a visit that was edited since as it is', () => {
     const held = restored(EMPTY, plan(DIARY));
     held.visits = held.visits.map((each) => ({

@@ -59,6 +59,17 @@ describe('layouts', () => {
     ]);
   });
 
+  test("a checklist's unvisited places are no visits", async () => {
+    expect(await linesIn('Památka;Navštíveno\nKost;ano\nBouzov;NE\nLoket;\nTrosky;x')).toEqual([
+      'Kost | missing',
+      'Trosky | missing',
+    ]);
+    expect(await linesIn('Castle;Visited\nKost;1998\nBouzov;no\nLoket;1999')).toEqual([
+      'Kost | 1998',
+      'Loket | 1999',
+    ]);
+  });
+
   test('a pasted note keeps all its parts', async () => {
     for (const line of ['Kost 1998, s dětmi, 35 °C, 5/5', 'Kost, 1998, s dětmi, 35 °C, 5/5'])
       expect(await linesIn(line)).toEqual(['Kost | 1998 | s dětmi, 35 °C, 5/5']);
@@ -186,6 +197,7 @@ describe('refusals', () => {
     ['unknownKind', zipSync({ 'word/document.xml': new Uint8Array(9) })],
     ['oldWorkbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['damagedZip', workbookOf({ List1: [['Kost']] }).subarray(0, 900)],
+    ['unpacksHugely', zipSync({ 'xl/workbook.xml': new Uint8Array(TRANSFER_LIMITS.sheetBytes + 1) })],
     ['damagedWorkbook', zipSync({ 'xl/workbook.xml': new Uint8Array(9) })],
     ['tooManyRows', 'Kost;1998\n'.repeat(TRANSFER_LIMITS.rows + 1)],
     ['tooLarge', 'x'.repeat(TRANSFER_LIMITS.sheetBytes + 1)],

@@ -79,6 +79,11 @@ function twinFinder(held: HeldDiary, archive: ArchivedDiary, catalogue: Catalogu
   };
 }
 
+/** A photo that returns under a new id keeps both ends of the old one, and is known again by them. */
+const endsOf = (id: string): string => id.slice(0, 8) + id.slice(-12);
+const withNewMiddle = (id: string, newId: string): string =>
+  id.slice(0, 8) + newId.slice(8, -12) + id.slice(-12);
+
 /** What an archive would add to a diary. It never changes or removes anything, so restoring again is safe. */
 export function planRestore(archive: ArchivedDiary, held: HeldDiary, facts: RestoreFacts): RestorePlan {
   const plan: RestorePlan = {
@@ -86,19 +91,18 @@ export function planRestore(archive: ArchivedDiary, held: HeldDiary, facts: Rest
     ...{ visits: [], photos: [], refused: [], visitsInDiary: 0, lockedVisits: 0, lockedPhotos: 0 },
   };
   const diary = twinFinder(held, archive, facts.catalogue);
-  const knownPhotos = new Set([...held.photoIdsByVisit.values()].flat());
+  const knownPhotos = new Set([...held.photoIdsByVisit.values()].flat().map(endsOf));
   const photoCounts = new Map([...held.photoIdsByVisit].map(([visitId, ids]) => [visitId, ids.length]));
 
-  function planPhotos({ id, photoIds }: ArchivedVisit, visitId: string): void {
-    // Under another id a visit's photos have other ids too, and cannot be told from those it has.
-    if (visitId !== id && held.photoIdsByVisit.has(visitId)) return;
+  function planPhotos({ photoIds }: ArchivedVisit, visitId: string, keepsIds: boolean): void {
     for (const archivedId of photoIds) {
       const count = photoCounts.get(visitId) ?? 0;
-      if (knownPhotos.has(archivedId) || count >= PHOTO_LIMITS.perVisit) continue;
-      knownPhotos.add(archivedId);
+      if (knownPhotos.has(endsOf(archivedId)) || count >= PHOTO_LIMITS.perVisit) continue;
+      knownPhotos.add(endsOf(archivedId));
       photoCounts.set(visitId, count + 1);
+      const id = keepsIds ? archivedId : withNewMiddle(archivedId, facts.newId());
       if (!facts.hasPremium) plan.lockedPhotos++;
-      else plan.photos.push({ visitId, archivedId, id: visitId === id ? archivedId : facts.newId() });
+      else plan.photos.push({ visitId, archivedId, id });
     }
   }
 
@@ -113,9 +117,9 @@ export function planRestore(archive: ArchivedDiary, held: HeldDiary, facts: Rest
       continue;
     }
     const twinId = diary.twinOf(visit);
-    // The server remembers a deletion, so what the user deleted and now asks for returns as a new visit.
+    // The server remembers a deletion, so what the user deleted and now asks for returns under a new id.
     const id = twinId ?? (held.deletedVisitIds.has(visit.id) ? facts.newId() : visit.id);
-    planPhotos(archived, id);
+    planPhotos(archived, id, !twinId && id === visit.id);
     if (twinId) plan.visitsInDiary++;
     else if (visit.method === 'manual' && !facts.hasPremium) plan.lockedVisits++;
     else {

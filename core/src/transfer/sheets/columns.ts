@@ -4,7 +4,7 @@ import { isTypeName, type PlaceMatcher } from './matchPlace';
 import type { Table } from './table';
 
 /** Which columns hold what. */
-export type Columns = Record<'name' | 'id' | 'type' | 'town' | 'note' | DatePart, number[]>;
+export type Columns = Record<'name' | 'id' | 'type' | 'town' | 'note' | 'tick' | DatePart, number[]>;
 type DatePart = 'date' | 'year' | 'month' | 'day' | 'time';
 
 const SAMPLE_ROWS = 60;
@@ -39,6 +39,7 @@ export function findColumns(rows: Table, header: Header | undefined, matcher: Pl
     month: take(headed('month')),
     day: take(headed('day')),
     time: take(headed('time')),
+    tick: take((column) => headed('visited')(column) && valuesOf(column).length > 0),
     id: take(headed('id')),
     note: take(headed('note')),
     type: take((column) => headed('type')(column) || (!header && mostly(isTypeName)(column))),

@@ -38,7 +38,8 @@ export const isWorkbook = (entries: readonly ZipEntry[]): boolean =>
 /** The visible sheets of an .xlsx file, with dates as ISO text. */
 export async function readWorkbook(entries: readonly ZipEntry[]): Promise<{ name: string; table: Table }[]> {
   const needed = entries.filter(({ path }) => /\.(xml|rels)$/.test(path));
-  if (unpackedSize(needed) > TRANSFER_LIMITS.unpackedBytes) throw new FileProblem('unpacksHugely');
+  // The library parses in one go, which nothing can cancel.
+  if (unpackedSize(needed) > TRANSFER_LIMITS.sheetBytes) throw new FileProblem('unpacksHugely');
   const parts: Record<string, Bytes> = {};
   for (const entry of needed) parts[entry.path] = await entry.read();
 

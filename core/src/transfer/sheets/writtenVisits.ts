@@ -7,6 +7,7 @@ import type { Table } from './table';
 
 /** An export guards a note that Excel would take for a formula with an apostrophe. */
 const FORMULA_GUARD = /^'(?=[=+\-@\t\r])/;
+const NOT_VISITED = /^(?:ne|zatím ne|no|not yet|n|0|false|nepravda)$/i;
 /** A comma has parted this from its year. */
 const MONTH_AND_DAY = /\p{L} \d\d?(?:st|nd|rd|th)?$/u;
 
@@ -65,6 +66,11 @@ export function writtenVisitsOf(table: Table, matcher: PlaceMatcher): (WrittenVi
   let datesAbove: string[] = [];
   return rows.flatMap(({ number, cells }) => {
     const visit = read(cells);
+    // A checklist also holds the places that are still to be seen.
+    const ticks = columns.tick.map((column) => cells[column] ?? '');
+    const isUnticked = ticks.length > 0 && !ticks.some(Boolean) && visit.dates.length === 0;
+    if (isUnticked || [...ticks, ...visit.dates.slice(0, 1)].some((text) => NOT_VISITED.test(text)))
+      return [];
     const namesPlace = visit.name || visit.id || visit.towns.length > 0;
     if (namesPlace || visit.note)
       return { ...visit, row: number, dates: visit.dates.length > 0 ? visit.dates : datesAbove };

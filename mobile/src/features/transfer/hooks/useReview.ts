@@ -59,7 +59,7 @@ export function useReview(found: FoundVisits, diary: HeldDiary): Review {
   const { origin, files } = found;
   const source = files.length === 1 ? files[0]!.name : t(`source.${origin}`, { count: files.length });
   const ticked = tickedIn(rows);
-  const save = useWithPremium('import', 'manualVisits', () =>
+  const save = useWithPremium(`import:${found.id}`, 'manualVisits', () =>
     work.run((progress) => importSaving().saveFindings(found, ticked, source, progress)),
   );
   return {

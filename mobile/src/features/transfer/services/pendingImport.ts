@@ -7,6 +7,8 @@ import type { DiaryCounts } from './diaryCounts';
 
 export interface FoundVisits extends Found {
   step: 'review';
+  /** A tap on Add that waits for Premium outlasts the app, and must not confirm a later review. */
+  id: string;
   origin: 'files' | 'pasted' | 'library';
   files: readonly ChosenFile[];
   findings: Decided[];

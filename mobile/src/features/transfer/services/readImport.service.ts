@@ -5,6 +5,7 @@ import {
   readPastedLines,
   readPhotoFacts,
 } from '@castles/core/transfer/readFiles';
+import { randomUUID } from 'expo-crypto';
 import { useCatalogueIndex } from '@/data/catalogue/catalogue.service';
 import { searchIn } from '@/data/catalogue/search.service';
 import { trustedNow } from '@/data/sync/trustedTime';
@@ -23,7 +24,8 @@ export async function readChosenFiles(progress: Progress, type = '*/*'): Promise
   if (files.length === 0) return;
   try {
     const content = await readFiles(files, contextFor(progress));
-    if ('findings' in content) goToStep({ step: 'review', origin: 'files', files, ...content });
+    if ('findings' in content)
+      goToStep({ step: 'review', id: randomUUID(), origin: 'files', files, ...content });
     else goToStep({ step: 'restore', files, archive: content });
   } catch (error) {
     for (const file of files) file.release();
@@ -41,13 +43,20 @@ export async function readChosenPhotos(progress: Progress): Promise<void> {
 export async function readPhotoLibrary(progress: Progress): Promise<boolean> {
   const photos = await scanPhotoLibrary(progress);
   if (!photos) return false;
-  goToStep({ step: 'review', origin: 'library', files: [], ...readPhotoFacts(photos, contextFor(progress)) });
+  goToStep({
+    step: 'review',
+    id: randomUUID(),
+    origin: 'library',
+    files: [],
+    ...readPhotoFacts(photos, contextFor(progress)),
+  });
   return true;
 }
 
 export async function readPasted(text: string, progress: Progress): Promise<void> {
   goToStep({
     step: 'review',
+    id: randomUUID(),
     origin: 'pasted',
     files: [],
     ...(await readPastedLines(text, contextFor(progress))),
