@@ -273,7 +273,7 @@ test('a tap on Add that waited for Premium confirms no later review, whose rows 
   await paste(page, 'Kost 1998');
   await button(page, 'Add 1 visit').click();
   await button(page, START_TRIAL).waitFor();
-  await page.goto('about:blank');
+  await page.goto('/health');
   await api.put('/local/entitlement', { state: 'premium' });
 
   await page.goto('/diary/import');
