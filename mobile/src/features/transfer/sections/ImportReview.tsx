@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { LongList } from '@/components/ui/LongList';
 import { Heading, Words } from '@/components/ui/Words';
 import { useAccess } from '@/data/plan/useAccess';
-import { trustedNow } from '@/data/sync/trustedTime';
 import { askToConfirm } from '@/services/feedback/dialogs';
 import { DateQuestions } from '../components/DateQuestions';
 import { FindingCard } from '../components/FindingCard';
