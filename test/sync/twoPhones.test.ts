@@ -169,6 +169,17 @@ it('a note that arrives while another is being typed is displaced, not replaced'
   await expectShown([a, b], { notes: ['Typed'], displaced: ['Arrived meanwhile'] });
 });
 
+it('a deleted photo stays deleted, though its visit is deleted before it is sent and then comes back', async () => {
+  const { a, b, id } = await sharing();
+  const photo = await a.addPhoto(id);
+  await syncAll(a, b);
+  await b.removePhoto(photo);
+  await b.remove(id);
+  await a.edit(id, 'Later');
+  await syncAll(a, b);
+  await expectShown([a, b], { notes: ['Later'] });
+});
+
 it('more edits than a history holds displace nothing, and a note displaced before them can still be dropped', async () => {
   const { a, b, id } = await sharing();
   await b.edit(id, 'From B');

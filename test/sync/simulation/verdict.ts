@@ -30,8 +30,8 @@ async function faultsOfAccount(world, account) {
   const owner = account.user.id;
   for (const device of devices) await world.signIn(device, account);
   await newPhone.signIn(account);
-  // A photo that a restore brought back can go up in one round, be deleted in the next, and leave in the last.
-  const rounds = world.has.photos && world.has.restores ? 3 : 2;
+  // A visit that is taken back goes up in one round, its photo from another device in the next.
+  const rounds = world.has.photos ? 3 : 2;
   for (const device of [...Array(rounds).fill(devices).flat(), newPhone]) await world.exchange(device);
 
   const { shared, displacedPhotos } = await shownOn(newPhone, world.listIds.get(owner));

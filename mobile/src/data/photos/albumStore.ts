@@ -1,4 +1,4 @@
-import type { Album } from '@castles/core/api/media';
+import { type Album, PHOTO_LIMITS } from '@castles/core/api/media';
 import type { Owner } from '@/data/session/owner';
 import type { Sql } from '@/services/database/sqlDatabase';
 import { followMergedVisits } from './photoStore';
@@ -23,9 +23,17 @@ export async function forgetDeletedPhotos(tx: Sql, owner: Owner, ids: string[]):
 }
 
 /** The photos of the album that this phone knows to have been deleted. */
-export async function deletedAmong(db: Sql, owner: Owner, album: Album): Promise<string[]> {
+async function deletedAmong(db: Sql, owner: Owner, album: Album): Promise<string[]> {
   const query = `SELECT id FROM deleted_photos WHERE owner = ? AND id ${IN_LIST}`;
   return (await db.all<{ id: string }>(query, owner, idsIn(album))).map(({ id }) => id);
+}
+
+/** The deletions that this phone knows of and the server has lost, as with a restored backup. */
+export async function lostDeletions(db: Sql, owner: Owner, album: Album): Promise<string[]> {
+  // A full list has dropped its oldest ids on purpose.
+  if (album.removedIds.length >= PHOTO_LIMITS.perAccount) return deletedAmong(db, owner, album);
+  const query = `SELECT id FROM deleted_photos WHERE owner = ? AND id NOT ${IN_LIST}`;
+  return (await db.all<{ id: string }>(query, owner, JSON.stringify(album.removedIds))).map(({ id }) => id);
 }
 
 /** Absent but not deleted means that the server lost it: whoever has the file sends it again. */

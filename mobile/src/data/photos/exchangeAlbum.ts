@@ -4,7 +4,7 @@ import { emitAppEvent } from '@/services/appEvents';
 import type { Sql } from '@/services/database/sqlDatabase';
 import type { SyncRun } from '@/data/sync/types';
 import type { PhotoFiles, VisitPhoto } from './types';
-import { deletedAmong, forgetDeletedPhotos, readAlbumRevision, storeAlbum } from './albumStore';
+import { forgetDeletedPhotos, lostDeletions, readAlbumRevision, storeAlbum } from './albumStore';
 import { readPhotos } from './photoStore';
 
 /** A photo on a weak signal needs longer than a call's usual 10 s. */
@@ -41,8 +41,7 @@ async function takeAlbum(run: SyncRun): Promise<void> {
     query: { revision: await readAlbumRevision(db, owner) },
   });
   if (!album) return;
-  // A restored backup, or a phone that had not heard, can bring a deleted photo back.
-  for (const id of await deletedAmong(db, owner, album)) await sendDeletion(run, id);
+  for (const id of await lostDeletions(db, owner, album)) await sendDeletion(run, id);
   await commit(run, (tx) => storeAlbum(tx, owner, album, revision));
 }
 

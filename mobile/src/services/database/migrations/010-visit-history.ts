@@ -2,7 +2,7 @@ const seenPhotos = `owner = NEW.owner AND id IN (SELECT value FROM json_each(NEW
 
 // One that was moved to another visit meanwhile is deleted like a single photo.
 const dropSeenPhotos = `WHEN NEW.deleted = 1 BEGIN
-  DELETE FROM visit_photos WHERE ${seenPhotos} AND visit_id = NEW.id;
+  DELETE FROM visit_photos WHERE ${seenPhotos} AND visit_id = NEW.id AND deleted = 0;
   UPDATE visit_photos SET deleted = 1, file_name = NULL WHERE ${seenPhotos};
 END`;
 
