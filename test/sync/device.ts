@@ -100,7 +100,7 @@ export const inFlight = (meanwhile) => async (url, request) => {
   const response = await fetch(url, request);
   const text = await response.text();
   await meanwhile();
-  return new Response(text, response);
+  return new Response(text || null, response);
 };
 
 export const LOSING_REPLIES = inFlight(() => Promise.reject(new Error('The reply was lost')));
