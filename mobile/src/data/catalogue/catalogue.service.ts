@@ -18,7 +18,11 @@ function publish({ monuments, retired }: Omit<CatalogueChanges, 'version'>): voi
 
 /** On first launch the catalogue comes from the app itself, so that it works without signal. */
 export async function openCatalogue(): Promise<void> {
-  if (await readCatalogueVersion(phoneDatabase)) return publish(await readCatalogue(phoneDatabase));
+  const [version, stored] = await Promise.all([
+    readCatalogueVersion(phoneDatabase),
+    readCatalogue(phoneDatabase),
+  ]);
+  if (version) return publish(stored);
   const starter = starterCatalogue();
   await storeCatalogueChanges(phoneDatabase, starter);
   publish(starter);

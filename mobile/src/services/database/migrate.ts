@@ -36,6 +36,8 @@ export class NewerDatabaseError extends Error {}
 export async function migrateDatabase(db: SqlDatabase): Promise<void> {
   // FULL, because a saved visit must outlive a battery that dies a second later.
   await db.script('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // With the default 2 MB, storing a page of a long diary writes and reads the same indexes again and again.
+  await db.script('PRAGMA cache_size = -24000; PRAGMA temp_store = MEMORY');
   await db.transaction(async (tx) => {
     const version = (await tx.first<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
     if (version > MIGRATIONS.length) throw new NewerDatabaseError(`The database has format ${version}`);

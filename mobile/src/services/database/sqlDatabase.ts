@@ -9,6 +9,7 @@ export interface SqlDriver {
 
 /** Write many rows in one statement through `json_each(?)`: each call costs a trip to another thread. */
 export interface Sql {
+  /** Outside a transaction, for reading only. */
   all<Row>(source: string, ...params: SqlValue[]): Promise<Row[]>;
   first<Row>(source: string, ...params: SqlValue[]): Promise<Row | undefined>;
   /** Gives the number of rows changed. */
@@ -21,10 +22,10 @@ export interface SqlDatabase extends Sql {
   transaction<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result>;
 }
 
-function statementsOn(
-  withDriver: <Result>(work: (driver: SqlDriver) => Promise<Result>) => Promise<Result>,
-): Sql {
-  const all: Sql['all'] = (source, ...params) => withDriver((driver) => driver.getAllAsync(source, params));
+type WithDriver = <Result>(work: (driver: SqlDriver) => Promise<Result>) => Promise<Result>;
+
+function statementsOn(withDriver: WithDriver, toRead = withDriver): Sql {
+  const all: Sql['all'] = (source, ...params) => toRead((driver) => driver.getAllAsync(source, params));
   return {
     all,
     first: async <Row>(source: string, ...params: SqlValue[]) => (await all<Row>(source, ...params))[0],
@@ -33,19 +34,33 @@ function statementsOn(
   };
 }
 
-/** One connection, used in turn, so that nothing reads or joins another's open transaction. */
+/**
+ * One connection, used in turn, so that nothing reads or joins another's open transaction. Reads that follow each other
+ * share a turn, since most of a read's time is spent on the trip to another thread.
+ */
 export function sqlDatabase(connect: () => Promise<SqlDriver>): SqlDatabase {
-  let queue: Promise<unknown> = Promise.resolve();
+  let lastWrite: Promise<unknown> = Promise.resolve();
+  const reads = new Set<Promise<unknown>>();
   let connection: SqlDriver | undefined;
 
-  function inTurn<Result>(work: (driver: SqlDriver) => Promise<Result>): Promise<Result> {
-    const result = queue.then(async () => work((connection ??= await connect())));
-    queue = result.catch(() => undefined);
+  const inTurn: WithDriver = (work) => {
+    const result = Promise.allSettled([lastWrite, ...reads]).then(async () =>
+      work((connection ??= await connect())),
+    );
+    lastWrite = result.catch(() => undefined);
     return result;
-  }
+  };
+
+  const besideOtherReads: WithDriver = (work) => {
+    const driver = connection;
+    if (!driver) return inTurn(work);
+    const result = lastWrite.then(() => work(driver));
+    reads.add(result);
+    return result.finally(() => reads.delete(result));
+  };
 
   return {
-    ...statementsOn(inTurn),
+    ...statementsOn(inTurn, besideOtherReads),
     transaction: (work) =>
       inTurn(async (driver) => {
         await driver.execAsync('BEGIN IMMEDIATE');
