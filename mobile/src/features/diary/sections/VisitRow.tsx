@@ -35,11 +35,22 @@ export const VisitRow = memo(function VisitRow(props: VisitRowProps): ReactEleme
   const when = formats.visitDate(visit);
   const facts = [t(`method.${visit.method}`), photoId && t('photos', { count: visit.photoIds.length })];
   const hour = name && hasHour(visit) && formats.time(visit.visitedAt);
+  const summary = name && monument && words.summary(monument);
+  // The visible words come first and in their order, so that voice control finds the row by them.
+  const spoken = [
+    name ?? when,
+    summary,
+    hour,
+    ...facts,
+    t(`sync:record.${state}`),
+    visit.note,
+    name && formats.visitDay(visit),
+  ];
 
   return (
     <Tappable
       role="button"
-      aria-label={[name, when, ...facts, t(`sync:record.${state}`), visit.note].filter(Boolean).join(', ')}
+      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => openVisit(visit.id)}
       className={`flex-row items-center gap-3 border-x border-b border-line p-3 active:bg-well ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`}
     >
@@ -49,11 +60,11 @@ export const VisitRow = memo(function VisitRow(props: VisitRowProps): ReactEleme
       </View>
       <View className="flex-1 gap-0.5">
         <Words kind="heading">{name ?? when}</Words>
-        {name && monument && (
+        {summary ? (
           <Words kind="meta" tone="quiet">
-            {words.summary(monument)}
+            {summary}
           </Words>
-        )}
+        ) : null}
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Words kind="meta" tone="muted" className="max-w-full">
             {[hour, ...facts].filter(Boolean).join(' · ')}
