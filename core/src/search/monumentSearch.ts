@@ -21,7 +21,7 @@ export interface SearchResult {
 
 export type MonumentSearch = (query: string) => SearchResult;
 
-const NO_QUERY: SearchResult = { monuments: [], isNearMiss: false, matchAt: () => 'partial' };
+export const NO_QUERY: SearchResult = { monuments: [], isNearMiss: false, matchAt: () => 'partial' };
 
 const monumentOf = ({ monument }: IndexedName): Monument => monument;
 

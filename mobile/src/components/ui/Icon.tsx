@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type ColorName, colors } from '@/constants/theme';
 
@@ -14,10 +14,15 @@ interface IconProps {
 }
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ glyph: Drawing, size = 20, color = 'ink', isFilled }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 20,
+  color = 'ink',
+  isFilled,
+}: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Drawing size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
-}
+});
