@@ -8,13 +8,14 @@ const ID_BY_PREFIX = {
   'collections/shared': 'publicList',
 };
 
-/** `[name, address]` of every screen in the app's own table, for the ids that `furnish` gives. */
+/** `[name, address, params]` of every screen in the app's own table, for the ids that `furnish` gives. */
 export function everyScreen(ids) {
   const table = readFileSync('mobile/src/navigation/screens.ts', 'utf8');
   return [...table.matchAll(/name: Route\.(\w+),\s+component: \w+,\s+path: '([^']*)'/g)].map(
-    ([, name, path]) => [
-      name,
-      `/${path.replace(/^(.+)\/:id/, (_, prefix) => `${prefix}/${ids[ID_BY_PREFIX[prefix]]}`).replace(':page', 'terms')}`,
-    ],
+    ([, name, path]) => {
+      const id = ids[ID_BY_PREFIX[path.split('/:id')[0]]];
+      const page = path.includes(':page') ? 'terms' : undefined;
+      return [name, `/${path.replace(':id', id).replace(':page', page)}`, { id, page }];
+    },
   );
 }
