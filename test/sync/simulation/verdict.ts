@@ -43,9 +43,13 @@ async function faultsOfAccount(world, account) {
     displacedPhotos.push(...shown.displacedPhotos);
   }
   const ownNotes = shared.diary.map(({ note }) => note);
+  const excused = [
+    ...ownNotes.filter((note) => visits.wasCarriedOver(note, false)),
+    ...shared.displacedNotes.filter((note) => visits.wasCarriedOver(note, true)),
+  ];
   return [
     ...visits.faultsIn(owner, shared.diary),
-    ...notes.faultsIn(owner, [...ownNotes, ...shared.displacedNotes], ownNotes.filter(visits.wasCarriedOver)),
+    ...notes.faultsIn(owner, [...ownNotes, ...shared.displacedNotes], excused),
     ...photos.faultsIn(owner, [...shared.photos.map(({ id }) => id), ...displacedPhotos]),
     ...listEntries.faultsIn(owner, shared.listEntries),
     ...faults,

@@ -64,14 +64,19 @@ export function visitModel() {
         if (visit.owner === from && (ids?.includes(visit.id) ?? true))
           Object.assign(visit, { owner: to }, more);
     },
-    /** A later change to something else wins with the note that it found, even one that was removed elsewhere. */
-    wasCarriedOver: (note) =>
-      [...visits.values()].some(({ changes }) =>
-        changes.some(
-          (change) =>
-            (change.keepsNote && change.note === note) ||
-            (change.deletedNote === note && changes.some(({ isPhoto }) => isPhoto)),
-        ),
+    /**
+     * A later change to something else wins with the note that it found, even one that was removed elsewhere. That
+     * note is displaced only if its visit is then merged into a twin.
+     */
+    wasCarriedOver: (note, isDisplaced) =>
+      [...visits.values()].some(
+        (visit) =>
+          (!isDisplaced || twinsOf(visit).length > 0) &&
+          visit.changes.some(
+            (change) =>
+              (change.keepsNote && change.note === note) ||
+              (change.deletedNote === note && visit.changes.some(({ isPhoto }) => isPhoto)),
+          ),
       ),
     /** It outlived its account on one device, without what the others had done to it. */
     isInDoubt: (id) => visits.get(id).isInDoubt,
