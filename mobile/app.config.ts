@@ -35,7 +35,7 @@ export default {
   name: 'Castle Visits',
   slug: 'castle-visit-tracker',
   scheme: 'castlevisits',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
