@@ -1,4 +1,6 @@
 import { readCatalogue } from '@/data/catalogue/catalogueStore';
+import { readDrafts } from '@/data/drafts/draftStore';
+import { readImports } from '@/data/imports/importStore';
 import { readLists } from '@/data/lists/listStore';
 import { readPending, readLastSync } from '@/data/visits/exchangeStore';
 import { readVisits } from '@/data/visits/visitStore';
@@ -38,13 +40,24 @@ export async function phoneContent(db, owner) {
     ),
     retired: (await readCatalogue(db)).retired,
     rows: await mapped(
-      ['visits', 'visited_places', 'visit_photos', 'saved_details', 'unsent_receipts'],
+      [
+        'visits',
+        'visited_places',
+        'visit_photos',
+        'deleted_photos',
+        'saved_details',
+        'offline_lists',
+        'mistakes',
+        'unsent_receipts',
+      ],
       (table) => db.all(`SELECT * FROM ${table}`),
     ),
     owners: await mapped([owner, GUEST], async (whose) => ({
       visits: await readVisits(db, whose, 'ORDER BY id'),
       pending: await readPending(db, whose, 1000),
       lists: await readLists(db, whose),
+      drafts: await readDrafts(db, whose),
+      imports: await readImports(db, whose),
       mark: await readLastSync(db, whose),
     })),
   };

@@ -1,4 +1,4 @@
-// Writes the fixtures of a new format: `TEST_DATABASE_URL=… npx tsx test/storedData/write.ts format-2`.
+// Writes the fixtures of a new format: `TEST_DATABASE_URL=… npx tsx test/storedData/write.ts format-4`.
 import { execFileSync } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdirSync, mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
@@ -8,6 +8,8 @@ import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { KARLSTEJN, northOf, STARTER_MONUMENTS } from '../../core/test/places';
 import { storeCatalogueChanges } from '@/data/catalogue/catalogueStore';
+import { putDraft } from '@/data/drafts/draftStore';
+import { recordImport } from '@/data/imports/importStore';
 import { putList } from '@/data/lists/listStore';
 import { openPostgres } from '../../server/src/db/postgres';
 import { buildLocalServer } from '../../server/src/local/server';
@@ -15,7 +17,7 @@ import { apiClient, signedInClient } from '../../server/test/support/apiClient';
 import { furnish, listOf } from '../../server/test/support/furnishedAccount';
 import { createPostgresDatabase } from '../../server/test/support/testDatabase';
 import { openDevice } from '../sync/device';
-import { phoneContent, serverContent } from './content';
+import { phoneContent, serverContent, serverRowCounts } from './content';
 
 const folder = join('test/storedData/fixtures', process.argv[2]);
 mkdirSync(folder, { recursive: true });
@@ -54,6 +56,9 @@ const detail = await ok(user.get(`/monuments/${KARLSTEJN.id}`));
 await ok(user.get(`/photos/${detail.photos[0].id}?width=120`));
 const signInRequest = { challenge: randomBytes(32).toString('base64url'), redirectUri: `${url}/sign-in` };
 await ok(apiClient(url).post('/auth/email', { email: 'petr@example.org', ...signInRequest }));
+const mistake = () => ({ id: randomUUID(), monumentId: KARLSTEJN.id, kind: 'other', note: 'Sample' });
+await ok(user.post('/mistakes', mistake()));
+await db.execute(`insert into scheduled_jobs (name, next_run_at) values ('fill', now())`);
 await db.execute(`insert into revocations values ('sample-refresh-token')`);
 await db.execute(`insert into handoffs (state_hash, provider, nonce, purpose, language, expires_at)
   values ('sample', 'google', 'sample', 'signIn', 'cs', now() + interval '15 minutes')`);
@@ -61,10 +66,15 @@ writeFileSync(join(scratch, 'corrections.csv'), `id,admission\n${KARLSTEJN.id},S
 const { lat, lon } = northOf(KARLSTEJN, 300);
 const stop = { type: 'node', id: 1, lat, lon, tags: { highway: 'bus_stop', name: 'Sample stop' } };
 writeFileSync(join(scratch, 'overpass.json'), JSON.stringify({ elements: [stop] }));
-execFileSync('npx', ['tsx', 'server/src/curator/main.ts', '--from', scratch], {
-  env: { ...process.env, DATABASE_URL: database.url },
-  stdio: 'inherit',
-});
+for (const job of [
+  ['--from', scratch],
+  ['moderation', 'hide', ids.publicList],
+]) {
+  execFileSync('npx', ['tsx', 'server/src/curator/main.ts', ...job], {
+    env: { ...process.env, DATABASE_URL: database.url },
+    stdio: 'inherit',
+  });
+}
 
 const file = join(scratch, 'phone.db');
 const phone = await openDevice(url, { file });
@@ -80,8 +90,13 @@ await phone.record(STARTER_MONUMENTS[3], {
   visitedAt: '1965-07-01T11:00:00Z',
   note: 'S dědou 👴',
 });
-// The second of these is set aside as a duplicate.
-for (const monument of [KARLSTEJN, KARLSTEJN]) await phone.record(monument);
+const in1998 = { method: 'manual', visitedAt: '1997-12-31T23:00:00Z', datePrecision: 'year' };
+const visitIds = [await phone.record(STARTER_MONUMENTS[6], in1998)];
+await phone.write((tx) =>
+  recordImport(tx, owner, { source: 'hrady.csv', visitIds, photoIds: [] }, writtenAt),
+);
+// The second of these is merged into the first, which displaces a note.
+for (const note of ['Ráno', 'Večer']) await phone.record(KARLSTEJN, { note });
 await phone.sync();
 await phone.record(STARTER_MONUMENTS[4]);
 phone.signOut();
@@ -90,14 +105,24 @@ const { version, list } = await ok(user.get(`/me/lists/${ids.list}`));
 await putList(phone.db, owner, ids.list, list, version);
 await putList(phone.db, phone.owner(), 'favourites', favourites, null);
 
+await putDraft(phone.db, owner, { kind: 'bookEntry', visitId: visitIds[0], value: 'Rozepsáno' }, []);
+
 // These stores import the phone's own modules, so their rows are given as they write them.
+const unsentMistake = mistake();
 const at = writtenAt.toISOString();
 const ROWS = [
   ['visit_photos', owner, photo, ids.visit, at, `${photo}.jpg`, `media/${photo}`, 'done', null, 0],
   ['visit_photos', owner, randomUUID(), ids.visit, at, 'waiting.jpg', null, 'pending', null, 0],
   ['album_revisions', owner, (await ok(user.get('/media'))).revision],
   ['unwanted_files', `${removedPhoto}.jpg`],
-  ['saved_details', owner, KARLSTEJN.id, JSON.stringify(detail), at],
+  ['saved_details', owner, KARLSTEJN.id, JSON.stringify(detail), at, 'en'],
+  ['offline_lists', owner, ids.list],
+  ['offline_photos', detail.photos[0].id, jpeg.length],
+  ['trip_facts', 1, JSON.stringify((await ok(user.get('/trip-facts'))).facts), at],
+  ['server_clock', 1, 0, at],
+  ['recent_places', owner, KARLSTEJN.id],
+  ['deleted_photos', owner, removedPhoto],
+  ['mistakes', unsentMistake.id, owner, JSON.stringify(unsentMistake)],
   ['unsent_receipts', owner, receipt.store, receipt.proof],
   ['seen_plan_notices', owner, `lapsed ${at}`],
 ];
@@ -125,6 +150,7 @@ const expected = {
   server: { rowCounts: await serverRowCounts(db), ...(await serverContent(user, paths)) },
   phone: await phoneContent(phone.db, owner),
 };
+await phone.db.script('PRAGMA wal_checkpoint(TRUNCATE)');
 await phone.close();
 const dump = execFileSync('pg_dump', ['--no-owner', '--rows-per-insert=500', database.url], {
   encoding: 'utf8',
