@@ -304,6 +304,16 @@ describe('a phone of the first release', () => {
     expect(await serverDiary(account)).toHaveLength(2);
   });
 
+  it('keeps its duplicate if that has a note, since it cannot show a displaced one', async () => {
+    const { account } = await sharing({ note: 'In the morning' });
+    const old = await releasedPhone(account);
+    await old.sync([{ ...old.visit, id: pastVisits(1)[0].id, note: 'In the evening' }]);
+    expect((await serverDiary(account)).map(({ note }) => note).sort()).toEqual([
+      'In the evening',
+      'In the morning',
+    ]);
+  });
+
   it('gets the fields that it had dropped once it is updated, and erases none before that', async () => {
     const { account, a, b, id } = await sharing(YEAR_ONLY);
     await a.record(KARLSTEJN, YEAR_ONLY);

@@ -46,6 +46,10 @@ async function readBatch(sent: readonly unknown[]): Promise<Batch> {
   return { batch, malformed };
 }
 
+/** The first release cannot show a displaced note, so a note keeps its visit from being merged, as photos do. */
+const asFirstReleaseMeansIt = (visit: SentVisit): SentVisit =>
+  visit.note ? { ...visit, hasPhotos: true } : visit;
+
 /** Up to `limit` changes from spans of the counter, and the value up to which none is left out. */
 async function readPage(
   db: Database,
@@ -90,7 +94,8 @@ export async function exchangeVisits(
   }
 
   const { batch, malformed } = await readBatch(visits);
-  const pushed = batch.length > 0 ? await pushVisits(context, user.id, batch, seenSeq) : undefined;
+  const sent = replica && !knownFields ? batch.map(asFirstReleaseMeansIt) : batch;
+  const pushed = sent.length > 0 ? await pushVisits(context, user.id, sent, seenSeq) : undefined;
   const { head = current, upheld = [], rejected = [] } = pushed ?? {};
   const own = replica ? pushed?.own : undefined;
   const { page, seq } = await readPage(
