@@ -60,3 +60,37 @@ it.each(
     expect(await hoursOfVisits()).toEqual([1]);
   },
 );
+
+it.each([
+  ['just before the connection, by the slow clock', 239, -72 * HOUR_MS],
+  ['soon after the last connection, by the right one', 1, 0],
+])(
+  'after ten days offline, in which the clock lost three, a check-in %s has the true time',
+  async (_, hour, skewMs) => {
+    setClocks(0, 0);
+    await connect();
+    setClocks(hour, skewMs);
+    await phone.record(KARLSTEJN);
+    setClocks(240, -72 * HOUR_MS);
+    await connect();
+    expect(await hoursOfVisits()).toEqual([hour]);
+  },
+);
+
+it('ends the pass before a check-in is sent, if the server’s time does not arrive', async () => {
+  setClocks(1, 50 * HOUR_MS);
+  await phone.record(KARLSTEJN);
+  const pass = phone.runPass(checkClock, () => Promise.reject(new Error('Weak signal')));
+  await expect(pass).rejects.toMatchObject({ kind: 'unreachable' });
+});
+
+it('corrects the check-in of an account that has signed out meanwhile', async () => {
+  const account = { user: { id: 'eva' }, token: 'token' };
+  setClocks(1, 50 * HOUR_MS);
+  await phone.signIn(account);
+  await phone.record(KARLSTEJN);
+  phone.signOut();
+  await connect();
+  await phone.signIn(account);
+  expect(await hoursOfVisits()).toEqual([1]);
+});
