@@ -5,12 +5,17 @@ import { ownedVisits } from '@/data/visits/ownedVisits';
 import { hasSyncState, type LocalVisit, readVisits } from '@/data/visits/visitStore';
 import { phoneDatabase } from '@/services/database/phoneDatabase';
 import { QueryRoot } from '@/services/query/queryClient';
+import { countRows } from './recordKind';
 import { countFailed, countUnsent, queueFailedRecords } from './recordKinds';
 import { syncNow } from './startSync.service';
 
 export const BACKUP_KEY = [QueryRoot.visits, 'backup'];
 
 const FAILED_VISITS_LISTED = 5;
+
+/** Such a photo is not sent unless the user takes its visit back, which the Diary offers. */
+const IS_DISPLACED = `upload_state = 'pending' AND deleted = 0 AND EXISTS (
+  SELECT 1 FROM visits v WHERE v.owner = visit_photos.owner AND v.id = visit_id AND v.deleted = 1)`;
 
 export interface BackupStatus {
   syncedAt: string | null;
@@ -31,14 +36,15 @@ export async function readBackupStatus(): Promise<BackupStatus> {
   const hasFailed = `AND id IN (
     SELECT id FROM visits WHERE owner = ? AND ${hasSyncState('failed')}
     UNION SELECT visit_id FROM visit_photos WHERE owner = ? AND upload_state = 'failed' AND deleted = 0) LIMIT ?`;
-  const [allFailed, visits, photos, failedVisits] = await Promise.all([
+  const [allFailed, visits, photos, displaced, failedVisits] = await Promise.all([
     countFailed(owner),
     ownedVisits.countFailed(phoneDatabase, owner),
     ownedVisitPhotos.countFailed(phoneDatabase, owner),
+    countRows(phoneDatabase, 'visit_photos', owner, IS_DISPLACED),
     readVisits(phoneDatabase, owner, hasFailed, owner, owner, FAILED_VISITS_LISTED),
   ]);
   const failed = { visits, photos, others: allFailed - visits - photos };
-  return { syncedAt, waiting: unsent - allFailed, failed, failedVisits };
+  return { syncedAt, waiting: unsent - allFailed - displaced, failed, failedVisits };
 }
 
 /** Exchanges every kind of record, and gives those that failed another try. */
