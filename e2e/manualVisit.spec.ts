@@ -231,7 +231,7 @@ test('a year or a month is enough, the next visit keeps it, and places are ticke
   await expectVisitCount(second, 5);
   await expect(second.getByRole('heading', { level: 2 })).toHaveText(['June 2005', 'Sometime in 1998']);
   await expect(visitRow(second, 'Karlštejn')).toHaveAccessibleName(
-    'Karlštejn, Castle · Central Bohemia, Manual, Synced, School trip, 1998',
+    'Karlštejn, Castle · Central Bohemia, School trip, Manual, Synced, 1998',
   );
 });
 

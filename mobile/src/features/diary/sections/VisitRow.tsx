@@ -40,10 +40,10 @@ export const VisitRow = memo(function VisitRow(props: VisitRowProps): ReactEleme
   const spoken = [
     name ?? when,
     summary,
+    visit.note,
     hour,
     ...facts,
     t(`sync:record.${state}`),
-    visit.note,
     name && formats.visitDay(visit),
   ];
 
@@ -65,17 +65,17 @@ export const VisitRow = memo(function VisitRow(props: VisitRowProps): ReactEleme
             {summary}
           </Words>
         ) : null}
+        {visit.note ? (
+          <Words tone="quiet" numberOfLines={2}>
+            {visit.note}
+          </Words>
+        ) : null}
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Words kind="meta" tone="muted" className="max-w-full">
             {[hour, ...facts].filter(Boolean).join(' · ')}
           </Words>
           <BackupBadge state={state} isQuiet />
         </View>
-        {visit.note ? (
-          <Words tone="quiet" numberOfLines={2}>
-            {visit.note}
-          </Words>
-        ) : null}
       </View>
     </Tappable>
   );
