@@ -30,12 +30,14 @@ export function releaseFiles(photoIds: readonly string[]): Promise<void> {
 }
 
 async function removeUnwanted(): Promise<void> {
+  // A file that is released during the read has got a row which the read does not see.
+  const heldBefore = new Set(held);
   const listed = await phoneDatabase.all<{ entry: number; name: string; isNamed: number | null }>(
     `SELECT rowid AS entry, name,
        name IN (SELECT file_name FROM visit_photos UNION ALL SELECT file_name FROM draft_files) AS isNamed
      FROM unwanted_files`,
   );
-  const due = listed.filter(({ name }) => !held.has(name));
+  const due = listed.filter(({ name }) => !heldBefore.has(name) && !held.has(name));
   if (due.length === 0) return;
   for (const { name, isNamed } of due) if (!isNamed) await photoFiles.remove(name);
   await phoneDatabase.run(
